@@ -1,0 +1,16 @@
+export const LIMITS = {
+  bodyBytes: 1_000_000,
+  recordsPerPush: 500,
+  patientsPerAccount: 20,
+  remindersPerPatient: 12,
+  medicationsPerPatient: 20,
+  stepsPerProtocol: 100,
+  rulesPerProtocol: 20,
+  actionsPerTier: 12,
+  nameCharacters: 60,
+  sentenceCharacters: 200,
+  noteCharacters: 2000,
+  minDoseMg: 0.0001,
+  maxDoseMg: 50_000,
+  maxDeferHours: 336,
+} as const;

@@ -1,0 +1,4 @@
+export * from './account';
+export * from './link';
+export * from './subscription';
+export * from './sync';

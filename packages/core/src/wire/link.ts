@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import { clinicContactSchema, patientSchema } from '../model';
+import { serverRecordSchema } from './sync';
+
+export const LINK_CODE_LENGTH = 8;
+/** Without the look-alikes 0 and O; 1, I and L; 2 and Z; 5 and S; 8 and B; U and V. */
+export const LINK_CODE_ALPHABET = 'ACDEFGHJKMNPQRTWXY34679';
+export const LINK_CODE_NOT_VALID = 'Code not valid — ask your clinic for a new one.';
+
+const CODE_MESSAGE = `Enter the ${LINK_CODE_LENGTH} letters and digits from your clinic.`;
+
+export const linkCodeSchema = z
+  .string(CODE_MESSAGE)
+  .overwrite((code) => code.replace(/[\s\-‐‑–—]/g, '').toUpperCase())
+  .regex(/^[A-Z0-9]{8}$/, CODE_MESSAGE);
+
+export const linkPreviewRequestSchema = z.object({ code: linkCodeSchema });
+
+export const linkPreviewSchema = z.object({ clinicName: clinicContactSchema.shape.name });
+export type LinkPreview = z.infer<typeof linkPreviewSchema>;
+
+/** The patient travels with the code, so that a new one is added and linked in one step. */
+export const redeemRequestSchema = z.object({ code: linkCodeSchema, patient: patientSchema });
+export type RedeemRequest = z.infer<typeof redeemRequestSchema>;
+
+/** `records` holds the patient, the clinic's plan and the log entry for the link. */
+export const redeemedSchema = linkPreviewSchema.extend({ records: z.array(serverRecordSchema) });
+export type Redeemed = z.infer<typeof redeemedSchema>;
+
+/** `records` holds the ended plan, its log entry and the medicines handed over to the family. */
+export const unlinkedSchema = z.object({ records: z.array(serverRecordSchema) });
+export type Unlinked = z.infer<typeof unlinkedSchema>;
