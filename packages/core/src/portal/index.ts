@@ -1,1 +1,9 @@
-export {};
+export * from './audit';
+export * from './clinic';
+export * from './link-codes';
+export * from './linked-patient';
+export * from './paging';
+export * from './patient-list';
+export * from './patient-log';
+export * from './staff';
+export * from './templates';
