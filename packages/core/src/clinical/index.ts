@@ -1,1 +1,4 @@
-export {};
+export * from './emergency-numbers';
+export * from './epinephrine';
+export * from './standard-action-plan';
+export * from './symptoms';

@@ -1,1 +1,10 @@
-export {};
+export * from './action-plan-in-force';
+export * from './emergency-number';
+export * from './guide-steps';
+export * from './hold-cause';
+export * from './labels';
+export * from './medication-text';
+export * from './medications';
+export * from './open-reaction';
+export * from './own-medications';
+export * from './triage';

@@ -1,0 +1,13 @@
+import type { Medication } from '../model';
+import { MEDICATION_UNIT_LABELS } from './labels';
+
+/** As "0.15 mg" or "2 puffs". The space does not break, so the number stays with its unit. */
+export function medicationDoseText({ dose, unit }: Pick<Medication, 'dose' | 'unit'>): string {
+  return `${dose}\u00A0${dose > 1 ? MEDICATION_UNIT_LABELS[unit] : unit}`;
+}
+
+/** As "Cetirizine 5 mL (strength 1 mg/mL)". */
+export function medicationText(medication: Medication): string {
+  const strength = medication.strength ? ` (strength ${medication.strength})` : '';
+  return `${medication.name} ${medicationDoseText(medication)}${strength}`;
+}

@@ -1,0 +1,96 @@
+import { addMinutes } from 'date-fns';
+import { z } from 'zod';
+import { SECOND_DOSE_MINUTES } from '../clinical';
+import {
+  TIER_LEVELS,
+  actionDoneSchema,
+  idSchema,
+  instantSchema,
+  type ActionDone,
+  type ActionPlan,
+  type Entry,
+  type Moment,
+  type TierLevel,
+} from '../model';
+import type { GuideStep } from './guide-steps';
+import { highestTier, triage } from './triage';
+
+/** A reaction in progress. It stays on the phone until it is ended, and its id becomes the entry's. */
+export const openReactionSchema = z.object({
+  id: idSchema,
+  startedAt: instantSchema,
+  symptoms: z.array(idSchema),
+  /** The highest tier whose steps were shown. Null while symptoms are still being picked. */
+  tierReached: z.enum(TIER_LEVELS).nullable(),
+  actionsDone: z.array(actionDoneSchema),
+});
+export type OpenReaction = z.infer<typeof openReactionSchema>;
+
+export function startReaction({ now, newId }: Moment): OpenReaction {
+  return {
+    id: newId(),
+    startedAt: now.toISOString(),
+    symptoms: [],
+    tierReached: null,
+    actionsDone: [],
+  };
+}
+
+/** The app can be killed between saving the entry and clearing the draft. Such a draft has ended. */
+export function isReactionOpen(draft: OpenReaction | null, entries: Entry[]): boolean {
+  return draft !== null && !entries.some(({ id }) => id === draft.id);
+}
+
+export function tierOf(open: OpenReaction, plan: ActionPlan): TierLevel | null {
+  return highestTier(open.tierReached, triage(plan, open.symptoms)?.tier);
+}
+
+/** A severe result is reached at once, with no further tap. */
+export function toggleSymptom(
+  open: OpenReaction,
+  symptomId: string,
+  plan: ActionPlan,
+): OpenReaction {
+  if (open.symptoms.includes(symptomId)) {
+    return { ...open, symptoms: open.symptoms.filter((id) => id !== symptomId) };
+  }
+  const added = { ...open, symptoms: [...open.symptoms, symptomId] };
+  return tierOf(added, plan) === 'severe' ? escalate(added) : added;
+}
+
+export function reachSteps(open: OpenReaction, plan: ActionPlan): OpenReaction {
+  return { ...open, tierReached: tierOf(open, plan) };
+}
+
+export function escalate(open: OpenReaction): OpenReaction {
+  return { ...open, tierReached: 'severe' };
+}
+
+export function stepDoneAt(step: GuideStep, time: Date): ActionDone {
+  return {
+    actionId: step.id,
+    text: step.logText,
+    medicationKind: step.medicationKind,
+    doneAt: time.toISOString(),
+  };
+}
+
+/** A second tap keeps the first time. */
+export function markStepDone(open: OpenReaction, step: GuideStep, now: Date): OpenReaction {
+  if (open.actionsDone.some(({ actionId }) => actionId === step.id)) return open;
+  return { ...open, actionsDone: [...open.actionsDone, stepDoneAt(step, now)] };
+}
+
+export function undoStep(open: OpenReaction, actionId: string): OpenReaction {
+  return { ...open, actionsDone: open.actionsDone.filter((done) => done.actionId !== actionId) };
+}
+
+export function canDiscard(open: OpenReaction): boolean {
+  return open.actionsDone.length === 0;
+}
+
+/** When the wait for a second dose of epinephrine ends. Null unless exactly one was given. */
+export function secondDoseDueAt(open: OpenReaction): Date | null {
+  const [first, second] = open.actionsDone.filter((done) => done.medicationKind === 'epinephrine');
+  return first && !second ? addMinutes(first.doneAt, SECOND_DOSE_MINUTES) : null;
+}
