@@ -1,1 +1,6 @@
-export {};
+export * from './access';
+export {
+  confirmSubscription,
+  knownSubscriptionSchema,
+  type KnownSubscription,
+} from './known-subscription';

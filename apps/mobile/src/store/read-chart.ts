@@ -1,0 +1,53 @@
+import { RECENT_DAYS, byTime, shiftDay, type Chart, type Day, type Entry } from '@smidgen/core';
+import { LOG_PAGES, MEDICATIONS_PAGE, PLAN_PAGE, STANDING_PAGES } from './disk/names';
+import type { PatientFile } from './disk/patient-file';
+import { entriesOf } from './disk/stored-record';
+
+export interface ChartConditions extends Pick<Chart, 'unlockedSince' | 'reactionOpen'> {
+  today: Day;
+}
+
+/** Reads all that the rules need today and no more. Null if the file lacks the patient. */
+export async function readChart(
+  file: PatientFile,
+  { today, unlockedSince, reactionOpen }: ChartConditions,
+): Promise<Chart | null> {
+  const pages = await file.read([PLAN_PAGE, MEDICATIONS_PAGE]);
+  const records = pages.flatMap((page) => [...page.values()]).map(({ record }) => record);
+  const patient = records.find((record) => record.type === 'patient')?.data;
+  if (!patient) return null;
+
+  const standing = await file.read(file.pageNames(STANDING_PAGES));
+  const recent = await readRecentEntries(file, today);
+  return {
+    patient,
+    standardPlan: records.find((record) => record.type === 'standardPlan')?.data ?? null,
+    clinicPlan: records.find((record) => record.type === 'clinicPlan')?.data ?? null,
+    ownMedications: withoutRemoved(records.filter((record) => record.type === 'medication')),
+    reminders: withoutRemoved(records.filter((record) => record.type === 'reminder')),
+    entries: [...standing.flatMap(entriesOf), ...recent].sort(byTime),
+    unlockedSince,
+    reactionOpen,
+  };
+}
+
+/** Goes back month by month to a dose from before the recent days, however long ago that was. */
+async function readRecentEntries(file: PatientFile, today: Day): Promise<Entry[]> {
+  const firstRecentDay = shiftDay(today, -RECENT_DAYS);
+  const isEarlierDose = (entry: Entry): boolean =>
+    entry.kind === 'dose' && entry.removedAt === null && entry.day < firstRecentDay;
+
+  const recent: Entry[] = [];
+  for (const name of file.pageNames(LOG_PAGES)) {
+    const month = (await file.read([name])).flatMap(entriesOf);
+    recent.unshift(...month);
+    if (month.some(isEarlierDose)) break;
+  }
+  return recent;
+}
+
+function withoutRemoved<Data extends { removedAt: string | null }>(
+  records: { data: Data }[],
+): Data[] {
+  return records.map(({ data }) => data).filter(({ removedAt }) => removedAt === null);
+}
