@@ -1,0 +1,88 @@
+import { SPACE } from '@smidgen/theme';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import type { RefreshControlProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Column } from './Layout';
+import { themedStyles, useColors } from './theme';
+import { TitleBar, type TitleBarProps } from './TitleBar';
+import { useSinglePress } from './use-single-press';
+
+interface ScreenProps extends Partial<TitleBarProps> {
+  /** Turn it off for a virtualised list, which then scrolls and sets its gutters itself. */
+  scroll?: boolean;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  onRefresh?: () => Promise<unknown>;
+  children?: ReactNode;
+}
+
+export function Screen({
+  title,
+  scroll = true,
+  footer,
+  onRefresh,
+  children,
+  ...titleBar
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const refreshControl = useRefreshControl(onRefresh);
+  const bottomEdge = { paddingBottom: insets.bottom + SPACE.lg };
+
+  // Android draws edge to edge and leaves the window whole under the keyboard, as iOS does.
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={footer ? -insets.bottom : 0}
+      style={[styles.page, { paddingTop: insets.top }]}
+    >
+      {title !== undefined && <TitleBar title={title} {...titleBar} />}
+      {scroll ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          refreshControl={refreshControl}
+          contentContainerStyle={[styles.content, !footer && bottomEdge]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <Column fill style={!footer && { paddingBottom: insets.bottom }}>
+          {children}
+        </Column>
+      )}
+      {Boolean(footer) && <View style={[styles.footer, bottomEdge]}>{footer}</View>}
+    </KeyboardAvoidingView>
+  );
+}
+
+/** Pull to refresh, for a list's `refreshControl`. */
+export function useRefreshControl(
+  onRefresh: (() => Promise<unknown>) | undefined,
+): ReactElement<RefreshControlProps> | undefined {
+  const colors = useColors();
+  const { press, running } = useSinglePress(onRefresh);
+  if (!onRefresh) return undefined;
+
+  return (
+    <RefreshControl
+      refreshing={running}
+      onRefresh={press}
+      tintColor={colors.action}
+      colors={[colors.action]}
+      progressBackgroundColor={colors.card}
+    />
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  content: {
+    flexGrow: 1,
+    gap: SPACE.lg,
+    paddingHorizontal: SPACE.gutter,
+    paddingTop: SPACE.xs,
+    paddingBottom: SPACE.lg,
+  },
+  footer: { gap: SPACE.sm, paddingHorizontal: SPACE.gutter, paddingTop: SPACE.sm },
+}));

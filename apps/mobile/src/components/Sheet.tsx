@@ -1,0 +1,79 @@
+import { RADIUS, SPACE } from '@smidgen/theme';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './IconButton';
+import { Inline } from './Layout';
+import { Text } from './Text';
+import { themedStyles } from './theme';
+import { InkContext } from './tones';
+
+export interface SheetProps {
+  visible: boolean;
+  title: string;
+  message?: string;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+/** iOS shows one at a time, so change a sheet's content rather than open another as it closes. */
+export function Sheet({ visible, ...panel }: SheetProps): ReactElement | null {
+  if (!visible) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={panel.onClose}
+    >
+      <SafeAreaProvider>
+        <InkContext value="text">
+          <Panel {...panel} />
+        </InkContext>
+      </SafeAreaProvider>
+    </Modal>
+  );
+}
+
+function Panel({ title, message, onClose, children }: Omit<SheetProps, 'visible'>): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      <View
+        onAccessibilityEscape={onClose}
+        style={[styles.panel, { marginTop: insets.top + SPACE.xl }]}
+      >
+        <Inline gap="md" justify="space-between" style={styles.header}>
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+          <IconButton icon="close" label="Dismiss" onPress={onClose} />
+        </Inline>
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.body, { paddingBottom: insets.bottom + SPACE.gutter }]}
+        >
+          {message !== undefined && <Text color="quiet">{message}</Text>}
+          {children}
+        </ScrollView>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.page,
+    boxShadow: `0 0 0 1px ${colors.hairline}`,
+  },
+  header: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.gutter },
+  body: { gap: SPACE.md, paddingHorizontal: SPACE.gutter, paddingTop: SPACE.md },
+}));

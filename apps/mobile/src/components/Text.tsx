@@ -1,0 +1,45 @@
+import { TYPE, type ColorName, type FontWeight, type TypeVariant } from '@smidgen/theme';
+import { useContext, type ReactElement } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { typeStyle, useColors } from './theme';
+import { InkContext } from './tones';
+
+interface TextProps extends NativeTextProps {
+  variant?: TypeVariant;
+  color?: ColorName;
+  weight?: FontWeight;
+  align?: 'left' | 'center' | 'right';
+}
+
+export function Text({
+  variant = 'body',
+  color,
+  weight,
+  align,
+  style,
+  ...rest
+}: TextProps): ReactElement {
+  const colors = useColors();
+  const ink = useContext(InkContext);
+  // As in the systems' own type, titles grow less than body text with the text size setting.
+  const largestScale = TYPE[variant].size >= TYPE.title.size ? 1.5 : 2;
+
+  return (
+    <NativeText
+      maxFontSizeMultiplier={largestScale}
+      style={[
+        styles.text,
+        typeStyle(variant, weight),
+        variant === 'groupLabel' && styles.capitals,
+        { color: colors[color ?? ink], textAlign: align },
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1 },
+  capitals: { textTransform: 'uppercase', letterSpacing: 0.5 },
+});

@@ -1,0 +1,74 @@
+import { RADIUS, SPACE, TARGET } from '@smidgen/theme';
+import { createContext, useCallback, useContext, useEffect, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from './Icon';
+import { Inline } from './Layout';
+import { Text } from './Text';
+import { themedStyles } from './theme';
+import { useAnnouncement } from './use-announcement';
+
+type ToastKind = 'done' | 'problem';
+type ShowToast = (message: string, kind?: ToastKind) => void;
+
+interface ToastProps {
+  message: string;
+  kind: ToastKind;
+}
+
+const SHOWN_MS: Record<ToastKind, number> = { done: 3500, problem: 7000 };
+
+const ToastContext = createContext<ShowToast | null>(null);
+
+export function useToast(): ShowToast {
+  const show = useContext(ToastContext);
+  if (!show) throw new Error('useToast needs a ToastProvider above it.');
+  return show;
+}
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+  const [toast, setToast] = useState<ToastProps | null>(null);
+  const show = useCallback<ShowToast>((message, kind = 'done') => setToast({ message, kind }), []);
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(() => setToast(null), SHOWN_MS[toast.kind]);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <ToastContext value={show}>
+      {children}
+      {toast && <Toast {...toast} />}
+    </ToastContext>
+  );
+}
+
+function Toast({ message, kind }: ToastProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  useAnnouncement(message);
+
+  return (
+    <Inline style={[styles.toast, { marginBottom: insets.bottom }]}>
+      <Icon name={kind === 'done' ? 'checkmark-circle' : 'alert-circle'} color="page" />
+      <Text role="status" weight={500} color="page">
+        {message}
+      </Text>
+    </Inline>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  toast: {
+    position: 'absolute',
+    left: SPACE.gutter,
+    right: SPACE.gutter,
+    // Clear of the tab bar and of a pinned button, either of which may be the way to the guide.
+    bottom: TARGET.guide + SPACE.xxl,
+    padding: SPACE.lg,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.text,
+    pointerEvents: 'none',
+  },
+}));

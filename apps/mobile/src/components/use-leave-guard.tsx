@@ -1,0 +1,46 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { useRef, useState, type ReactElement } from 'react';
+import { ConfirmSheet } from './ConfirmSheet';
+
+interface LeaveGuard {
+  /** The question. Render it anywhere in the screen. */
+  sheet: ReactElement;
+  /** Call it after saving and before navigating away. */
+  release: () => void;
+}
+
+/** Asks before the back button, a swipe or Android's back throws away what was typed. */
+export function useLeaveGuard(hasUnsavedChanges: boolean): LeaveGuard {
+  const navigation = useNavigation();
+  const released = useRef(false);
+  const [heldBack, setHeldBack] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(hasUnsavedChanges, ({ data }) => {
+    if (released.current) navigation.dispatch(data.action);
+    else setHeldBack(data.action);
+  });
+
+  function discard(): void {
+    setHeldBack(null);
+    if (heldBack) navigation.dispatch(heldBack);
+  }
+
+  return {
+    release: () => {
+      released.current = true;
+    },
+    sheet: (
+      <ConfirmSheet
+        visible={heldBack !== null}
+        title="Leave without saving?"
+        message="What you entered here will be lost."
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        destructive
+        onConfirm={discard}
+        onClose={() => setHeldBack(null)}
+      />
+    ),
+  };
+}
