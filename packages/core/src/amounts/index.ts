@@ -1,1 +1,3 @@
-export {};
+export * from './format-amount';
+export * from './parse-amount';
+export * from './reduced-dose';

@@ -1,1 +1,2 @@
-export {};
+export * from './days';
+export * from './formats';
