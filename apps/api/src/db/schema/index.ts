@@ -1,0 +1,4 @@
+export * from './access';
+export * from './accounts';
+export * from './records';
+export * from './sync-records';

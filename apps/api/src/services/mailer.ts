@@ -1,0 +1,30 @@
+import { createTransport } from 'nodemailer';
+import { describeError, type Logger } from '../logger';
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export interface Mailer {
+  /** Rejects if the mail server does not take it. */
+  send(mail: Mail): Promise<void>;
+}
+
+export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
+  const transport = createTransport(smtpUrl, { from });
+  return {
+    async send(mail) {
+      await transport.sendMail(mail);
+    },
+  };
+}
+
+/** For mail that a stranger can ask for: neither the wait nor a failure shows in the answer. */
+export function sendInBackground(
+  { mailer, logger }: { mailer: Mailer; logger: Logger },
+  mail: Mail,
+): void {
+  mailer.send(mail).catch((error: unknown) => logger.error(describeError(error), 'mail not sent'));
+}

@@ -1,0 +1,60 @@
+import { createHash } from 'node:crypto';
+import {
+  entrySchema,
+  HOLD_CAUSES,
+  patientIdOf,
+  syncRecordSchema,
+  type Entry,
+  type Instant,
+  type SyncRecord,
+} from '@smidgen/core';
+import type { EntryVersion } from '../../repositories';
+
+/** Parsing puts the keys in one order, which PostgreSQL does not keep. */
+function contentOf(record: SyncRecord): string {
+  return JSON.stringify(syncRecordSchema.parse(record).data);
+}
+
+export function saySame(a: SyncRecord, b: SyncRecord): boolean {
+  return contentOf(a) === contentOf(b);
+}
+
+/** An edit may change what a record says, but not what it is or whose it is. */
+export function isEditOf(stored: SyncRecord, pushed: SyncRecord): boolean {
+  if (patientIdOf(stored) !== patientIdOf(pushed)) return false;
+  if (stored.type !== 'entry' || pushed.type !== 'entry') return true;
+  return stored.data.kind === pushed.data.kind && stored.data.author === pushed.data.author;
+}
+
+/** No edit of a reaction lifts its hold, whichever phone made it. */
+function withHoldOf(other: SyncRecord, record: SyncRecord): SyncRecord {
+  if (record.type !== 'entry' || record.data.kind !== 'reaction') return record;
+  if (other.type !== 'entry' || other.data.kind !== 'reaction') return record;
+
+  const causes = [record.data.holdCause, other.data.holdCause];
+  const holdCause = HOLD_CAUSES.findLast((cause) => causes.includes(cause)) ?? null;
+  return { ...record, data: { ...record.data, holdCause } };
+}
+
+export interface Merged {
+  current: SyncRecord;
+  /** The entry that lost, if it says something else. */
+  version: EntryVersion | null;
+}
+
+/** The higher revision wins, and on a tie the stored one stays. */
+export function mergeRecord(stored: SyncRecord, pushed: SyncRecord, now: Instant): Merged {
+  const [winner, loser] = pushed.revision > stored.revision ? [pushed, stored] : [stored, pushed];
+  const current = withHoldOf(loser, winner);
+  if (loser.type !== 'entry' || saySame(withHoldOf(winner, loser), current)) {
+    return { current, version: null };
+  }
+  const { revision, data } = loser;
+  return { current, version: { revision, data, fingerprint: fingerprintOf(data), keptAt: now } };
+}
+
+/** Without the hold, which the server may have raised since the phone first sent this version. */
+function fingerprintOf(entry: Entry): string {
+  const content = JSON.stringify({ ...entrySchema.parse(entry), holdCause: null });
+  return createHash('sha256').update(content).digest('base64url');
+}
