@@ -1,0 +1,82 @@
+import { randomUUID } from 'node:crypto';
+import type { StoredSubscription } from '@smidgen/api/src/repositories';
+import { acceptDisclaimer, signUp } from '@smidgen/api/src/services/accounts';
+import type { Services } from '@smidgen/api/src/services/services';
+import { writeAsServer, type ServerChange } from '@smidgen/api/src/services/sync/write-as-server';
+import {
+  LIMITS,
+  type Entry,
+  type ServerRecord,
+  type SignedIn,
+  type SubscriptionState,
+} from '@smidgen/core';
+import { addDays, subDays, subYears } from 'date-fns';
+
+export const SEEDED_PASSWORD = 'a smidgen every day';
+
+export interface AccountSeed {
+  email?: string;
+  password?: string;
+  /** A trial by default. */
+  subscription?: SubscriptionState;
+  /** A patient must come before their records. */
+  records?: ServerChange[];
+}
+
+/** An account that has accepted the disclaimer, with the tokens of one phone. */
+export async function addAccount(services: Services, seed: AccountSeed = {}): Promise<SignedIn> {
+  const { email = `${randomUUID()}@example.com`, password = SEEDED_PASSWORD } = seed;
+  const { subscription = 'trial', records = [] } = seed;
+
+  const signedIn = await signUp(services, { email, password });
+  const account = await acceptDisclaimer(services, signedIn.account.id);
+  if (subscription !== 'none') await setSubscription(services, account.id, subscription);
+  await writeRecords(services, account.id, records);
+  return { ...signedIn, account };
+}
+
+export async function setSubscription(
+  { repositories, clock }: Services,
+  accountId: string,
+  state: Exclude<SubscriptionState, 'none'>,
+  overrides: Partial<StoredSubscription> = {},
+): Promise<void> {
+  const now = clock.now();
+  const yesterday = subDays(now, 1).toISOString();
+  await repositories.subscriptions.change(accountId, (): StoredSubscription => ({
+    plan: 'monthly',
+    periodEndsAt: state === 'past_due' ? yesterday : addDays(now, 20).toISOString(),
+    // Before any seeded history, so that none of its days counts as locked.
+    unlockedSince: subYears(now, 20).toISOString(),
+    lastPaidAt: state === 'active' ? yesterday : null,
+    cancelledAt: state === 'cancelled' ? yesterday : null,
+    ...overrides,
+  }));
+}
+
+/** Writes as the server does, so it takes clinic plans and clinic entries too. */
+export async function writeRecords(
+  { repositories, clock }: Services,
+  accountId: string,
+  changes: ServerChange[],
+): Promise<void> {
+  for (let start = 0; start < changes.length; start += LIMITS.recordsPerPush) {
+    const batch = changes.slice(start, start + LIMITS.recordsPerPush);
+    await repositories.records.withLock(accountId, (account) =>
+      writeAsServer(account, batch, clock.now()),
+    );
+  }
+}
+
+export async function storedRecords(
+  services: Services,
+  accountId: string,
+): Promise<ServerRecord[]> {
+  const { records } = services.repositories;
+  return (await records.changesAfter(accountId, 0, Number.MAX_SAFE_INTEGER)).records;
+}
+
+export async function storedEntries(services: Services, accountId: string): Promise<Entry[]> {
+  const stored = await storedRecords(services, accountId);
+  return stored.flatMap(({ record }) => (record.type === 'entry' ? [record.data] : []));
+}
