@@ -1,0 +1,80 @@
+import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { useServices } from './context';
+
+/** A field mounts the picker while it is open, and takes it away after `onClose`. */
+export interface DateTimePickerProps {
+  mode: 'date' | 'time' | 'datetime';
+  /** The label of the field that it serves. */
+  label: string;
+  value: Date;
+  minimumDate?: Date;
+  maximumDate?: Date;
+  /** On iOS, at each turn of the wheel. On Android, once, when the dialog is confirmed. */
+  onChange: (value: Date) => void;
+  /** Android's dialog has closed. The wheel on iOS never closes itself. */
+  onClose: () => void;
+}
+
+function IosWheel(props: DateTimePickerProps): ReactElement {
+  return (
+    <NativePicker
+      accessibilityLabel={`${props.label} picker`}
+      display="spinner"
+      mode={props.mode}
+      value={props.value}
+      minimumDate={props.minimumDate}
+      maximumDate={props.maximumDate}
+      onValueChange={(_event, value) => props.onChange(value)}
+      style={styles.wheel}
+    />
+  );
+}
+
+// The library's own Android component reopens its dialog whenever a callback changes.
+function AndroidDialogs(props: DateTimePickerProps): null {
+  const { uses24HourClock } = useServices().locale;
+
+  const finish = useEffectEvent((picked: Date | null) => {
+    if (picked) props.onChange(picked);
+    props.onClose();
+  });
+  const open = useEffectEvent(() => askInDialogs(props, uses24HourClock));
+
+  useEffect(() => {
+    void open().then((picked) => finish(picked));
+  }, []);
+
+  return null;
+}
+
+/** Android has no dialog for a date and a time together, so it asks for one after the other. */
+async function askInDialogs(
+  { mode, value, minimumDate, maximumDate }: DateTimePickerProps,
+  is24Hour: boolean,
+): Promise<Date | null> {
+  const ask = (part: 'date' | 'time', start: Date): Promise<Date | null> =>
+    new Promise((resolve) => {
+      DateTimePickerAndroid.open({
+        mode: part,
+        value: start,
+        minimumDate,
+        maximumDate,
+        is24Hour,
+        // A date with no earliest day, such as a birth date, is too far back to page to.
+        display: part === 'date' && !minimumDate ? 'spinner' : 'default',
+        onValueChange: (_event, picked) => resolve(picked),
+        onDismiss: () => resolve(null),
+        onError: () => resolve(null),
+      });
+    });
+
+  if (mode !== 'datetime') return ask(mode, value);
+  const date = await ask('date', value);
+  return date && ask('time', date);
+}
+
+export const DeviceDateTimePicker = Platform.OS === 'android' ? AndroidDialogs : IosWheel;
+
+const styles = StyleSheet.create({ wheel: { alignSelf: 'center' } });

@@ -1,0 +1,14 @@
+import { deviceLifecycle } from './lifecycle';
+import type { Unsubscribe } from './unsubscribe';
+
+export interface Clock {
+  now: () => Date;
+  /** Calls back when the time may have jumped, so that whatever shows it reads it again. */
+  subscribe: (listener: () => void) => Unsubscribe;
+}
+
+export const deviceClock: Clock = {
+  now: () => new Date(),
+  // Timers sleep in the background, and that is also when a user can set the clock.
+  subscribe: deviceLifecycle.onForeground,
+};
