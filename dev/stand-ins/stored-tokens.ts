@@ -1,0 +1,17 @@
+import { tokensSchema } from '@smidgen/core';
+import type { KeyValueStorage } from '@smidgen/mobile/src/services/storage';
+import type { TokenStore } from '@smidgen/mobile/src/services/tokens';
+
+const KEY = 'tokens';
+
+/** Keeps the tokens in a plain storage that plays the phone's keychain. */
+export function createStoredTokens(keychain: KeyValueStorage): TokenStore {
+  return {
+    async read() {
+      const stored = (await keychain.readMany([KEY])).get(KEY);
+      return stored === undefined ? null : tokensSchema.parse(JSON.parse(stored));
+    },
+    write: (tokens) => keychain.write(KEY, JSON.stringify(tokens)),
+    clear: () => keychain.remove([KEY]),
+  };
+}
