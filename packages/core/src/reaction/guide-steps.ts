@@ -6,7 +6,7 @@ import {
 } from '../clinical';
 import type { ActionPlan, Medication, MedicationKind, PlanAction, TierLevel } from '../model';
 import { MEDICATION_ROUTE_LABELS } from './labels';
-import { medicationDoseText, medicationText } from './medication-text';
+import { givenText, medicationDoseText, medicationText } from './medication-text';
 import { medicationForAction } from './medications';
 
 /** An action of the plan, with one patient's medicine filled in. */
@@ -77,19 +77,30 @@ function instructionStep({ id, text, detail }: PlanAction): GuideStep {
 }
 
 function callStep(action: PlanAction): GuideStep {
-  return { ...instructionStep(action), id: CALL_ID, role: 'emergency_call' };
+  return {
+    ...instructionStep(action),
+    id: CALL_ID,
+    role: 'emergency_call',
+    logText: 'Called emergency services',
+  };
 }
 
 function medicationStep(action: PlanAction, medication: Medication | null): GuideStep {
-  const step: GuideStep = {
-    ...instructionStep(action),
-    role: 'medication',
-    medicationKind: action.medicationKind,
+  const { medicationKind } = action;
+  const step: GuideStep = { ...instructionStep(action), role: 'medication', medicationKind };
+  if (medication) {
+    return {
+      ...step,
+      medicine: `${medicationText(medication)}, ${routeText(medication)}`,
+      logText: givenText(medication),
+    };
+  }
+  const kindIsKnown = medicationKind !== null && medicationKind !== 'other';
+  return {
+    ...step,
+    medicine: 'Only if prescribed. None is recorded here.',
+    logText: kindIsKnown ? `Gave the ${medicationKind}` : action.text,
   };
-  if (!medication) return { ...step, medicine: 'Only if prescribed. None is recorded here.' };
-
-  const medicine = `${medicationText(medication)}, ${routeText(medication)}`;
-  return { ...step, medicine, logText: `${action.text}: ${medicine}` };
 }
 
 /** The title is always the app's own, so that it carries the dose. A clinic's words follow it. */
@@ -102,7 +113,7 @@ function epinephrineStep(action: PlanAction, medication: Medication | null): Gui
     medicine: medication ? `${medication.name}, ${siteText(medication, 'first')}` : '',
     detail: [clinicText, action.detail].filter(Boolean).join('\n'),
     medicationKind: 'epinephrine',
-    logText: `Use ${epinephrineText(medication)}`,
+    logText: `Gave ${epinephrineText(medication)}`,
   };
 }
 
@@ -114,7 +125,7 @@ function secondDoseStep(action: PlanAction, medication: Medication | null): Guid
     medicine: medication ? `${medicationText(medication)}, ${siteText(medication, 'second')}` : '',
     detail: action.detail,
     medicationKind: 'epinephrine',
-    logText: `Second dose of ${epinephrineText(medication)}`,
+    logText: `Gave a second dose of ${epinephrineText(medication)}`,
   };
 }
 

@@ -11,3 +11,7 @@ export function medicationText(medication: Medication): string {
   const strength = medication.strength ? ` (strength ${medication.strength})` : '';
   return `${medication.name} ${medicationDoseText(medication)}${strength}`;
 }
+
+export function givenText(medication: Medication): string {
+  return `Gave ${medicationText(medication)}`;
+}

@@ -1,4 +1,4 @@
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { z } from 'zod';
 import { SECOND_DOSE_MINUTES } from '../clinical';
 import {
@@ -12,7 +12,9 @@ import {
   type Moment,
   type TierLevel,
 } from '../model';
+import { instantOf } from '../time';
 import type { GuideStep } from './guide-steps';
+import type { Treatment } from './treatments';
 import { highestTier, triage } from './triage';
 
 /** A reaction in progress. It stays on the phone until it is ended, and its id becomes the entry's. */
@@ -29,7 +31,7 @@ export type OpenReaction = z.infer<typeof openReactionSchema>;
 export function startReaction({ now, newId }: Moment): OpenReaction {
   return {
     id: newId(),
-    startedAt: now.toISOString(),
+    startedAt: instantOf(now),
     symptoms: [],
     tierReached: null,
     actionsDone: [],
@@ -66,12 +68,12 @@ export function escalate(open: OpenReaction): OpenReaction {
   return { ...open, tierReached: 'severe' };
 }
 
-export function stepDoneAt(step: GuideStep, time: Date): ActionDone {
+export function stepDoneAt(step: Treatment, time: Date): ActionDone {
   return {
     actionId: step.id,
     text: step.logText,
     medicationKind: step.medicationKind,
-    doneAt: time.toISOString(),
+    doneAt: instantOf(time),
   };
 }
 
@@ -79,6 +81,21 @@ export function stepDoneAt(step: GuideStep, time: Date): ActionDone {
 export function markStepDone(open: OpenReaction, step: GuideStep, now: Date): OpenReaction {
   if (open.actionsDone.some(({ actionId }) => actionId === step.id)) return open;
   return { ...open, actionsDone: [...open.actionsDone, stepDoneAt(step, now)] };
+}
+
+/** A medicine given under a lower tier's steps counts, so that nobody is told to give it twice. */
+export function doneFor(
+  open: OpenReaction,
+  step: GuideStep,
+  steps: GuideStep[],
+): ActionDone | undefined {
+  const fromLowerTier = (done: ActionDone): boolean =>
+    steps.every(({ id }) => id !== done.actionId);
+  const isRepeat = steps.find(({ logText }) => logText === step.logText) !== step;
+  return open.actionsDone.find((done) => {
+    if (done.actionId === step.id) return true;
+    return !isRepeat && done.text === step.logText && fromLowerTier(done);
+  });
 }
 
 export function undoStep(open: OpenReaction, actionId: string): OpenReaction {
