@@ -1,6 +1,6 @@
 import { apiErrorSchema } from '@smidgen/core';
 import type { z } from 'zod';
-import { ApiError, UNREACHABLE_MESSAGE } from './api-error';
+import { ApiError, UNREACHABLE_MESSAGE, type ApiFailure } from './api-error';
 
 const TIMEOUT_MS = 10_000;
 
@@ -41,13 +41,15 @@ export function createSend(baseUrl: string, fetch: Fetch): Send {
 
 async function errorOf(response: Response): Promise<ApiError> {
   const { status } = response;
-  if (status === 408 || status >= 500) {
-    return new ApiError('temporary', UNREACHABLE_MESSAGE, { status });
-  }
+  if (status === 408 || status >= 500) return new ApiError('temporary', UNREACHABLE_MESSAGE);
 
   const body = apiErrorSchema.safeParse(await response.json().catch(() => null)).data;
   const message = body?.message ?? 'The server turned this down.';
-  const details = { status, field: body?.field };
-  if (body?.code === 'account_deleted') return new ApiError('account_deleted', message, details);
-  return new ApiError(status === 401 || status === 429 ? 'temporary' : 'refused', message, details);
+  return new ApiError(failureOf(status, body?.code), message, { field: body?.field });
+}
+
+function failureOf(status: number, code: string | undefined): ApiFailure {
+  if (code === 'account_deleted') return 'account_deleted';
+  if (status === 401) return 'unauthorized';
+  return status === 429 ? 'temporary' : 'refused';
 }

@@ -70,7 +70,7 @@ export function createApiSession(send: Send, tokenStore: TokenStore): ApiSession
 }
 
 function isBadToken(error: unknown): boolean {
-  return error instanceof ApiError && error.status === 401 && error.failure === 'temporary';
+  return error instanceof ApiError && error.failure === 'unauthorized';
 }
 
 function failTemporarily(cause: unknown): never {

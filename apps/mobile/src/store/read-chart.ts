@@ -1,16 +1,28 @@
-import { RECENT_DAYS, byTime, shiftDay, type Chart, type Day, type Entry } from '@smidgen/core';
+import {
+  RECENT_DAYS,
+  byTime,
+  isReactionOpen,
+  shiftDay,
+  type Chart,
+  type Day,
+  type Entry,
+  type Instant,
+  type OpenReaction,
+} from '@smidgen/core';
 import { LOG_PAGES, MEDICATIONS_PAGE, PLAN_PAGE, STANDING_PAGES } from './disk/names';
 import type { PatientFile } from './disk/patient-file';
 import { entriesOf } from './disk/stored-record';
 
-export interface ChartConditions extends Pick<Chart, 'unlockedSince' | 'reactionOpen'> {
+interface ChartConditions {
   today: Day;
+  unlockedSince: Instant | null;
+  openReaction: OpenReaction | null;
 }
 
 /** Reads all that the rules need today and no more. Null if the file lacks the patient. */
 export async function readChart(
   file: PatientFile,
-  { today, unlockedSince, reactionOpen }: ChartConditions,
+  { today, unlockedSince, openReaction }: ChartConditions,
 ): Promise<Chart | null> {
   const pages = await file.read([PLAN_PAGE, MEDICATIONS_PAGE]);
   const records = pages.flatMap((page) => [...page.values()]).map(({ record }) => record);
@@ -19,15 +31,16 @@ export async function readChart(
 
   const standing = await file.read(file.pageNames(STANDING_PAGES));
   const recent = await readRecentEntries(file, today);
+  const entries = [...standing.flatMap(entriesOf), ...recent].sort(byTime);
   return {
     patient,
     standardPlan: records.find((record) => record.type === 'standardPlan')?.data ?? null,
     clinicPlan: records.find((record) => record.type === 'clinicPlan')?.data ?? null,
     ownMedications: withoutRemoved(records.filter((record) => record.type === 'medication')),
     reminders: withoutRemoved(records.filter((record) => record.type === 'reminder')),
-    entries: [...standing.flatMap(entriesOf), ...recent].sort(byTime),
+    entries,
     unlockedSince,
-    reactionOpen,
+    reactionOpen: isReactionOpen(openReaction, entries),
   };
 }
 
@@ -46,7 +59,7 @@ async function readRecentEntries(file: PatientFile, today: Day): Promise<Entry[]
   return recent;
 }
 
-function withoutRemoved<Data extends { removedAt: string | null }>(
+function withoutRemoved<Data extends { removedAt: Instant | null }>(
   records: { data: Data }[],
 ): Data[] {
   return records.map(({ data }) => data).filter(({ removedAt }) => removedAt === null);

@@ -6,7 +6,7 @@ import type { Damage, PatientState, SyncStatus } from './app-state';
 import type { AccountFolder } from './disk/account-folder';
 import type { PatientFile } from './disk/patient-file';
 import { createQueue } from './queue';
-import { readChart, type ChartConditions } from './read-chart';
+import { readChart } from './read-chart';
 import type { StoreContext } from './store-context';
 
 /**
@@ -57,16 +57,14 @@ export class Session {
     const file = files.get(patientId);
     if (!file || progress.arrivingPatientIds.includes(patientId)) return null;
 
-    const conditions: ChartConditions = {
-      today: dayOf(now),
-      unlockedSince: accessAt(subscription, now).unlockedSince,
-      reactionOpen: Boolean(this.context.state.getState().locals[patientId]?.openReaction),
-    };
-    const inputs = { ...conditions, saveCount: file.saveCount };
+    const today = dayOf(now);
+    const { unlockedSince } = accessAt(subscription, now);
+    const openReaction = this.context.state.getState().locals[patientId]?.openReaction ?? null;
+    const inputs = [file.saveCount, today, unlockedSince, openReaction?.id];
     const last = this.charts.get(file);
     if (last && shallow(last.inputs, inputs)) return last.chart;
 
-    const chart = await readChart(file, conditions);
+    const chart = await readChart(file, { today, unlockedSince, openReaction });
     this.charts.set(file, { inputs, chart });
     return chart;
   }

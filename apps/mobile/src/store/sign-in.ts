@@ -28,8 +28,12 @@ export async function whileSignedIn<Result>(
 }
 
 async function obeyServer(context: StoreContext, session: Session, error: ApiError): Promise<void> {
-  if (error.failure === 'signed_out') await endSession(context, session, error.message);
-  if (error.failure === 'account_deleted') await eraseAccount(context, session, error.message);
+  const { failure, message } = error;
+  if (failure === 'account_deleted') await eraseAccount(context, session, message);
+
+  // Signing out would close the Reaction Guide, so it waits until the reaction has ended.
+  const isReactionOpen = context.state.getState().patients.some(({ chart }) => chart.reactionOpen);
+  if (failure === 'signed_out' && !isReactionOpen) await endSession(context, session, message);
 }
 
 export function beginSession(context: StoreContext, signedIn: SignedIn): Promise<Session> {

@@ -16,11 +16,16 @@ export function newsAmong(records: ServerRecord[], folder: AccountFolder): Store
 
 function replaces(theirs: StoredRecord, ours: StoredRecord | undefined): boolean {
   if (!ours) return true;
-  // The push settles this one, so that the server sees it and keeps whichever version loses.
-  if (ours.syncState !== 'synced') return false;
   if (theirs.record.revision < ours.record.revision) return false;
+  // A version that the server has not seen waits for the push, which keeps whichever one loses.
+  if (ours.syncState !== 'synced') return areSame(theirs.record.data, ours.record.data);
   // The phone's own pushes come back with the next pull, and need no second write.
-  return JSON.stringify(theirs) !== JSON.stringify(ours);
+  return !areSame(theirs, ours);
+}
+
+/** Both sides came out of the same schema, so their keys are in the same order. */
+function areSame(a: object, b: object): boolean {
+  return JSON.stringify(a) === JSON.stringify(b);
 }
 
 /**

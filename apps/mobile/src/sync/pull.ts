@@ -1,4 +1,4 @@
-import { patientIdOf, type PullResponse } from '@smidgen/core';
+import { instantOf, patientIdOf, type PullResponse } from '@smidgen/core';
 import type { AccountFolder } from '../store/disk/account-folder';
 import { PLAN_PAGE } from '../store/disk/names';
 import type { Session } from '../store/session';
@@ -60,7 +60,7 @@ function storeCursor(folder: AccountFolder, page: PullResponse, now: Date): Prom
   if (page.hasMore) return folder.saveProgress({ cursor });
   return folder.saveProgress({
     cursor,
-    completedAt: new Date(now).toISOString(),
+    completedAt: instantOf(now),
     arrivingPatientIds: [],
     refetchedKeys: folder.unreadableKeys(),
   });

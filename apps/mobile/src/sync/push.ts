@@ -10,25 +10,18 @@ import { asSynced } from './merge';
 /** Resolves to whether there was anything to send. */
 export async function push(session: Session): Promise<boolean> {
   const { folder, server } = session;
+  const deletions = folder.pendingDeletions();
+  for (const patientId of deletions) {
+    await server.deletePatient(patientId);
+    await session.write(() => folder.markDeleted(patientId, 'synced'));
+  }
+
   const pending = folder.unsynced().filter(({ syncState }) => syncState === 'pending');
   for (const batch of inBatches(pending.map(({ record }) => record))) {
     const results = await send(server, batch);
     await session.write(() => storeResults(folder, batch, results));
   }
-  return pending.length > 0;
-}
-
-export async function pushDeletions(session: Session): Promise<void> {
-  const { folder, server } = session;
-  for (const patientId of folder.pendingDeletions()) {
-    try {
-      await server.deletePatient(patientId);
-    } catch (error) {
-      const isAlreadyGone = error instanceof ApiError && error.status === 404;
-      if (!isAlreadyGone) throw error;
-    }
-    await session.write(() => folder.markDeleted(patientId, 'synced'));
-  }
+  return deletions.length + pending.length > 0;
 }
 
 async function send(server: AccountApi, batch: SyncRecord[]): Promise<PushResult[]> {

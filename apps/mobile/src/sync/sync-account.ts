@@ -2,7 +2,7 @@ import { SIGNED_IN } from '../store/disk/names';
 import type { Session } from '../store/session';
 import type { StoreContext } from '../store/store-context';
 import { pull } from './pull';
-import { push, pushDeletions } from './push';
+import { push } from './push';
 
 /** For each patient. Few enough that a save never waits long for its turn. */
 const MONTHS_PER_READ = 6;
@@ -16,7 +16,6 @@ export async function syncAccount(context: StoreContext, session: Session): Prom
     await pull(session, context.services);
   } finally {
     // Whatever stops the pull must not keep the log from the clinic.
-    await pushDeletions(session);
     pushed = await push(session);
   }
   // Moves the cursor past what was pushed, so that a server that loses it is noticed too.

@@ -1,5 +1,6 @@
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import type { Change, Instant } from '../model';
+import { instantOf } from '../time';
 import type { SubscriptionState } from '../wire';
 import { hasLapsed, lapsesAt, type KnownSubscription } from './known-subscription';
 
@@ -53,7 +54,7 @@ function unlockedSince({ subscription, confirmedAt, lapseEndedAt }: KnownSubscri
 function warningAt(known: KnownSubscription, now: Date): AccessWarning | null {
   const lapse = lapsesAt(known);
   if (known.lastCallFailed && lapse <= addHours(now, LAPSE_WARNING_HOURS)) {
-    return { kind: 'unconfirmed', endsAt: lapse.toISOString() };
+    return { kind: 'unconfirmed', endsAt: instantOf(lapse) };
   }
 
   const { state, renewsAt } = known.subscription;

@@ -1,6 +1,7 @@
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { z } from 'zod';
 import { instantSchema } from '../model';
+import { instantOf } from '../time';
 import { subscriptionSchema, type Subscription } from '../wire';
 
 const HOLDS_FOR_HOURS = 3 * 24;
@@ -29,7 +30,7 @@ export function confirmSubscription(
   subscription: Subscription,
   now: Date,
 ): KnownSubscription {
-  const confirmedAt = new Date(now).toISOString();
+  const confirmedAt = instantOf(now);
   const confirmed = { subscription, confirmedAt, lastCallFailed: false };
   if (previous && hasLapsed(previous, now)) return { ...confirmed, lapseEndedAt: confirmedAt };
 

@@ -67,11 +67,11 @@ export function createRecordActions(context: StoreContext): RecordActions {
 
     recordMissedDays: () =>
       write(async (session, now) => {
-        // A day that cannot be read is not a day without a dose.
-        if (session.damage === 'refetching') return DONE;
         for (const patientId of session.folder.files.keys()) {
           const chart = await session.chartOf(patientId, now);
-          if (chart) await carryOut(session, patientId, recordMissedDays(chart, now), now);
+          // A day that could not be read is not a day without a dose.
+          if (!chart || session.damage === 'refetching') continue;
+          await carryOut(session, patientId, recordMissedDays(chart, now), now);
         }
         return DONE;
       }),

@@ -1,5 +1,6 @@
 import {
   confirmSubscription,
+  refuse,
   type BillingPlan,
   type Subscription,
   type SubscriptionChange,
@@ -16,6 +17,8 @@ export interface SubscriptionActions {
   manageSubscription: (change: SubscriptionChange) => Promise<Outcome>;
   restoreSubscription: () => Promise<Outcome>;
 }
+
+const NOTHING_TO_RESTORE = refuse('There’s no current subscription to restore.');
 
 export function createSubscriptionActions(context: StoreContext): SubscriptionActions {
   const { billing, clock } = context.services;
@@ -56,7 +59,10 @@ export function createSubscriptionActions(context: StoreContext): SubscriptionAc
     refreshSubscription: () => whileSignedIn(context, refresh),
     startTrial: (plan) => change(() => billing.startTrial(plan)),
     manageSubscription: (request) => change(() => billing.manage(request)),
-    restoreSubscription: () => change(() => billing.restore()),
+    async restoreSubscription() {
+      const outcome = await change(() => billing.restore());
+      return outcome.ok && context.state.getState().access.locked ? NOTHING_TO_RESTORE : outcome;
+    },
   };
 }
 

@@ -1,0 +1,187 @@
+import { doseGate, refuse, saveEntries, startReaction } from '@smidgen/core';
+import {
+  MAYA_ID,
+  aChart,
+  aStandardPlan,
+  dailyDoses,
+  sampleId,
+  takenAt,
+} from '@smidgen/dev/samples';
+import { subDays } from 'date-fns';
+import { describe, expect, test, vi } from 'vitest';
+import { NOW, aFamily, atEveryKillPoint } from './harness';
+
+const YESTERDAY = subDays(NOW, 1);
+
+function upDose(phone) {
+  const changes = [
+    { type: 'standardPlan', data: aStandardPlan({ stepId: 'standard-5' }) },
+    { type: 'entry', data: takenAt(NOW) },
+  ];
+  return phone.actions.record(MAYA_ID, () => ({ ok: true, changes }));
+}
+
+test('three saves at once each decide on what the one before stored', async () => {
+  const { phone } = await aFamily();
+  const oneADay = (chart) =>
+    doseGate(chart, NOW).kind === 'open' ? saveEntries(takenAt(NOW)) : refuse('Already logged');
+
+  await Promise.all([1, 2, 3].map(() => phone.actions.record(MAYA_ID, oneADay)));
+
+  expect(phone.log).toHaveLength(1);
+});
+
+test('a record that breaks its schema is refused before it can spoil its month', async () => {
+  const { phone } = await aFamily();
+
+  const outcome = await phone.save(takenAt(NOW, { takenMg: 0 }));
+
+  expect(outcome).toMatchObject({ ok: false, message: 'The amount must be more than zero.' });
+});
+
+test('a new step and its dose are stored together or not at all, wherever the app is killed', async () => {
+  const { syncedPhone } = await aFamily();
+
+  await atEveryKillPoint(async (writes) => {
+    const phone = await syncedPhone();
+    phone.killAfterWrites(writes);
+    const { ok } = await upDose(phone);
+    const { wasKilled } = phone;
+
+    await phone.restart();
+    expect(phone.chart.standardPlan.stepId).toBe(ok ? 'standard-5' : 'standard-4');
+    expect(phone.log).toHaveLength(ok ? 1 : 0);
+    return wasKilled;
+  });
+});
+
+test('a half-done save does not undo an edit made after the restart', async () => {
+  const { phone } = await aFamily();
+  phone.killAfterWrites(1);
+  await upDose(phone);
+  await phone.restart();
+
+  await phone.save({ ...phone.log[0], note: 'Edited' });
+  await phone.restart();
+
+  expect(phone.log).toMatchObject([{ note: 'Edited' }]);
+});
+
+describe('on a full disk', () => {
+  test('a dose is refused in plain words, and does not show as saved', async () => {
+    const { phone } = await aFamily();
+    phone.storage.failWrites = /./;
+
+    const outcome = await phone.save(takenAt(NOW));
+
+    expect(outcome.message).toMatch(/storage may be full/);
+    expect(phone.log).toEqual([]);
+  });
+
+  test('a reaction can still be opened', async () => {
+    const { phone } = await aFamily();
+    phone.storage.failWrites = /./;
+    const openReaction = startReaction({ now: NOW, newId: sampleId });
+
+    const outcome = await phone.actions.setPatientLocal(MAYA_ID, { openReaction });
+
+    expect(outcome.ok).toBe(false);
+    expect(phone.chart.reactionOpen).toBe(true);
+  });
+
+  test('a page that could not be stored is pulled again', async () => {
+    const { phone, writeOnServer } = await aFamily();
+    await writeOnServer({ type: 'entry', data: takenAt(NOW) });
+    phone.storage.failWrites = /log/;
+    await phone.sync();
+
+    phone.storage.failWrites = null;
+    await phone.sync();
+
+    expect(phone.log).toHaveLength(1);
+  });
+});
+
+describe.each([
+  ['cut short', '{"version":1,"data":[{"rec'],
+  ['of the wrong shape', '{"version":1,"data":[{}]}'],
+  ['from a later version of the app', '{"version":2,"data":[]}'],
+])('with this month’s value %s', (_, spoiled) => {
+  const entries = dailyDoses(30, YESTERDAY);
+
+  async function spoiledPhone() {
+    const { phone } = await aFamily({ charts: [aChart({ entries })] });
+    const key = [...phone.storage.values.keys()].find((name) => name.endsWith('log/2027-01'));
+    phone.storage.values.set(key, spoiled);
+    await phone.restart();
+    return { phone, key };
+  }
+
+  test('the damage is reported, and its days are not recorded as missed', async () => {
+    const { phone } = await spoiledPhone();
+
+    expect(phone.state.sync).toMatchObject({ damage: 'refetching', pendingCount: 0 });
+  });
+
+  test('today’s dose is saved, and the value is left as it was', async () => {
+    const { phone, key } = await spoiledPhone();
+    const dose = takenAt(NOW);
+
+    await phone.save(dose);
+    await phone.restart();
+
+    expect(phone.log).toContainEqual(dose);
+    expect(phone.storage.values.get(key)).toBe(spoiled);
+  });
+
+  test('the month comes back from the server, and stays', async () => {
+    const { phone } = await spoiledPhone();
+
+    await phone.sync();
+    await phone.restart({ online: false });
+
+    expect(phone.log).toEqual(entries);
+    expect(phone.state.sync.damage).toBe('refetched');
+  });
+});
+
+test('an unsynced edit in a month that failed to read once is sent when it reads again', async () => {
+  const dose = takenAt(NOW);
+  const { phone, serverLog } = await aFamily({ charts: [aChart({ entries: [dose] })] });
+  await phone.save({ ...dose, note: 'Unsynced' });
+  phone.storage.failReads = /2027-01$/;
+  await phone.restart();
+  await phone.sync();
+
+  phone.storage.failReads = null;
+  await phone.restart();
+  await phone.sync();
+
+  expect(await serverLog()).toMatchObject([{ note: 'Unsynced' }]);
+});
+
+test('whichever one key is spoiled, a sync makes the chart whole again', async () => {
+  const { phone, syncedPhone } = await aFamily({
+    charts: [aChart({ entries: dailyDoses(10, YESTERDAY) })],
+  });
+
+  for (const key of phone.storage.values.keys()) {
+    const spoiled = await syncedPhone();
+    spoiled.storage.values.set(key, 'spoiled');
+    await spoiled.restart();
+    await spoiled.actions.syncNow();
+
+    expect(spoiled.chart, key).toEqual(phone.chart);
+  }
+});
+
+test('storage that cannot be listed is not taken for a fresh install', async () => {
+  const { phone } = await aFamily();
+  vi.spyOn(phone.storage, 'keys').mockRejectedValueOnce(new Error('Database is locked'));
+
+  await phone.restart();
+  expect(phone.state.storage).toBe('unreadable');
+
+  await phone.store.open();
+  expect(await phone.sync()).toEqual({ ok: true });
+});
