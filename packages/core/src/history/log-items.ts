@@ -1,5 +1,5 @@
 import { doubleDoseDays, standingMissed } from '../dosing';
-import { byTime, type Entry, type EntryOf } from '../model';
+import { byTime, type Dose, type Entry, type EntryOf } from '../model';
 
 export type AddedNote = EntryOf<'added_note'>;
 
@@ -54,4 +54,12 @@ function groupNotes(entries: Entry[]): Map<string, AddedNote[]> {
 export function byDayAndTime(a: Entry, b: Entry): number {
   if (a.day === b.day) return byTime(a, b);
   return a.day < b.day ? -1 : 1;
+}
+
+/** The dose that a reaction followed, unless it has since been removed or moved past it. */
+export function doseOfReaction(reaction: Entry, entries: Entry[]): Dose | undefined {
+  if (reaction.kind !== 'reaction') return undefined;
+  const dose = entries.find(({ id }) => id === reaction.doseEventId);
+  if (dose?.kind !== 'dose' || dose.removedAt) return undefined;
+  return dose.deviceTime <= reaction.deviceTime ? dose : undefined;
 }

@@ -1,0 +1,11 @@
+import { expect, test } from 'vitest';
+import { entrySchema } from '../model';
+import { LOG_FILTERS, matchesFilter } from './log-filter';
+
+const LISTED_KINDS = entrySchema.options
+  .map((option) => option.shape.kind.value)
+  .filter((kind) => kind !== 'added_note');
+
+test.each(LISTED_KINDS)('a %s entry is found under All and one other filter', (kind) => {
+  expect(LOG_FILTERS.filter((filter) => matchesFilter({ kind }, filter))).toHaveLength(2);
+});
