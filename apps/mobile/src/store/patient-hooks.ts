@@ -44,10 +44,7 @@ export function useHistory(): History {
   const pages = useAppState((state) => patientIn(state, patientId)?.pages);
   const loading = useAppState((state) => patientIn(state, patientId)?.loading ?? false);
   const unreadable = useAppState((state) => state.sync.damage === 'refetching');
-  const entries = useMemo(
-    () => [...(pages?.values() ?? [])].flatMap(entriesOf).sort(byTime),
-    [pages],
-  );
+  const entries = useMemo(() => entriesOf(pages?.values() ?? []).sort(byTime), [pages]);
   return { entries, loading, unreadable };
 }
 

@@ -31,7 +31,7 @@ export async function readChart(
 
   const standing = await file.read(file.pageNames(STANDING_PAGES));
   const recent = await readRecentEntries(file, today);
-  const entries = [...standing.flatMap(entriesOf), ...recent].sort(byTime);
+  const entries = [...entriesOf(standing), ...recent].sort(byTime);
   return {
     patient,
     standardPlan: records.find((record) => record.type === 'standardPlan')?.data ?? null,
@@ -52,7 +52,7 @@ async function readRecentEntries(file: PatientFile, today: Day): Promise<Entry[]
 
   const recent: Entry[] = [];
   for (const name of file.pageNames(LOG_PAGES)) {
-    const month = (await file.read([name])).flatMap(entriesOf);
+    const month = entriesOf(await file.read([name]));
     recent.unshift(...month);
     if (month.some(isEarlierDose)) break;
   }

@@ -23,7 +23,8 @@ export class Disk {
     const disk = new Disk(storage);
     for (const key of await storage.keys()) {
       const name = key.replace(/\++$/, '');
-      disk.keysByName.set(name, [...disk.keysOf(name), key].sort());
+      const copies = disk.keysByName.get(name);
+      disk.keysByName.set(name, copies ? [...copies, key].sort() : [key]);
     }
     return disk;
   }

@@ -20,14 +20,17 @@ export class PatientFile {
   private readonly recordsByKey = new Map<string, StoredRecord>();
   private readonly unsyncedByKey = new Map<string, StoredRecord>();
   private readPages: ReadonlyMap<string, Page> = new Map();
+  /** Of all pages, read or not, with the latest month first. */
+  private names: string[];
   private pagesBehindJournal: string[] = [];
 
   constructor(disk: Disk, prefix: string) {
     this.disk = disk;
     this.pagesPrefix = `${prefix}records/`;
     this.journalName = `${prefix}journal`;
-    const names = disk.names(this.pagesPrefix);
-    this.unreadPages = new Set(names.map((name) => name.slice(this.pagesPrefix.length)));
+    const stored = disk.names(this.pagesPrefix);
+    this.names = latestFirst(stored.map((name) => name.slice(this.pagesPrefix.length)));
+    this.unreadPages = new Set(this.names);
   }
 
   /** Takes up a save to several pages that the last run left half done. */
@@ -46,12 +49,11 @@ export class PatientFile {
 
   /** Latest month first, read or not. */
   pageNames(prefix: string): string[] {
-    const names = [...this.readPages.keys(), ...this.unreadPages];
-    return latestFirst(names.filter((name) => name.startsWith(prefix)));
+    return this.names.filter((name) => name.startsWith(prefix));
   }
 
   unreadPageNames(): string[] {
-    return latestFirst([...this.unreadPages]);
+    return this.names.filter((name) => this.unreadPages.has(name));
   }
 
   get isFullyRead(): boolean {
@@ -74,7 +76,7 @@ export class PatientFile {
     );
     for (const name of unread) this.unreadPages.delete(name);
     if (copies.length > 0) this.remember(this.latestVersions(copies.flat(2)));
-    return names.flatMap((name) => this.readPages.get(name) ?? []);
+    return names.map((name) => this.readPages.get(name)).filter((page) => page !== undefined);
   }
 
   /** Stores all of the records or none, whenever the app is killed. */
@@ -142,7 +144,13 @@ export class PatientFile {
   }
 
   private remember(records: StoredRecord[]): void {
-    this.readPages = new Map([...this.readPages, ...this.pagesWith(records)]);
+    const pages = new Map(this.readPages);
+    for (const [name, page] of this.pagesWith(records)) {
+      pages.set(name, page);
+      if (!this.names.includes(name)) this.names = latestFirst([...this.names, name]);
+    }
+    this.readPages = pages;
+
     for (const stored of records) {
       const key = recordKey(stored.record);
       this.recordsByKey.set(key, stored);

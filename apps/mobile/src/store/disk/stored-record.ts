@@ -29,6 +29,12 @@ export function asPending(stored: StoredRecord): StoredRecord {
   return { ...stored, syncState: 'pending', refusal: null };
 }
 
-export function entriesOf(page: Page): Entry[] {
-  return [...page.values()].flatMap(({ record }) => (record.type === 'entry' ? record.data : []));
+export function entriesOf(pages: Iterable<Page>): Entry[] {
+  const entries: Entry[] = [];
+  for (const page of pages) {
+    for (const { record } of page.values()) {
+      if (record.type === 'entry') entries.push(record.data);
+    }
+  }
+  return entries;
 }

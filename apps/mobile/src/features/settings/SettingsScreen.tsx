@@ -1,0 +1,68 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { DISCLAIMER, Group, Row, Screen } from '../../components';
+import { useServices } from '../../services/context';
+import { useFormats } from '../../services/use-formats';
+import { useNow } from '../../services/use-now';
+import { useAccess, useAccount, useActions, useSyncStatus } from '../../store';
+import { EmergencyNumberRow } from '../reaction/EmergencyNumberRow';
+import { stateLabel } from '../subscription/subscription-words';
+import { AppearanceRow } from './AppearanceRow';
+import { SignOutRow } from './SignOutRow';
+import { syncSummary } from './sync-words';
+
+export function SettingsScreen(): ReactElement {
+  const router = useRouter();
+  const { appVersion } = useServices();
+  const { syncNow } = useActions();
+  const account = useAccount();
+  const access = useAccess();
+  const sync = syncSummary(useSyncStatus(), useFormats(), useNow());
+
+  return (
+    <Screen title="Settings" onRefresh={syncNow}>
+      <Group label="Account">
+        <Row icon="person-outline" title="Signed in" subtitle={account?.email} />
+        <Row
+          icon={access.locked ? 'lock-closed-outline' : 'ribbon-outline'}
+          tone={access.locked ? 'caution' : 'tint'}
+          title="Subscription"
+          subtitle={stateLabel(access)}
+          onPress={() => router.push('/subscription')}
+        />
+        <Row
+          icon="key-outline"
+          title="Change password"
+          onPress={() => router.push('/settings/password')}
+        />
+      </Group>
+
+      <Group label="This phone">
+        <EmergencyNumberRow />
+        <AppearanceRow />
+        <Row
+          icon={sync.icon}
+          tone={sync.tone}
+          title="Sync"
+          subtitle={sync.text}
+          onPress={() => router.push('/settings/sync')}
+        />
+      </Group>
+
+      <Group label="About">
+        <Row icon="information-circle-outline" title="Medical disclaimer" subtitle={DISCLAIMER} />
+        <Row icon="phone-portrait-outline" title="Version" subtitle={`Smidgen ${appVersion}`} />
+      </Group>
+
+      <Group>
+        <SignOutRow />
+        <Row
+          icon="trash-outline"
+          tone="danger"
+          title="Delete account"
+          onPress={() => router.push('/settings/delete-account')}
+        />
+      </Group>
+    </Screen>
+  );
+}

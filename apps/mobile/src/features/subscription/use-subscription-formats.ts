@@ -1,0 +1,22 @@
+import { dayOf, type BillingPlan, type Instant, type Subscription } from '@smidgen/core';
+import { useServices } from '../../services/context';
+import { useFormats } from '../../services/use-formats';
+
+const PERIODS: Record<BillingPlan, string> = { monthly: 'a month', yearly: 'a year' };
+
+interface SubscriptionFormats {
+  /** $4.99 a month */
+  price: (plan: BillingPlan) => string;
+  date: (instant: Instant) => string;
+}
+
+export function useSubscriptionFormats({ prices }: Subscription): SubscriptionFormats {
+  const { locale } = useServices().locale;
+  const formats = useFormats();
+  const money = new Intl.NumberFormat(locale, { style: 'currency', currency: prices.currency });
+
+  return {
+    price: (plan) => `${money.format(prices[plan])} ${PERIODS[plan]}`,
+    date: (instant) => formats.date(dayOf(new Date(instant))),
+  };
+}
