@@ -28,7 +28,7 @@ export interface EntryWords {
   details: string[];
 }
 
-const TIER_TONES: Record<TierLevel, EntryTone> = {
+export const TIER_TONES: Record<TierLevel, EntryTone> = {
   mild: 'caution',
   moderate: 'warning',
   severe: 'danger',

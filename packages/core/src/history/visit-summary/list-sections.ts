@@ -47,8 +47,8 @@ export function reactionsSection(items: LogItem[], formats: Formats): Html {
   }
 
   return listSection({
-    title: 'Latest reactions and their treatment',
-    items: items.filter(({ entry }) => entry.kind === 'reaction'),
+    title: 'Reactions and their treatment',
+    items: byImportance(items.filter(({ entry }) => entry.kind === 'reaction')),
     limit: MOST_REACTIONS,
     row: (item) => {
       const { label, tone, details } = describeEntry(item.entry, formats);
@@ -58,8 +58,8 @@ export function reactionsSection(items: LogItem[], formats: Formats): Html {
           ${formats.date(item.entry.day)}<br /><span class="quiet">${onset(item.entry)}</span>
         </td>
         <td class="second"><b class="${tone}">${label}</b><br />${warningsOf(item).join('. ')}</td>
-        <td><p class="two-lines">${symptoms}</p></td>
-        <td><p class="two-lines">${treatment.join('. ') || 'No treatment recorded'}</p></td>
+        <td class="symptoms"><p class="three-lines">${symptoms}</p></td>
+        <td><p class="three-lines">${treatment.join('. ') || 'No treatment recorded'}</p></td>
       </tr>`;
     },
   });
@@ -98,12 +98,18 @@ export function medicationsSection(medications: Medication[], formats: Formats):
         expiresOn && `Use by ${formats.date(expiresOn)}`,
       ];
       return html`<tr>
-        <td class="first">${name}</td>
-        <td class="second"><b>${medicationDoseText(medication)}</b></td>
-        <td>${details.filter(Boolean).join('. ')}</td>
+        <td class="medicine">${name}</td>
+        <td><b>${medicationDoseText(medication)}</b> · ${details.filter(Boolean).join(' · ')}</td>
       </tr>`;
     },
   });
+}
+
+/** The latest few, and then the serious ones, so that mild reactions never crowd those out. */
+function byImportance(reactions: LogItem[]): LogItem[] {
+  const latest = reactions.slice(0, MOST_REACTIONS - 1);
+  const serious = reactions.filter(({ entry }) => entry.kind === 'reaction' && entry.holdCause);
+  return [...new Set([...latest, ...serious, ...reactions])];
 }
 
 function warningsOf(item: LogItem): string[] {

@@ -76,15 +76,21 @@ export const STYLESHEET = html`<style>
     font-weight: bold;
   }
   .first {
-    width: 150px;
+    width: 145px;
   }
   .second {
-    width: 140px;
+    width: 125px;
   }
-  .two-lines {
+  .symptoms {
+    width: 160px;
+  }
+  .medicine {
+    width: 270px;
+  }
+  .three-lines {
     display: -webkit-box;
     -webkit-box-orient: vertical;
-    -webkit-line-clamp: 2;
+    -webkit-line-clamp: 3;
     white-space: normal;
   }
   .days {

@@ -73,6 +73,13 @@ test('a list that was cut short says so', () => {
   expect(textOf({ entries })).toContain('4 of 9 shown');
 });
 
+test('an older severe reaction is not crowded out by mild ones', () => {
+  const mild = Array.from({ length: 9 }, (_, index) => reactionAt(subDays(NOW, index)));
+  const severe = reactionAt(subDays(NOW, 30), { tier: 'severe' });
+
+  expect(textOf({ entries: [severe, ...mild] })).toContain('Severe reaction');
+});
+
 test('a hold is stated beside the step', () => {
   const entries = [reactionAt(at('06T19:22'), { tier: 'severe' })];
 
