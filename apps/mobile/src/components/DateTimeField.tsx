@@ -12,6 +12,7 @@ interface DateTimeFieldProps extends FieldProps, PickerProps {
   label: string;
   value: Date | null;
   placeholder?: string;
+  startOpen?: boolean;
 }
 
 export function DateTimeField({
@@ -21,11 +22,12 @@ export function DateTimeField({
   maximumDate,
   onChange,
   placeholder = mode === 'date' ? 'Choose a date' : 'Choose a time',
+  startOpen = false,
   ...field
 }: DateTimeFieldProps): ReactElement {
   const { clock, DateTimePicker } = useServices();
   const formats = useFormats();
-  const [open, setOpen] = useState(false);
+  const [open, setOpen] = useState(startOpen);
 
   function textOf(date: Date): string {
     if (mode === 'date') return formats.date(dayOf(date));

@@ -24,6 +24,7 @@ export { Screen, useRefreshControl } from './Screen';
 export { SegmentedChoice } from './SegmentedChoice';
 export { SelectField } from './SelectField';
 export { Sheet } from './Sheet';
+export { showRefusal } from './show-refusal';
 export { Empty, Failure, Loading } from './States';
 export { STATUS_LOOKS } from './status-looks';
 export { StatusBadge } from './StatusBadge';
