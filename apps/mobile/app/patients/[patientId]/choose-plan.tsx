@@ -1,0 +1,1 @@
+export { ChoosePlanScreen as default } from '../../../src/features/patients/ChoosePlanScreen';

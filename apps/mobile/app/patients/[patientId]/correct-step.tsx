@@ -1,0 +1,1 @@
+export { CorrectStepScreen as default } from '../../../src/features/patients/CorrectStepScreen';

@@ -1,0 +1,79 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  dayOf,
+  emptyPlanForm,
+  newPatient,
+  newStandardChart,
+  patientFormSchema,
+  planFormSchema,
+  type EpinephrineDevice,
+} from '@smidgen/core';
+import { useRouter } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { Button, ErrorNotice, Screen, showRefusal, useLeaveGuard } from '../../components';
+import { useServices } from '../../services/context';
+import { useNow } from '../../services/use-now';
+import { useActions } from '../../store';
+import { EpinephrinePicker } from '../medications/EpinephrinePicker';
+import { PatientFields } from './PatientFields';
+import { PlanFields } from './PlanFields';
+import { useClinicLink } from './use-clinic-link';
+
+export function AddPatientScreen(): ReactElement {
+  const router = useRouter();
+  const { clock, haptics, locale, newId } = useServices();
+  const { addPatient } = useActions();
+  const today = dayOf(useNow());
+  // One id for every try, so that a reply lost on the way can't lead to a second patient.
+  const [patientId] = useState(newId);
+  const [epinephrine, setEpinephrine] = useState<EpinephrineDevice | null>(null);
+  const form = useForm({
+    resolver: zodResolver(patientFormSchema(today, locale.decimalMark).and(planFormSchema(today))),
+    defaultValues: { ...emptyPlanForm(today), name: '', birthDate: '', weightKg: '' },
+  });
+  const mode = useWatch({ control: form.control, name: 'mode' });
+  const guard = useLeaveGuard(form.formState.isDirty);
+
+  function openPatient(): void {
+    haptics.success();
+    guard.release();
+    router.replace(`/patients/${patientId}`);
+  }
+
+  const link = useClinicLink({
+    onLinked: openPatient,
+    onRefused: (refusal) => showRefusal(form, refusal, ['code', 'birthDate']),
+  });
+
+  const submit = form.handleSubmit(async (values) => {
+    const moment = { now: clock.now(), newId };
+    const patient = newPatient(patientId, values, moment.now);
+    if (values.mode === 'clinic') return link.begin(values.code, patient);
+
+    const outcome = await addPatient(newStandardChart(patient, values, epinephrine, moment));
+    if (outcome.ok) openPatient();
+    else showRefusal(form, outcome);
+  });
+
+  return (
+    <Screen
+      title="Add patient"
+      leading="close"
+      footer={
+        <>
+          <ErrorNotice message={form.formState.errors.root?.message} />
+          <Button label={mode === 'clinic' ? 'Find my clinic' : 'Save patient'} onPress={submit} />
+        </>
+      }
+    >
+      <FormProvider {...form}>
+        <PatientFields today={today} />
+        <PlanFields today={today} />
+      </FormProvider>
+      {mode === 'standard' && <EpinephrinePicker value={epinephrine} onChange={setEpinephrine} />}
+      {link.sheet}
+      {guard.sheet}
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import { countOf, dayOf, todayStatus, type Chart } from '@smidgen/core';
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { IconButton, Inline, Screen } from '../../components';
+import { useFormats } from '../../services/use-formats';
+import { useNow } from '../../services/use-now';
+import { useActions, useCharts } from '../../store';
+import { SyncBanner } from '../settings/SyncBanner';
+import { AccessBanner } from '../subscription/AccessBanner';
+import { AddPatientButton } from './AddPatientButton';
+import { NoPatients } from './NoPatients';
+import { PatientCard } from './PatientCard';
+import { ReactionButton } from './ReactionButton';
+import { SyncLine } from './SyncLine';
+
+function greeting(now: Date): string {
+  const hour = now.getHours();
+  if (hour >= 5 && hour < 12) return 'Good morning';
+  return hour >= 12 && hour < 17 ? 'Good afternoon' : 'Good evening';
+}
+
+function isDue(chart: Chart, now: Date): boolean {
+  return chart.unlockedSince !== null && todayStatus(chart, now) === 'due';
+}
+
+export function PatientListScreen(): ReactElement {
+  const router = useRouter();
+  const charts = useCharts();
+  const now = useNow();
+  const { syncNow } = useActions();
+  const date = useFormats().longDate(dayOf(now));
+  const dueCount = charts.filter((chart) => isDue(chart, now)).length;
+
+  return (
+    <Screen
+      leading="none"
+      title={greeting(now)}
+      subtitle={dueCount > 0 ? `${date} · ${countOf(dueCount, 'dose')}\u00a0due` : date}
+      actions={
+        <Inline>
+          <AddPatientButton />
+          <IconButton
+            icon="settings-outline"
+            label="Settings"
+            onPress={() => router.navigate('/settings')}
+          />
+        </Inline>
+      }
+      onRefresh={syncNow}
+      footer={<ReactionButton patients={charts.map(({ patient }) => patient)} />}
+    >
+      <AccessBanner />
+      <SyncBanner />
+      {charts.map((chart) => (
+        <PatientCard key={chart.patient.id} chart={chart} now={now} />
+      ))}
+      {charts.length === 0 ? <NoPatients /> : <SyncLine now={now} />}
+    </Screen>
+  );
+}

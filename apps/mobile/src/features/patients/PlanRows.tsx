@@ -1,0 +1,68 @@
+import { currentPlan, stepCorrectableUntil, stepName } from '@smidgen/core';
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Group, Row } from '../../components';
+import { useFormats } from '../../services/use-formats';
+import { useNow } from '../../services/use-now';
+import { useChart } from '../../store';
+import { UnlinkRow } from './UnlinkRow';
+
+/** Who sets the patient's plan, and the ways to change that. */
+export function PlanRows(): ReactElement {
+  const router = useRouter();
+  const formats = useFormats();
+  const now = useNow();
+  const chart = useChart();
+  const plan = currentPlan(chart);
+  const open = (page: string): void => router.navigate(`/patients/${chart.patient.id}/${page}`);
+
+  if (!plan) {
+    return (
+      <Group label="No plan">
+        <Row
+          icon="clipboard-outline"
+          tone="caution"
+          title="Choose a plan"
+          subtitle="Needed before the next dose"
+          onPress={() => open('choose-plan')}
+        />
+      </Group>
+    );
+  }
+
+  if (plan.clinic) {
+    return (
+      <Group label="Clinic mode">
+        <Row
+          icon="business-outline"
+          title={plan.clinic.name}
+          subtitle="Sets the plan and reads the log"
+        />
+        <UnlinkRow patient={chart.patient} clinicName={plan.clinic.name} />
+      </Group>
+    );
+  }
+
+  const step = `${stepName(plan.step.number)} · ${formats.amount(plan.step.doseMg)}`;
+  const correctableUntil = stepCorrectableUntil(chart, now);
+
+  return (
+    <Group label="Standard mode">
+      <Row icon="trending-up" title={step} subtitle="Up-doses and steps down are on the Plan tab" />
+      {correctableUntil && (
+        <Row
+          icon="create-outline"
+          title="Correct the step"
+          subtitle={`Possible until ${formats.when(correctableUntil, now)}`}
+          onPress={() => open('correct-step')}
+        />
+      )}
+      <Row
+        icon="link-outline"
+        title="Link to a clinic"
+        subtitle="With a code from your allergist"
+        onPress={() => open('choose-plan')}
+      />
+    </Group>
+  );
+}

@@ -1,0 +1,41 @@
+import type { Patient } from '@smidgen/core';
+import { useRouter } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { Avatar, Button, Group, Row, Sheet } from '../../components';
+
+/** Opens the Reaction Guide, and first asks for whom when there are several patients. */
+export function ReactionButton({ patients }: { patients: Patient[] }): ReactElement {
+  const router = useRouter();
+  const [asking, setAsking] = useState(false);
+
+  function openGuide(patient?: Patient): void {
+    setAsking(false);
+    router.navigate(patient ? `/patients/${patient.id}/reaction` : '/reaction');
+  }
+
+  return (
+    <>
+      <Button
+        label="Reaction"
+        variant="dangerTint"
+        size="guide"
+        icon="medkit"
+        onPress={() => (patients.length > 1 ? setAsking(true) : openGuide(patients[0]))}
+      />
+      <Sheet visible={asking} title="Who?" onClose={() => setAsking(false)}>
+        <Group>
+          {patients.map((patient) => (
+            <Row
+              key={patient.id}
+              title={patient.name}
+              leading={<Avatar name={patient.name} />}
+              accessibilityLabel={patient.name}
+              onPress={() => openGuide(patient)}
+            />
+          ))}
+          <Row title="Someone else" icon="person-outline" onPress={() => openGuide()} />
+        </Group>
+      </Sheet>
+    </>
+  );
+}
