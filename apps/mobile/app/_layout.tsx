@@ -1,0 +1,5 @@
+import { CrashScreen } from '../src/shell/CrashScreen';
+
+export { RootLayout as default } from '../src/shell/RootLayout';
+
+export const unstable_settings = { anchor: 'index', screenErrorBoundary: CrashScreen };
