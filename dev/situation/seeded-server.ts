@@ -2,14 +2,9 @@ import { signUp } from '@smidgen/api/src/services/accounts';
 import type { ServerChange } from '@smidgen/api/src/services/sync/write-as-server';
 import type { Entry, ServerRecord } from '@smidgen/core';
 import { addMonths } from 'date-fns';
-import {
-  recordsOfChart,
-  setSubscription,
-  storedEntries,
-  storedRecords,
-  writeRecords,
-} from '../local-api/seed';
+import { setSubscription, storedEntries, storedRecords, writeRecords } from '../local-api/seed';
 import { startMemoryServer, type MemoryServer } from '../memory-server';
+import { recordsOf } from '../samples';
 import { TEST_LOGIN, type Situation } from './situation';
 
 /** The in-memory server, holding the account of `TEST_LOGIN`. */
@@ -36,7 +31,7 @@ export async function startSeededServer(
   } else if (subscription !== 'none') {
     await setSubscription(services, account.id, subscription);
   }
-  await writeRecords(services, account.id, charts.flatMap(recordsOfChart));
+  await writeRecords(services, account.id, charts.flatMap(recordsOf));
 
   return {
     ...server,

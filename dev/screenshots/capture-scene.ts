@@ -1,0 +1,110 @@
+import { join } from 'node:path';
+import type { Browser, Page } from '@playwright/test';
+import { PREVIEW_KEYS } from '../preview/settings';
+import type { StaticPreview } from '../preview/static-preview';
+import { preparePhone } from '../situation/prepare-phone';
+import { startSeededServer } from '../situation/seeded-server';
+import { DEFAULT_NOW, type TestServices } from '../situation/situation';
+import { createMovableClock } from '../stand-ins/movable-clock';
+import { browserPhone } from './browser-phone';
+import type { Scene } from './scene';
+
+export interface Studio {
+  browser: Browser;
+  preview: StaticPreview;
+  outFolder: string;
+  viewport: { width: number; height: number };
+  textScale: number;
+  schemes: readonly ('light' | 'dark')[];
+}
+
+const SAFE_AREA = { top: 47, bottom: 34 };
+const STEP_TIMEOUT_MS = 15_000;
+const ANIMATION_MS = 400;
+
+export async function captureScene(scene: Scene, studio: Studio): Promise<void> {
+  const clock = createMovableClock(scene.now ?? DEFAULT_NOW, { frozen: true });
+  const server = await startSeededServer(scene, clock.now);
+  try {
+    const services = await preparePhone(scene, server, {
+      clock,
+      fetch,
+      DateTimePicker: () => null,
+    });
+    const page = await openPhone(services, server.url, studio);
+    await playAndCapture(scene, page, studio).finally(() => page.context().close());
+  } finally {
+    await server.close();
+  }
+}
+
+/** A browser page that takes over from the prepared phone. */
+async function openPhone(services: TestServices, apiUrl: string, studio: Studio): Promise<Page> {
+  const settings = {
+    apiUrl,
+    showPanel: false,
+    clockOffsetMs: services.clock.now().getTime() - Date.now(),
+    online: services.network.isOnline(),
+    notifications: services.notifier.permission,
+    billingFails: services.billing.failing,
+  };
+  const stored = (['storage', 'keychain'] as const).flatMap((place) =>
+    [...services[place].values].map(([key, value]) => ({ name: PREVIEW_KEYS[place] + key, value })),
+  );
+
+  const context = await studio.browser.newContext({
+    viewport: studio.viewport,
+    deviceScaleFactor: 2,
+    reducedMotion: 'reduce',
+    storageState: studio.preview.storageState(settings, stored),
+  });
+  context.setDefaultTimeout(STEP_TIMEOUT_MS);
+  const page = await context.newPage();
+  const devTools = await context.newCDPSession(page);
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA });
+  return page;
+}
+
+async function playAndCapture(scene: Scene, page: Page, studio: Studio): Promise<void> {
+  const capture = (suffix: string): Promise<unknown> =>
+    page.screenshot({ path: join(studio.outFolder, `${scene.name}-${suffix}.png`) });
+  const problems: string[] = [];
+  page.on('pageerror', (error) => problems.push(error.stack ?? error.message));
+
+  try {
+    await page.goto(studio.preview.url + (scene.path ?? '/'));
+    await page.getByRole('button').first().waitFor();
+    await scene.steps?.(browserPhone(page));
+
+    for (const colorScheme of studio.schemes) {
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(ANIMATION_MS);
+      if (studio.textScale !== 1) await page.evaluate(enlargeText, studio.textScale);
+      await capture(colorScheme);
+    }
+  } catch (error) {
+    problems.push(String(error));
+    await capture('failed');
+  }
+  if (problems.length > 0) throw new Error(problems.join('\n'));
+}
+
+/** Runs in the page. A browser has no text size setting that react-native-web would follow. */
+function enlargeText(scale: number): void {
+  const texts = document.querySelectorAll<HTMLElement>(
+    '[dir]:not([data-enlarged]), [dir] span:not([data-enlarged])',
+  );
+  const measured = [...texts].map((text) => {
+    const { fontFamily, fontSize, lineHeight } = getComputedStyle(text);
+    return { text, fontFamily, size: parseFloat(fontSize), line: parseFloat(lineHeight) };
+  });
+
+  for (const { text, fontFamily, size, line } of measured) {
+    if (fontFamily.includes('ionicons')) continue;
+    // The app lets titles grow by half at most.
+    const factor = size >= 22 ? Math.min(scale, 1.5) : scale;
+    text.dataset.enlarged = '';
+    text.style.fontSize = `${size * factor}px`;
+    text.style.lineHeight = `${line * factor}px`;
+  }
+}
