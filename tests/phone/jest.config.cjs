@@ -1,0 +1,28 @@
+const path = require('node:path');
+
+const rootDir = path.resolve(__dirname, '../..');
+const SOURCE_FILES = '\\.[jt]sx?$';
+
+function project(platform) {
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const [babelJest, babelOptions] = preset.transform[SOURCE_FILES];
+
+  return {
+    ...preset,
+    rootDir,
+    roots: ['<rootDir>/tests/phone'],
+    testMatch: ['**/*.test.{ts,tsx}'],
+    testEnvironment: '<rootDir>/tests/phone/harness/environment.cjs',
+    setupFilesAfterEnv: ['<rootDir>/tests/phone/harness/setup.ts'],
+    transform: {
+      ...preset.transform,
+      [SOURCE_FILES]: [babelJest, { ...babelOptions, presets: ['babel-preset-expo'] }],
+    },
+    transformIgnorePatterns: [
+      '/node_modules/(?!(@?react-native|@?expo|standard-navigation|gifted-charts-core))',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  };
+}
+
+module.exports = { rootDir, projects: [project('ios'), project('android')], testTimeout: 60_000 };
