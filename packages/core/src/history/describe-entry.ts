@@ -8,9 +8,8 @@ import type {
   EntryOf,
   Reaction,
   StepCopy,
-  TierLevel,
 } from '../model';
-import { OUTCOME_LABELS, TIER_LABELS, symptomsText } from '../reaction';
+import { OUTCOME_LABELS, TIER_LABELS, TIER_TONES, symptomsText } from '../reaction';
 import { countOf, type Formats } from '../time';
 
 /** Named as the theme's colours are. */
@@ -27,12 +26,6 @@ export interface EntryWords {
   /** All that the label leaves out, but for a dose's amounts, the flags and the notes. */
   details: string[];
 }
-
-export const TIER_TONES: Record<TierLevel, EntryTone> = {
-  mild: 'caution',
-  moderate: 'warning',
-  severe: 'danger',
-};
 
 const CLEARANCE_WORDS: Record<Clearance['basis'], string> = {
   clinic_release: 'Released by the clinic',

@@ -2,6 +2,7 @@ export * from './describe-entry';
 export * from './dose-chart';
 export * from './entry-actions';
 export * from './entry-flags';
+export * from './entry-times';
 export * from './export-file-name';
 export * from './log-csv';
 export * from './log-filter';
