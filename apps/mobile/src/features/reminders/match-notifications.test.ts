@@ -1,0 +1,60 @@
+import { aChart, aReminder, takenAt } from '@smidgen/dev/samples';
+import { createFakeNotifier } from '@smidgen/dev/stand-ins/fake-notifier';
+import { createMovableClock } from '@smidgen/dev/stand-ins/movable-clock';
+import { expect, test, vi } from 'vitest';
+import { matchNotifications } from './match-notifications';
+
+const today = (time: string) => new Date(`2027-01-07T${time}`);
+const chart = aChart({ reminders: [aReminder('19:00')] });
+
+/** Its clock never moves, so it fires nothing, like an Android phone that is running late. */
+async function notifierBookedAtNoon() {
+  const notifier = createFakeNotifier(createMovableClock(today('12:00'), { frozen: true }));
+  await matchNotifications(notifier, [chart], today('12:00'));
+  return notifier;
+}
+
+const timesOf = (notifier) => notifier.pending().map(({ time }) => time);
+
+test('a second run leaves the same notifications pending', async () => {
+  const notifier = await notifierBookedAtNoon();
+  const booked = notifier.pending();
+
+  await matchNotifications(notifier, [chart], today('12:05'));
+
+  expect(notifier.pending()).toEqual(booked);
+});
+
+test('an alert that the phone is late to show stays pending', async () => {
+  const notifier = await notifierBookedAtNoon();
+
+  await matchNotifications(notifier, [chart], today('23:10'));
+
+  expect(timesOf(notifier)).toContainEqual(today('23:00'));
+});
+
+test('a late reminder is cancelled once the dose is logged', async () => {
+  const notifier = await notifierBookedAtNoon();
+  const dosed = { ...chart, entries: [takenAt(today('19:05'))] };
+
+  await matchNotifications(notifier, [dosed], today('19:05'));
+
+  expect(timesOf(notifier)).not.toContainEqual(today('19:00'));
+});
+
+test('a pending reminder gets new words when the log changes what it should say', async () => {
+  const notifier = await notifierBookedAtNoon();
+
+  await matchNotifications(notifier, [{ ...chart, reactionOpen: true }], today('12:05'));
+
+  expect(notifier.pending()[0]).toMatchObject({ title: 'Open Smidgen before Maya’s dose' });
+});
+
+test('one notification that the phone refuses does not stop the others', async () => {
+  const notifier = createFakeNotifier(createMovableClock(today('12:00'), { frozen: true }));
+  vi.spyOn(notifier, 'schedule').mockRejectedValueOnce(new Error('The time has passed'));
+
+  await matchNotifications(notifier, [chart], today('12:00'));
+
+  expect(timesOf(notifier)).toContainEqual(today('23:00'));
+});

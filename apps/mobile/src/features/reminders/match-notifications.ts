@@ -1,0 +1,31 @@
+import { plannedNotifications, type Chart } from '@smidgen/core';
+import { subHours } from 'date-fns/subHours';
+import type { Notifier } from '../../services/notifier';
+
+/** How late Android can be without exact alarms. */
+const LATE_HOURS = 1;
+
+/** Makes the phone's pending notifications the ones that the rules plan. */
+export async function matchNotifications(
+  notifier: Notifier,
+  charts: Chart[],
+  now: Date,
+): Promise<void> {
+  const pendingIds = await notifier.pendingIds();
+  const planned = plannedNotifications(charts, now);
+
+  // One whose time has just come may not have been shown yet. It stays if it is still true.
+  const overdue = plannedNotifications(charts, subHours(now, LATE_HOURS)).filter(
+    ({ at }) => at <= now,
+  );
+  const wantedIds = [...overdue, ...planned].map(({ id }) => id);
+  const staleIds = pendingIds.filter((id) => !wantedIds.includes(id));
+
+  // One refusal must not hold up the others, and the next run tries it again.
+  await Promise.allSettled(staleIds.map((id) => notifier.cancel(id)));
+  // Pending ones are booked again: their words can change, and Android still lists the alarms
+  // that it dropped at a forced stop.
+  await Promise.allSettled(
+    planned.map(({ patientId, at, ...message }) => notifier.schedule(patientId, at, message)),
+  );
+}

@@ -1,0 +1,294 @@
+import { LIMITS } from '@smidgen/core';
+import { MAYA_ID, THEO, THEO_ID, aChart, aReminder, takenAt } from '@smidgen/dev/samples';
+import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { openApp } from './harness';
+
+const REMINDERS = `/patients/${MAYA_ID}/reminders`;
+const DENIED_BANNER = 'Reminders are off — enable in settings';
+
+const today = (time: string) => new Date(`2027-01-07T${time}`);
+const mayaAt = (...times: string[]) => aChart({ reminders: times.map((time) => aReminder(time)) });
+const theoAt = (time: string) => aChart({ patient: THEO, reminders: [aReminder(time)] });
+
+function pendingToday(app) {
+  return app.services.notifier
+    .pending()
+    .filter(({ time }) => time <= today('23:59'))
+    .map(({ patientId, kind, time }) => ({ patientId, kind, time }));
+}
+
+const bookings = (patientId: string, reminderTime: string, alertTime: string) => [
+  { patientId, kind: 'reminder', time: today(reminderTime) },
+  { patientId, kind: 'missed', time: today(alertTime) },
+];
+
+describe('the Reminders screen', () => {
+  test('acceptance check 12: with notifications denied, the banner shows', async () => {
+    const app = await openApp({ charts: [aChart()], notifications: 'denied' });
+
+    await app.press('Maya');
+    await app.press('Reminders');
+
+    expect(screen.getByText(DENIED_BANNER)).toBeVisible();
+  });
+
+  test('permission is asked there, and not before', async () => {
+    const app = await openApp({ charts: [aChart()], path: `/patients/${MAYA_ID}` });
+    expect(app.services.notifier.calls).toEqual([]);
+
+    await app.open(REMINDERS);
+
+    expect(app.services.notifier.calls).toEqual([{ name: 'requestPermission' }]);
+  });
+
+  test('the banner opens the phone’s settings', async () => {
+    const app = await openApp({ charts: [aChart()], path: REMINDERS, notifications: 'denied' });
+
+    await app.press(DENIED_BANNER);
+
+    expect(app.services.notifier.calls).toContainEqual({ name: 'openSettings' });
+  });
+
+  test('the banner clears on return from allowing notifications', async () => {
+    const app = await openApp({ charts: [aChart()], path: REMINDERS, notifications: 'denied' });
+
+    app.services.notifier.permission = 'granted';
+    await app.foreground();
+
+    expect(screen.queryByText(DENIED_BANNER)).toBeNull();
+  });
+
+  test('a reminder added offline is booked with its missed-dose alert', async () => {
+    const app = await openApp({ charts: [aChart()], path: REMINDERS, online: false });
+
+    await app.press('Add a reminder');
+    await app.pickDate('Time', today('19:15'));
+    await app.press('Save reminder');
+
+    expect(screen.getByText('Missed-dose alert at 11:15 PM')).toBeVisible();
+    expect(pendingToday(app)).toEqual(bookings(MAYA_ID, '19:15', '23:15'));
+  });
+
+  test('a moved reminder leaves nothing at its old time', async () => {
+    const app = await openApp({ now: today('12:00'), charts: [mayaAt('16:00')], path: REMINDERS });
+
+    await app.press('Edit the 4:00 PM reminder');
+    await app.pickDate('Time', today('18:00'));
+    await app.press('Save reminder');
+
+    expect(pendingToday(app)).toEqual(bookings(MAYA_ID, '18:00', '22:00'));
+  });
+
+  test('switching the only reminder off cancels everything', async () => {
+    const app = await openApp({ charts: [mayaAt('19:00')], path: REMINDERS });
+
+    await app.press('7:00 PM reminder');
+
+    expect(screen.getByText('Off')).toBeVisible();
+    expect(app.services.notifier.pending()).toEqual([]);
+  });
+
+  test('deleting the only reminder cancels everything', async () => {
+    const app = await openApp({ charts: [mayaAt('19:00')], path: REMINDERS });
+
+    await app.press('Edit the 7:00 PM reminder');
+    await app.press('Delete reminder');
+
+    expect(screen.getByText('No reminders yet')).toBeVisible();
+    expect(app.services.notifier.pending()).toEqual([]);
+  });
+
+  test('only the day’s last reminder shows a missed-dose alert', async () => {
+    await openApp({ charts: [mayaAt('19:00', '08:00')], path: REMINDERS });
+
+    expect(screen.getByText(/Missed-dose alert at/)).toHaveTextContent(/11:00 PM/);
+  });
+
+  test('a second reminder at the same time is refused', async () => {
+    const app = await openApp({ charts: [mayaAt('19:00')], path: REMINDERS });
+
+    await app.press('Add a reminder');
+    await app.pickDate('Time', today('19:00'));
+    await app.press('Save reminder');
+
+    expect(screen.getByText('There is already a reminder at that time.')).toBeVisible();
+  });
+
+  test('a thirteenth reminder is refused', async () => {
+    const times = Array.from({ length: LIMITS.remindersPerPatient }, (_, n) => `${10 + n}:30`);
+    const app = await openApp({ charts: [mayaAt(...times)], path: REMINDERS });
+
+    await app.press('Add a reminder');
+    await app.press('Save reminder');
+
+    expect(screen.getByText('A patient can have at most 12 reminders.')).toBeVisible();
+  });
+
+  test('a reminder that could not be stored keeps its time for another try', async () => {
+    const app = await openApp({ charts: [aChart()], path: REMINDERS });
+    await app.press('Add a reminder');
+    await app.pickDate('Time', today('19:15'));
+    app.services.storage.failWrites = /./;
+    await app.press('Save reminder');
+    expect(pendingToday(app)).toEqual([]);
+
+    app.services.storage.failWrites = null;
+    await app.press('Save reminder');
+
+    expect(pendingToday(app)).toEqual(bookings(MAYA_ID, '19:15', '23:15'));
+  });
+
+  test('the help for late reminders leads to the setting that matters on this phone', async () => {
+    const { button, call } = Platform.select({
+      android: { button: 'Open Alarms & reminders', call: 'openExactAlarmSettings' },
+      default: { button: 'Open Smidgen’s settings', call: 'openSettings' },
+    });
+    const app = await openApp({ charts: [aChart()], path: REMINDERS });
+
+    await app.press('Reminders arriving late?');
+    await app.press(button);
+
+    expect(app.services.notifier.calls).toContainEqual({ name: call });
+  });
+});
+
+describe('missed doses', () => {
+  test('acceptance check 6: a 19:00 reminder and no dose by 23:00 give a Missed event and an alert', async () => {
+    const app = await openApp({ charts: [aChart()] });
+    await app.press('Maya');
+    await app.press('Reminders');
+    await app.press('Add a reminder');
+    await app.pickDate('Time', today('19:00'));
+    await app.press('Save reminder');
+    await app.back();
+
+    await app.setTime(today('23:00'));
+
+    expect(app.services.notifier.fired.at(-1)).toMatchObject({
+      title: 'No dose was logged for Maya',
+      time: today('23:00'),
+    });
+    expect(screen.getAllByText(/^Missed/)[0]).toBeVisible();
+    expect(await app.serverEntries()).toMatchObject([{ kind: 'missed', day: '2027-01-07' }]);
+  });
+
+  test('at 22:59 only the reminder has fired, and the day is still Due', async () => {
+    const app = await openApp({ charts: [mayaAt('19:00')] });
+
+    await app.setTime(today('22:59'));
+
+    expect(app.services.notifier.fired).toMatchObject([{ kind: 'reminder' }]);
+    expect(screen.getByText(/^Due/)).toBeVisible();
+  });
+
+  test('the alert arrives with the app closed', async () => {
+    const app = await openApp({ charts: [mayaAt('19:00')] });
+
+    app.close();
+    await app.setTime(today('23:00'));
+
+    expect(app.services.notifier.fired).toMatchObject([{ kind: 'reminder' }, { kind: 'missed' }]);
+  });
+});
+
+describe('pending notifications', () => {
+  test('a dose from another phone cancels that patient’s notifications for today only', async () => {
+    const app = await openApp({ charts: [mayaAt('19:00'), theoAt('19:00')] });
+
+    await app.server.write({ type: 'entry', data: takenAt(today('18:20')) });
+    await app.reconnect();
+
+    expect(pendingToday(app)).toEqual(bookings(THEO_ID, '19:00', '23:00'));
+    expect(app.services.notifier.pending()).toContainEqual(
+      expect.objectContaining({ patientId: MAYA_ID, time: new Date('2027-01-08T19:00') }),
+    );
+  });
+
+  test('those that the phone dropped are booked again on foreground', async () => {
+    const app = await openApp({ charts: [mayaAt('19:00')], online: false });
+    const { notifier } = app.services;
+    await Promise.all(notifier.pending().map(({ id }) => notifier.cancel(id)));
+
+    await app.foreground();
+
+    expect(pendingToday(app)).toEqual(bookings(MAYA_ID, '19:00', '23:00'));
+  });
+
+  test('signing out cancels them all', async () => {
+    const app = await openApp({ charts: [mayaAt('19:00')], path: '/settings' });
+
+    await app.press('Sign out');
+    await app.press('Sign out');
+
+    expect(app.services.notifier.pending()).toEqual([]);
+  });
+
+  test('a start on which the storage cannot be opened cancels none', async () => {
+    const app = await openApp({ charts: [mayaAt('19:00')] });
+    app.services.storage.keys = () => Promise.reject(new Error('The database is locked'));
+
+    await app.restart();
+
+    expect(pendingToday(app)).toEqual(bookings(MAYA_ID, '19:00', '23:00'));
+  });
+});
+
+describe('a tap on a notification', () => {
+  const theosReminder = (app) =>
+    app.services.notifier.pending().find(({ patientId }) => patientId === THEO_ID);
+
+  test('opens its patient over another patient’s screen', async () => {
+    const app = await openApp({ charts: [mayaAt('19:00'), theoAt('19:00')], path: REMINDERS });
+
+    app.services.notifier.tap(theosReminder(app));
+    await app.settle();
+
+    expect(app.pathname()).toBe(`/patients/${THEO_ID}`);
+    expect(screen.getByRole('heading', { name: 'Theo' })).toBeVisible();
+  });
+
+  test('opens its patient from a cold start, with Patient List behind', async () => {
+    const app = await openApp({ charts: [mayaAt('19:00'), theoAt('19:00')] });
+    app.close();
+
+    app.services.notifier.tap(theosReminder(app));
+    await app.restart();
+
+    expect(app.pathname()).toBe(`/patients/${THEO_ID}`);
+    await app.back();
+    expect(app.pathname()).toBe('/');
+  });
+
+  test('goes nowhere for a patient who is no longer on the phone', async () => {
+    const app = await openApp({ charts: [aChart()], path: REMINDERS });
+
+    app.services.notifier.tap({ patientId: THEO_ID });
+    await app.settle();
+
+    expect(app.pathname()).toBe(REMINDERS);
+  });
+});
+
+describe('a change of time zone', () => {
+  test('reloads the app on foreground', async () => {
+    const app = await openApp({ charts: [aChart()] });
+
+    app.services.lifecycle.timeZoneChanged = true;
+    await app.foreground();
+
+    expect(app.services.lifecycle.reloadCount).toBe(1);
+  });
+
+  test('waits until the Reaction Guide is left', async () => {
+    const app = await openApp({ charts: [aChart()] });
+    await app.open(`/patients/${MAYA_ID}/reaction`);
+
+    app.services.lifecycle.timeZoneChanged = true;
+    await app.foreground();
+    expect(app.services.lifecycle.reloadCount).toBe(0);
+
+    await app.back();
+    expect(app.services.lifecycle.reloadCount).toBe(1);
+  });
+});
