@@ -1,7 +1,7 @@
 import type { Day, Medication } from '../model';
 import { dayOf, daysBetween } from '../time';
 
-const EXPIRY_WARNING_DAYS = 30;
+export const EXPIRY_WARNING_DAYS = 30;
 
 export interface ExpiryWarning {
   state: 'expiring' | 'expired';

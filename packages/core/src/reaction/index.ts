@@ -1,4 +1,5 @@
 export * from './action-plan-in-force';
+export * from './crew-summary';
 export * from './emergency-number';
 export * from './expiry';
 export * from './guide-steps';

@@ -13,6 +13,9 @@ export const TIER_LABELS: Record<TierLevel, string> = {
   severe: 'Severe',
 };
 
+/** Each tier's colour, by its name in the theme. */
+export const TIER_TONES = { mild: 'caution', moderate: 'warning', severe: 'danger' } as const;
+
 export const OUTCOME_LABELS: Record<ReactionOutcome, string> = {
   settled: 'Settled at home',
   called_clinic: 'Called the allergist',

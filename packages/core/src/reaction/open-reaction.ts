@@ -1,3 +1,4 @@
+import { addHours } from 'date-fns/addHours';
 import { addMinutes } from 'date-fns/addMinutes';
 import { z } from 'zod';
 import { SECOND_DOSE_MINUTES } from '../clinical';
@@ -16,6 +17,8 @@ import { instantOf } from '../time';
 import type { GuideStep } from './guide-steps';
 import type { Treatment } from './treatments';
 import { highestTier, triage } from './triage';
+
+const LEFT_OPEN_HOURS = 6;
 
 /** A reaction in progress. It stays on the phone until it is ended, and its id becomes the entry's. */
 export const openReactionSchema = z.object({
@@ -41,6 +44,12 @@ export function startReaction({ now, newId }: Moment): OpenReaction {
 /** The app can be killed between saving the entry and clearing the draft. Such a draft has ended. */
 export function isReactionOpen(draft: OpenReaction | null, entries: Entry[]): boolean {
   return draft !== null && !entries.some(({ id }) => id === draft.id);
+}
+
+/** So long ago that whoever opens the guide now may be facing a new reaction. */
+export function wasLeftOpen(open: OpenReaction, now: Date): boolean {
+  const lastTouched = open.actionsDone.at(-1)?.doneAt ?? open.startedAt;
+  return now >= addHours(lastTouched, LEFT_OPEN_HOURS);
 }
 
 export function tierOf(open: OpenReaction, plan: ActionPlan): TierLevel | null {

@@ -1,0 +1,1 @@
+export { ActionPlanScreen as default } from '../../../src/features/action-plan/ActionPlanScreen';

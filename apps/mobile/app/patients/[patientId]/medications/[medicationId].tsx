@@ -1,0 +1,1 @@
+export { MedicationFormScreen as default } from '../../../../src/features/medications/MedicationFormScreen';

@@ -1,0 +1,1 @@
+export { PastReactionScreen as default } from '../../../src/features/reaction/PastReactionScreen';

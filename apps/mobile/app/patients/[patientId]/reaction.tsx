@@ -1,0 +1,1 @@
+export { PatientGuideScreen as default } from '../../../src/features/reaction/PatientGuideScreen';

@@ -1,0 +1,1 @@
+export { StandardGuideScreen as default } from '../src/features/reaction/StandardGuideScreen';

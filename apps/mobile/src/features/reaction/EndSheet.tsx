@@ -1,0 +1,51 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { reactionEndingSchema, type ReactionEnding } from '@smidgen/core';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { Button, ErrorNotice, FormTextField, Sheet } from '../../components';
+import type { Outcome } from '../../store';
+import { OutcomeChoice } from './OutcomeChoice';
+import type { GuideExits } from './ReactionGuide';
+
+interface EndSheetProps extends GuideExits {
+  onSave: (ending: ReactionEnding) => Promise<Outcome>;
+  /** Left out once a step is done. */
+  onDiscard?: () => void;
+}
+
+export function EndSheet({ onSave, onDiscard, onStay, onLeave }: EndSheetProps): ReactElement {
+  const { control, handleSubmit, setError, formState } = useForm({
+    resolver: zodResolver(reactionEndingSchema),
+    defaultValues: { outcome: null, note: '' },
+  });
+  const { field: outcome } = useController({ control, name: 'outcome' });
+
+  async function save(ending: ReactionEnding): Promise<void> {
+    const saved = await onSave(ending);
+    if (!saved.ok) setError('root', { message: saved.message });
+  }
+
+  function discard(): void {
+    onDiscard?.();
+    onLeave();
+  }
+
+  return (
+    <Sheet visible title="End this reaction?" onClose={onStay}>
+      {onDiscard && (
+        <Button label="Discard, I was only looking" variant="dangerTint" onPress={discard} />
+      )}
+      <OutcomeChoice value={outcome.value} onChange={outcome.onChange} />
+      <FormTextField
+        control={control}
+        name="note"
+        label="Note (optional)"
+        placeholder="Anything the allergist should know"
+        multiline
+      />
+      <ErrorNotice message={formState.errors.root?.message} />
+      <Button label="Save reaction" size="guide" onPress={handleSubmit(save)} />
+      <Button label="Leave it open for now" variant="text" onPress={onLeave} />
+    </Sheet>
+  );
+}

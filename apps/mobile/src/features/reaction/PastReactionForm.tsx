@@ -1,0 +1,119 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  actionPlanInForce,
+  earliestReactionStart,
+  editReaction,
+  firstName,
+  holdCauseOf,
+  medicationsOf,
+  pastReactionSchema,
+  pastReactionTier,
+  recordPastReaction,
+  treatmentChoices,
+} from '@smidgen/core';
+import type { PastReaction, Reaction } from '@smidgen/core';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import {
+  Banner,
+  Button,
+  DateTimeField,
+  ErrorNotice,
+  FormTextField,
+  Screen,
+} from '../../components';
+import { useGoBack, useLeaveGuard, useToast } from '../../components';
+import { useServices } from '../../services/context';
+import { useNow } from '../../services/use-now';
+import { useActions, useChart } from '../../store';
+import { tierReason } from './guide-words';
+import { OutcomeChoice } from './OutcomeChoice';
+import { SymptomsField } from './SymptomsField';
+import { TreatmentList } from './TreatmentList';
+
+/** With `stored`, it edits that reaction. */
+export function PastReactionForm({ stored }: { stored?: Reaction }): ReactElement {
+  const chart = useChart();
+  const now = useNow();
+  const { haptics } = useServices();
+  const { record } = useActions();
+  const toast = useToast();
+  const goBack = useGoBack();
+
+  const { control, handleSubmit, setError, formState } = useForm({
+    resolver: zodResolver(pastReactionSchema),
+    defaultValues: formValues(stored, now),
+  });
+  const { field: startedAt } = useController({ control, name: 'startedAt' });
+  const { field: symptoms } = useController({ control, name: 'symptoms' });
+  const { field: actionsDone } = useController({ control, name: 'actionsDone' });
+  const { field: outcome } = useController({ control, name: 'outcome' });
+  const guard = useLeaveGuard(formState.isDirty);
+
+  const { plan } = actionPlanInForce(chart);
+  const tier = pastReactionTier(plan, symptoms.value, stored);
+  const holds = tier !== null && holdCauseOf({ tier, actionsDone: actionsDone.value }) !== null;
+
+  async function save(input: PastReaction): Promise<void> {
+    const saved = await record(chart.patient.id, (fresh, moment) =>
+      stored
+        ? editReaction(fresh, { ...input, entryId: stored.id }, moment)
+        : recordPastReaction(fresh, input, moment),
+    );
+    if (!saved.ok) return setError('root', { message: saved.message });
+    haptics.success();
+    toast('Reaction saved');
+    guard.release();
+    goBack();
+  }
+
+  return (
+    <Screen
+      title={stored ? 'Edit reaction' : 'Record a reaction'}
+      subtitle={firstName(chart.patient.name)}
+      footer={
+        <>
+          <ErrorNotice message={formState.errors.root?.message} />
+          <Button
+            label={tier ? `Save ${tier} reaction` : 'Save reaction'}
+            onPress={handleSubmit(save)}
+          />
+        </>
+      }
+    >
+      <DateTimeField
+        label="Started"
+        mode="datetime"
+        value={startedAt.value}
+        minimumDate={earliestReactionStart(now, stored)}
+        maximumDate={now}
+        onChange={startedAt.onChange}
+      />
+      <SymptomsField
+        plan={plan}
+        value={symptoms.value}
+        hint={tier ? tierReason(plan, symptoms.value, tier) : undefined}
+        onChange={symptoms.onChange}
+      />
+      <TreatmentList
+        choices={treatmentChoices(medicationsOf(chart), stored?.actionsDone ?? [])}
+        value={actionsDone.value}
+        startedAt={startedAt.value}
+        onChange={actionsDone.onChange}
+      />
+      <OutcomeChoice value={outcome.value} onChange={outcome.onChange} />
+      <FormTextField control={control} name="note" label="Note (optional)" multiline />
+      {holds && !stored?.holdCause && (
+        <Banner tone="caution" message="This puts dosing on hold until the allergist clears it." />
+      )}
+      {stored?.holdCause && <Banner message="Changing this reaction doesn’t lift its hold." />}
+      {guard.sheet}
+    </Screen>
+  );
+}
+
+function formValues(stored: Reaction | undefined, now: Date): PastReaction {
+  if (!stored) return { startedAt: now, symptoms: [], actionsDone: [], outcome: null, note: '' };
+  const { deviceTime, symptoms, actionsDone, outcome, note } = stored;
+  return { startedAt: new Date(deviceTime), symptoms, actionsDone, outcome, note };
+}

@@ -1,0 +1,56 @@
+import { TIER_LABELS, doseBefore, type Reaction } from '@smidgen/core';
+import type { ReactElement } from 'react';
+import { Banner, Button, Screen, useGoBack } from '../../components';
+import { useChart } from '../../store';
+import { ClinicNotice } from './ClinicNotice';
+import { guideSubtitle } from './guide-words';
+import { ReactionTimeline } from './ReactionTimeline';
+
+interface SavedViewProps {
+  reaction: Reaction;
+  onStartOver: () => void;
+}
+
+export function SavedView({ reaction, onStartOver }: SavedViewProps): ReactElement {
+  const chart = useChart();
+  const goBack = useGoBack();
+
+  return (
+    <Screen
+      title="Reaction saved"
+      subtitle={guideSubtitle(chart, TIER_LABELS[reaction.tier])}
+      leading="close"
+      footer={
+        <>
+          <Button
+            label="Symptoms are back"
+            variant="dangerTint"
+            size="guide"
+            icon="medkit"
+            onPress={onStartOver}
+          />
+          <Button label="Finish" size="guide" onPress={goBack} />
+        </>
+      }
+    >
+      {reaction.holdCause ? (
+        <Banner
+          large
+          tone="caution"
+          icon="pause-circle"
+          title="Dosing is on hold"
+          message="Give no more doses until the allergist says so. Keep watching: symptoms can come back."
+        />
+      ) : (
+        <Banner
+          large
+          tone="good"
+          title="It’s in the log"
+          message="Keep watching: symptoms can come back."
+        />
+      )}
+      <ReactionTimeline reaction={reaction} dose={doseBefore(chart.entries, reaction.deviceTime)} />
+      <ClinicNotice chart={chart} />
+    </Screen>
+  );
+}

@@ -1,0 +1,84 @@
+import { latestDose } from '@smidgen/core';
+import { SPACE } from '@smidgen/theme';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Button, DisclaimerLine, Inline, Screen } from '../../components';
+import { useFormats } from '../../services/use-formats';
+import { useNow } from '../../services/use-now';
+import { guideSubtitle } from './guide-words';
+import { SymptomPicker } from './SymptomPicker';
+import { useCall } from './use-call';
+import { useEmergencyNumber } from './use-emergency-number';
+import type { Guide } from './use-guide';
+
+interface SymptomsViewProps {
+  guide: Guide;
+  notice: ReactNode;
+  onClose: () => void;
+  onAlreadyOver?: () => void;
+}
+
+export function SymptomsView({
+  guide,
+  notice,
+  onClose,
+  onAlreadyOver,
+}: SymptomsViewProps): ReactElement {
+  const { chart, open, plan, tier } = guide;
+  const formats = useFormats();
+  const now = useNow();
+  const call = useCall();
+  const emergencyNumber = useEmergencyNumber();
+  const dose = latestDose(chart?.entries ?? [], now);
+
+  // Whoever comes back from this call should find the epinephrine step waiting.
+  function callAndShowSevereSteps(): void {
+    call(emergencyNumber);
+    guide.showSevereSteps();
+  }
+
+  return (
+    <Screen
+      title="What do you see?"
+      subtitle={guideSubtitle(chart, dose && `last dose ${formats.ago(dose.deviceTime, now)}`)}
+      leading="close"
+      onBack={onClose}
+      scroll={false}
+      footer={tier && <Button label="Show what to do" size="guide" onPress={guide.showSteps} />}
+    >
+      <Inline align="stretch" style={styles.shortcuts}>
+        <Button
+          label="Severe or not sure"
+          variant="danger"
+          size="guide"
+          icon="warning"
+          onPress={guide.showSevereSteps}
+          style={styles.severe}
+        />
+        <Button
+          label={`Call ${emergencyNumber}`}
+          variant="dangerTint"
+          size="guide"
+          icon="call"
+          onPress={callAndShowSevereSteps}
+          style={styles.call}
+        />
+      </Inline>
+      <ScrollView contentContainerStyle={styles.list}>
+        {notice}
+        <SymptomPicker plan={plan} picked={open?.symptoms ?? []} onToggle={guide.toggleSymptom} />
+        {!open && onAlreadyOver && (
+          <Button label="Record a reaction that is over" variant="text" onPress={onAlreadyOver} />
+        )}
+        <DisclaimerLine />
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  shortcuts: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.xs, paddingBottom: SPACE.sm },
+  severe: { flex: 1 },
+  call: { maxWidth: '45%' },
+  list: { gap: SPACE.lg, padding: SPACE.gutter, paddingTop: SPACE.sm },
+});

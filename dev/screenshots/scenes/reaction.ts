@@ -1,0 +1,120 @@
+import type { Chart } from '@smidgen/core';
+import { MAYA_ID, aChart, aClinicPlan, aMedication, dailyDoses } from '../../samples';
+import type { BrowserPhone } from '../browser-phone';
+import type { Scene } from '../scene';
+
+const now = new Date(2027, 0, 7, 19, 22);
+const entries = dailyDoses(5, new Date(2027, 0, 7, 19, 4));
+
+const injector = aMedication({ name: 'Auto-injector' });
+const cetirizine = aMedication({
+  kind: 'antihistamine',
+  name: 'Cetirizine',
+  dose: 5,
+  unit: 'mL',
+  route: 'oral',
+  strength: '1 mg/mL',
+});
+const inhaler = aMedication({
+  kind: 'inhaler',
+  name: 'Albuterol',
+  dose: 2,
+  unit: 'puff',
+  route: 'inhaled',
+  expiresOn: '2027-01-31',
+});
+
+const maya = aChart({
+  entries,
+  clinicPlan: aClinicPlan({ medications: [injector, cetirizine] }),
+  ownMedications: [inhaler, aMedication({ name: 'School injector', expiresOn: '2027-11-30' })],
+});
+
+const longNames = aChart({
+  entries,
+  patient: { name: 'Maximiliana-Wilhelmina-Alexandrina-Featherstonehaugh-Montagu' },
+  ownMedications: [
+    aMedication({ name: 'Epinephrine injection USP auto-injector junior, kitchen pack' }),
+  ],
+});
+
+function at(screen: string, chart: Chart = maya): Omit<Scene, 'name'> {
+  return { now, charts: [chart], path: `/patients/${MAYA_ID}/${screen}` };
+}
+
+function tapping(...names: string[]): (phone: BrowserPhone) => Promise<void> {
+  return async (phone) => {
+    for (const name of names) await phone.press(name);
+  };
+}
+
+const GIVE_EPINEPHRINE = ['Throat tightness', 'Done: Use epinephrine'];
+
+export const scenes: Scene[] = [
+  { name: 'guide-symptoms', ...at('reaction') },
+  { name: 'guide-symptoms-picked', ...at('reaction'), steps: tapping('Itchy mouth') },
+  {
+    name: 'guide-mild',
+    ...at('reaction'),
+    steps: tapping('Itchy mouth', 'Show what to do', 'Done: Stop the dose'),
+  },
+  { name: 'guide-moderate', ...at('reaction'), steps: tapping('A few hives', 'Show what to do') },
+  { name: 'guide-severe', ...at('reaction'), steps: tapping('Throat tightness') },
+  {
+    name: 'guide-severe-long-names',
+    ...at('reaction', longNames),
+    steps: tapping('Itchy skin', 'Mild nausea'),
+  },
+  { name: 'guide-timer', ...at('reaction'), steps: tapping(...GIVE_EPINEPHRINE) },
+  {
+    name: 'guide-second-dose',
+    ...at('reaction'),
+    prepare: ({ actions }) => {
+      const doneAt = new Date(2027, 0, 7, 19, 15).toISOString();
+      return actions.setPatientLocal(MAYA_ID, {
+        openReaction: {
+          id: 'open-reaction',
+          startedAt: doneAt,
+          symptoms: ['wheeze'],
+          tierReached: 'severe',
+          actionsDone: [
+            {
+              actionId: 'guide-epinephrine',
+              text: 'Gave epinephrine 0.15 mg',
+              medicationKind: 'epinephrine',
+              doneAt,
+            },
+          ],
+        },
+      });
+    },
+  },
+  {
+    name: 'guide-crew-summary',
+    ...at('reaction'),
+    steps: tapping(...GIVE_EPINEPHRINE, 'Summary for the ambulance crew'),
+  },
+  { name: 'guide-end', ...at('reaction'), steps: tapping('Wheeze', 'End and save') },
+  {
+    name: 'guide-saved',
+    ...at('reaction'),
+    steps: tapping(...GIVE_EPINEPHRINE, 'End and save', 'Went to hospital', 'Save reaction'),
+  },
+  {
+    name: 'guide-no-patient',
+    path: '/reaction',
+    signedIn: false,
+    disclaimerAccepted: true,
+    steps: tapping('Severe or not sure'),
+  },
+  {
+    name: 'past-reaction',
+    ...at('past-reaction'),
+    steps: tapping('Pick symptoms', 'A few hives', 'That’s all', 'Gave Cetirizine'),
+  },
+  { name: 'medications', ...at('medications') },
+  { name: 'medications-empty', ...at('medications', aChart()) },
+  { name: 'medications-add', ...at('medications/new', aChart()) },
+  { name: 'medications-errors', ...at('medications/new'), steps: tapping('Save medicine') },
+  { name: 'action-plan', ...at('action-plan') },
+];
