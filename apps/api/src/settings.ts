@@ -14,6 +14,8 @@ export interface AppSettings {
 export interface Settings extends AppSettings {
   databaseUrl: string;
   port: number;
+  /** Every interface if it is not set. */
+  host: string | undefined;
   smtpUrl: string;
   mailFrom: string;
   logLevel: 'info' | 'warn' | 'error';
@@ -27,11 +29,17 @@ const MAIL_ADDRESS = /[^\s<>@]+@[^\s<>@]+/;
 const set = (name: string, what: string): string => `Set ${name} to ${what}.`;
 
 function numberLike(pattern: RegExp, message: string): z.ZodType<number, string> {
-  return z.string().regex(pattern, message).transform(Number);
+  return z
+    .string()
+    .regex(pattern, message)
+    .transform((text) => Number(text.replace(',', '.')));
 }
 
 const priceIn = (name: string): z.ZodType<number, string> =>
-  numberLike(/^\d{1,7}(\.\d{1,2})?$/, set(name, 'a price with a decimal point, such as 4.99'));
+  numberLike(
+    /^\d{1,7}([.,]\d{1,2})?$/,
+    set(name, 'a price with no sign or thousands mark, such as 4.99'),
+  );
 
 const PORT_MESSAGE = set('PORT', 'a number up to 65535');
 
@@ -56,12 +64,15 @@ const environmentSchema = z.object({
   PORT: numberLike(/^\d+$/, PORT_MESSAGE)
     .refine((port) => port <= 65_535, PORT_MESSAGE)
     .default(3000),
+  LISTEN_HOST: z.string().optional(),
   TRUSTED_PROXIES: numberLike(
     /^\d$/,
     set('TRUSTED_PROXIES', 'the number of proxies in front of the server, such as 1'),
   ).default(0),
   LOG_LEVEL: z
-    .enum(['info', 'warn', 'error'], set('LOG_LEVEL', 'info, warn or error'))
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(['info', 'warn', 'error'], set('LOG_LEVEL', 'info, warn or error')))
     .default('info'),
   PRICE_CURRENCY: z
     .string()
@@ -96,6 +107,7 @@ export function readSettings(environment: Environment): Settings {
     mailFrom: values.MAIL_FROM,
     publicUrl: new URL(values.PUBLIC_URL).origin,
     port: values.PORT,
+    host: values.LISTEN_HOST,
     trustedProxies: values.TRUSTED_PROXIES,
     logLevel: values.LOG_LEVEL,
     prices: {

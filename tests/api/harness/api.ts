@@ -15,6 +15,7 @@ export const START = '2027-03-01T12:00:00.000Z';
 export interface TestApi extends LocalApi {
   /** On PostgreSQL only. */
   database: Database;
+  databaseUrl: string;
   /** In memory only. */
   memory: Memory;
   /** The server's clock, which stands still until a test moves it. */
@@ -28,6 +29,7 @@ function setUpDatabase(api: TestApi) {
   beforeAll(async () => {
     scratch = await createScratchDatabase();
     api.database = scratch.database;
+    api.databaseUrl = scratch.url;
   });
   afterEach(async () => {
     // One statement needs no order among the tables, and is far quicker than TRUNCATE.

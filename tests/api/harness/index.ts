@@ -1,3 +1,6 @@
 export * from './api';
+export * from './locks';
 export * from './phone';
+export * from './processes';
+export * from './samples';
 export * from './tables';

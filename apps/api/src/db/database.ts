@@ -1,7 +1,7 @@
 import { userInfo } from 'node:os';
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
-import { Client, defaults, Pool } from 'pg';
+import { Client, defaults, Pool, type PoolConfig } from 'pg';
 import { SetupError } from '../errors';
 import { describeError, type Logger } from '../logger';
 
@@ -10,7 +10,14 @@ export type Database = NodePgDatabase & { $client: Pool };
 export type Queryable = PgDatabase<NodePgQueryResultHKT>;
 
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
-const CONNECT_TIMEOUT_MS = 5000;
+
+const POOL_OPTIONS: PoolConfig = {
+  connectionTimeoutMillis: 5000,
+  // A machine can vanish without closing its connections. These free its locks and our pool.
+  idle_in_transaction_session_timeout: 30_000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+};
 
 /** A refusal at each of a host's addresses comes with a code and no message. */
 function reasonOf(error: unknown): string | undefined {
@@ -19,7 +26,7 @@ function reasonOf(error: unknown): string | undefined {
 
 /** Close it with `database.$client.end()`. */
 export async function openDatabase(url: string, logger: Logger): Promise<Database> {
-  const pool = new Pool({ connectionString: url, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
+  const pool = new Pool({ connectionString: url, ...POOL_OPTIONS });
 
   // An error event with no listener would end the process. The pool replaces the connection.
   const onLost = (error: Error): void =>
@@ -35,7 +42,7 @@ export async function openDatabase(url: string, logger: Logger): Promise<Databas
   } catch (error) {
     await pool.end();
     throw new SetupError(
-      `PostgreSQL did not answer (${reasonOf(error)}): start it, or correct DATABASE_URL.`,
+      `PostgreSQL could not be reached (${reasonOf(error)}): start it, or correct DATABASE_URL.`,
     );
   }
   return drizzle(pool, DRIZZLE_OPTIONS);

@@ -1,22 +1,25 @@
 import { createHash } from 'node:crypto';
-import {
-  entrySchema,
-  HOLD_CAUSES,
-  patientIdOf,
-  syncRecordSchema,
-  type Entry,
-  type Instant,
-  type SyncRecord,
-} from '@smidgen/core';
+import { HOLD_CAUSES, patientIdOf, type Entry, type Instant, type SyncRecord } from '@smidgen/core';
 import type { EntryVersion } from '../../repositories';
 
-/** Parsing puts the keys in one order, which PostgreSQL does not keep. */
-function contentOf(record: SyncRecord): string {
-  return JSON.stringify(syncRecordSchema.parse(record).data);
+function withSortedKeys(_key: string, value: unknown): unknown {
+  if (typeof value !== 'object' || value === null || Array.isArray(value)) return value;
+  return Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1)));
+}
+
+/** PostgreSQL does not keep the order of keys. */
+function contentOf(data: object): string {
+  return JSON.stringify(data, withSortedKeys);
 }
 
 export function saySame(a: SyncRecord, b: SyncRecord): boolean {
-  return contentOf(a) === contentOf(b);
+  return contentOf(a.data) === contentOf(b.data);
+}
+
+/** Without the hold, which the server may have raised since the phone first sent this version. */
+function fingerprintOf(entry: Entry): string {
+  const content = contentOf({ ...entry, holdCause: null });
+  return createHash('sha256').update(content).digest('base64url');
 }
 
 /** An edit may change what a record says, but not what it is or whose it is. */
@@ -51,10 +54,4 @@ export function mergeRecord(stored: SyncRecord, pushed: SyncRecord, now: Instant
   }
   const { revision, data } = loser;
   return { current, version: { revision, data, fingerprint: fingerprintOf(data), keptAt: now } };
-}
-
-/** Without the hold, which the server may have raised since the phone first sent this version. */
-function fingerprintOf(entry: Entry): string {
-  const content = JSON.stringify({ ...entrySchema.parse(entry), holdCause: null });
-  return createHash('sha256').update(content).digest('base64url');
 }

@@ -2,7 +2,7 @@ import type { PullResponse } from '@smidgen/core';
 import type { PullReport, SyncState } from '../../repositories';
 import type { Services } from '../services';
 
-export const PAGE_RECORDS = 500;
+const PAGE_RECORDS = 500;
 /** The time of the last sync is kept this coarsely, so that most pulls write nothing. */
 const REPORT_EVERY_MS = 60_000;
 
@@ -11,7 +11,7 @@ export interface PullRequest {
   timeZone?: string;
 }
 
-function cursorAt({ syncEpoch }: SyncState, counter: number): string {
+export function cursorAt({ syncEpoch }: SyncState, counter: number): string {
   return `${syncEpoch}.${counter}`;
 }
 

@@ -1,0 +1,1 @@
+export { buildApi as setup } from '@smidgen/dev/local-api/production';

@@ -1,0 +1,111 @@
+import { SignJWT, decodeJwt, UnsecuredJWT } from 'jose';
+import request from 'supertest';
+import { describe, expect, test } from 'vitest';
+import { maya, newPhone, phoneOf, post, secondPhone, setUpApi, STORAGES } from './harness';
+
+describe.each(STORAGES)('sessions, on %s', (storage) => {
+  const api = setUpApi(storage);
+  const refresh = ({ refreshToken }) => post(api, '/auth/refresh', { refreshToken });
+  const refreshed = async (tokens) => (await refresh(tokens).expect(200)).body;
+
+  test.each([
+    ['get', '/sync'],
+    ['post', '/sync'],
+    ['delete', `/patients/${maya.data.id}`],
+    ['post', '/account/accept-disclaimer'],
+    ['post', '/account/change-password'],
+    ['delete', '/account'],
+    ['get', '/subscription'],
+    ['post', '/subscription/trial'],
+    ['post', '/subscription/manage'],
+    ['post', '/subscription/restore'],
+  ])('%s %s needs a token', async (method, path) => {
+    const response = await request(api.url)[method](path).expect(401);
+
+    expect(response.body.code).toBe('signed_out');
+  });
+
+  test('an access token lasts 15 minutes', async () => {
+    const phone = await newPhone(api);
+
+    api.advance({ minutes: 14, seconds: 59 });
+    await phone.get('/sync').expect(200);
+    api.advance({ seconds: 1 });
+    await phone.get('/sync').expect(401);
+  });
+
+  test('a token that this server did not sign is refused', async () => {
+    const phone = await newPhone(api);
+    const claims = decodeJwt(phone.accessToken);
+    const unsigned = new UnsecuredJWT(claims).encode();
+    const foreign = await new SignJWT(claims)
+      .setProtectedHeader({ alg: 'HS256' })
+      .sign(Buffer.from('the secret of some other installation'));
+
+    for (const accessToken of [unsigned, foreign, phone.refreshToken]) {
+      await phoneOf(api, { ...phone, accessToken })
+        .get('/sync')
+        .expect(401);
+    }
+  });
+
+  test('a refresh weeks later gives new tokens that work', async () => {
+    const phone = await newPhone(api);
+    api.advance({ weeks: 6 });
+
+    const tokens = await refreshed(phone);
+
+    expect(tokens.refreshToken).not.toBe(phone.refreshToken);
+    await phoneOf(api, tokens).get('/sync').expect(200);
+  });
+
+  test('a refresh token whose reply was lost still works a day later', async () => {
+    const phone = await newPhone(api);
+    await refreshed(phone);
+    api.advance({ days: 1 });
+
+    const tokens = await refreshed(phone);
+
+    await refresh(tokens).expect(200);
+  });
+
+  test('a slow refresh that lands after its retry does not void the token that the phone got', async () => {
+    const phone = await newPhone(api);
+    const kept = await refreshed(phone);
+
+    await refreshed(phone);
+
+    await refresh(kept).expect(200);
+  });
+
+  test('reusing a token after its successor was used signs that phone out, and no other', async () => {
+    const phone = await newPhone(api);
+    const other = await secondPhone(api, phone);
+    const latest = await refreshed(await refreshed(phone));
+
+    await refresh(phone).expect(401);
+
+    await refresh(latest).expect(401);
+    await phoneOf(api, latest).get('/sync').expect(401);
+    await refresh(other).expect(200);
+  });
+
+  test('sign-out ends both tokens of that phone at once, and no other’s', async () => {
+    const phone = await newPhone(api);
+    const other = await secondPhone(api, phone);
+
+    await post(api, '/auth/sign-out', { refreshToken: phone.refreshToken }).expect(204);
+
+    await phone.get('/sync').expect(401);
+    await refresh(phone).expect(401);
+    await other.get('/sync').expect(200);
+  });
+
+  test('an unknown refresh token is refused', async () => {
+    await refresh({ refreshToken: 'never issued' }).expect(401);
+  });
+
+  test('sign-out with an unknown token is harmless', async () => {
+    await post(api, '/auth/sign-out', { refreshToken: 'never issued' }).expect(204);
+  });
+});
