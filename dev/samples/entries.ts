@@ -8,7 +8,7 @@ import {
   type Reaction,
   type StepCopy,
 } from '@smidgen/core';
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { ILLNESS_DEFERS, MAYA_ID, sampleId } from './plans';
 
 // Each entry is Maya's and takes its day and offset from the date's own zone.

@@ -1,6 +1,14 @@
 import { addHours } from 'date-fns/addHours';
 import { min } from 'date-fns/min';
-import { saveEntries, type Chart, type Day, type Decision, type Missed } from '../model';
+import {
+  byTime,
+  saveEntries,
+  type Chart,
+  type Day,
+  type Decision,
+  type EntryKind,
+  type Missed,
+} from '../model';
 import { dayOf, daysBetween, daysFromTo, instantOf, shiftDay, timeOnDay } from '../time';
 import { currentPlan, stepCopy } from './current-plan';
 import { dayStatuses } from './day-status';
@@ -30,14 +38,15 @@ function missedDeadline(chart: Chart, day: Day, now: Date): Date | null {
   return reminderDeadline(chart, day, now) ?? midnight;
 }
 
+function hasEntryOn({ entries }: Chart, day: Day, kinds: EntryKind[]): boolean {
+  return entries.some((it) => it.day === day && it.removedAt === null && kinds.includes(it.kind));
+}
+
 /** Whether the day, as the log stands, has no answer and no excuse at its deadline. */
 export function isMissedAt(chart: Chart, day: Day, deadline: Date): boolean {
   if (chart.unlockedSince === null || instantOf(deadline) <= chart.unlockedSince) return false;
 
-  const answered = chart.entries
-    .filter((entry) => entry.day === day && entry.removedAt === null)
-    .some(({ kind }) => kind === 'dose' || kind === 'deferral');
-  if (answered) return false;
+  if (hasEntryOn(chart, day, ['dose', 'deferral'])) return false;
 
   const then = chartAsOf(chart, deadline);
   if (activeDeferral(then, deadline) || activePause(then, deadline)) return false;
@@ -53,8 +62,10 @@ export function isMissedAt(chart: Chart, day: Day, deadline: Date): boolean {
  * Once the app has been used since, a change of reminders must not judge it again.
  */
 function wasAlreadyExcused(chart: Chart, day: Day, deadline: Date, now: Date): boolean {
+  if (day >= dayOf(now)) return false;
   const status = dayStatuses(chart, now)(day);
-  if (day === dayOf(now) || (status !== 'deferred' && status !== 'held')) return false;
+  if (status !== 'deferred' && status !== 'held') return false;
+
   const timesUsed = [
     ...chart.reminders.map(({ activeFrom }) => activeFrom),
     ...chart.entries.filter(({ author }) => author === 'family').map(({ createdAt }) => createdAt),
@@ -62,11 +73,23 @@ function wasAlreadyExcused(chart: Chart, day: Day, deadline: Date, now: Date): b
   return timesUsed.some((time) => time > instantOf(deadline) && time <= instantOf(now));
 }
 
+/** The entry that the day gets at its deadline, past or to come, unless the log changes first. */
+export function missedEntryFor(chart: Chart, day: Day, now: Date): Missed | null {
+  const plan = currentPlan(chart);
+  if (!plan || hasEntryOn(chart, day, ['dose', 'deferral', 'missed'])) return null;
+
+  const deadline = missedDeadline(chart, day, now);
+  if (!deadline || !isMissedAt(chart, day, deadline)) return null;
+  if (wasAlreadyExcused(chart, day, deadline, now)) return null;
+
+  // The same id on every phone and at every start, so that a day is Missed once.
+  const newId = (): string => `missed-${chart.patient.id}-${day}`;
+  const base = newEntryBase(chart.patient.id, { now, newId }, deadline);
+  return { ...base, kind: 'missed', day, createdAt: base.deviceTime, step: stepCopy(plan.step) };
+}
+
 /** The Missed entries that have fallen due and are not in the log yet. */
 export function newMissedEntries(chart: Chart, now: Date): Missed[] {
-  const plan = currentPlan(chart);
-  if (!plan) return [];
-
   // A deadline can pass after the next day's dose, and a dose can be deleted, so look back too.
   const restart = lastRestartDay(chart, now);
   const today = dayOf(now);
@@ -75,21 +98,11 @@ export function newMissedEntries(chart: Chart, now: Date): Missed[] {
     ...daysFromTo(shiftDay(today, -HOLD_AFTER_DAYS), today),
   ]);
 
-  return [...days].sort().flatMap((day): Missed[] => {
-    const isLogged = chart.entries.some((entry) => entry.kind === 'missed' && entry.day === day);
-    if (day > today || isLogged) return [];
-
-    const deadline = missedDeadline(chart, day, now);
-    if (!deadline || deadline > now || !isMissedAt(chart, day, deadline)) return [];
-    if (wasAlreadyExcused(chart, day, deadline, now)) return [];
-
-    // The same id on every phone and at every start, so that a day is Missed once.
-    const newId = (): string => `missed-${chart.patient.id}-${day}`;
-    const base = newEntryBase(chart.patient.id, { now, newId }, deadline);
-    return [
-      { ...base, kind: 'missed', day, createdAt: base.deviceTime, step: stepCopy(plan.step) },
-    ];
-  });
+  return [...days]
+    .filter((day) => day <= today)
+    .flatMap((day) => missedEntryFor(chart, day, now) ?? [])
+    .filter(({ deviceTime }) => deviceTime <= instantOf(now))
+    .sort(byTime);
 }
 
 export function recordMissedDays(chart: Chart, now: Date): Decision {

@@ -21,12 +21,17 @@ export function doseFormSchema(
     context.addIssue(parsed.message);
     return z.NEVER;
   });
-  return z.object({ amount: amount.pipe(amountMgSchema), givenAt: z.date(), note: noteSchema });
+  return z.object({
+    amount: amount.pipe(amountMgSchema),
+    givenAt: z.date().nullable(),
+    note: noteSchema,
+  });
 }
 
 export interface DoseFormValues {
   amount: string;
-  givenAt: Date;
+  /** Null for "now", which moves on with the clock until the dose is saved. */
+  givenAt: Date | null;
   note: string;
 }
 export type DoseFormResult = Omit<DoseFormValues, 'amount'> & { amount: number };

@@ -1,10 +1,13 @@
+import { clamp } from 'date-fns/clamp';
 import { differenceInHours } from 'date-fns/differenceInHours';
+import { min } from 'date-fns/min';
 import { subHours } from 'date-fns/subHours';
 import { refuse, type Chart, type Day, type DoseFlag, type Refusal } from '../model';
-import { inZoneOf } from '../time';
+import { inZoneOf, timeOnDay } from '../time';
 import { CONTACT_ALLERGIST, restriction, type Restriction } from './gate';
 import { chartAsOf, doseOn, entriesInForce } from './log';
 import { unacknowledgedMissedDays } from './missed-days';
+import { enabledReminders } from './reminders';
 import { MIN_HOURS_BETWEEN_DOSES, wasEaten } from './waits';
 
 /** How far back a dose may be dated. */
@@ -57,4 +60,12 @@ export function judgeDoseTime(
     default:
       return { ok: true, flags: spacing };
   }
+}
+
+/** A first guess at when an unlogged dose was given: at the day's last reminder, or at dinner. */
+export function likelyDoseTime(chart: Chart, day: Day, now: Date): Date {
+  const usualTime = timeOnDay(day, enabledReminders(chart).at(-1)?.timeOfDay ?? '18:00', now);
+  // An hour inside the limit, so that the guess is still allowed when the form is saved.
+  const earliest = min([subHours(now, BACKDATE_HOURS - 1), timeOnDay(day, '23:59', now)]);
+  return clamp(usualTime, { start: earliest, end: now });
 }

@@ -1,3 +1,4 @@
+export * from './aftercare';
 export * from './clearances';
 export * from './current-plan';
 export * from './day-status';
@@ -8,7 +9,7 @@ export {
   type DoseFormValues,
   type DoseInput,
 } from './dose-input';
-export { BACKDATE_HOURS } from './dose-time';
+export { BACKDATE_HOURS, likelyDoseTime } from './dose-time';
 export * from './editing';
 export * from './gate';
 export { HOLD_AFTER_DAYS, activeHold, activePause, type Hold } from './holds';

@@ -54,7 +54,7 @@ export function logDose(
   const gate = doseGate(chart, moment.now);
   if (gate.kind !== 'open') return refuseBlocked(gate.kind);
 
-  const result = resultInForce(input.check, gate.plan, moment.now);
+  const result = resultInForce(input.check, chart, moment.now);
   if (!result) return refuse(CHECK_EXPIRED);
   if (result.kind === 'defer') return refuseBlocked('deferred');
 
@@ -91,7 +91,7 @@ export function recordDeferral(chart: Chart, check: SafetyCheck | null, moment: 
   if (chart.unlockedSince === null) return refuseBlocked('locked');
   if (!plan) return refuseBlocked('no_plan');
 
-  const result = resultInForce(check, plan, moment.now);
+  const result = resultInForce(check, chart, moment.now);
   if (result?.kind !== 'defer') return refuse(CHECK_EXPIRED);
 
   return saveEntries({

@@ -1,8 +1,8 @@
-import { firstName, type Chart, type Day } from '../model';
+import { byTime, firstName, type Chart, type Day } from '../model';
 import { dayOf, daysFromTo, inZoneOf, shiftDay, timeOnDay } from '../time';
 import { currentPlan } from './current-plan';
-import { isMissedAt, newMissedEntries, reminderDeadline } from './deadlines';
-import { doseGate, type DoseGate } from './gate';
+import { isMissedAt, missedEntryFor, reminderDeadline } from './deadlines';
+import { doseGate } from './gate';
 import {
   deferralEndWords,
   missedWords,
@@ -28,17 +28,17 @@ export interface PlannedNotification extends NotificationWords {
 
 type Booking = Omit<PlannedNotification, 'id' | 'patientId'>;
 
-/** What the gate will answer at a later time, if nothing is logged before it. */
-function gateLater(chart: Chart, later: Date): DoseGate {
-  const entries = [...chart.entries, ...newMissedEntries(chart, later)];
-  return doseGate({ ...chart, entries }, later);
+/** The chart if nothing more is logged. Each Missed entry counts only once its time has come. */
+function withMissedDays(chart: Chart, days: Day[], now: Date): Chart {
+  const missed = days.flatMap((day) => missedEntryFor(chart, day, now) ?? []);
+  return { ...chart, entries: [...chart.entries, ...missed].sort(byTime) };
 }
 
 function doseReminders(chart: Chart, day: Day, now: Date): Booking[] {
   return enabledReminders(chart).flatMap(({ timeOfDay }): Booking[] => {
     const at = timeOnDay(day, timeOfDay, now);
     if (at <= now) return [];
-    const words = reminderWords(firstName(chart.patient.name), gateLater(chart, at));
+    const words = reminderWords(firstName(chart.patient.name), doseGate(chart, at));
     return words ? [{ kind: 'reminder', at, ...words }] : [];
   });
 }
@@ -48,7 +48,7 @@ function missedAlert(chart: Chart, day: Day, now: Date): Booking[] {
   if (!at || at <= now || !isMissedAt(chart, day, at)) return [];
 
   // After a dose just past midnight, an alert for the day before could prompt a second one.
-  const gate = gateLater(chart, at);
+  const gate = doseGate(chart, at);
   if (gate.kind === 'already_taken' || gate.kind === 'too_soon') return [];
   return [{ kind: 'missed', at, ...missedWords(firstName(chart.patient.name), gate) }];
 }
@@ -58,7 +58,7 @@ function deferralEndNotice(chart: Chart, now: Date): Booking[] {
   if (!deferral) return [];
 
   const at = inZoneOf(deferralEnd(deferral), now);
-  if (isAtNight(at) || gateLater(chart, at).kind !== 'open') return [];
+  if (isAtNight(at) || doseGate(chart, at).kind !== 'open') return [];
   return [{ kind: 'deferral_end', at, ...deferralEndWords(firstName(chart.patient.name)) }];
 }
 
@@ -72,10 +72,11 @@ function notificationsFor(chart: Chart, now: Date): PlannedNotification[] {
   // Yesterday's deadline can still be ahead, in the small hours.
   const today = dayOf(now);
   const days = daysFromTo(shiftDay(today, -1), shiftDay(today, DAYS_BOOKED_AHEAD));
+  const ahead = withMissedDays(chart, days, now);
   const bookings = [
-    ...days.flatMap((day) => doseReminders(chart, day, now)),
-    ...days.flatMap((day) => missedAlert(chart, day, now)),
-    ...deferralEndNotice(chart, now),
+    ...days.flatMap((day) => doseReminders(ahead, day, now)),
+    ...days.flatMap((day) => missedAlert(ahead, day, now)),
+    ...deferralEndNotice(ahead, now),
   ];
 
   const patientId = chart.patient.id;

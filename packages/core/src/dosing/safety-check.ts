@@ -6,13 +6,15 @@ import {
   daySchema,
   idSchema,
   instantSchema,
+  type Chart,
+  type Day,
   type DeferRule,
   type DosingRule,
   type ReduceRule,
   type Trigger,
 } from '../model';
 import { dayOf, instantOf } from '../time';
-import type { Plan } from './current-plan';
+import { currentPlan, type Plan } from './current-plan';
 
 const CHECK_LASTS_MINUTES = 30;
 
@@ -59,6 +61,8 @@ export const safetyCheckSchema = z.object({
   checkedAt: instantSchema,
   day: daySchema,
   planKey: z.string(),
+  /** How many deferrals the day had, deleted ones included. One more ends the check. */
+  deferralCount: z.int(),
   yesRuleIds: z.array(idSchema),
 });
 export type SafetyCheck = z.infer<typeof safetyCheckSchema>;
@@ -78,25 +82,37 @@ export function planKey(plan: Plan): string {
   return JSON.stringify([id, food, doseMg, route, rules]);
 }
 
+function deferralCount({ entries }: Chart, day: Day): number {
+  return entries.filter((entry) => entry.kind === 'deferral' && entry.day === day).length;
+}
+
 /** Null while any question has no answer. */
-export function completeCheck(plan: Plan, answers: SafetyAnswers, now: Date): SafetyCheck | null {
+export function completeCheck(chart: Chart, answers: SafetyAnswers, now: Date): SafetyCheck | null {
+  const plan = currentPlan(chart);
+  if (!plan) return null;
   const ruleIds = plan.protocol.rules.map(({ id }) => id);
   if (!ruleIds.every((id) => answers.has(id))) return null;
   return {
     checkedAt: instantOf(now),
     day: dayOf(now),
     planKey: planKey(plan),
+    deferralCount: deferralCount(chart, dayOf(now)),
     yesRuleIds: ruleIds.filter((id) => answers.get(id)),
   };
 }
 
-/** The check's result while it lasts: 30 minutes, and not past midnight or a change of plan. */
+/**
+ * The check's result while it lasts: 30 minutes, and not past midnight, a change of plan or
+ * a deferral recorded since.
+ */
 export function resultInForce(
   check: SafetyCheck | null,
-  plan: Plan,
+  chart: Chart,
   now: Date,
 ): SafetyResult | null {
-  if (!check || check.day !== dayOf(now) || check.planKey !== planKey(plan)) return null;
+  const plan = currentPlan(chart);
+  if (!check || !plan || check.day !== dayOf(now) || check.planKey !== planKey(plan)) return null;
+  if (check.deferralCount !== deferralCount(chart, check.day)) return null;
 
   // A screen's `now` can trail the check by up to a minute. More means the clock was set back.
   const isFresh =

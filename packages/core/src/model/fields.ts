@@ -15,8 +15,8 @@ export const daySchema = z.iso.date('Choose a real date.').refine(inKnownYears, 
 
 export const instantSchema = z.iso
   .datetime({ offset: true, error: 'Choose a real date and time.' })
-  .refine(inKnownYears, YEARS_MESSAGE)
-  .transform((text) => new Date(text).toISOString());
+  .transform((text) => new Date(text).toISOString())
+  .refine(inKnownYears, YEARS_MESSAGE);
 
 // PostgreSQL can store neither NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\uD800-\uDFFF]/u;

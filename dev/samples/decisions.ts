@@ -1,0 +1,33 @@
+import { byTime, type Change, type Chart, type Decision, type Moment } from '@smidgen/core';
+import { sampleId } from './plans';
+
+export function momentAt(now: Date): Moment {
+  return { now, newId: sampleId };
+}
+
+function put<Item extends { id: string }>(items: Item[], item: Item): Item[] {
+  return [...items.filter(({ id }) => id !== item.id), item];
+}
+
+const isKept = ({ removedAt }: { removedAt: string | null }): boolean => removedAt === null;
+
+function withChange(chart: Chart, { type, data }: Change): Chart {
+  switch (type) {
+    case 'patient':
+      return { ...chart, patient: data };
+    case 'standardPlan':
+      return { ...chart, standardPlan: data };
+    case 'medication':
+      return { ...chart, ownMedications: put(chart.ownMedications, data).filter(isKept) };
+    case 'reminder':
+      return { ...chart, reminders: put(chart.reminders, data).filter(isKept) };
+    case 'entry':
+      return { ...chart, entries: put(chart.entries, data).sort(byTime) };
+  }
+}
+
+/** The chart once a decision has been saved. It throws if the decision was a refusal. */
+export function saved(chart: Chart, decision: Decision): Chart {
+  if (!decision.ok) throw new Error(decision.message);
+  return decision.changes.reduce(withChange, chart);
+}

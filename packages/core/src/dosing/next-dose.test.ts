@@ -1,0 +1,25 @@
+import { aChart, aReminder, at, deferredAt, pausedAt, takenAt } from '@smidgen/dev/samples';
+import { expect, test } from 'vitest';
+import { nextDose } from './next-dose';
+
+const reminders = [aReminder('19:00')];
+const dosed = [takenAt(at('Thu 08:00'))];
+
+test.each([
+  ['today’s reminder', { reminders }, { kind: 'at', time: at('Thu 19:00') }],
+  ['today, with no reminder', {}, { kind: 'today' }],
+  [
+    'tomorrow’s reminder after a dose',
+    { reminders, entries: dosed },
+    { kind: 'at', time: at('Fri 19:00') },
+  ],
+  ['tomorrow, after a dose and with no reminder', { entries: dosed }, { kind: 'tomorrow' }],
+  [
+    'the end of a deferral',
+    { entries: [deferredAt(at('Thu 11:00'))] },
+    { kind: 'at', time: at('Fri 11:00') },
+  ],
+  ['unknown in a pause', { reminders, entries: [pausedAt(at('Thu 09:00'))] }, { kind: 'on_hold' }],
+])('the next dose is %s', (_, facts, expected) => {
+  expect(nextDose(aChart(facts), at('Thu 12:00'))).toEqual(expected);
+});
