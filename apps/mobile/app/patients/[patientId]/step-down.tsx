@@ -1,0 +1,1 @@
+export { StepDownScreen as default } from '../../../src/features/plan/StepDownScreen';

@@ -1,0 +1,1 @@
+export { UpDoseScreen as default } from '../../../src/features/plan/UpDoseScreen';

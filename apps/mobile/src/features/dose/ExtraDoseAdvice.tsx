@@ -1,0 +1,27 @@
+import { firstName } from '@smidgen/core';
+import type { ReactElement } from 'react';
+import { Banner, Button } from '../../components';
+import { useChart } from '../../store';
+import { CallClinicButton } from './CallClinicButton';
+import { useOpenPage } from './use-open-page';
+
+export function ExtraDoseAdvice({ title }: { title: string }): ReactElement {
+  const name = firstName(useChart().patient.name);
+  const open = useOpenPage();
+  return (
+    <Banner
+      large
+      tone="warning"
+      title={title}
+      message={`Call your allergist for advice. Watch ${name} closely, and keep epinephrine within reach.`}
+    >
+      <CallClinicButton variant="card" />
+      <Button
+        label="Open the Reaction Guide"
+        variant="card"
+        icon="medkit"
+        onPress={() => open('reaction')}
+      />
+    </Banner>
+  );
+}

@@ -1,0 +1,40 @@
+import { useRef, type ReactElement } from 'react';
+import {
+  useFormState,
+  type FieldPath,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
+import { showRefusal, useGoBack, useLeaveGuard } from '../../components';
+import type { Outcome } from '../../store';
+
+interface SaveAndLeave {
+  /** Leaves the screen once the save is done. A refusal keeps the form and shows in it. */
+  saveAndLeave: (save: () => Promise<Outcome>) => Promise<void>;
+  /** A refusal that belongs to no field. */
+  error: string | undefined;
+  /** Asks before what was typed is lost. Render it anywhere in the screen. */
+  leaveSheet: ReactElement;
+}
+
+export function useSaveAndLeave<Typed extends FieldValues, Parsed>(
+  form: UseFormReturn<Typed, unknown, Parsed>,
+  fields: FieldPath<Typed>[],
+): SaveAndLeave {
+  const { isDirty, errors } = useFormState({ control: form.control });
+  const guard = useLeaveGuard(isDirty);
+  const goBack = useGoBack();
+  // The button can still be tapped while the screen slides away.
+  const isSaved = useRef(false);
+
+  async function saveAndLeave(save: () => Promise<Outcome>): Promise<void> {
+    if (isSaved.current) return;
+    const outcome = await save();
+    if (!outcome.ok) return showRefusal(form, outcome, fields);
+    isSaved.current = true;
+    guard.release();
+    goBack();
+  }
+
+  return { saveAndLeave, error: errors.root?.message, leaveSheet: guard.sheet };
+}

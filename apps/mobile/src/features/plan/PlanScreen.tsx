@@ -1,0 +1,45 @@
+import { currentPlan } from '@smidgen/core';
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { DisclaimerLine, Group, Row, Screen } from '../../components';
+import { useActions, useChart } from '../../store';
+import { BeforeYouGive } from '../dose/BeforeYouGive';
+import { BlockBanner } from '../dose/BlockBanner';
+import { useOpenPage } from '../dose/use-open-page';
+import { CARE_PAGES } from '../today/Shortcuts';
+import { CurrentStepCard } from './CurrentStepCard';
+import { DosingRules } from './DosingRules';
+import { Ladder } from './Ladder';
+
+export function PlanScreen(): ReactElement {
+  const chart = useChart();
+  const router = useRouter();
+  const open = useOpenPage();
+  const { syncNow } = useActions();
+  const plan = currentPlan(chart);
+
+  return (
+    <Screen
+      title="Plan"
+      subtitle={chart.patient.name}
+      onBack={() => router.dismissTo('/')}
+      onRefresh={syncNow}
+    >
+      {plan ? <CurrentStepCard plan={plan} /> : <BlockBanner block={{ kind: 'no_plan' }} />}
+      <Group>
+        {CARE_PAGES.map(({ page, label, icon }) => (
+          <Row key={page} icon={icon} title={label} onPress={() => open(page)} />
+        ))}
+        <Row icon="person-outline" title="Edit patient" onPress={() => open('edit')} />
+      </Group>
+      {plan && (
+        <>
+          <Ladder plan={plan} />
+          <DosingRules rules={plan.protocol.rules} />
+          <BeforeYouGive plan={plan} label="With every dose" />
+        </>
+      )}
+      <DisclaimerLine />
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { currentPlan, lowerSteps, noteSchema, recordStepDown, stepName } from '@smidgen/core';
+import { Redirect } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { Banner, Button, ErrorNotice, FormTextField, Screen, SelectField } from '../../components';
+import { useFormats } from '../../services/use-formats';
+import { useSaveAndLeave } from '../dose/use-save-and-leave';
+import { useSaveOnce } from '../dose/use-save-once';
+import { ConfirmationBox, confirmedSchema } from './ConfirmationBox';
+
+const formSchema = z.object({
+  toStepId: z.string().min(1, 'Choose a lower step.'),
+  note: noteSchema,
+  prescribed: confirmedSchema,
+});
+
+export function StepDownScreen(): ReactElement {
+  const { chart, save } = useSaveOnce();
+  const formats = useFormats();
+  const form = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { toStepId: '', note: '', prescribed: false },
+  });
+  const step = useController({ control: form.control, name: 'toStepId' });
+  const { saveAndLeave, error, leaveSheet } = useSaveAndLeave(form, ['toStepId']);
+
+  const plan = currentPlan(chart);
+  if (plan?.mode !== 'standard') return <Redirect href={`/patients/${chart.patient.id}/plan`} />;
+
+  const options = lowerSteps(plan)
+    .reverse()
+    .map(({ id, number, doseMg, measure, notes }) => ({
+      value: id,
+      label: `${stepName(number)} · ${formats.amount(doseMg)}`,
+      hint: measure || notes,
+    }));
+
+  function submit(input: z.infer<typeof formSchema>): Promise<void> {
+    return saveAndLeave(() =>
+      save((fresh, moment) => recordStepDown(fresh, input, moment), 'Step down recorded'),
+    );
+  }
+
+  const footer = (
+    <>
+      <ErrorNotice message={error} />
+      <Button label="Save the lower step" onPress={form.handleSubmit(submit)} />
+    </>
+  );
+
+  return (
+    <Screen title="Record a step down" subtitle={chart.patient.name} footer={footer}>
+      <Banner
+        large
+        icon="arrow-down-circle"
+        title={`Now on ${stepName(plan.step.number)}, ${formats.amount(plan.step.doseMg)}`}
+        message="The lower dose starts at once. Going back up takes an up-dose in a clinic, one step at a time."
+      />
+      <SelectField
+        label="New step"
+        options={options}
+        value={step.field.value}
+        onChange={step.field.onChange}
+        error={step.fieldState.error?.message}
+      />
+      <ConfirmationBox
+        control={form.control}
+        name="prescribed"
+        label="Our allergist prescribed this step"
+      />
+      <FormTextField control={form.control} name="note" label="Note (optional)" multiline />
+      {leaveSheet}
+    </Screen>
+  );
+}

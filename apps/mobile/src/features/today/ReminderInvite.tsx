@@ -1,0 +1,20 @@
+import { enabledReminders } from '@smidgen/core';
+import type { ReactElement } from 'react';
+import { Banner } from '../../components';
+import { useChart } from '../../store';
+import { useOpenPage } from '../dose/use-open-page';
+
+export function ReminderInvite(): ReactElement | null {
+  const chart = useChart();
+  const open = useOpenPage();
+  if (enabledReminders(chart).length > 0) return null;
+
+  return (
+    <Banner
+      icon="alarm-outline"
+      title="Set a daily reminder"
+      message="It also turns on the missed-dose alert."
+      onPress={() => open('reminders')}
+    />
+  );
+}

@@ -1,0 +1,75 @@
+import { currentPlan, doseGate } from '@smidgen/core';
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Avatar, Button, DisclaimerLine, Inline, Screen } from '../../components';
+import { useNow } from '../../services/use-now';
+import { useActions, useChart } from '../../store';
+import { useOpenPage } from '../dose/use-open-page';
+import { MedicationNotices } from '../medications/MedicationNotices';
+import { RemindersOffBanner } from '../reminders/RemindersOffBanner';
+import { SyncBanner } from '../settings/SyncBanner';
+import { AccessBanner } from '../subscription/AccessBanner';
+import { DoseCard } from './DoseCard';
+import { DoseNotices } from './DoseNotices';
+import { Progress } from './Progress';
+import { ReminderInvite } from './ReminderInvite';
+import { Shortcuts } from './Shortcuts';
+
+/** Patient Home. */
+export function TodayScreen(): ReactElement {
+  const chart = useChart();
+  const router = useRouter();
+  const open = useOpenPage();
+  const { syncNow } = useActions();
+  const now = useNow();
+  const plan = currentPlan(chart);
+  const gate = doseGate(chart, now);
+
+  return (
+    <Screen
+      title={chart.patient.name}
+      subtitle={plan?.clinic?.name ?? plan?.protocol.name ?? 'No plan'}
+      onBack={() => router.dismissTo('/')}
+      actions={<Avatar name={chart.patient.name} />}
+      onRefresh={syncNow}
+    >
+      <DoseNotices gate={gate} plan={plan} now={now} />
+      {plan ? (
+        <DoseCard gate={gate} plan={plan} now={now} />
+      ) : (
+        <Button
+          label="Log dose"
+          variant="quiet"
+          icon="lock-closed"
+          onPress={() => open('log-dose')}
+        />
+      )}
+      <Inline wrap align="stretch">
+        <Button
+          label="Defer/Reduce check"
+          variant="tint"
+          onPress={() => open('check')}
+          style={styles.button}
+        />
+        <Button
+          label="Reaction"
+          variant="dangerTint"
+          icon="medkit"
+          onPress={() => open('reaction')}
+          style={styles.button}
+        />
+      </Inline>
+      <SyncBanner />
+      <AccessBanner />
+      <MedicationNotices />
+      <RemindersOffBanner chart={chart} />
+      <ReminderInvite />
+      <Progress plan={plan} now={now} />
+      <Shortcuts />
+      <DisclaimerLine />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, flexShrink: 1 } });
