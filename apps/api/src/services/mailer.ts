@@ -1,6 +1,9 @@
 import { createTransport } from 'nodemailer';
 import { describeError, type Logger } from '../logger';
 
+/** The defaults are minutes, for which a silent mail server would hold up a shutdown. */
+const TIMEOUTS_MS = { connectionTimeout: 10_000, greetingTimeout: 10_000, socketTimeout: 20_000 };
+
 export interface Mail {
   to: string;
   subject: string;
@@ -13,7 +16,7 @@ export interface Mailer {
 }
 
 export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
-  const transport = createTransport(smtpUrl, { from });
+  const transport = createTransport({ url: smtpUrl, ...TIMEOUTS_MS }, { from });
   return {
     async send(mail) {
       await transport.sendMail(mail);

@@ -3,7 +3,7 @@ import type { PullReport, SyncState } from '../../repositories';
 import type { Services } from '../services';
 
 const PAGE_RECORDS = 500;
-/** The time of the last sync is kept this coarsely, so that most pulls write nothing. */
+/** The time of the last sync is kept this coarsely, so that a run of pulls writes it once. */
 const REPORT_EVERY_MS = 60_000;
 
 export interface PullRequest {
