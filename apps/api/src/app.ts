@@ -7,6 +7,7 @@ import { allowCaching, neverCache, securityHeaders } from './middleware/security
 import { createAccountRouter } from './routes/account';
 import { createAuthRouter } from './routes/auth';
 import { createHealthRouter } from './routes/health';
+import { createLinkRouter } from './routes/links';
 import { createPortalPagesRouter } from './routes/portal-pages';
 import { createSubscriptionRouter } from './routes/subscription';
 import { createSyncRouter } from './routes/sync';
@@ -38,6 +39,7 @@ export function createApp(services: Services, portal: Portal = {}): Express {
   app.use(createAuthRouter(services));
   app.use(createAccountRouter(services));
   app.use(createSubscriptionRouter(services));
+  app.use(createLinkRouter(services));
   app.use(createHealthRouter(services));
   if (portal.api) app.use('/portal-api', portal.api, noSuchRoute);
   if (portal.pagesFolder) app.use(allowCaching, createPortalPagesRouter(portal.pagesFolder));

@@ -8,6 +8,7 @@ import {
   type Instant,
   type StepCopy,
 } from '../model';
+import { instantOf } from '../time';
 import { clinicMedicationsSchema } from './linked-patient';
 
 export const LINK_CODE_DAYS = 7;
@@ -31,6 +32,15 @@ export type NewLinkCode = z.infer<typeof newLinkCodeSchema>;
 
 export type LinkCodeState = 'valid' | 'used' | 'expired' | 'revoked';
 
+export function linkCodeState(
+  code: { usedAt: Instant | null; revokedAt: Instant | null; expiresAt: Instant },
+  now: Date,
+): LinkCodeState {
+  if (code.usedAt) return 'used';
+  if (code.revokedAt) return 'revoked';
+  return instantOf(now) < code.expiresAt ? 'valid' : 'expired';
+}
+
 export interface IssuedLinkCode {
   id: string;
   code: string;
@@ -41,6 +51,6 @@ export interface IssuedLinkCode {
   step: StepCopy;
   createdAt: Instant;
   expiresAt: Instant;
-  /** The patient who used it. The code is erased when their link ends. */
+  /** The patient who used it, while they are linked. */
   linkId: string | null;
 }

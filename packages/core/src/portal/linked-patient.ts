@@ -57,12 +57,8 @@ export const changeStepSchema = versionedSchema.extend({
 });
 export type ClinicStepChange = z.infer<typeof changeStepSchema>;
 
-const keysSchema = z
-  .array(z.string().regex(/^[\w:-]{1,160}$/, 'That item is not valid.'))
-  .min(1, 'Choose at least one item.')
-  .max(1000, 'Choose at most 1000 items.');
-
-export const releaseHoldSchema = clinicNoteSchema.extend({ holdKeys: keysSchema });
+/** `holdKeys` are those of the hold that was on screen. A hold for days with no dose has none. */
+export const releaseHoldSchema = clinicNoteSchema.extend({
+  holdKeys: z.array(z.string().max(100), 'Say which hold to release.').max(1000),
+});
 export type HoldRelease = z.infer<typeof releaseHoldSchema>;
-
-export const markReviewedSchema = z.object({ reviewKeys: keysSchema });

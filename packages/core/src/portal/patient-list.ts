@@ -21,6 +21,7 @@ export const NEED_KINDS = [
   'excess_dose',
   'against_advice',
   'no_sync',
+  'paused',
   'step_complete',
 ] as const;
 export type NeedKind = (typeof NEED_KINDS)[number];

@@ -1,21 +1,12 @@
 import { z } from 'zod';
+import { LOG_FILTERS, type DoseChart, type LogItem } from '../history';
 import { daySchema, type Dose, type Entry, type Instant } from '../model';
 import { pageQuerySchema } from './paging';
-
-export const PATIENT_LOG_FILTERS = [
-  'all',
-  'doses',
-  'deferrals',
-  'missed',
-  'reactions',
-  'plan',
-] as const;
-export type PatientLogFilter = (typeof PATIENT_LOG_FILTERS)[number];
 
 /** Both days are included. The chart and the CSV take the same query and ignore the page. */
 export const patientLogQuerySchema = pageQuerySchema
   .extend({
-    filter: z.enum(PATIENT_LOG_FILTERS, 'Choose one of the filters.').default('all'),
+    filter: z.enum(LOG_FILTERS, 'Choose one of the filters.').default('all'),
     from: daySchema.optional(),
     to: daySchema.optional(),
   })
@@ -25,12 +16,16 @@ export const patientLogQuerySchema = pageQuerySchema
   });
 export type PatientLogQuery = z.infer<typeof patientLogQuerySchema>;
 
-export interface PatientLogRow {
-  /** Removed entries are listed too, with `removedAt` set. */
-  entry: Entry;
+/** Removed entries are listed too, with `removedAt` set. */
+export interface PatientLogRow extends LogItem {
   serverTime: Instant;
   /** Newest first. */
   earlierVersions: Entry[];
   /** For a reaction, the dose that it followed. */
   dose: Dose | null;
+}
+
+export interface PatientDoseChart {
+  /** Null where the period holds no dose. */
+  chart: DoseChart | null;
 }

@@ -1,5 +1,7 @@
 import { z } from 'zod';
-import { actionPlanSchema, protocolSchema, wholeNumber, type Instant } from '../model';
+import { wholeNumber, type Instant } from '../model';
+
+export const TEMPLATES_PER_KIND = 100;
 
 /** The code of the 409 that answers a save over someone else's newer one. */
 export const STALE_SAVE = 'stale_save';
@@ -14,6 +16,3 @@ export interface Template<Content> {
   updatedAt: Instant;
   content: Content;
 }
-
-export const newProtocolTemplateSchema = z.object({ content: protocolSchema });
-export const newActionPlanTemplateSchema = z.object({ content: actionPlanSchema });

@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import type { Repositories } from '../../repositories';
 import type { Database } from '../database';
 import { createAccountRepository } from './accounts';
+import { createLinkRepository } from './links';
 import { createRecordRepository } from './records';
 import { createResetCodeRepository } from './reset-codes';
 import { createSessionRepository } from './sessions';
@@ -16,6 +17,7 @@ export function createRepositories(database: Database): Repositories {
     resetCodes: createResetCodeRepository(database),
     throttles: createThrottleRepository(database),
     records: createRecordRepository(database),
+    links: createLinkRepository(database),
     async checkHealth() {
       await database.execute(sql`select 1`);
     },

@@ -1,4 +1,6 @@
 export * from './access';
 export * from './accounts';
+export * from './clinics';
+export * from './links';
 export * from './records';
 export * from './sync-records';

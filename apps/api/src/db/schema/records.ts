@@ -7,6 +7,7 @@ import {
   type Reminder,
   type StandardPlan,
 } from '@smidgen/core';
+import { sql } from 'drizzle-orm';
 import {
   bigint,
   date,
@@ -111,6 +112,8 @@ export const reminders = pgTable(
   (table) => patientRecordKeys('reminders', table),
 );
 
+export const startsAHold = sql`(data ->> 'holdCause' is not null or data ->> 'wasPaused' = 'true')`;
+
 export const logEntries = pgTable(
   'log_entries',
   {
@@ -125,6 +128,11 @@ export const logEntries = pgTable(
     ...patientRecordKeys('log_entries', table),
     index('log_entries_time').on(table.patientId, table.accountId, table.deviceTime),
     index('log_entries_kind').on(table.patientId, table.accountId, table.kind, table.deviceTime),
+    // These two let the portal's Patients page pass over years of settled history.
+    index('log_entries_reactions')
+      .on(table.patientId, table.accountId, table.counter)
+      .where(sql`kind = 'reaction'`),
+    index('log_entries_holds').on(table.patientId, table.accountId).where(startsAHold),
   ],
 );
 

@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+import { TZDate } from '@date-fns/tz';
+import {
+  activePause,
+  instantOf,
+  TIER_LEVELS,
+  type ClinicPlan,
+  type Entry,
+  type ServerRecord,
+  type Unlinked,
+} from '@smidgen/core';
+import { subMilliseconds } from 'date-fns';
+import { notFound } from '../../errors';
+import type { Caller } from '../../middleware/authenticate';
+import type { AccountLinks } from '../../repositories';
+import type { Services } from '../services';
+import { writeAsServer, type ServerChange } from '../sync/write-as-server';
+import { findLinkChart, serverEntryBase, type ClinicChart } from './server-chart';
+
+function unlinkEntryId(plan: ClinicPlan): string {
+  return `unlink-${plan.linkId}`;
+}
+
+/** Two siblings' plans may use one id for different medicines, which one account cannot hold. */
+function withNewMedicationIds(original: ClinicPlan): ClinicPlan {
+  const plan = structuredClone(original);
+  const actions = TIER_LEVELS.flatMap((level) => plan.actionPlan?.tiers[level].actions ?? []);
+  for (const medication of plan.medications) {
+    const tiedActions = actions.filter(({ medicationId }) => medicationId === medication.id);
+    medication.id = randomUUID();
+    for (const action of tiedActions) action.medicationId = medication.id;
+  }
+  return plan;
+}
+
+/** The guide takes a clinic's first medicine of a kind and a family's newest, so first is newest. */
+function handOverMedications({ medications, patientId }: ClinicPlan, now: Date): ServerChange[] {
+  return medications.map((medication, index) => {
+    const createdAt = instantOf(subMilliseconds(now, index));
+    return { type: 'medication', data: { ...medication, patientId, createdAt, removedAt: null } };
+  });
+}
+
+/** The clinic loses its access. The family keeps the log, and all that the Reaction Guide shows. */
+export async function endLink(
+  account: AccountLinks,
+  chart: ClinicChart,
+  author: Entry['author'],
+  now: Date,
+): Promise<ServerRecord[]> {
+  const plan = { ...withNewMedicationIds(chart.clinicPlan), unlinkedAt: instantOf(now) };
+  const entry: Entry = {
+    ...serverEntryBase(chart, author, now),
+    id: unlinkEntryId(plan),
+    kind: 'unlink',
+    clinicName: plan.clinic.name,
+    wasPaused: activePause(chart, now) !== null,
+  };
+  const changes: ServerChange[] = [
+    { type: 'clinicPlan', data: plan },
+    { type: 'entry', data: entry },
+    ...handOverMedications(plan, now),
+  ];
+
+  await account.endLink(plan.linkId);
+  return writeAsServer(account, changes, now);
+}
+
+export function unlinkAsFamily(
+  { repositories, clock }: Services,
+  { accountId, syncState }: Caller,
+  patientId: string,
+): Promise<Unlinked> {
+  return repositories.links.withLock(accountId, async (account) => {
+    const chart = await findLinkChart(account, patientId);
+    if (!chart) throw notFound('This patient is not linked to a clinic.');
+
+    const plan = chart.clinicPlan;
+    if (plan.unlinkedAt === null) {
+      const now = new TZDate(clock.now(), syncState.timeZone);
+      return { records: await endLink(account, chart, 'family', now) };
+    }
+
+    // The phone lost the reply to its first try, or the clinic was quicker.
+    const medicationIds = plan.medications.map(({ id }) => id);
+    const { records } = await account.find([patientId, unlinkEntryId(plan), ...medicationIds]);
+    return { records };
+  });
+}

@@ -1,0 +1,51 @@
+import {
+  HOLD_AFTER_DAYS,
+  activeHold,
+  activePause,
+  weekStatuses,
+  type DayStatus,
+  type Hold,
+} from '../dosing';
+import type { Chart, Day, EntryOf, Instant } from '../model';
+import { dayOf, daysBetween, inZoneOf } from '../time';
+import type { PatientRow, PortalDayStatus } from './patient-list';
+
+/** A family that opens the app once a day has always synced today or yesterday. */
+const SILENT_AFTER_DAYS = 2;
+
+/** Where a patient stands, as far as a clinic can know from what has synced. */
+export interface PatientStanding extends Pick<PatientRow, 'today' | 'lastSevenDays'> {
+  hold: Hold | null;
+  pause: EntryOf<'pause'> | null;
+  /** Null unless the phone has gone silent. */
+  silentDays: number | null;
+}
+
+export function patientStanding(chart: Chart, lastHeardAt: Instant, now: Date): PatientStanding {
+  const lastHeardDay = dayOf(inZoneOf(lastHeardAt, now));
+  const daysUnheard = daysBetween(lastHeardDay, dayOf(now));
+  const isSilent = daysUnheard >= SILENT_AFTER_DAYS;
+  const pause = activePause(chart, now);
+
+  function knownHold(): Hold | null {
+    const hold = activeHold(chart, now);
+    if (hold?.cause !== 'no_dose') return hold;
+    // A pause explains empty days, and a phone that has not synced may hold doses for them.
+    return !pause && daysBetween(hold.since, lastHeardDay) >= HOLD_AFTER_DAYS ? hold : null;
+  }
+  const hold = knownHold();
+
+  function knownStatus(day: Day, status: DayStatus): PortalDayStatus {
+    if (day < lastHeardDay || daysUnheard <= 0) return status;
+    if (status === 'due') return isSilent ? 'unknown' : status;
+    if (status === 'held') return hold || pause ? status : 'unknown';
+    return status === 'none' ? 'unknown' : status;
+  }
+  const lastSevenDays = weekStatuses(chart, now).map(({ day, status }) => ({
+    day,
+    status: knownStatus(day, status),
+  }));
+
+  const today = lastSevenDays.at(-1)?.status ?? 'unknown';
+  return { today, lastSevenDays, hold, pause, silentDays: isSilent ? daysUnheard : null };
+}
