@@ -3,6 +3,7 @@ import { openDatabase, type Database } from '@smidgen/api/src/db/database';
 import { migrateDatabase } from '@smidgen/api/src/db/migrate';
 import { createRepositories } from '@smidgen/api/src/db/repositories';
 import { createLogger } from '@smidgen/api/src/logger';
+import { createPortalRouter } from '@smidgen/api/src/portal/router';
 import { sql, type SQL } from 'drizzle-orm';
 import { startLocalApi, type LocalApi, type LocalApiOptions } from './start';
 
@@ -71,7 +72,8 @@ export function startPostgresApi(
   database: Database,
   options: LocalApiOptions & { pagesFolder?: string } = {},
 ): Promise<LocalApi> {
-  return startLocalApi(createRepositories(database), options, () => ({
+  return startLocalApi(createRepositories(database), options, (services) => ({
+    api: createPortalRouter(services, database),
     pagesFolder: options.pagesFolder,
   }));
 }

@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 import { afterRestore } from './commands/after-restore';
+import { createClinicWithAdmin, inviteAdmin } from './commands/clinics';
 import { recordPayment } from './commands/record-payment';
 import type { Database } from './db/database';
 import { runProgram } from './run-program';
@@ -14,6 +15,28 @@ function runAndPrint(
 const program = new Command('npm run operator --').description(
   'Tasks for whoever runs the Smidgen server. They take the same settings as the server.',
 );
+
+program
+  .command('create-clinic')
+  .description('create a clinic, and invite its first admin by email')
+  .requiredOption('--name <name>', 'the name that families see')
+  .requiredOption('--phone <phone>', 'the number that families call')
+  .requiredOption('--npi <npi>', 'its 10-digit National Provider Identifier')
+  .requiredOption('--admin-name <name>', 'the first admin’s name')
+  .requiredOption('--admin-email <email>', 'where to send the invitation')
+  .action((options: unknown) =>
+    runAndPrint((services, database) => createClinicWithAdmin({ ...services, database }, options)),
+  );
+
+program
+  .command('invite-admin')
+  .description('invite an admin to a clinic, as when the first invitation has expired')
+  .requiredOption('--npi <npi>', 'the clinic’s NPI')
+  .requiredOption('--admin-name <name>', 'the admin’s name')
+  .requiredOption('--admin-email <email>', 'where to send the invitation')
+  .action((options: unknown) =>
+    runAndPrint((services, database) => inviteAdmin({ ...services, database }, options)),
+  );
 
 program
   .command('record-payment')

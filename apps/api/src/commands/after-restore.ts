@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { inTransaction, type Database } from '../db/database';
-import { accounts, deviceSessions, resetCodes } from '../db/schema';
+import { accounts, deviceSessions, resetCodes, staffResetCodes, staffSessions } from '../db/schema';
 
 /**
  * A restored counter soon grows past the cursors that phones hold, and they would skip what was
@@ -11,6 +11,8 @@ export function afterRestore(database: Database): Promise<string> {
     await transaction.update(accounts).set({ syncEpoch: sql`gen_random_uuid()`, pulledCounter: 0 });
     await transaction.delete(deviceSessions);
     await transaction.delete(resetCodes);
+    await transaction.delete(staffSessions);
+    await transaction.delete(staffResetCodes);
     return 'Done. Each phone will sign in, pull everything and send its own records again.';
   });
 }

@@ -1,0 +1,100 @@
+import {
+  STAFF_IDLE_MINUTES,
+  type AuditAction,
+  type Credentials,
+  type StaffSession,
+} from '@smidgen/core';
+import { subMinutes } from 'date-fns';
+import { and, eq, gt, lte, type SQL } from 'drizzle-orm';
+import { clinics, staff, staffSessions } from '../../db/schema';
+import { ApiError } from '../../errors';
+import { hashToken, randomToken } from '../../services/secrets';
+import { audit } from '../audit';
+import type { PortalServices } from '../context';
+
+export interface StartedSession {
+  token: string;
+  session: StaffSession;
+}
+
+const sessionFields = {
+  staff: { id: staff.id, name: staff.name, email: staff.email, role: staff.role },
+  clinic: { id: clinics.id, name: clinics.name, phone: clinics.phone },
+};
+
+function idleSince({ clock }: PortalServices): string {
+  return subMinutes(clock.now(), STAFF_IDLE_MINUTES).toISOString();
+}
+
+export async function findLogin(
+  { database }: PortalServices,
+  condition: SQL | undefined,
+): Promise<{ session: StaffSession; passwordHash: string | null } | undefined> {
+  const [found] = await database
+    .select({ ...sessionFields, passwordHash: staff.passwordHash })
+    .from(staff)
+    .innerJoin(clinics, eq(clinics.id, staff.clinicId))
+    .where(condition);
+  if (!found) return undefined;
+
+  const { passwordHash, ...session } = found;
+  return { session, passwordHash };
+}
+
+export async function startSession(
+  services: PortalServices,
+  session: StaffSession,
+  action: AuditAction,
+): Promise<StartedSession> {
+  const { database, clock } = services;
+  const staffId = session.staff.id;
+  const token = randomToken();
+
+  await database
+    .delete(staffSessions)
+    .where(
+      and(eq(staffSessions.staffId, staffId), lte(staffSessions.lastUsedAt, idleSince(services))),
+    );
+  await database
+    .insert(staffSessions)
+    .values({ tokenHash: hashToken(token), staffId, lastUsedAt: clock.now().toISOString() });
+  await audit(database, { ...services, ...session }, { action });
+  return { token, session };
+}
+
+export async function signIn(
+  services: PortalServices,
+  { email, password }: Credentials,
+): Promise<StartedSession> {
+  const login = await findLogin(services, eq(staff.email, email));
+  const matches = await services.passwords.matches(password, login?.passwordHash);
+  if (!login || !matches) {
+    throw new ApiError(401, 'wrong_credentials', 'That email and password don’t match.');
+  }
+  return startSession(services, login.session, 'signed_in');
+}
+
+/** Starts the idle minutes again. The role is read afresh, so a change takes effect at once. */
+export async function renewSession(
+  services: PortalServices,
+  token: string,
+): Promise<StaffSession | undefined> {
+  const [session] = await services.database
+    .update(staffSessions)
+    .set({ lastUsedAt: services.clock.now().toISOString() })
+    .from(staff)
+    .innerJoin(clinics, eq(clinics.id, staff.clinicId))
+    .where(
+      and(
+        eq(staffSessions.tokenHash, hashToken(token)),
+        eq(staffSessions.staffId, staff.id),
+        gt(staffSessions.lastUsedAt, idleSince(services)),
+      ),
+    )
+    .returning(sessionFields);
+  return session;
+}
+
+export async function endSession({ database }: PortalServices, token: string): Promise<void> {
+  await database.delete(staffSessions).where(eq(staffSessions.tokenHash, hashToken(token)));
+}
