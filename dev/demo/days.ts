@@ -1,0 +1,93 @@
+import {
+  guideSteps,
+  holdCauseOf,
+  dayOf,
+  reducedDoseMg,
+  STANDARD_ACTION_PLAN,
+  STANDARD_PROTOCOL,
+  stepDoneAt,
+  timeOnDay,
+  type Entry,
+  type Medication,
+  type Reaction,
+  type StepCopy,
+} from '@smidgen/core';
+import { addMinutes, max, startOfDay, subMinutes } from 'date-fns';
+import {
+  deferredAt,
+  entryBaseAt,
+  ILLNESS_HALVES,
+  missedAt,
+  pausedAt,
+  reactionAt,
+  takenAt,
+} from '../samples';
+
+export interface DemoDay {
+  patientId: string;
+  /** When the family usually doses. */
+  time: Date;
+  step: StepCopy;
+  medications: Medication[];
+}
+
+/** What is logged on one day. */
+export type DayScript = (day: DemoDay) => Entry[];
+
+export const nothingLogged: DayScript = () => [];
+
+export function taken(note = ''): DayScript {
+  return ({ time, step }) => [takenAt(time, { step, note })];
+}
+
+export const reducedForIllness: DayScript = ({ time, step }) => {
+  const mg = reducedDoseMg(step.plannedMg, ILLNESS_HALVES.reducePercent);
+  const reasons = [ILLNESS_HALVES];
+  return [takenAt(time, { step, status: 'reduced', advisedMg: mg, takenMg: mg, reasons })];
+};
+
+export const tooMuch: DayScript = ({ time, step }) => {
+  const note = 'Used the larger scoop by mistake. No symptoms.';
+  return [takenAt(time, { step, takenMg: step.plannedMg * 2, flags: ['above_advised'], note })];
+};
+
+export const takenOnTwoPhones: DayScript = ({ time, step }) => {
+  const earlier = max([subMinutes(time, 40), startOfDay(time)]);
+  return [takenAt(earlier, { step }), takenAt(time, { step })];
+};
+
+export const deferredForVaccination: DayScript = ({ time, step }) => {
+  const reasons = STANDARD_PROTOCOL.rules.filter(({ trigger }) => trigger === 'vaccination');
+  return [deferredAt(subMinutes(time, 60), 24, { step, reasons })];
+};
+
+export const missed: DayScript = ({ patientId, time, step }) => {
+  const day = dayOf(time);
+  return [missedAt(timeOnDay(day, '23:00', time), { id: `missed-${patientId}-${day}`, step })];
+};
+
+export const acknowledged: DayScript = ({ time }) => [
+  { ...entryBaseAt(time), kind: 'acknowledgement' },
+];
+
+export function paused(note: string): DayScript {
+  return ({ time }) => [pausedAt(time, note)];
+}
+
+/** A dose, then a reaction in which the family follows the guide's first steps. */
+export function reacted(facts: Pick<Reaction, 'tier' | 'symptoms' | 'outcome'>): DayScript {
+  return ({ time, step, medications }) => {
+    const dose = takenAt(time, { step });
+    const startedAt = addMinutes(time, 22);
+    const actionsDone = guideSteps(STANDARD_ACTION_PLAN, facts.tier, medications)
+      .slice(0, 2)
+      .map((guideStep, index) => stepDoneAt(guideStep, addMinutes(startedAt, index + 1)));
+    const holdCause = holdCauseOf({ tier: facts.tier, actionsDone });
+    return [
+      dose,
+      reactionAt(startedAt, { ...facts, doseEventId: dose.id, actionsDone, holdCause }),
+    ];
+  };
+}
+
+export const itchyMouth = reacted({ tier: 'mild', symptoms: ['itchy_mouth'], outcome: 'settled' });
