@@ -1,0 +1,7 @@
+.badge {
+  display: inline-block;
+  padding: var(--space-xs) var(--space-sm);
+  border-radius: var(--radius-badge);
+  font: var(--type-fine);
+  font-weight: 600;
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import styles from './Chips.module.css';
+
+interface Props<Value extends string> {
+  label: string;
+  values: readonly Value[];
+  labelOf: (value: Value) => string;
+  selected: Value;
+  onSelect: (value: Value) => void;
+}
+
+export function Chips<Value extends string>({
+  label,
+  values,
+  labelOf,
+  selected,
+  onSelect,
+}: Props<Value>): ReactElement {
+  return (
+    <div className={styles.chips} role="group" aria-label={label}>
+      {values.map((value) => (
+        <button
+          key={value}
+          type="button"
+          className={styles.chip}
+          aria-pressed={value === selected}
+          onClick={() => onSelect(value)}
+        >
+          {labelOf(value)}
+        </button>
+      ))}
+    </div>
+  );
+}

@@ -1,0 +1,35 @@
+import { clsx } from 'clsx';
+import type { ReactElement, ReactNode } from 'react';
+import type { IconType } from 'react-icons';
+import { IoAlertCircle } from 'react-icons/io5';
+import styles from './Notice.module.css';
+import { toneClass, type Tone } from './tone';
+
+interface Props {
+  tone: Tone;
+  icon?: IconType;
+  title?: string;
+  action?: ReactNode;
+  role?: 'alert' | 'status';
+  children?: ReactNode;
+}
+
+export function Notice({
+  tone,
+  icon: Icon = IoAlertCircle,
+  title,
+  action,
+  role,
+  children,
+}: Props): ReactElement {
+  return (
+    <div className={clsx(styles.notice, toneClass(tone))} role={role}>
+      <Icon aria-hidden />
+      <div className={styles.words}>
+        {title && <p className={styles.title}>{title}</p>}
+        {children}
+      </div>
+      {action}
+    </div>
+  );
+}

@@ -1,0 +1,92 @@
+.field {
+  display: flex;
+  flex-direction: column;
+  gap: 0.375rem;
+  min-width: 0;
+}
+
+.label {
+  font: var(--type-label);
+}
+
+.box {
+  display: flex;
+  align-items: center;
+  border: 1px solid var(--outline);
+  border-radius: var(--radius-control);
+  background: var(--card);
+}
+
+.box:focus-within {
+  border-color: var(--action);
+  outline: 1px solid var(--action);
+}
+
+.box:has([aria-invalid='true']) {
+  border-color: var(--emergency);
+  outline-color: var(--emergency);
+}
+
+.box :is(input, select, textarea) {
+  width: 100%;
+  min-width: 0;
+  min-height: calc(var(--target-least) - 2px);
+  padding: 0 var(--space-md);
+  border: 0;
+  border-radius: inherit;
+  outline: 0;
+  background: var(--card);
+  text-overflow: ellipsis;
+}
+
+.box textarea {
+  padding-block: 0.625rem;
+  field-sizing: content;
+  resize: none;
+}
+
+.box ::placeholder {
+  color: var(--quiet);
+}
+
+.box > svg {
+  margin: 0 calc(-1 * var(--space-xs)) 0 var(--space-md);
+  color: var(--quiet);
+  font-size: 1.125rem;
+  isolation: isolate;
+}
+
+/* A unit that is picked beside its number. */
+.box input + select {
+  flex: none;
+  width: auto;
+  padding-inline: var(--space-sm) var(--space-xs);
+  border-end-start-radius: 0;
+  border-start-start-radius: 0;
+  background: var(--tint);
+  font-weight: 600;
+}
+
+.box input + select:focus-visible {
+  outline: 2px solid var(--action);
+}
+
+.box select:only-child {
+  margin-right: var(--space-sm);
+  padding-inline: var(--space-sm) 0;
+}
+
+.box input:has(+ *) {
+  padding-right: var(--space-xs);
+}
+
+.suffix {
+  flex: none;
+  padding-right: var(--space-md);
+  color: var(--quiet);
+}
+
+.error {
+  color: var(--danger);
+  font: var(--type-hint);
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { Button } from '../components/Button';
+import { Dialog, type DialogProps } from '../components/Dialog';
+import { Row } from '../components/Layout';
+import { Form, FormError, SubmitButton, type FormProps } from './Form';
+
+/** Closes once its form is saved. */
+export function FormDialog<Values extends FieldValues, Parsed>({
+  form,
+  onSubmit,
+  submitLabel,
+  children,
+  ...dialog
+}: DialogProps & FormProps<Values, Parsed> & { submitLabel: string }): ReactElement {
+  return (
+    <Dialog {...dialog}>
+      <Form form={form} onSubmit={(parsed) => onSubmit(parsed).then(dialog.onClose)}>
+        {children}
+        <FormError />
+        <Row justify="end">
+          <Button onClick={dialog.onClose}>Cancel</Button>
+          <SubmitButton>{submitLabel}</SubmitButton>
+        </Row>
+      </Form>
+    </Dialog>
+  );
+}
