@@ -1,0 +1,118 @@
+import {
+  LIMITS,
+  TIER_LABELS,
+  TIER_TONES,
+  guideSteps,
+  type Medication,
+  type PlanAction,
+  type TierLevel,
+} from '@smidgen/core';
+import { nanoid } from 'nanoid';
+import type { ReactElement } from 'react';
+import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
+import { IoAdd, IoTrashOutline } from 'react-icons/io5';
+import { Badge } from '../../components/Badge';
+import { Button, IconButton } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Columns, Row, WithAside } from '../../components/Layout';
+import { Preview } from '../../components/Preview';
+import { Hint } from '../../components/Text';
+import { ListItem, MoveButtons } from '../../forms/ListItem';
+import { TextField } from '../../forms/TextField';
+import { actionPlanOf, type ActionPlanValues } from './action-plan-form';
+import { ActionTypeField } from './ActionTypeField';
+
+const HINTS: Record<TierLevel, string> = {
+  mild: 'An action tied to a medication shows the patient’s own name and dose for it.',
+  moderate: 'A moderate reaction puts dosing on hold until it is cleared.',
+  severe: 'Epinephrine and the emergency call always come first, whatever the order here.',
+};
+
+function newAction(): PlanAction {
+  return {
+    id: nanoid(),
+    text: '',
+    detail: '',
+    role: 'instruction',
+    medicationKind: null,
+    medicationId: null,
+  };
+}
+
+interface Props {
+  tier: TierLevel;
+  medications: Medication[];
+}
+
+export function TierCard({ tier, medications }: Props): ReactElement {
+  const { control } = useFormContext<ActionPlanValues>();
+  const { fields, append, move, remove } = useFieldArray({ control, name: `actions.${tier}` });
+  const isFull = fields.length >= LIMITS.actionsPerTier;
+
+  return (
+    <WithAside aside={<TierPreview tier={tier} medications={medications} />}>
+      <Card
+        title={`Actions for a ${TIER_LABELS[tier].toLowerCase()} reaction`}
+        hint={HINTS[tier]}
+        action={<Badge tone={TIER_TONES[tier]}>{TIER_LABELS[tier]}</Badge>}
+      >
+        <div>
+          {fields.map(({ id }, index) => (
+            <ListItem
+              key={id}
+              noun="Action"
+              index={index}
+              buttons={
+                <>
+                  <MoveButtons index={index} count={fields.length} onMove={move} />
+                  <IconButton
+                    icon={IoTrashOutline}
+                    label="Remove"
+                    disabled={fields.length === 1}
+                    onClick={() => remove(index)}
+                  />
+                </>
+              }
+            >
+              <TextField name={`actions.${tier}.${index}.text`} label="What to do" />
+              <Columns shares={[2, 3]}>
+                <ActionTypeField name={`actions.${tier}.${index}`} medications={medications} />
+                <TextField name={`actions.${tier}.${index}.detail`} label="Detail (optional)" />
+              </Columns>
+            </ListItem>
+          ))}
+        </div>
+        <Row>
+          <Button icon={IoAdd} disabled={isFull} onClick={() => append(newAction())}>
+            Add action
+          </Button>
+          {isFull && <Hint>A tier holds at most {LIMITS.actionsPerTier} actions.</Hint>}
+        </Row>
+      </Card>
+    </WithAside>
+  );
+}
+
+function TierPreview({ tier, medications }: Props): ReactElement {
+  const { control } = useFormContext<ActionPlanValues>();
+  const plan = useWatch({
+    control,
+    compute: (values: ActionPlanValues) => structuredClone(actionPlanOf(values)),
+  });
+
+  return (
+    <Preview title={`${TIER_LABELS[tier]} reaction`}>
+      <ol>
+        {guideSteps(plan, tier, medications).map(({ id, title, medicine, detail }) => (
+          <li key={id}>
+            <div>
+              <strong>{title}</strong>
+              {medicine && <p>{medicine}</p>}
+              {detail && <Hint>{detail}</Hint>}
+            </div>
+          </li>
+        ))}
+      </ol>
+    </Preview>
+  );
+}

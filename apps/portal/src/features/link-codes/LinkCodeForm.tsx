@@ -1,0 +1,132 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  LINK_CODE_DAYS,
+  newLinkCodeSchema,
+  type ActionPlan,
+  type IssuedLinkCode,
+  type Protocol,
+  type Template,
+} from '@smidgen/core';
+import type { ReactElement } from 'react';
+import { useController, useForm, useWatch } from 'react-hook-form';
+import { z } from 'zod';
+import { createLinkCode } from '../../api/link-codes';
+import { Card } from '../../components/Card';
+import { Columns } from '../../components/Layout';
+import { DayField } from '../../forms/DayField';
+import { Form, SubmitButton } from '../../forms/Form';
+import { LeaveGuard } from '../../forms/LeaveGuard';
+import { SaveBar } from '../../forms/SaveBar';
+import { SelectField, type Option } from '../../forms/SelectField';
+import { TextField } from '../../forms/TextField';
+import { MedicationsCard } from '../medications/MedicationsCard';
+import { stepOption } from '../protocols/step-options';
+
+const schema = z.object({
+  patientName: newLinkCodeSchema.shape.patientName,
+  birthDate: newLinkCodeSchema.shape.birthDate,
+  protocolId: z.string().min(1, 'Choose a protocol.'),
+  stepId: z.string().min(1, 'Choose a step.'),
+  actionPlanId: z.string().min(1, 'Choose an action plan.'),
+  medications: newLinkCodeSchema.shape.medications,
+});
+
+/** For a clinic that keeps no action plan. */
+const STANDARD_PLAN: Option = { value: 'standard', label: 'Standard action plan' };
+
+const templateOption = ({ id, content }: Template<{ name: string }>): Option => ({
+  value: id,
+  label: content.name,
+});
+
+interface Props {
+  protocols: Template<Protocol>[];
+  actionPlans: Template<ActionPlan>[];
+  onMade: (code: IssuedLinkCode) => void;
+}
+
+/** Where there is a choice, none is made for the user: a default could be the wrong food. */
+function theOnly<Item>(items: Item[]): Item | undefined {
+  return items.length === 1 ? items[0] : undefined;
+}
+
+export function LinkCodeForm({ protocols, actionPlans, onMade }: Props): ReactElement {
+  const planOptions = actionPlans.length > 0 ? actionPlans.map(templateOption) : [STANDARD_PLAN];
+  const protocolWith = (protocolId: string): Protocol | undefined =>
+    protocols.find(({ id }) => id === protocolId)?.content;
+
+  const form = useForm({
+    defaultValues: {
+      patientName: '',
+      birthDate: '',
+      protocolId: theOnly(protocols)?.id ?? '',
+      stepId: theOnly(protocols)?.content.steps[0]?.id ?? '',
+      actionPlanId: theOnly(planOptions)?.value ?? '',
+      medications: [],
+    },
+    resolver: zodResolver(schema),
+  });
+  const protocol = protocolWith(useWatch({ control: form.control, name: 'protocolId' }));
+  const medications = useController({ control: form.control, name: 'medications' }).field;
+
+  function startOnFirstStep(protocolId: string): void {
+    form.setValue('stepId', protocolWith(protocolId)?.steps[0]?.id ?? '', { shouldValidate: true });
+  }
+
+  async function make(values: z.infer<typeof schema>): Promise<void> {
+    const { patientName, birthDate, stepId, actionPlanId } = values;
+    if (!protocol || !planOptions.some(({ value }) => value === actionPlanId)) {
+      throw new Error('A colleague has deleted that protocol or action plan. Choose another.');
+    }
+    const actionPlan = actionPlans.find(({ id }) => id === actionPlanId)?.content ?? null;
+    onMade(
+      await createLinkCode({
+        patientName,
+        birthDate,
+        protocol,
+        stepId,
+        actionPlan,
+        medications: values.medications,
+      }),
+    );
+  }
+
+  return (
+    <Form form={form} onSubmit={make}>
+      <Card title="Patient">
+        <Columns shares={[2, 1]}>
+          <TextField name="patientName" label="Full name" autoFocus />
+          <DayField
+            name="birthDate"
+            label="Date of birth"
+            hint="It must match the one in the app."
+          />
+        </Columns>
+      </Card>
+      <Card
+        title="Plan"
+        hint="The patient gets copies, which you can tailor once the family has linked."
+      >
+        <Columns shares={[1, 1]}>
+          <SelectField
+            name="protocolId"
+            label="Protocol"
+            options={protocols.map(templateOption)}
+            onPick={startOnFirstStep}
+          />
+          <SelectField
+            name="stepId"
+            label="Starting step"
+            options={protocol?.steps.map(stepOption) ?? []}
+          />
+          <SelectField name="actionPlanId" label="Action plan" options={planOptions} />
+        </Columns>
+      </Card>
+      <MedicationsCard medications={medications.value} onChange={medications.onChange} />
+      <SaveBar status={`A code works once, for ${LINK_CODE_DAYS} days.`}>
+        <SubmitButton>Make link code</SubmitButton>
+      </SaveBar>
+      {form.formState.isDirty && <LeaveGuard />}
+    </Form>
+  );
+}

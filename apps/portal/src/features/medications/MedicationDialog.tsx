@@ -1,0 +1,127 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  EPINEPHRINE_DEVICES,
+  MEDICATION_KIND_LABELS,
+  MEDICATION_ROUTE_LABELS,
+  MEDICATION_UNIT_LABELS,
+  deviceMedication,
+  isLiquid,
+  medicationFormSchema,
+  medicationFormValues,
+  type Medication,
+  type MedicationFormValues,
+  type MedicationKind,
+} from '@smidgen/core';
+import { nanoid } from 'nanoid';
+import { useState, type ReactElement } from 'react';
+import { useForm, useFormContext, useWatch } from 'react-hook-form';
+import { Columns } from '../../components/Layout';
+import { formats } from '../../formats';
+import { DayField } from '../../forms/DayField';
+import { FormDialog } from '../../forms/FormDialog';
+import { Select, SelectField, optionsOf } from '../../forms/SelectField';
+import { TextField } from '../../forms/TextField';
+
+const schema = medicationFormSchema(formats.decimalMark);
+
+const DEVICES = EPINEPHRINE_DEVICES.map((device) => ({
+  value: device.id,
+  label: `${device.name} ${formats.amount(device.doseMg)}`,
+  fields: medicationFormValues(deviceMedication(device), formats.decimalMark),
+}));
+
+function usualRoute(kind: string): Medication['route'] {
+  if (kind === 'epinephrine') return 'injection';
+  return kind === 'inhaler' ? 'inhaled' : 'oral';
+}
+
+function blankValues(kind: MedicationKind): MedicationFormValues {
+  return {
+    kind,
+    name: '',
+    dose: '',
+    unit: 'mg',
+    route: usualRoute(kind),
+    strength: '',
+    expiresOn: null,
+  };
+}
+
+interface Props {
+  /** Left out to add one of `newKind`. */
+  medication?: Medication;
+  newKind?: MedicationKind;
+  onSave: (medication: Medication) => Promise<void> | void;
+  onClose: () => void;
+}
+
+export function MedicationDialog({
+  medication,
+  newKind = 'other',
+  onSave,
+  onClose,
+}: Props): ReactElement {
+  // It saves over the list as it stood on opening, so a colleague's newer save is never undone.
+  const [save] = useState(() => onSave);
+  const form = useForm({
+    defaultValues: medication
+      ? medicationFormValues(medication, formats.decimalMark)
+      : blankValues(newKind),
+    resolver: zodResolver(schema),
+  });
+  const [kind, unit] = useWatch({ control: form.control, name: ['kind', 'unit'] });
+
+  return (
+    <FormDialog
+      title={medication ? 'Edit medication' : 'Add medication'}
+      description="Enter the prescribed dose. Smidgen never works one out from weight."
+      submitLabel="Save medication"
+      form={form}
+      onSubmit={async (details) => save({ ...details, id: medication?.id ?? nanoid() })}
+      onClose={onClose}
+    >
+      <Columns shares={[1, 1]}>
+        <SelectField
+          name="kind"
+          label="Kind"
+          options={optionsOf(MEDICATION_KIND_LABELS)}
+          onPick={(picked) => form.setValue('route', usualRoute(picked))}
+        />
+        {kind === 'epinephrine' && <DeviceField />}
+      </Columns>
+      <TextField name="name" label="Name" />
+      <Columns shares={[2, 2, 3]}>
+        <TextField name="dose" label="Dose" inputMode="decimal" />
+        <SelectField name="unit" label="Unit" options={optionsOf(MEDICATION_UNIT_LABELS)} />
+        <SelectField name="route" label="Route" options={optionsOf(MEDICATION_ROUTE_LABELS)} />
+      </Columns>
+      <Columns shares={[1, 1]}>
+        {isLiquid(unit) && (
+          <TextField name="strength" label="Strength" hint="From the label, like 5 mg/5 mL." />
+        )}
+        <DayField name="expiresOn" label="Use by (optional)" />
+      </Columns>
+    </FormDialog>
+  );
+}
+
+/** A shortcut that fills in the name, dose and route. */
+function DeviceField(): ReactElement {
+  const { control, reset } = useFormContext<MedicationFormValues>();
+  const [dose, unit, route, expiresOn] = useWatch({
+    control,
+    name: ['dose', 'unit', 'route', 'expiresOn'],
+  });
+  const matching = DEVICES.find(
+    ({ fields }) => fields.dose === dose && fields.unit === unit && fields.route === route,
+  );
+
+  return (
+    <Select
+      label="Device"
+      options={DEVICES}
+      value={matching?.value}
+      onPick={({ fields }) => reset({ ...fields, expiresOn })}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import { firstName } from '@smidgen/core';
+import type { ReactElement, ReactNode } from 'react';
+import { savePlanPart } from '../../api/patients';
+import { formats } from '../../formats';
+import { BasicsCard } from '../protocols/BasicsCard';
+import { protocolValues } from '../protocols/protocol-form';
+import { ProtocolEditor } from '../protocols/ProtocolEditor';
+import { RulesCard } from '../protocols/RulesCard';
+import { StepsCard } from '../protocols/StepsCard';
+import { usePatient } from './use-patient';
+
+export function ProtocolTab(): ReactElement {
+  const { name, plan } = usePatient();
+  return (
+    <PatientProtocolEditor>
+      <BasicsCard
+        hint={`This copy is ${firstName(name)}’s own. Changing it affects no other patient.`}
+      />
+      <StepsCard currentStepId={plan.stepId} />
+    </PatientProtocolEditor>
+  );
+}
+
+export function RulesTab(): ReactElement {
+  const { plan } = usePatient();
+  return (
+    <PatientProtocolEditor>
+      <RulesCard currentStepId={plan.stepId} />
+    </PatientProtocolEditor>
+  );
+}
+
+function PatientProtocolEditor({ children }: { children: ReactNode }): ReactElement {
+  const { linkId, plan } = usePatient();
+  return (
+    <ProtocolEditor
+      latest={{ version: plan.version, values: protocolValues(plan.protocol, formats.decimalMark) }}
+      savedSteps={plan.protocol.steps}
+      currentStepId={plan.stepId}
+      onSave={(protocol, version) => savePlanPart(linkId, 'protocol', { protocol, version })}
+    >
+      {children}
+    </ProtocolEditor>
+  );
+}

@@ -1,0 +1,27 @@
+import type { Protocol, Step } from '@smidgen/core';
+import type { ReactElement, ReactNode } from 'react';
+import { formats } from '../../formats';
+import { Editor, type Versioned } from '../../forms/Editor';
+import { protocolConcerns } from './protocol-concerns';
+import { protocolFormSchema, protocolValues, type ProtocolValues } from './protocol-form';
+
+const schema = protocolFormSchema(formats.decimalMark);
+
+interface Props {
+  latest: Versioned<ProtocolValues>;
+  savedSteps: Step[];
+  currentStepId?: string;
+  onSave: (protocol: Protocol, version: number) => Promise<{ version: number }>;
+  children: ReactNode;
+}
+
+export function ProtocolEditor({ savedSteps, currentStepId, ...editor }: Props): ReactElement {
+  return (
+    <Editor
+      {...editor}
+      schema={schema}
+      toValues={(protocol) => protocolValues(protocol, formats.decimalMark)}
+      concernsOf={({ steps }) => protocolConcerns(savedSteps, steps, currentStepId)}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { formats } from '../../formats';
+import { COPIES_HINT, TemplatePage } from '../templates/TemplatePage';
+import { BasicsCard } from './BasicsCard';
+import { newProtocol, protocolValues } from './protocol-form';
+import { ProtocolEditor } from './ProtocolEditor';
+import { RulesCard } from './RulesCard';
+import { StepsCard } from './StepsCard';
+
+export function ProtocolPage(): ReactElement {
+  const { decimalMark } = formats;
+  return (
+    <TemplatePage library="protocols" noun="protocol">
+      {({ content, version, save }) => (
+        <ProtocolEditor
+          latest={{
+            version,
+            values: content ? protocolValues(content, decimalMark) : newProtocol(decimalMark),
+          }}
+          savedSteps={content?.steps ?? []}
+          onSave={save}
+        >
+          <BasicsCard hint={COPIES_HINT} />
+          <StepsCard />
+          <RulesCard />
+        </ProtocolEditor>
+      )}
+    </TemplatePage>
+  );
+}

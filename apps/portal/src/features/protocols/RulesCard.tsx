@@ -1,0 +1,89 @@
+import { LIMITS, TRIGGER_LABELS } from '@smidgen/core';
+import type { ReactElement } from 'react';
+import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
+import { IoAdd, IoTrashOutline } from 'react-icons/io5';
+import { Button, IconButton } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Columns, Row, WithAside } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
+import { Hint } from '../../components/Text';
+import { ListItem, MoveButtons } from '../../forms/ListItem';
+import { SelectField, optionsOf } from '../../forms/SelectField';
+import { TextField } from '../../forms/TextField';
+import { newRule, type ProtocolValues } from './protocol-form';
+import { RulesPreview } from './RulesPreview';
+
+const OUTCOMES = optionsOf({ defer: 'Defer', reduce: 'Reduce' });
+
+export function RulesCard({ currentStepId }: { currentStepId?: string }): ReactElement {
+  const { control } = useFormContext<ProtocolValues>();
+  const { fields, append, move, remove } = useFieldArray({ control, name: 'rules' });
+  const isFull = fields.length >= LIMITS.rulesPerProtocol;
+
+  return (
+    <WithAside aside={<RulesPreview currentStepId={currentStepId} />}>
+      <Card
+        title="Rules"
+        hint="Asked before every dose. If several apply, the longest deferral wins, or else the largest reduction. Reductions never add up."
+      >
+        {fields.length === 0 && (
+          <Notice tone="caution">With no rules, the family is asked nothing before a dose.</Notice>
+        )}
+        <div>
+          {fields.map(({ id }, index) => (
+            <ListItem
+              key={id}
+              noun="Rule"
+              index={index}
+              buttons={
+                <>
+                  <MoveButtons index={index} count={fields.length} onMove={move} />
+                  <IconButton icon={IoTrashOutline} label="Remove" onClick={() => remove(index)} />
+                </>
+              }
+            >
+              <RuleFields name={`rules.${index}`} />
+            </ListItem>
+          ))}
+        </div>
+        <Row>
+          <Button icon={IoAdd} disabled={isFull} onClick={() => append(newRule())}>
+            Add rule
+          </Button>
+          {isFull && <Hint>A protocol holds at most {LIMITS.rulesPerProtocol} rules.</Hint>}
+        </Row>
+      </Card>
+    </WithAside>
+  );
+}
+
+function RuleFields({ name }: { name: `rules.${number}` }): ReactElement {
+  const { control } = useFormContext<ProtocolValues>();
+  const outcome = useWatch({ control, name: `${name}.outcome` });
+
+  return (
+    <>
+      <TextField name={`${name}.question`} label="Question" />
+      <Columns shares={[4, 3, 3]}>
+        <SelectField name={`${name}.trigger`} label="Trigger" options={optionsOf(TRIGGER_LABELS)} />
+        <SelectField name={`${name}.outcome`} label="If yes" options={OUTCOMES} />
+        {outcome === 'defer' && (
+          <TextField
+            name={`${name}.deferHours`}
+            label="Defer for"
+            suffix="hours"
+            inputMode="numeric"
+          />
+        )}
+        {outcome === 'reduce' && (
+          <TextField
+            name={`${name}.reducePercent`}
+            label="Reduce by"
+            suffix="%"
+            inputMode="numeric"
+          />
+        )}
+      </Columns>
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+.steps {
+  container-type: inline-size;
+}
+
+.fields {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr) 8.75rem 5.75rem 7.5rem;
+  align-items: start;
+  gap: var(--space-sm);
+}
+
+.fields > :nth-child(n + 5) {
+  grid-column: span 2;
+}
+
+/* With room for a step on one line, the first step's labels head the columns. */
+@container (width >= 58rem) {
+  .fields {
+    grid-template-columns: minmax(0, 3fr) 8.75rem 5.75rem 7.5rem minmax(0, 6fr) minmax(0, 4fr);
+  }
+
+  .fields > :nth-child(n + 5) {
+    grid-column: auto;
+  }
+
+  .steps > :not(:first-child) {
+    --label-height: 0rem;
+  }
+
+  .steps > :not(:first-child) label {
+    position: absolute;
+    clip-path: inset(50%);
+  }
+}

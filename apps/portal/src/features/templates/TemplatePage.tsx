@@ -1,0 +1,84 @@
+import type { Template } from '@smidgen/core';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Navigate, useParams, useSearchParams } from 'react-router';
+import {
+  createTemplate,
+  saveTemplate,
+  useTemplates,
+  type Libraries,
+  type Library,
+} from '../../api/templates';
+import { Loaded } from '../../components/Loaded';
+import { NotFoundPage } from '../../components/NotFoundPage';
+import { Notice } from '../../components/Notice';
+import { BackLink, Page } from '../../components/Page';
+
+export const COPIES_HINT =
+  'Each patient gets a copy, so a change here never reaches a patient who is already set up.';
+
+interface Editing<Content> {
+  /** Null for a new template that copies none. */
+  content: Content | null;
+  version: number;
+  save: (content: Content, version: number) => Promise<Template<Content>>;
+}
+
+interface Props<Name extends Library> {
+  library: Name;
+  /** The "protocol" of "New protocol". */
+  noun: string;
+  children: (editing: Editing<Libraries[Name]>) => ReactNode;
+}
+
+/** The page at `/:templateId`, at `/new`, and at `/new?from=` for a duplicate. */
+export function TemplatePage<Name extends Library>(props: Props<Name>): ReactElement {
+  const { templateId } = useParams();
+  return (
+    <Loaded query={useTemplates(props.library)}>
+      {(templates) => <LoadedPage key={templateId} {...props} templates={templates} />}
+    </Loaded>
+  );
+}
+
+function LoadedPage<Name extends Library>({
+  library,
+  noun,
+  templates,
+  children,
+}: Props<Name> & { templates: Template<Libraries[Name]>[] }): ReactElement {
+  const { templateId } = useParams();
+  const [params] = useSearchParams();
+  const stored = templates.find(({ id }) => id === templateId);
+  const [opened] = useState(stored);
+  const [wasCreated, setCreated] = useState(false);
+
+  if (wasCreated) return <Navigate to={`/${library}`} replace />;
+  const template = stored ?? opened;
+  if (!template && templateId !== 'new') return <NotFoundPage />;
+
+  const original = templates.find(({ id }) => id === params.get('from'));
+  const duplicate = original ? { ...original.content, name: '' } : null;
+
+  async function save(
+    content: Libraries[Name],
+    version: number,
+  ): Promise<Template<Libraries[Name]>> {
+    if (stored) return saveTemplate(library, stored.id, { version, content });
+    const created = await createTemplate(library, content);
+    setCreated(true);
+    return created;
+  }
+
+  return (
+    <Page
+      title={template?.content.name ?? `New ${noun}`}
+      subtitle={original && `Starting from ${original.content.name}`}
+      leading={<BackLink to={`/${library}`} label={`Back to ${noun}s`} />}
+    >
+      {opened && !stored && (
+        <Notice tone="caution">A colleague has deleted this {noun}. Saving adds it again.</Notice>
+      )}
+      {children({ content: template?.content ?? duplicate, version: template?.version ?? 0, save })}
+    </Page>
+  );
+}
