@@ -1,0 +1,38 @@
+import { fileURLToPath } from 'node:url';
+import type { Database } from '@smidgen/api/src/db/database';
+import { build } from 'vite';
+import { createScratchDatabase, startPostgresApi } from '../local-api/postgres';
+import type { LocalApi } from '../local-api/start';
+import { DEFAULT_NOW } from '../situation/situation';
+import { createMovableClock, type MovableClock } from '../stand-ins/movable-clock';
+
+const PORTAL_FOLDER = fileURLToPath(new URL('../../apps/portal', import.meta.url));
+
+export async function buildPortal(): Promise<void> {
+  await build({ root: PORTAL_FOLDER, logLevel: 'warn' });
+}
+
+export interface LocalPortal extends LocalApi {
+  database: Database;
+  clock: MovableClock;
+}
+
+/** The real API on a database of its own, serving what `buildPortal` made. */
+export async function startLocalPortal(): Promise<LocalPortal> {
+  const scratch = await createScratchDatabase();
+  const clock = createMovableClock(DEFAULT_NOW, { frozen: false });
+  const api = await startPostgresApi(scratch.database, {
+    now: clock.now,
+    pagesFolder: `${PORTAL_FOLDER}/dist`,
+  });
+
+  return {
+    ...api,
+    database: scratch.database,
+    clock,
+    async close() {
+      await api.close();
+      await scratch.drop();
+    },
+  };
+}

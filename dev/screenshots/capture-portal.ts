@@ -1,0 +1,55 @@
+import { join } from 'node:path';
+import type { Page } from '@playwright/test';
+import { seedDemo } from '../demo/postgres';
+import { buildPortal, startLocalPortal } from '../portal/local-portal';
+import { PORTAL_SCENES, openPortalScene } from '../portal/scenes';
+import type { Studio } from './capture-scene';
+
+type PortalStudio = Pick<Studio, 'browser' | 'outFolder' | 'schemes'>;
+
+const VIEWPORTS = [
+  { width: 1440, height: 900 },
+  { width: 768, height: 1024 },
+];
+const TALLEST_PICTURE = 2000;
+const RESIZE_MS = 150;
+
+/** Each picture's name starts with "portal-". */
+export async function capturePortal(wanted: RegExp, studio: PortalStudio): Promise<void> {
+  const scenes = PORTAL_SCENES.filter(({ name }) => wanted.test(`portal-${name}`));
+  if (scenes.length === 0) return;
+
+  await buildPortal();
+  const portal = await startLocalPortal();
+  try {
+    await seedDemo(portal.services, portal.database);
+    for (const scene of scenes) {
+      console.log(`portal-${scene.name}`);
+      const page = await studio.browser.newPage({ reducedMotion: 'reduce' });
+      await openPortalScene(scene, page, portal);
+      await captureEachLook(scene.name, page, studio);
+      await page.close();
+    }
+  } finally {
+    await portal.close();
+  }
+}
+
+async function captureEachLook(name: string, page: Page, studio: PortalStudio): Promise<void> {
+  const fullPage = (await page.getByRole('dialog').count()) === 0;
+  await page.evaluate(() => window.scrollTo(0, 0));
+  await page.mouse.move(0, 0);
+
+  for (const { width, height } of VIEWPORTS) {
+    await page.setViewportSize({ width, height });
+    await page.waitForTimeout(RESIZE_MS);
+    for (const colorScheme of studio.schemes) {
+      await page.emulateMedia({ colorScheme });
+      await page.screenshot({
+        path: join(studio.outFolder, `portal-${name}-${width}-${colorScheme}.png`),
+        fullPage,
+        clip: { x: 0, y: 0, width, height: TALLEST_PICTURE },
+      });
+    }
+  }
+}
