@@ -218,7 +218,7 @@ describe('the safety check', () => {
     await answerYesTo(app, 'Ill');
     await app.press('Close');
 
-    expect(screen.getByText('10 mg protein')).toBeVisible();
+    expect(screen.getByText('10 mg')).toBeVisible();
   });
 
   test('Log dose reuses the result of a check taken on its own', async () => {

@@ -190,7 +190,7 @@ describe('the Plan tab', () => {
     await app.press('40 mg was given in a clinic');
     await app.press('Record the 40 mg up-dose');
 
-    expect(screen.getByText('40 mg protein')).toBeVisible();
+    expect(screen.getByText('40 mg')).toBeVisible();
   });
 
   test('a prescribed step down becomes the current step', async () => {
@@ -202,6 +202,6 @@ describe('the Plan tab', () => {
     await app.press('Our allergist prescribed this step');
     await app.press('Save the lower step');
 
-    expect(screen.getByText('6 mg protein')).toBeVisible();
+    expect(screen.getByText('6 mg')).toBeVisible();
   });
 });

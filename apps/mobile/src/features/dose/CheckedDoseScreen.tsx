@@ -35,10 +35,9 @@ export function CheckedDoseScreen(): ReactElement {
           save((fresh, moment) => logDose(fresh, { ...input, check }, moment), 'Dose logged')
         }
         header={<GoAheadBanner plan={plan} result={result} />}
-      >
-        <BeforeYouGive plan={plan} />
-        <Button label="Change my answers" variant="text" onPress={changeAnswers} />
-      </DoseForm>
+        aboveNote={<BeforeYouGive plan={plan} />}
+        belowNote={<Button label="Change my answers" variant="text" onPress={changeAnswers} />}
+      />
     );
   }
 

@@ -32,7 +32,8 @@ interface DoseFormProps {
   onSave: (input: DoseInput) => Promise<Outcome>;
   onNoteChange?: (note: string) => void;
   header?: ReactNode;
-  children?: ReactNode;
+  aboveNote?: ReactNode;
+  belowNote?: ReactNode;
 }
 
 /** A whole screen for a dose's amount, time and note. It closes once the dose is saved. */
@@ -99,6 +100,7 @@ export function DoseForm(props: DoseFormProps): ReactElement {
         selectTextOnFocus
       />
       <GivenAtField control={form.control} name="givenAt" enteredAt={props.enteredAt} />
+      {props.aboveNote}
       <FormTextField
         control={form.control}
         name="note"
@@ -106,7 +108,7 @@ export function DoseForm(props: DoseFormProps): ReactElement {
         placeholder="What it was mixed with, how it went"
         multiline
       />
-      {props.children}
+      {props.belowNote}
       {leaveSheet}
       {unconfirmed && (
         <ConfirmSheet

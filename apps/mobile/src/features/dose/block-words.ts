@@ -8,13 +8,13 @@ import {
 import type { IconName } from '../../components';
 
 interface BlockLook {
-  tone: 'good' | 'caution' | 'warning' | 'danger';
+  tone: 'caution' | 'warning' | 'danger';
   icon: IconName;
 }
 
 export const BLOCK_LOOKS: Record<DoseBlock['kind'], BlockLook> = {
   locked: { tone: 'caution', icon: 'lock-closed' },
-  already_taken: { tone: 'good', icon: 'checkmark-circle' },
+  already_taken: { tone: 'caution', icon: 'hand-left' },
   reaction_open: { tone: 'danger', icon: 'medkit' },
   no_plan: { tone: 'caution', icon: 'clipboard' },
   paused: { tone: 'warning', icon: 'hand-left' },

@@ -1,13 +1,11 @@
 import { dayOnStep, lowerSteps, type Plan } from '@smidgen/core';
 import type { ReactElement } from 'react';
 import { Button, Card, GroupLabel, Text } from '../../components';
-import { useFormats } from '../../services/use-formats';
 import { useNow } from '../../services/use-now';
 import { useOpenPage } from '../dose/use-open-page';
 import { DoseFigure } from '../today/DoseFigure';
 
 export function CurrentStepCard({ plan }: { plan: Plan }): ReactElement {
-  const formats = useFormats();
   const open = useOpenPage();
   const day = dayOnStep(plan, useNow());
   const { step, clinic } = plan;
@@ -23,7 +21,7 @@ export function CurrentStepCard({ plan }: { plan: Plan }): ReactElement {
         mg={step.doseMg}
         details={[step.food, step.measure]}
       />
-      <Text>{`${stay}, since ${formats.date(plan.stepSince)}.`}</Text>
+      <Text variant="strong">{`${stay} on this step`}</Text>
       {clinic && (
         <Text variant="hint" color="quiet">
           Only {clinic.name} changes the step.

@@ -6,7 +6,7 @@ import { useActions, useChart } from '../../store';
 import { BeforeYouGive } from '../dose/BeforeYouGive';
 import { BlockBanner } from '../dose/BlockBanner';
 import { useOpenPage } from '../dose/use-open-page';
-import { CARE_PAGES } from '../today/Shortcuts';
+import { Shortcuts } from '../today/Shortcuts';
 import { CurrentStepCard } from './CurrentStepCard';
 import { DosingRules } from './DosingRules';
 import { Ladder } from './Ladder';
@@ -26,11 +26,14 @@ export function PlanScreen(): ReactElement {
       onRefresh={syncNow}
     >
       {plan ? <CurrentStepCard plan={plan} /> : <BlockBanner block={{ kind: 'no_plan' }} />}
+      <Shortcuts />
       <Group>
-        {CARE_PAGES.map(({ page, label, icon }) => (
-          <Row key={page} icon={icon} title={label} onPress={() => open(page)} />
-        ))}
-        <Row icon="person-outline" title="Edit patient" onPress={() => open('edit')} />
+        <Row
+          icon="person-outline"
+          title="Edit patient"
+          subtitle="Details and clinic link"
+          onPress={() => open('edit')}
+        />
       </Group>
       {plan && (
         <>

@@ -20,7 +20,7 @@ export function DoseCard({ gate, ...props }: CardProps & { gate: DoseGate }): Re
 }
 
 const STATUS_NOTES = new Map([
-  ['missed', 'You can still give today’s dose, but not near bedtime. Never double up.'],
+  ['missed', 'No dose is logged for today. Don’t give it near bedtime, and never double up.'],
   ['deferred', 'The wait is over. The safety check comes first.'],
 ]);
 

@@ -4,8 +4,9 @@ import { useWindowDimensions } from 'react-native';
 import { Column, Inline, StepRing, Text } from '../../components';
 import { useFormats } from '../../services/use-formats';
 
-/** With less room than this, the ring drops below so that the number keeps its unit beside it. */
-const FIGURE_WIDTH = 135;
+// The ring drops below where it would leave too little room for the number beside its unit.
+const DIGIT_WIDTH = 28;
+const UNIT_WIDTH = 48;
 
 interface DoseFigureProps {
   plan: Plan;
@@ -21,15 +22,20 @@ export function DoseFigure({ plan, label, mg, details }: DoseFigureProps): React
   const formats = useFormats();
   const { fontScale } = useWindowDimensions();
   const unit = unitFor(mg);
+  const figure = formats.number(fromMg(mg, unit));
+  const figureWidth = (Math.max(3, figure.length) * DIGIT_WIDTH + UNIT_WIDTH) * fontScale;
 
   return (
     <Inline gap="md" wrap>
-      <Column gap="xs" style={{ flexGrow: 1, flexShrink: 1, flexBasis: FIGURE_WIDTH * fontScale }}>
+      <Column gap="xs" style={{ flexGrow: 1, flexShrink: 1, flexBasis: figureWidth }}>
         {label}
-        <Text variant="figure">
-          {formats.number(fromMg(mg, unit))}
-          <Text variant="cardTitle">{`\u00a0${unit} protein`}</Text>
-        </Text>
+        <Inline gap="xs" align="baseline" wrap>
+          <Text variant="figure">
+            {figure}
+            <Text variant="cardTitle">{`\u00a0${unit}`}</Text>
+          </Text>
+          <Text variant="cardTitle">protein</Text>
+        </Inline>
         <Text variant="hint" color="quiet">
           {details.filter(Boolean).join(' · ')}
         </Text>

@@ -26,7 +26,7 @@ function nextDoseFact(next: NextDose, formats: Formats, now: Date): FactProps {
     case 'at': {
       const day = dayOf(next.time);
       const value = formats.time(next.time);
-      return { value, label: day === dayOf(now) ? label : `Next: ${formats.shortWeekday(day)}` };
+      return { value, label: day === dayOf(now) ? label : `${label} ${formats.shortWeekday(day)}` };
     }
     case 'today':
       return { value: 'Today', label };

@@ -3,7 +3,7 @@ import { Icon, Text } from '../../components';
 import { useOpenPage } from '../dose/use-open-page';
 import { Tile, Tiles } from './Tiles';
 
-export const CARE_PAGES = [
+const CARE_PAGES = [
   { page: 'medications', label: 'Medications', icon: 'medical-outline' },
   { page: 'action-plan', label: 'Action plan', icon: 'document-text-outline' },
   { page: 'reminders', label: 'Reminders', icon: 'alarm-outline' },
