@@ -13,10 +13,10 @@ test('there is no chart without a dose', () => {
   expect(chartOf([reactionAt(at('05T19:00')), removed(takenAt(at('06T19:00')))])).toBeNull();
 });
 
-test('a single dose stands at the end of a week', () => {
+test('a single dose stands at the start of a week', () => {
   expect(chartOf([takenAt(at('20T19:00'))])).toMatchObject({
-    firstDay: '2027-01-14',
-    points: [{ x: 6, amount: 20 }],
+    lastDay: '2027-01-26',
+    points: [{ x: 0, amount: 20 }],
   });
 });
 
@@ -79,7 +79,7 @@ test.each([
 });
 
 test('a dose that a wrong clock dated far ahead does not stretch the chart', () => {
-  expect(chartOf([takenAt(NOW), takenAt(addDays(NOW, 400))]).lastDay).toBe('2027-01-20');
+  expect(chartOf([takenAt(NOW), takenAt(addDays(NOW, 400))]).spanDays).toBe(6);
 });
 
 test.each([
@@ -103,6 +103,6 @@ test('the chart can be read as words', () => {
   const words = describeDoseChart(chart, createFormats({ locale: 'en-US', decimalMark: '.' }));
 
   expect(words.replaceAll('\u00a0', ' ')).toBe(
-    'Dose chart, Jan 1, 2027 to Jan 10, 2027: 2 doses from 10 mg to 20 mg, most recently 10 mg. 1 reaction.',
+    'Dose chart since Jan 1, 2027: 2 doses from 10 mg to 20 mg, most recently 10 mg. 1 reaction.',
   );
 });

@@ -71,18 +71,17 @@ export function doseChart(entries: Entry[], { from, to }: ChartPeriod): DoseChar
   if (!first || !last) return null;
 
   const spanDays = Math.max(daysBetween(first.day, last.day), LEAST_SPAN_DAYS);
-  const firstDay = shiftDay(last.day, -spanDays);
   const highestMg = Math.max(...levels.map(({ mg }) => mg));
   const unit = unitFor(highestMg);
   return {
     unit,
-    firstDay,
-    lastDay: last.day,
+    firstDay: first.day,
+    lastDay: shiftDay(first.day, spanDays),
     spanDays,
     top: roundTop(fromMg(highestMg, unit)),
     points: levels.map(({ day, mg, reaction }) => ({
       day,
-      x: daysBetween(firstDay, day),
+      x: daysBetween(first.day, day),
       amount: fromMg(mg, unit),
       reaction,
     })),
@@ -129,11 +128,11 @@ export function describeDoseChart(chart: DoseChart, formats: Formats): string {
   const highest = Math.max(...amounts);
   const latest = amounts.at(-1) ?? highest;
 
-  const period = `${formats.date(chart.firstDay)} to ${formats.date(chart.lastDay)}`;
+  const doses = countOf(chart.doseCount, 'dose');
   const sizes =
     lowest === highest
       ? `of ${amount(latest)}`
       : `from ${amount(lowest)} to ${amount(highest)}, most recently ${amount(latest)}`;
   const reactions = countOf(chart.reactionCount, 'reaction');
-  return `Dose chart, ${period}: ${countOf(chart.doseCount, 'dose')} ${sizes}. ${reactions}.`;
+  return `Dose chart since ${formats.date(chart.firstDay)}: ${doses} ${sizes}. ${reactions}.`;
 }

@@ -1,0 +1,1 @@
+export { AddNoteScreen as default } from '../../../src/features/history/AddNoteScreen';

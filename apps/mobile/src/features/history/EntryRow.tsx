@@ -1,0 +1,57 @@
+import { describeEntry, shortTime, type Entry, type Formats, type LogItem } from '@smidgen/core';
+import type { ReactElement } from 'react';
+import { Icon, Inline, Row, Text } from '../../components';
+import { useFormats } from '../../services/use-formats';
+import { useEntrySync, type EntrySync } from '../../store';
+import { useOpenPage } from '../dose/use-open-page';
+import { entryIcon } from './entry-icon';
+import { SYNC_LABELS } from './sync-labels';
+import { FlagBadges } from './FlagBadges';
+
+export function EntryRow({ item }: { item: LogItem }): ReactElement {
+  const { entry, addedNotes } = item;
+  const open = useOpenPage();
+  const formats = useFormats();
+  const sync = useEntrySync(entry);
+
+  const { title, tone, summary } = describeEntry(entry, formats);
+  const subtitle = [
+    shortTime(entry.deviceTime, entry, formats),
+    summary,
+    syncText(sync, entry, formats),
+  ];
+  const latestNote = (addedNotes.at(-1) ?? entry).note;
+
+  return (
+    <Row
+      icon={entryIcon(entry)}
+      tone={tone}
+      title={title}
+      subtitle={subtitle.filter(Boolean).join(' · ')}
+      onPress={() => open(`entries/${entry.id}`)}
+    >
+      {latestNote !== '' && (
+        <Text variant="hint" color="quiet" numberOfLines={1}>
+          “{latestNote}”
+        </Text>
+      )}
+      {sync.syncState === 'needs_attention' && (
+        <Inline gap="xs">
+          <Icon name="cloud-offline-outline" size={16} color="warning" />
+          <Text variant="hint" weight={600} color="warning">
+            {SYNC_LABELS.needs_attention}
+          </Text>
+        </Inline>
+      )}
+      <FlagBadges item={item} />
+    </Row>
+  );
+}
+
+function syncText({ syncState, serverTime }: EntrySync, entry: Entry, formats: Formats): string {
+  // A refusal has a line of its own, and the clinic's entries come from the server.
+  if (syncState === 'needs_attention' || entry.author === 'clinic') return '';
+  if (syncState === 'pending' || entry.kind !== 'dose' || !serverTime)
+    return SYNC_LABELS[syncState];
+  return `${SYNC_LABELS.synced} ${shortTime(serverTime, entry, formats)}`;
+}
