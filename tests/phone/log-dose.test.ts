@@ -1,4 +1,3 @@
-import { instantOf } from '@smidgen/core';
 import { MAYA_ID, aChart, aClinicPlan, aProtocol, local, takenAt } from '@smidgen/dev/samples';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { openApp } from './harness';

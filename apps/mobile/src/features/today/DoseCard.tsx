@@ -4,7 +4,7 @@ import { Badge, Button, Card, GroupLabel, StatusBadge, Text } from '../../compon
 import { useFormats } from '../../services/use-formats';
 import { useChart, useEntrySync, usePatientLocal } from '../../store';
 import { useOpenPage } from '../dose/use-open-page';
-import { SYNC_LABELS } from '../history/sync-text';
+import { SYNC_LABELS } from '../history/sync-labels';
 import { Aftercare } from './Aftercare';
 import { DoseFigure } from './DoseFigure';
 
