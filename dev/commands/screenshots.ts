@@ -4,6 +4,7 @@ import { chromium, type Browser } from '@playwright/test';
 import { z } from 'zod';
 import { chromiumLaunchOptions } from '../chromium';
 import { startStaticPreview } from '../preview/static-preview';
+import { capturePortal } from '../screenshots/capture-portal';
 import { captureScene } from '../screenshots/capture-scene';
 import { loadScenes, type Scene } from '../screenshots/scene';
 
@@ -22,6 +23,7 @@ const flags = Object.keys(optionsSchema.shape).map((name) => [name, { type: 'str
 const options = optionsSchema.parse(parseArgs({ options: Object.fromEntries(flags) }).values);
 const wanted = new RegExp(options.only);
 const outFolder = resolve(options.out);
+const schemes = options.scheme ? [options.scheme] : SCHEMES;
 
 async function capturePhone(browser: Browser, scenes: Scene[]): Promise<void> {
   const preview = await startStaticPreview();
@@ -31,7 +33,7 @@ async function capturePhone(browser: Browser, scenes: Scene[]): Promise<void> {
     outFolder,
     viewport: { width: options.width, height: options.height },
     textScale: options['text-scale'],
-    schemes: options.scheme ? [options.scheme] : SCHEMES,
+    schemes,
   };
 
   for (const scene of scenes) {
@@ -50,6 +52,7 @@ const scenes = (await loadScenes()).filter(({ name }) => wanted.test(name));
 const browser = await chromium.launch(chromiumLaunchOptions());
 try {
   if (scenes.length > 0) await capturePhone(browser, scenes);
+  await capturePortal(wanted, { browser, outFolder, schemes });
   console.log(`The pictures are in ${outFolder}`);
 } finally {
   await browser.close();

@@ -4,6 +4,7 @@ import { NotificationBanner, NotificationLists } from './Notifications';
 import { PhoneControls } from './PhoneControls';
 import type { Preview } from './preview';
 import type { PreviewSettings } from './settings';
+import './dev-panel.css';
 
 const REDRAW_MS = 250;
 

@@ -10,95 +10,25 @@ body {
   transform: translateZ(0);
 }
 
-.dev-tools {
-  font: 13px/1.35 system-ui;
-  color: #f4f7f5;
-  color-scheme: dark;
+/* react-native-web draws an outdated switch in a colour of its own. This one is a phone's. */
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
 }
 
-.dev-panel {
-  position: fixed;
-  top: 40%;
-  right: 0;
-  z-index: 10000;
-  box-sizing: border-box;
-  max-height: 100%;
-  overflow-y: auto;
-  background: #202624;
+div:has(> input[role='switch']) > div:first-child {
+  height: 100%;
+  border-radius: 16px !important;
 }
 
-.dev-panel summary {
-  padding: 8px 0;
-  cursor: pointer;
-  writing-mode: vertical-rl;
+div:has(+ input[role='switch']) {
+  inset-inline-start: 3px !important;
+  width: 25px !important;
+  height: 25px !important;
+  margin: 3px 0 !important;
+  background: white !important;
 }
 
-.dev-panel[open] {
-  top: 0;
-  width: 290px;
-  padding: 0 12px 12px;
-}
-
-.dev-panel[open] summary {
-  writing-mode: horizontal-tb;
-}
-
-@media (width >= 1020px) {
-  .dev-panel {
-    top: 0;
-    right: auto;
-    left: 100%;
-  }
-
-  .dev-panel:not([open]) {
-    padding: 4px 6px;
-  }
-}
-
-.dev-panel fieldset {
-  display: grid;
-  gap: 8px;
-  margin: 8px 0 0;
-  border: 1px solid #4d5954;
-  border-radius: 8px;
-}
-
-.dev-panel label,
-.dev-buttons {
-  display: flex;
-  flex-wrap: wrap;
-  align-items: center;
-  gap: 6px;
-}
-
-.dev-tools button {
-  padding: 6px 8px;
-  border: 0;
-  border-radius: 8px;
-  font: inherit;
-  background: #39433f;
-  cursor: pointer;
-}
-
-.dev-notification {
-  display: grid;
-  width: 100%;
-  text-align: left;
-}
-
-.dev-banner {
-  position: fixed;
-  inset: 8px 8px auto;
-  z-index: 10000;
-  visibility: hidden;
-  transform: translateY(-150%);
-  animation: show-banner 6s;
-}
-
-@keyframes show-banner {
-  5%,
-  95% {
-    visibility: visible;
-    transform: none;
-  }
+div:has(+ input[role='switch']:checked) {
+  inset-inline-start: 23px !important;
 }

@@ -4,7 +4,7 @@ import { DEFAULT_NOW, type Situation } from '@smidgen/dev/situation/situation';
 import { createMovableClock } from '@smidgen/dev/stand-ins/movable-clock';
 import { DeviceDateTimePicker } from '@smidgen/mobile/src/services/DateTimePicker';
 import { AppProviders } from '@smidgen/mobile/src/shell/AppProviders';
-import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 import { findControl } from './controls';
@@ -16,7 +16,7 @@ export { TEST_LOGIN } from '@smidgen/dev/situation/situation';
 const servers: SeededServer[] = [];
 
 afterEach(async () => {
-  cleanup();
+  await cleanupAsync();
   await Promise.all(servers.splice(0).map((server) => server.close()));
 });
 
@@ -82,9 +82,9 @@ export async function openApp(situation: Situation = {}) {
     foreground: () => perform(() => services.lifecycle.foreground()),
     open: (path: string) => perform(() => router.navigate(path)),
     back: () => perform(() => router.back()),
-    close: cleanup,
+    close: () => screen.unmount(),
     async restart(path?: string) {
-      cleanup();
+      await cleanupAsync();
       await start(path);
     },
   };

@@ -41,7 +41,7 @@ function AndroidAdvice(): ReactElement {
         <Row
           icon="moon-outline"
           title="Do Not Disturb"
-          subtitle="Let Smidgen through, so that a late missed-dose alert still sounds."
+          subtitle="Let Smidgen through, so that an alert at night still sounds."
         />
       </Group>
       <Button label="Open Alarms & reminders" onPress={notifier.openExactAlarmSettings} />
@@ -63,7 +63,7 @@ function IosAdvice(): ReactElement {
         <Row
           icon="moon-outline"
           title="Focus and Sleep"
-          subtitle="Allow Smidgen in each Focus, so that a late missed-dose alert still sounds."
+          subtitle="Allow Smidgen in each Focus, so that an alert at night still sounds."
         />
       </Group>
       <Button label="Open Smidgen’s settings" onPress={notifier.openSettings} />

@@ -1,6 +1,7 @@
 import { removeReminder, saveReminder, type Refusal, type Reminder } from '@smidgen/core';
 import { lightFormat } from 'date-fns/lightFormat';
 import { useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { Button, DateTimeField, ErrorNotice, Sheet, useToast } from '../../components';
 import { useServices } from '../../services/context';
 import { useActions, useChart, type Decide } from '../../store';
@@ -53,6 +54,8 @@ export function ReminderSheet({ reminder, onClose }: ReminderSheetProps): ReactE
         hint="A mealtime works well, a few hours before bed."
         value={new Date(`${PICKER_DAY}T${timeOfDay}`)}
         onChange={pick}
+        // Android's dialog would race the sheet to the top, so there it waits for a tap.
+        startOpen={Platform.OS === 'ios'}
         error={refusal?.field && refusal.message}
       />
       {!refusal?.field && <ErrorNotice message={refusal?.message} />}

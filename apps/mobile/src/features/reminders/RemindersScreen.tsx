@@ -38,7 +38,7 @@ export function RemindersScreen(): ReactElement {
         <Empty
           icon="notifications-outline"
           title="No reminders yet"
-          message={`Pick a time for the daily dose. If none is logged ${countOf(MISSED_AFTER_HOURS, 'hour')} later, you also get a missed-dose alert.`}
+          message={`Pick a time for the daily dose. If none is logged ${countOf(MISSED_AFTER_HOURS, 'hour')} later, you get an alert too.`}
         >
           <Button icon="add" label="Add a reminder" onPress={add} />
         </Empty>
