@@ -1,5 +1,5 @@
 import { TZDate } from '@date-fns/tz';
-import { byTime, RECENT_DAYS, type Entry } from '@smidgen/core';
+import { byTime, RECENT_DAYS, type Entry, type EntryKind } from '@smidgen/core';
 import { subDays } from 'date-fns';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
@@ -25,18 +25,30 @@ function recentEntries(recentFrom: Date): SQL {
   return sql`select counter, data from log_entries where ${ofPatient} and device_time >= ${recentFrom}`;
 }
 
-/** The last dose, and what last paused, resumed or restarted dosing. */
-function lastOfEachKind(recentFrom: Date): SQL {
+function lastOfEachKind(kinds: EntryKind[], recentFrom: Date): SQL {
   return sql`
     select latest.*
-    from unnest(array['dose', 'clearance', 'pause', 'resume', 'unlink']) as wanted (kind),
+    from unnest(${sql.param(kinds)}::text[]) as wanted (kind),
       lateral (
-        select counter, data from log_entries
+        select counter, data, kind, device_time from log_entries
         where ${ofPatient} and kind = wanted.kind
           and device_time < ${recentFrom} and removed_at is null
         order by device_time desc
         limit 1
       ) as latest`;
+}
+
+/** What the days with no dose are counted from. */
+function lastRestarts(recentFrom: Date): SQL {
+  const restarts = lastOfEachKind(['dose', 'clearance', 'resume'], recentFrom);
+  return sql`select counter, data from (${restarts}) as restarts`;
+}
+
+function unendedPause(recentFrom: Date): SQL {
+  const changes = lastOfEachKind(['pause', 'resume', 'unlink'], recentFrom);
+  return sql`
+    select counter, data from (${changes} order by device_time desc limit 1) as last_change
+    where kind = 'pause'`;
 }
 
 /** A hold's key is put together as in core's `holdsIn`. */
@@ -59,7 +71,8 @@ async function findEntryRows(database: Queryable, links: Link[], now: Date): Pro
     from clinic_links as link,
       lateral (
         ${recentEntries(recentFrom)}
-        union all ${lastOfEachKind(recentFrom)}
+        union all ${lastRestarts(recentFrom)}
+        union all ${unendedPause(recentFrom)}
         union all ${unclearedHolds(recentFrom)}
       ) as entry
     where link.id = any(${sql.param(links.map(({ id }) => id))})`);

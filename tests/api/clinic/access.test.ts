@@ -1,0 +1,94 @@
+import { createApp } from '@smidgen/api/src/app';
+import { createPortalRouter } from '@smidgen/api/src/portal/router';
+import { MAYA_ID } from '@smidgen/dev/samples';
+import { expect, test } from 'vitest';
+import { newPhone, setUpApi } from '../harness';
+import { newAdmin, newColleague } from './portal';
+import { asBrowser, asPhone, clinicWithEverything, ROUTES, type Route } from './routes';
+
+const api = setUpApi('PostgreSQL');
+
+function mountedIn(router, prefix = ''): string[] {
+  return router.stack.flatMap(({ route, handle }) => {
+    if (!route) return handle.stack ? mountedIn(handle, prefix) : [];
+    return Object.keys(route.methods).map(
+      (method) => `${method.toUpperCase()} ${prefix}${route.path}`,
+    );
+  });
+}
+
+function expectedStatuses({ isFor, status, forOthers }: Route) {
+  const refused = isFor === 'anyone' ? status : 401;
+  const roles = [
+    'signedOut',
+    'anotherFamily',
+    'anotherClinic',
+    'removedStaff',
+    'thisFamily',
+    'thisClinic',
+  ];
+  const statuses = Object.fromEntries(roles.map((role) => [role, refused]));
+
+  if (isFor === 'anyone') return statuses;
+  if (isFor === 'family') return { ...statuses, thisFamily: status, anotherFamily: forOthers };
+  return { ...statuses, thisClinic: status, anotherClinic: forOthers };
+}
+
+async function outsidersOf(admin) {
+  const removed = await newColleague(api, admin, { role: 'admin' });
+  await admin.delete(`/staff/${removed.id}`).expect(204);
+  return {
+    signedOut: {},
+    anotherFamily: asPhone(await newPhone(api)),
+    anotherClinic: asBrowser(await newAdmin(api, 'Hillside Allergy')),
+    removedStaff: asBrowser(removed),
+  };
+}
+
+test('the table of routes misses none that is mounted', () => {
+  const mounted = [
+    ...mountedIn(createApp(api.services).router),
+    ...mountedIn(createPortalRouter(api.services, api.database), '/portal-api'),
+  ];
+
+  expect(ROUTES.map(({ name }) => name).sort()).toEqual(mounted.sort());
+});
+
+test.each(ROUTES.map((route) => [route.name, route.isFor, route]))(
+  '%s is for %s, and lets no outsider see or change a patient',
+  async (_name, _isFor, route: Route) => {
+    const { admin, nurse, phone, call } = await clinicWithEverything(api);
+    const { cursor } = await phone.pull();
+    const statuses = {};
+
+    for (const [role, headers] of Object.entries(await outsidersOf(admin))) {
+      const response = await call(route, headers);
+      statuses[role] = response.status;
+      expect(response.text, role).not.toContain('Private');
+    }
+    expect(await phone.pull(cursor)).toMatchObject({ records: [], deletedPatientIds: [] });
+
+    const thisFamily = (await call(route, asPhone(phone))).status;
+    const thisClinic = (await call(route, asBrowser(route.isFor === 'staff' ? nurse : admin)))
+      .status;
+    expect({ ...statuses, thisFamily, thisClinic }).toEqual(expectedStatuses(route));
+  },
+);
+
+test('a staff member who is no admin is refused on every admin route', async () => {
+  const { nurse, call } = await clinicWithEverything(api);
+
+  for (const route of ROUTES.filter(({ isFor }) => isFor === 'admin')) {
+    expect((await call(route, asBrowser(nurse))).status, route.name).toBe(403);
+  }
+});
+
+test('after an unlink, the patient is missing on every route of the former clinic', async () => {
+  const { admin, phone, call } = await clinicWithEverything(api);
+
+  await phone.post(`/patients/${MAYA_ID}/unlink`).expect(200);
+
+  for (const route of ROUTES.filter(({ name }) => name.includes('/portal-api/patients/:id'))) {
+    expect((await call(route, asBrowser(admin))).status, route.name).toBe(404);
+  }
+});

@@ -1,0 +1,115 @@
+import { currentPlan, STANDARD_ACTION_PLAN } from '@smidgen/core';
+import { prescriptions } from '@smidgen/dev/demo/medications';
+import { CANADIAN_LADDER, SUBLINGUAL_PEANUT } from '@smidgen/dev/demo/protocols';
+import { MAYA_ID, reactionAt } from '@smidgen/dev/samples';
+import { SEEDED_PASSWORD } from '@smidgen/dev/local-api/seed';
+import { expect, test } from 'vitest';
+import { newPhone, record, setUpApi, tablesHolding } from '../harness';
+import { aCodeRequest, daysAgo, newAdmin, pulled, redeem } from './portal';
+
+const api = setUpApi('PostgreSQL');
+
+async function issue(facts = {}) {
+  const admin = await newAdmin(api);
+  const { body: issued } = await admin.post('/link-codes', aCodeRequest(facts)).expect(201);
+  return { admin, issued, phone: await newPhone(api) };
+}
+
+test('a new code has 8 characters without look-alikes, and lasts 7 days', async () => {
+  const { issued } = await issue();
+
+  expect(issued.code).toMatch(/^[^0O1IL2Z5S8BUV]{8}$/);
+  expect(issued).toMatchObject({ state: 'valid', expiresAt: '2027-03-08T12:00:00.000Z' });
+});
+
+test.each([
+  [CANADIAN_LADDER.name, CANADIAN_LADDER, [1, 2.5, 5, 10, 20, 40, 80, 120, 160, 240, 300]],
+  [
+    SUBLINGUAL_PEANUT.name,
+    SUBLINGUAL_PEANUT,
+    [0.0001, 0.00025, 0.0025, 0.025, 0.1, 0.5, 1.386, 2, 3.7],
+  ],
+])('the protocol "%s" reaches the phone exactly', async (_name, protocol, dosesMg) => {
+  const { issued, phone } = await issue({ protocol });
+
+  await redeem(phone, issued.code);
+
+  const [clinicPlan] = await pulled(phone, 'clinicPlan');
+  expect(clinicPlan.protocol).toEqual(protocol);
+  expect(currentPlan({ clinicPlan }).steps.map(({ doseMg }) => doseMg)).toEqual(dosesMg);
+});
+
+test('the starting step, the action plan and the medications reach the phone', async () => {
+  const plan = {
+    stepId: 'step-2',
+    actionPlan: STANDARD_ACTION_PLAN,
+    medications: prescriptions(0.3, api.now),
+  };
+  const { issued, phone } = await issue(plan);
+
+  await redeem(phone, issued.code);
+
+  expect(await pulled(phone, 'clinicPlan')).toMatchObject([plan]);
+});
+
+test('a used code leads to its patient, under the name that the clinic entered', async () => {
+  const { admin, issued, phone } = await issue({ patientName: 'Margaret Ellis' });
+
+  await redeem(phone, issued.code, { name: 'Peggy' });
+
+  const [{ state, linkId }] = (await admin.read('/link-codes')).rows;
+  expect(state).toBe('used');
+  expect(await admin.read(`/patients/${linkId}`)).toMatchObject({ name: 'Margaret Ellis' });
+});
+
+test('a revoked code is not valid', async () => {
+  const { admin, issued, phone } = await issue();
+
+  await admin.post(`/link-codes/${issued.id}/revoke`).expect(204);
+
+  await redeem(phone, issued.code).expect(410);
+  expect((await admin.read('/link-codes')).rows).toMatchObject([{ state: 'revoked' }]);
+});
+
+test('a used code cannot be revoked', async () => {
+  const { admin, issued, phone } = await issue();
+  await redeem(phone, issued.code);
+
+  const response = await admin.post(`/link-codes/${issued.id}/revoke`).expect(409);
+
+  expect(response.body.message).toContain('unlink the patient');
+});
+
+test('a patient has one valid code at a time', async () => {
+  const { admin } = await issue({ patientName: 'Zoë Ellis' });
+
+  const response = await admin
+    .post('/link-codes', aCodeRequest({ patientName: 'zoe  ellis' }))
+    .expect(409);
+
+  expect(response.body.message).toContain('already has a valid code');
+});
+
+test.each([
+  ['patient', (phone) => phone.delete(`/patients/${MAYA_ID}`)],
+  ['account', (phone) => phone.delete('/account', { password: SEEDED_PASSWORD })],
+])(
+  'deleting the %s leaves the clinic no name, date of birth or health data',
+  async (_what, remove) => {
+    const { admin, issued: mislaid, phone } = await issue();
+    await admin.post(`/link-codes/${mislaid.id}/revoke`);
+    const { body: issued } = await admin.post('/link-codes', aCodeRequest());
+    await redeem(phone, issued.code);
+    await phone.push(record('entry', reactionAt(daysAgo(0), { symptoms: ['wheezy-marker'] })));
+    const { needs } = await admin.read(`/patients/${issued.id}`);
+    const reviewKeys = needs.flatMap((need) => need.reviewKeys);
+    await admin.post(`/patients/${issued.id}/reviews`, { reviewKeys }).expect(200);
+    await admin.post(`/patients/${issued.id}/pause`, { note: 'Eczema flare' }).expect(200);
+
+    await remove(phone).expect(204);
+
+    for (const text of ['Maya', '2019-09-14', 'mix B', 'wheezy-marker', 'Eczema', '"reaction"']) {
+      expect(await tablesHolding(api.database, text), text).toEqual([]);
+    }
+  },
+);

@@ -1,0 +1,209 @@
+import { instantOf } from '@smidgen/core';
+import {
+  aClinicPlan,
+  dailyDoses,
+  entryBaseAt,
+  missedAt,
+  pausedAt,
+  reactionAt,
+  removed,
+  resumedAt,
+  takenAt,
+} from '@smidgen/dev/samples';
+import { describe, expect, test } from 'vitest';
+import { record, setUpApi } from '../harness';
+import { daysAgo, needLabels, newPatient, TODAY } from './portal';
+
+const api = setUpApi('PostgreSQL');
+
+const missed = (days) => missedAt(daysAgo(days, '23:00'));
+const extraDose = (circumstance) => ({
+  ...entryBaseAt(daysAgo(1)),
+  kind: 'extra_dose',
+  circumstance,
+});
+const clearance = (days, holdKeys) => ({
+  ...entryBaseAt(daysAgo(days)),
+  kind: 'clearance',
+  basis: 'allergist_cleared',
+  holdKeys,
+});
+const oldReaction = reactionAt(daysAgo(400), { id: 'old', tier: 'moderate' });
+const leftWhilePaused = {
+  ...entryBaseAt(daysAgo(400)),
+  id: 'left',
+  kind: 'unlink',
+  clinicName: 'Hillside',
+  wasPaused: true,
+};
+
+test.each([
+  ['an ordinary week', dailyDoses(6, daysAgo(1)), []],
+  ['a mild reaction', [reactionAt(daysAgo(1))], ['Mild reaction']],
+  [
+    'two unreviewed reactions long ago',
+    [reactionAt(daysAgo(90)), reactionAt(daysAgo(400))],
+    ['Mild reaction · 2 reactions'],
+  ],
+  ['a mild reaction that was removed', [removed(reactionAt(daysAgo(1)))], []],
+  [
+    'epinephrine',
+    [reactionAt(daysAgo(1), { holdCause: 'epinephrine' })],
+    ['Epinephrine used · on hold', '1 reaction to review'],
+  ],
+  [
+    'an old hold, removed but never cleared',
+    [removed(oldReaction), clearance(300, [])],
+    ['Moderate reaction · on hold', '1 reaction to review'],
+  ],
+  [
+    'an old hold, cleared long ago',
+    [oldReaction, clearance(399, ['old:moderate']), clearance(300, [])],
+    ['Moderate reaction'],
+  ],
+  [
+    'an old hold, cleared yesterday',
+    [oldReaction, clearance(1, ['old:moderate'])],
+    ['Moderate reaction'],
+  ],
+  ['a former clinic’s pause', [leftWhilePaused], ['Left a clinic while paused · on hold']],
+  [
+    'a former clinic’s pause, cleared',
+    [leftWhilePaused, clearance(399, ['left:unlinked_while_paused']), clearance(300, [])],
+    [],
+  ],
+  ['two missed days', [missed(1), missed(2)], ['2 days missed']],
+  ['a Missed day that was dosed after all', [missed(1), takenAt(daysAgo(1))], []],
+  ['a dose on each of two phones', [takenAt(daysAgo(0, '08:00'))], ['Two doses logged in one day']],
+  ['an extra dose', [extraDose('second_dose')], ['Two doses logged in one day']],
+  ['too large a dose', [takenAt(daysAgo(1), { takenMg: 40 })], ['More than the advised dose']],
+  ['a dose during a deferral', [extraDose('during_deferral')], ['Dosed against advice']],
+  [
+    'a dose during a hold',
+    [takenAt(daysAgo(1), { flags: ['during_hold'] })],
+    ['Dosed against advice'],
+  ],
+  ['a pause that ended long ago', [pausedAt(daysAgo(90)), resumedAt(daysAgo(80))], []],
+])('the needs after %s', async (_case, entries, labels) => {
+  const patient = await newPatient(api, { entries: [...entries, takenAt(daysAgo(0))] });
+
+  expect(needLabels(await patient.read())).toEqual(labels);
+});
+
+test('three empty days on a phone that syncs are a hold', async () => {
+  const patient = await newPatient(api, { entries: [takenAt(daysAgo(4))] });
+
+  expect(needLabels(await patient.read())).toEqual(['No dose for 3 days or more · on hold']);
+});
+
+test('the empty days of a long pause are no hold', async () => {
+  const patient = await newPatient(api, { entries: [pausedAt(daysAgo(90))] });
+
+  expect(needLabels(await patient.read())).toEqual(['Dosing paused']);
+});
+
+test('a reaction from long before the link is history, not a need', async () => {
+  const clinicPlan = aClinicPlan({ linkedAt: instantOf(daysAgo(0)), stepSince: TODAY });
+  const patient = await newPatient(api, {
+    clinicPlan,
+    entries: [reactionAt(daysAgo(90)), takenAt(daysAgo(0))],
+  });
+
+  expect(needLabels(await patient.read())).toEqual([]);
+});
+
+test.each([
+  ['day 14', { stepSince: '2027-02-16' }, []],
+  ['day 15', { stepSince: '2027-02-15' }, ['Step interval complete']],
+  ['day 15 of the last step', { stepSince: '2027-02-15', stepId: 'step-11' }, []],
+])('the needs on %s, where a step takes 14 days', async (_case, plan, labels) => {
+  const patient = await newPatient(api, { clinicPlan: aClinicPlan(plan) });
+
+  expect(needLabels(await patient.read())).toEqual(labels);
+});
+
+describe('a phone that has not synced', () => {
+  async function lastSynced(days, ...entries) {
+    const report = { lastSyncAt: instantOf(daysAgo(days)) };
+    const patient = await newPatient(
+      api,
+      { entries: [...dailyDoses(9, daysAgo(days)), ...entries] },
+      report,
+    );
+    return patient.read();
+  }
+
+  test('for 4 days reads "No sync for 4 days", not Missed or On hold', async () => {
+    const patient = await lastSynced(4);
+
+    expect(needLabels(patient)).toEqual(['No sync for 4 days']);
+    expect(patient.lastSevenDays.map(({ status }) => status).join(' ')).toBe(
+      'taken taken taken unknown unknown unknown unknown',
+    );
+  });
+
+  test('since yesterday is simply Due', async () => {
+    expect(await lastSynced(1)).toMatchObject({ needs: [], today: 'due' });
+  });
+
+  test('since a severe reaction is still known to be on hold', async () => {
+    const patient = await lastSynced(4, reactionAt(daysAgo(4), { tier: 'severe' }));
+
+    expect(patient).toMatchObject({ today: 'held', hold: { label: 'Severe reaction' } });
+  });
+});
+
+describe('an item that is marked reviewed', () => {
+  const reaction = reactionAt(daysAgo(1));
+
+  async function opened(...entries) {
+    const patient = await newPatient(api, { entries: [...entries, takenAt(daysAgo(0))] });
+    const [{ reviewKeys }] = (await patient.read()).needs;
+    const review = () => patient.staff.post(`${patient.path}/reviews`, { reviewKeys }).expect(200);
+    return { ...patient, review };
+  }
+
+  test('leaves the list, and the other items stay', async () => {
+    const patient = await opened(reaction, missed(2));
+
+    const response = await patient.review();
+
+    expect(needLabels(response.body)).toEqual(['1 day missed']);
+  });
+
+  test('comes back when the reaction gets worse', async () => {
+    const patient = await opened(reaction);
+    await patient.review();
+
+    await patient.phone.push(record('entry', { ...reaction, outcome: 'hospital' }, 2));
+
+    expect(needLabels(await patient.read())).toEqual(['Mild reaction']);
+  });
+
+  test('comes back when another day is missed', async () => {
+    const patient = await opened(missed(2));
+    await patient.review();
+
+    await patient.phone.push(record('entry', missed(1)));
+
+    expect(needLabels(await patient.read())).toEqual(['2 days missed']);
+  });
+
+  test('does not cover an earlier reaction that synced while the page was open', async () => {
+    const patient = await opened(reaction);
+    await patient.phone.push(record('entry', reactionAt(daysAgo(3))));
+
+    const response = await patient.review();
+
+    expect(needLabels(response.body)).toEqual(['Mild reaction']);
+  });
+
+  test('stays reviewed when the phone sends it again', async () => {
+    const patient = await opened(reaction);
+    await patient.review();
+
+    await patient.phone.push(record('entry', reaction));
+
+    expect(needLabels(await patient.read())).toEqual([]);
+  });
+});
