@@ -1,16 +1,16 @@
 import { refuse, type Refusal } from '@smidgen/core';
 import { ApiError } from '../services/api-error';
+import { WriteError } from './disk/disk';
 
 /** How an action ended. Actions never reject. */
 export type Outcome<Result = object> = ({ ok: true } & Result) | Refusal;
 
 export const DONE: Outcome = { ok: true };
 
-const NOT_SAVED_MESSAGE =
-  'Couldn’t save on this phone. Its storage may be full: free some space, then try again.';
-
 export function refusalOf(error: unknown): Refusal {
-  return error instanceof ApiError ? refuse(error.message, error.field) : refuse(NOT_SAVED_MESSAGE);
+  if (error instanceof ApiError) return refuse(error.message, error.field);
+  if (error instanceof WriteError) return refuse(error.message);
+  return refuse('Something went wrong on this phone. Try again.');
 }
 
 export function outcomeOf(work: Promise<unknown>): Promise<Outcome> {

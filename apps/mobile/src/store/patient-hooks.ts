@@ -1,4 +1,4 @@
-import { byTime, type Change, type Chart, type Entry } from '@smidgen/core';
+import { byTime, type Change, type Chart, type Entry, type Instant } from '@smidgen/core';
 import { createContext, use, useMemo } from 'react';
 import type { AppState, PatientState } from './app-state';
 import { pageNameOf } from './disk/names';
@@ -36,6 +36,7 @@ export interface History {
   loading: boolean;
   /** Something stored could not be read, and the server has not yet made up for it. */
   unreadable: boolean;
+  serverTimeOf: (entry: Entry) => Instant | null;
 }
 
 /** The whole log of the route's patient. */
@@ -45,17 +46,18 @@ export function useHistory(): History {
   const loading = useAppState((state) => patientIn(state, patientId)?.loading ?? false);
   const unreadable = useAppState((state) => state.sync.damage === 'refetching');
   const entries = useMemo(() => entriesOf(pages?.values() ?? []).sort(byTime), [pages]);
-  return { entries, loading, unreadable };
+  return { entries, loading, unreadable, serverTimeOf: (entry) => syncOf(entry, pages).serverTime };
 }
 
 export type EntrySync = Omit<StoredRecord, 'record'>;
 
 const NOT_STORED: EntrySync = { syncState: 'pending', serverTime: null, refusal: null };
 
-export function useEntrySync(entry: Entry): EntrySync {
+function syncOf(entry: Entry, pages: PatientState['pages'] | undefined): EntrySync {
   const change: Change = { type: 'entry', data: entry };
-  return useAppState((state) => {
-    const page = patientIn(state, entry.patientId)?.pages.get(pageNameOf(change));
-    return page?.get(recordKey(change)) ?? NOT_STORED;
-  });
+  return pages?.get(pageNameOf(change))?.get(recordKey(change)) ?? NOT_STORED;
+}
+
+export function useEntrySync(entry: Entry): EntrySync {
+  return useAppState((state) => syncOf(entry, patientIn(state, entry.patientId)?.pages));
 }

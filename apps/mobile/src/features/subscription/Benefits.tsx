@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Column, Icon, Inline, Text, type IconName } from '../../components';
 
 const BENEFITS: { icon: IconName; text: string }[] = [
-  { icon: 'people-outline', text: 'One subscription for all your patients' },
+  { icon: 'people-outline', text: 'Covers all your patients' },
   { icon: 'shield-checkmark-outline', text: 'The dose log and its safety check' },
   { icon: 'alarm-outline', text: 'Reminders and missed-dose alerts' },
 ];

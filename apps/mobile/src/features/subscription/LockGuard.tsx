@@ -16,7 +16,7 @@ const OPEN_APP_ROUTES = [
   'patients',
   '+not-found',
 ];
-const OPEN_PATIENT_ROUTES = ['(tabs)', 'history', 'entries', 'reaction'];
+const OPEN_PATIENT_ROUTES = ['(tabs)', 'history', 'entries', 'reaction', 'past-reaction'];
 
 interface ScreenLayoutProps {
   route: { name: string };

@@ -39,10 +39,10 @@ export function ManageSheet({ subscription, onClose }: ManageSheetProps): ReactE
         <ErrorNotice message={error} />
         <Button
           label="Cancel and lock logging"
-          variant="danger"
+          variant="tint"
           onPress={() => apply({ action: 'cancel' }, 'Subscription cancelled')}
         />
-        <Button label="Keep subscription" variant="tint" onPress={onClose} />
+        <Button label="Keep subscription" onPress={onClose} />
       </Sheet>
     );
   }

@@ -40,7 +40,7 @@ function useStatusSentence(subscription: Subscription): string {
   const now = useNow();
   const { state, plan, renewsAt } = subscription;
 
-  if (state === 'none' || !plan || !renewsAt) return 'No card is needed, and nothing is charged.';
+  if (state === 'none' || !plan || !renewsAt) return 'No card needed. Nothing is charged.';
   if (lock === 'unconfirmed') return LOCK_REASONS.unconfirmed;
 
   switch (state) {

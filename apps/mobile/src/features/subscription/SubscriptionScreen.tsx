@@ -38,7 +38,7 @@ export function SubscriptionScreen(): ReactElement {
   const footer = (
     <>
       {errorNotice}
-      <Button label="Start free trial" onPress={() => startTrial(plan)} />
+      <Button label="Start free month" onPress={() => startTrial(plan)} />
       <Button label="Restore subscription" variant="text" onPress={restore} />
     </>
   );
@@ -89,7 +89,7 @@ function SubscriberOptions({ subscription, onRestore }: SubscriberOptionsProps):
         <Row
           icon="swap-horizontal"
           title="Manage subscription"
-          subtitle="Switch plan, or cancel"
+          subtitle={subscription.state === 'cancelled' ? 'Switch plan' : 'Switch plan, or cancel'}
           onPress={() => setIsManaging(true)}
         />
         <Row

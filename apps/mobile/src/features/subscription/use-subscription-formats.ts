@@ -2,7 +2,7 @@ import { dayOf, type BillingPlan, type Instant, type Subscription } from '@smidg
 import { useServices } from '../../services/context';
 import { useFormats } from '../../services/use-formats';
 
-const PERIODS: Record<BillingPlan, string> = { monthly: 'a month', yearly: 'a year' };
+const PERIODS: Record<BillingPlan, string> = { monthly: 'month', yearly: 'year' };
 
 interface SubscriptionFormats {
   /** $4.99 a month */
@@ -16,7 +16,7 @@ export function useSubscriptionFormats({ prices }: Subscription): SubscriptionFo
   const money = new Intl.NumberFormat(locale, { style: 'currency', currency: prices.currency });
 
   return {
-    price: (plan) => `${money.format(prices[plan])} ${PERIODS[plan]}`,
+    price: (plan) => `${money.format(prices[plan])}\u00a0a\u00a0${PERIODS[plan]}`,
     date: (instant) => formats.date(dayOf(new Date(instant))),
   };
 }

@@ -5,6 +5,16 @@ const FORMAT_VERSION = 1;
 
 const envelopeSchema = z.object({ version: z.literal(FORMAT_VERSION), data: z.unknown() });
 
+/** Its message is fit for the screen. */
+export class WriteError extends Error {}
+
+function failToWrite(cause: unknown): never {
+  throw new WriteError(
+    'Couldn’t save on this phone. Its storage may be full: free some space, then try again.',
+    { cause },
+  );
+}
+
 /**
  * Versioned values by name. A name is also its storage key until that key fails to read. The key
  * is then left as it is, and the name goes on in a new copy: `name+`, then `name++`.
@@ -62,7 +72,8 @@ export class Disk {
     const keys = this.keysOf(name);
     const newest = keys.at(-1) ?? name;
     const key = this.unreadable.has(newest) ? `${newest}+` : newest;
-    await this.storage.write(key, JSON.stringify({ version: FORMAT_VERSION, data }));
+    const text = JSON.stringify({ version: FORMAT_VERSION, data });
+    await this.storage.write(key, text).catch(failToWrite);
     if (!keys.includes(key)) this.keysByName.set(name, [...keys, key]);
   }
 
@@ -70,7 +81,7 @@ export class Disk {
   async remove(names: string[]): Promise<void> {
     const keys = names.flatMap((name) => this.keysOf(name));
     if (keys.length === 0) return;
-    await this.storage.remove(keys);
+    await this.storage.remove(keys).catch(failToWrite);
     for (const name of names) this.keysByName.delete(name);
     for (const key of keys) this.unreadable.delete(key);
   }

@@ -38,7 +38,7 @@ export class PatientFile {
     const journal = await this.disk.read(this.journalName, journalSchema);
     if (!journal) return;
     await this.read(journal.pageNames);
-    this.remember(journal.records);
+    this.remember(this.latestVersions(journal.records));
     this.pagesBehindJournal = journal.pageNames;
   }
 

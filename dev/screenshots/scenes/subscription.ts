@@ -1,0 +1,55 @@
+import { addDays, addHours, subDays } from 'date-fns';
+import { setSubscription } from '../../local-api/seed';
+import { MAYA_ID, aChart, dailyDoses } from '../../samples';
+import { DEFAULT_NOW } from '../../situation/situation';
+import type { Scene } from '../scene';
+
+const path = '/subscription';
+const mayaHome = `/patients/${MAYA_ID}`;
+const charts = [aChart({ entries: dailyDoses(12, subDays(DEFAULT_NOW, 1)) })];
+
+export const scenes: Scene[] = [
+  { name: 'subscription-none', path, subscription: 'none' },
+  { name: 'subscription-trial', path, subscription: 'trial' },
+  { name: 'subscription-past-due', path, subscription: 'past_due' },
+  { name: 'subscription-cancelled', path, subscription: 'cancelled' },
+  {
+    name: 'subscription-manage',
+    path,
+    async steps(phone) {
+      await phone.press('Manage subscription');
+      await phone.press('Monthly');
+    },
+  },
+  {
+    name: 'subscription-cancelling',
+    path,
+    async steps(phone) {
+      await phone.press('Manage subscription');
+      await phone.press('Cancel subscription');
+    },
+  },
+  { name: 'lock-patient', path: mayaHome, charts, subscription: 'cancelled' },
+  { name: 'lock-other-screen', path: '/add-patient', subscription: 'past_due' },
+  {
+    name: 'lock-trial-ending',
+    charts,
+    async prepare({ server, actions }) {
+      const periodEndsAt = addDays(DEFAULT_NOW, 3).toISOString();
+      await setSubscription(server.services, server.accountId, 'trial', { periodEndsAt });
+      await actions.refreshSubscription();
+    },
+  },
+  {
+    name: 'lock-unconfirmed-warning',
+    charts,
+    online: false,
+    async prepare({ services, actions }) {
+      services.network.setOnline(true);
+      services.clock.moveTo(addHours(DEFAULT_NOW, -50));
+      await actions.refreshSubscription();
+      services.clock.moveTo(DEFAULT_NOW);
+      services.network.setOnline(false);
+    },
+  },
+];
