@@ -8,8 +8,9 @@ export function medicationDoseText({ dose, unit }: Pick<Medication, 'dose' | 'un
 
 /** As "Cetirizine 5 mL (strength 1 mg/mL)". */
 export function medicationText(medication: Medication): string {
-  const strength = medication.strength ? ` (strength ${medication.strength})` : '';
-  return `${medication.name} ${medicationDoseText(medication)}${strength}`;
+  const named = `${medication.name} ${medicationDoseText(medication)}`;
+  const strength = medication.strength.replace(/(\d) /g, '$1\u00A0');
+  return strength ? `${named} (strength ${strength})` : named;
 }
 
 export function givenText(medication: Medication): string {

@@ -44,7 +44,7 @@ export const pastReactionSchema = reactionEndingSchema.extend({
 });
 export type PastReaction = z.infer<typeof pastReactionSchema>;
 
-export function doseBefore(entries: Entry[], time: Instant): Dose | undefined {
+function doseBefore(entries: Entry[], time: Instant): Dose | undefined {
   return entries
     .filter((entry) => entry.kind === 'dose')
     .findLast((dose) => dose.removedAt === null && dose.deviceTime <= time);

@@ -1,5 +1,5 @@
 import { STANDARD_ACTION_PLAN } from '../clinical';
-import type { ActionDone, Medication } from '../model';
+import type { ActionDone, Medication, TierLevel } from '../model';
 import { guideSteps, type GuideStep } from './guide-steps';
 import { givenText } from './medication-text';
 
@@ -7,14 +7,17 @@ export type Treatment = Pick<GuideStep, 'id' | 'logText' | 'medicationKind'>;
 
 /** What can be ticked for a reaction that is over: what its record holds, then the usual ones. */
 export function treatmentChoices(medications: Medication[], recorded: ActionDone[]): Treatment[] {
-  const usualSteps = [
-    ...guideSteps(STANDARD_ACTION_PLAN, 'mild', medications),
-    ...guideSteps(STANDARD_ACTION_PLAN, 'severe', medications),
-  ].filter(({ role }) => role !== 'instruction');
-  const otherMedicines = medications.filter(({ kind }) => kind !== 'epinephrine');
+  const stepsOf = (tier: TierLevel): GuideStep[] =>
+    guideSteps(STANDARD_ACTION_PLAN, tier, medications);
+  const usual = [
+    ...stepsOf('mild').filter(({ role }) => role === 'medication'),
+    ...medications.filter(({ kind }) => kind !== 'epinephrine').map(medicineTreatment),
+    ...stepsOf('severe').filter(({ medicationKind }) => medicationKind === 'epinephrine'),
+    ...stepsOf('severe').filter(({ role }) => role === 'emergency_call'),
+  ];
 
   const choices = recorded.map(recordedTreatment);
-  for (const choice of [...usualSteps, ...otherMedicines.map(medicineTreatment)]) {
+  for (const choice of usual) {
     const listed = choices.some(
       ({ id, logText }) => id === choice.id || logText === choice.logText,
     );

@@ -1,16 +1,16 @@
 import { TIERS_SEVERE_FIRST, actionPlanInForce, firstName, medicationsOf } from '@smidgen/core';
 import type { ActionPlanInForce } from '@smidgen/core';
-import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button, DisclaimerLine, Group, Row, Screen } from '../../components';
 import { useActions, useChart } from '../../store';
+import { useOpenPage } from '../dose/use-open-page';
 import { NoEpinephrineNotice } from '../medications/MedicationNotices';
 import { EmergencyNumberRow } from '../reaction/EmergencyNumberRow';
 import { TierCard } from './TierCard';
 
 export function ActionPlanScreen(): ReactElement {
   const chart = useChart();
-  const router = useRouter();
+  const openPage = useOpenPage();
   const { syncNow } = useActions();
   const inForce = actionPlanInForce(chart);
   const medications = medicationsOf(chart);
@@ -26,7 +26,7 @@ export function ActionPlanScreen(): ReactElement {
           variant="dangerTint"
           size="guide"
           icon="medkit"
-          onPress={() => router.navigate(`/patients/${chart.patient.id}/reaction`)}
+          onPress={() => openPage('reaction')}
         />
       }
     >

@@ -1,4 +1,11 @@
-import { TIER_LABELS, TIER_TONES, guideSteps, symptomsOfTier } from '@smidgen/core';
+import {
+  BODY_SYSTEM_LABELS,
+  TIER_LABELS,
+  TIER_TONES,
+  guideSteps,
+  symptomsOfTier,
+  symptomsText,
+} from '@smidgen/core';
 import type { ActionPlan, GuideStep, Medication, TierLevel } from '@smidgen/core';
 import { SPACE } from '@smidgen/theme';
 import type { ReactElement } from 'react';
@@ -12,7 +19,8 @@ interface TierCardProps {
 }
 
 export function TierCard({ plan, tier, medications }: TierCardProps): ReactElement {
-  const symptoms = symptomsOfTier(plan, tier).map(({ label }) => label);
+  const symptoms = symptomsOfTier(plan, tier);
+  const systems = [...new Set(symptoms.map(({ system }) => system))];
 
   return (
     <Card style={styles.card}>
@@ -20,9 +28,18 @@ export function TierCard({ plan, tier, medications }: TierCardProps): ReactEleme
         <Text role="heading" variant="cardTitle">
           {TIER_LABELS[tier]}
         </Text>
-        <Text variant="hint">{symptoms.join('\u00A0· ') || 'No symptoms are placed here.'}</Text>
+        {systems.map((system) => {
+          const ids = symptoms.filter((symptom) => symptom.system === system).map(({ id }) => id);
+          return (
+            <Text key={system} variant="hint">
+              <Text variant="label">{`${BODY_SYSTEM_LABELS[system]}: `}</Text>
+              {symptomsText(ids).toLowerCase()}
+            </Text>
+          );
+        })}
+        {systems.length === 0 && <Text variant="hint">This plan has no {tier} symptoms.</Text>}
         {tier === 'severe' && plan.twoSystemsAreSevere && (
-          <Text variant="label">Or any symptoms in two body systems, such as skin and gut.</Text>
+          <Text variant="label">Or milder symptoms in two or more body systems.</Text>
         )}
       </Card>
       <Column role="list" gap="md" style={styles.steps}>

@@ -14,52 +14,41 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button, ConfirmSheet, ErrorNotice, IconButton, Screen } from '../../components';
-import { useGoBack, useLeaveGuard, useToast } from '../../components';
 import { useServices } from '../../services/context';
-import { useActions, useChart, type Decide } from '../../store';
+import type { Decide } from '../../store';
+import { useSaveAndLeave } from '../dose/use-save-and-leave';
+import { useSaveOnce } from '../dose/use-save-once';
 import { MedicationFields, emptyMedication } from './MedicationFields';
 
 /** Adds a medicine of the family's own, or edits the one that the route names. */
 export function MedicationFormScreen(): ReactElement {
-  const chart = useChart();
+  const { chart, save } = useSaveOnce();
   const { medicationId } = useLocalSearchParams<{ medicationId?: string }>();
-  const { locale, haptics } = useServices();
-  const { record } = useActions();
-  const toast = useToast();
-  const goBack = useGoBack();
-  // Kept from the start, so that the screen stays as it is while it slides away after a delete.
-  const [stored] = useState(() => chart.ownMedications.find(({ id }) => id === medicationId));
+  const { locale } = useServices();
   const [deleting, setDeleting] = useState(false);
 
+  const stored = chart.ownMedications.find(({ id }) => id === medicationId);
   const hasEpinephrine = medicationInForce(medicationsOf(chart), 'epinephrine') !== null;
-  const { control, handleSubmit, setError, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(medicationFormSchema(locale.decimalMark)),
     defaultValues: stored
       ? medicationFormValues(stored, locale.decimalMark)
       : emptyMedication(hasEpinephrine ? 'antihistamine' : 'epinephrine'),
   });
-  const guard = useLeaveGuard(formState.isDirty);
+  const { saveAndLeave, error, leaveSheet } = useSaveAndLeave(form, []);
 
-  async function saveAndLeave(decide: Decide, confirmation: string): Promise<void> {
-    const saved = await record(chart.patient.id, decide);
-    setDeleting(false);
-    if (!saved.ok) return setError('root', { message: saved.message });
-    haptics.success();
-    toast(confirmation);
-    guard.release();
-    goBack();
-  }
-
-  function save(details: MedicationDetails): Promise<void> {
+  function submit(details: MedicationDetails): Promise<void> {
     const decide: Decide = (fresh, moment) =>
       stored
         ? editMedication(fresh, { ...details, id: stored.id })
         : addMedication(fresh, details, moment);
-    return saveAndLeave(decide, 'Medicine saved');
+    return saveAndLeave(() => save(decide, 'Medicine saved'));
   }
 
   function remove(id: string): Promise<void> {
-    return saveAndLeave((fresh, moment) => removeMedication(fresh, id, moment), 'Medicine deleted');
+    const decide: Decide = (fresh, moment) => removeMedication(fresh, id, moment);
+    setDeleting(false);
+    return saveAndLeave(() => save(decide, 'Medicine deleted'));
   }
 
   return (
@@ -77,12 +66,12 @@ export function MedicationFormScreen(): ReactElement {
       }
       footer={
         <>
-          <ErrorNotice message={formState.errors.root?.message} />
-          <Button label="Save medicine" onPress={handleSubmit(save)} />
+          <ErrorNotice message={error} />
+          <Button label="Save medicine" onPress={form.handleSubmit(submit)} />
         </>
       }
     >
-      <MedicationFields control={control} />
+      <MedicationFields control={form.control} />
       {stored && (
         <ConfirmSheet
           visible={deleting}
@@ -94,7 +83,7 @@ export function MedicationFormScreen(): ReactElement {
           onClose={() => setDeleting(false)}
         />
       )}
-      {guard.sheet}
+      {leaveSheet}
     </Screen>
   );
 }

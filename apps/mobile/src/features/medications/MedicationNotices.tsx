@@ -1,15 +1,15 @@
 import { expiryWarning, firstName, medicationInForce, medicationsOf } from '@smidgen/core';
-import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Banner } from '../../components';
 import { useFormats } from '../../services/use-formats';
 import { useNow } from '../../services/use-now';
 import { useChart } from '../../store';
+import { useOpenPage } from '../dose/use-open-page';
 
 /** Draws nothing while epinephrine is recorded and no medicine is near its expiry. */
 export function MedicationNotices(): ReactElement {
   const chart = useChart();
-  const router = useRouter();
+  const openPage = useOpenPage();
   const formats = useFormats();
   const now = useNow();
 
@@ -22,14 +22,16 @@ export function MedicationNotices(): ReactElement {
 
         const date = formats.date(warning.expiresOn);
         const expired = warning.state === 'expired';
+        const advice = expired ? `Its date was ${date}. Replace it now` : `Replace it by ${date}`;
+        const next = medication.source === 'clinic' ? 'tell the clinic' : 'enter the new date';
         return (
           <Banner
             key={`${medication.source}-${medication.id}`}
             tone={expired ? 'warning' : 'caution'}
             icon="hourglass-outline"
             title={`${medication.name} ${expired ? 'has expired' : 'expires soon'}`}
-            message={expired ? `Its date was ${date}. Replace it now.` : `Replace it by ${date}.`}
-            onPress={() => router.navigate(`/patients/${chart.patient.id}/medications`)}
+            message={`${advice}, then ${next}.`}
+            onPress={() => openPage('medications')}
           />
         );
       })}
@@ -39,7 +41,7 @@ export function MedicationNotices(): ReactElement {
 
 export function NoEpinephrineNotice(): ReactElement | null {
   const chart = useChart();
-  const router = useRouter();
+  const openPage = useOpenPage();
   if (medicationInForce(medicationsOf(chart), 'epinephrine')) return null;
 
   return (
@@ -48,7 +50,7 @@ export function NoEpinephrineNotice(): ReactElement | null {
       icon="medkit-outline"
       title="No epinephrine recorded"
       message={`Add it so that the Reaction Guide shows ${firstName(chart.patient.name)}’s dose.`}
-      onPress={() => router.navigate(`/patients/${chart.patient.id}/medications/new`)}
+      onPress={() => openPage('medications/new')}
     />
   );
 }

@@ -1,14 +1,14 @@
 import { firstName, medicationsOf } from '@smidgen/core';
-import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Banner, Button, Empty, Group, IconButton, Screen } from '../../components';
 import { useActions, useChart } from '../../store';
+import { useOpenPage } from '../dose/use-open-page';
 import { NoEpinephrineNotice } from './MedicationNotices';
 import { MedicationRow } from './MedicationRow';
 
 export function MedicationsScreen(): ReactElement {
   const chart = useChart();
-  const router = useRouter();
+  const openPage = useOpenPage();
   const { syncNow } = useActions();
 
   const name = firstName(chart.patient.name);
@@ -16,8 +16,7 @@ export function MedicationsScreen(): ReactElement {
   const medications = medicationsOf(chart);
   const fromClinic = medications.filter(({ source }) => source === 'clinic');
   const own = medications.filter(({ source }) => source === 'user');
-  const folder = `/patients/${chart.patient.id}/medications`;
-  const add = (): void => router.navigate(`${folder}/new`);
+  const add = (): void => openPage('medications/new');
 
   if (medications.length === 0) {
     return (
@@ -55,7 +54,7 @@ export function MedicationsScreen(): ReactElement {
               key={medication.id}
               medication={medication}
               medications={medications}
-              onPress={() => router.navigate(`${folder}/${medication.id}`)}
+              onPress={() => openPage(`medications/${medication.id}`)}
             />
           ))}
         </Group>

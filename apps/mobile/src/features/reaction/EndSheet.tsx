@@ -5,15 +5,21 @@ import { useController, useForm } from 'react-hook-form';
 import { Button, ErrorNotice, FormTextField, Sheet } from '../../components';
 import type { Outcome } from '../../store';
 import { OutcomeChoice } from './OutcomeChoice';
-import type { GuideExits } from './ReactionGuide';
+import type { EndingProps } from './ReactionGuide';
 
-interface EndSheetProps extends GuideExits {
+interface EndSheetProps extends EndingProps {
   onSave: (ending: ReactionEnding) => Promise<Outcome>;
   /** Left out once a step is done. */
   onDiscard?: () => void;
 }
 
-export function EndSheet({ onSave, onDiscard, onStay, onLeave }: EndSheetProps): ReactElement {
+export function EndSheet({
+  visible,
+  onSave,
+  onDiscard,
+  onStay,
+  onLeave,
+}: EndSheetProps): ReactElement {
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(reactionEndingSchema),
     defaultValues: { outcome: null, note: '' },
@@ -31,9 +37,14 @@ export function EndSheet({ onSave, onDiscard, onStay, onLeave }: EndSheetProps):
   }
 
   return (
-    <Sheet visible title="End this reaction?" onClose={onStay}>
+    <Sheet visible={visible} title="End this reaction?" onClose={onStay}>
       {onDiscard && (
-        <Button label="Discard, I was only looking" variant="dangerTint" onPress={discard} />
+        <Button
+          label="Discard, I was only looking"
+          variant="dangerTint"
+          size="guide"
+          onPress={discard}
+        />
       )}
       <OutcomeChoice value={outcome.value} onChange={outcome.onChange} />
       <FormTextField
@@ -45,7 +56,7 @@ export function EndSheet({ onSave, onDiscard, onStay, onLeave }: EndSheetProps):
       />
       <ErrorNotice message={formState.errors.root?.message} />
       <Button label="Save reaction" size="guide" onPress={handleSubmit(save)} />
-      <Button label="Leave it open for now" variant="text" onPress={onLeave} />
+      <Button label="Leave it open for now" variant="text" size="guide" onPress={onLeave} />
     </Sheet>
   );
 }

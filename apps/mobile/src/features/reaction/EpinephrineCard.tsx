@@ -1,35 +1,42 @@
-import type { GuideStep } from '@smidgen/core';
 import { SPACE } from '@smidgen/theme';
 import type { ReactElement } from 'react';
-import { Button, Card, Text, themedStyles } from '../../components';
+import { Button, Card, Text, themedStyles, useAnnouncement } from '../../components';
 
 // This type is large already, and the emergency call must stay in view below it.
 const LARGEST_SCALE = 1.2;
 
 interface EpinephrineCardProps {
-  step: GuideStep;
-  onDone: (step: GuideStep) => void;
+  title: string;
+  /** The device and where it goes. Empty where none is recorded. */
+  medicine: string;
+  advice: string;
+  onDone: () => void;
 }
 
-export function EpinephrineCard({ step, onDone }: EpinephrineCardProps): ReactElement {
+export function EpinephrineCard({
+  title,
+  medicine,
+  advice,
+  onDone,
+}: EpinephrineCardProps): ReactElement {
   const styles = useStyles();
-  const how = [step.medicine, 'Follow the label on the device.'].filter(Boolean).join('. ');
+  useAnnouncement(title);
 
   return (
     <Card tone="danger" style={styles.card}>
       <Text role="heading" variant="pageTitle" maxFontSizeMultiplier={1}>
-        {step.title}
+        {title}
       </Text>
       <Text variant="large" maxFontSizeMultiplier={LARGEST_SCALE}>
-        {how}
+        {medicine ? `${medicine}. ${advice}` : advice}
       </Text>
       <Button
         label="Done"
-        accessibilityLabel={`Done: ${step.title}`}
+        accessibilityLabel={`Done: ${title}`}
         variant="card"
         size="guide"
         icon="checkmark-circle-outline"
-        onPress={() => onDone(step)}
+        onPress={onDone}
       />
     </Card>
   );

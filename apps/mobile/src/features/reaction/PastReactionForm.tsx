@@ -22,10 +22,10 @@ import {
   FormTextField,
   Screen,
 } from '../../components';
-import { useGoBack, useLeaveGuard, useToast } from '../../components';
-import { useServices } from '../../services/context';
 import { useNow } from '../../services/use-now';
-import { useActions, useChart } from '../../store';
+import type { Decide } from '../../store';
+import { useSaveAndLeave } from '../dose/use-save-and-leave';
+import { useSaveOnce } from '../dose/use-save-once';
 import { tierReason } from './guide-words';
 import { OutcomeChoice } from './OutcomeChoice';
 import { SymptomsField } from './SymptomsField';
@@ -33,38 +33,29 @@ import { TreatmentList } from './TreatmentList';
 
 /** With `stored`, it edits that reaction. */
 export function PastReactionForm({ stored }: { stored?: Reaction }): ReactElement {
-  const chart = useChart();
+  const { chart, save } = useSaveOnce();
   const now = useNow();
-  const { haptics } = useServices();
-  const { record } = useActions();
-  const toast = useToast();
-  const goBack = useGoBack();
-
-  const { control, handleSubmit, setError, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(pastReactionSchema),
     defaultValues: formValues(stored, now),
   });
+  const { saveAndLeave, error, leaveSheet } = useSaveAndLeave(form, []);
+  const { control } = form;
   const { field: startedAt } = useController({ control, name: 'startedAt' });
   const { field: symptoms } = useController({ control, name: 'symptoms' });
   const { field: actionsDone } = useController({ control, name: 'actionsDone' });
   const { field: outcome } = useController({ control, name: 'outcome' });
-  const guard = useLeaveGuard(formState.isDirty);
 
   const { plan } = actionPlanInForce(chart);
   const tier = pastReactionTier(plan, symptoms.value, stored);
   const holds = tier !== null && holdCauseOf({ tier, actionsDone: actionsDone.value }) !== null;
 
-  async function save(input: PastReaction): Promise<void> {
-    const saved = await record(chart.patient.id, (fresh, moment) =>
+  function submit(input: PastReaction): Promise<void> {
+    const decide: Decide = (fresh, moment) =>
       stored
         ? editReaction(fresh, { ...input, entryId: stored.id }, moment)
-        : recordPastReaction(fresh, input, moment),
-    );
-    if (!saved.ok) return setError('root', { message: saved.message });
-    haptics.success();
-    toast('Reaction saved');
-    guard.release();
-    goBack();
+        : recordPastReaction(fresh, input, moment);
+    return saveAndLeave(() => save(decide, 'Reaction saved'));
   }
 
   return (
@@ -73,10 +64,10 @@ export function PastReactionForm({ stored }: { stored?: Reaction }): ReactElemen
       subtitle={firstName(chart.patient.name)}
       footer={
         <>
-          <ErrorNotice message={formState.errors.root?.message} />
+          <ErrorNotice message={error} />
           <Button
             label={tier ? `Save ${tier} reaction` : 'Save reaction'}
-            onPress={handleSubmit(save)}
+            onPress={form.handleSubmit(submit)}
           />
         </>
       }
@@ -107,7 +98,7 @@ export function PastReactionForm({ stored }: { stored?: Reaction }): ReactElemen
         <Banner tone="caution" message="This puts dosing on hold until the allergist clears it." />
       )}
       {stored?.holdCause && <Banner message="Changing this reaction doesn’t lift its hold." />}
-      {guard.sheet}
+      {leaveSheet}
     </Screen>
   );
 }

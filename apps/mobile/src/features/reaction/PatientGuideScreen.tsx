@@ -52,10 +52,10 @@ export function PatientGuideScreen(): ReactElement {
       onChange={change}
       notice={notice}
       onAlreadyOver={() => router.replace(`/patients/${chart.patient.id}/past-reaction`)}
-      renderEnding={(exits) =>
+      renderEnding={(props) =>
         open && (
           <EndSheet
-            {...exits}
+            {...props}
             onSave={(ending) => end(open, ending)}
             onDiscard={canDiscard(open) ? () => change(null) : undefined}
           />

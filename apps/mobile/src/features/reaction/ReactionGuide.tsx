@@ -5,7 +5,8 @@ import { SymptomsView } from './SymptomsView';
 import { useBackOverride } from './use-back-override';
 import { useGuide, type GuideInput } from './use-guide';
 
-export interface GuideExits {
+export interface EndingProps {
+  visible: boolean;
   onStay: () => void;
   onLeave: () => void;
 }
@@ -14,7 +15,7 @@ interface ReactionGuideProps extends GuideInput {
   notice?: ReactNode;
   onAlreadyOver?: () => void;
   /** The sheet that asks what becomes of a reaction that was started. */
-  renderEnding: (exits: GuideExits) => ReactNode;
+  renderEnding: (props: EndingProps) => ReactNode;
 }
 
 export function ReactionGuide({
@@ -52,7 +53,7 @@ export function ReactionGuide({
           onAlreadyOver={onAlreadyOver}
         />
       )}
-      {ending && renderEnding({ onStay: () => setEnding(false), onLeave: leave })}
+      {renderEnding({ visible: ending, onStay: () => setEnding(false), onLeave: leave })}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { OUTCOME_LABELS, TIER_TONES, dayAtOffset, symptomsText } from '@smidgen/core';
+import { OUTCOME_LABELS, TIER_TONES, shortTime, symptomsText } from '@smidgen/core';
 import type { Dose, Formats, Instant, Reaction } from '@smidgen/core';
 import { SPACE } from '@smidgen/theme';
 import type { ReactElement } from 'react';
@@ -52,11 +52,7 @@ function timelineEvents(
   dose: Dose | undefined,
   formats: Formats,
 ): TimelineEvent[] {
-  function timeText(instant: Instant, utcOffsetMinutes = reaction.utcOffsetMinutes): string {
-    const day = dayAtOffset(instant, utcOffsetMinutes);
-    const time = formats.timeAt(instant, utcOffsetMinutes);
-    return day === reaction.day ? time : `${formats.shortDate(day)}, ${time}`;
-  }
+  const timeText = (instant: Instant): string => shortTime(instant, reaction, formats);
 
   const events: TimelineEvent[] = [];
   if (dose) {
@@ -64,7 +60,7 @@ function timelineEvents(
       icon: 'restaurant-outline',
       tone: 'tint',
       title: `${dose.step.food} ${formats.amount(dose.takenMg)}`,
-      subtitle: `${timeText(dose.deviceTime, dose.utcOffsetMinutes)} · The dose before`,
+      subtitle: `${timeText(dose.deviceTime)} · The dose before`,
     });
   }
   events.push({

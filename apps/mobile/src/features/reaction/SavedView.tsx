@@ -1,7 +1,8 @@
-import { TIER_LABELS, doseBefore, type Reaction } from '@smidgen/core';
+import { TIER_LABELS, doseOfReaction, type Reaction } from '@smidgen/core';
 import type { ReactElement } from 'react';
 import { Banner, Button, Screen, useGoBack } from '../../components';
 import { useChart } from '../../store';
+import { useOpenPage } from '../dose/use-open-page';
 import { ClinicNotice } from './ClinicNotice';
 import { guideSubtitle } from './guide-words';
 import { ReactionTimeline } from './ReactionTimeline';
@@ -13,6 +14,7 @@ interface SavedViewProps {
 
 export function SavedView({ reaction, onStartOver }: SavedViewProps): ReactElement {
   const chart = useChart();
+  const openPage = useOpenPage();
   const goBack = useGoBack();
 
   return (
@@ -39,7 +41,7 @@ export function SavedView({ reaction, onStartOver }: SavedViewProps): ReactEleme
           tone="caution"
           icon="pause-circle"
           title="Dosing is on hold"
-          message="Give no more doses until the allergist says so. Keep watching: symptoms can come back."
+          message="Skip the daily dose until the allergist says so. Keep watching: symptoms can come back."
         />
       ) : (
         <Banner
@@ -49,7 +51,13 @@ export function SavedView({ reaction, onStartOver }: SavedViewProps): ReactEleme
           message="Keep watching: symptoms can come back."
         />
       )}
-      <ReactionTimeline reaction={reaction} dose={doseBefore(chart.entries, reaction.deviceTime)} />
+      <ReactionTimeline reaction={reaction} dose={doseOfReaction(reaction, chart.entries)} />
+      <Button
+        label="Add or correct something"
+        variant="tint"
+        icon="create-outline"
+        onPress={() => openPage(`past-reaction?entryId=${reaction.id}`)}
+      />
       <ClinicNotice chart={chart} />
     </Screen>
   );

@@ -1,19 +1,16 @@
-import { SECOND_DOSE_MINUTES } from '@smidgen/core';
+import type { GuideStep } from '@smidgen/core';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
-import { Button, Card, Column, Text } from '../../components';
+import { StyleSheet } from 'react-native';
+import { Card, Column, Text } from '../../components';
 import { useServices } from '../../services/context';
 import { useNow } from '../../services/use-now';
-import { StepWords } from './StepWords';
-import type { Guide, ShownStep } from './use-guide';
-
-const TIME_IS_UP = `${SECOND_DOSE_MINUTES} minutes have passed`;
+import { EpinephrineCard } from './EpinephrineCard';
 
 interface SecondDoseTimerProps {
   dueAt: Date;
-  step: ShownStep;
-  onDone: Guide['markDone'];
+  step: GuideStep;
+  onDone: (step: GuideStep) => void;
 }
 
 /** It counts to a stored time, so it is right again after the dialer or a restart. */
@@ -23,39 +20,29 @@ export function SecondDoseTimer({ dueAt, step, onDone }: SecondDoseTimerProps): 
   const isDue = secondsLeft <= 0;
 
   useEffect(() => {
-    if (!isDue) return;
-    haptics.warning();
-    AccessibilityInfo.announceForAccessibility(`${TIME_IS_UP}. ${step.title}`);
-  }, [haptics, isDue, step.title]);
+    if (isDue) haptics.warning();
+  }, [haptics, isDue]);
 
   if (isDue) {
     return (
-      <Card tone="danger">
-        <Column gap="xs">
-          <Text role="heading" variant="title">
-            {TIME_IS_UP}
-          </Text>
-          <StepWords step={step} />
-        </Column>
-        <Button
-          label="Second dose given"
-          variant="card"
-          size="guide"
-          onPress={() => onDone(step)}
-        />
-      </Card>
+      <EpinephrineCard
+        title="No better? Use a second dose"
+        medicine={step.medicine}
+        advice="Use a new device."
+        onDone={() => onDone(step)}
+      />
     );
   }
 
   const seconds = String(secondsLeft % 60).padStart(2, '0');
   return (
-    <Card tone="tint">
+    <Card tone="caution">
       <Column align="center" gap="xs">
+        <Text variant="cardTitle" align="center">
+          If no better, a second dose in
+        </Text>
         <Text role="timer" variant="figure" style={styles.digits}>
           {`${Math.floor(secondsLeft / 60)}:${seconds}`}
-        </Text>
-        <Text variant="large" align="center">
-          until a second dose, if they are no better
         </Text>
       </Column>
     </Card>

@@ -12,9 +12,9 @@ export function StandardGuideScreen(): ReactElement {
       chart={null}
       open={open}
       onChange={setOpen}
-      renderEnding={({ onStay, onLeave }) => (
+      renderEnding={({ visible, onStay, onLeave }) => (
         <ConfirmSheet
-          visible
+          visible={visible}
           title="Leave the guide?"
           message="It was opened without a patient, so nothing here is saved. Write down what you gave and when, and tell the allergist."
           confirmLabel="Leave"

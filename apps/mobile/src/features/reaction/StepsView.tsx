@@ -7,8 +7,7 @@ import { useFormats } from '../../services/use-formats';
 import { useNow } from '../../services/use-now';
 import { ClinicNotice } from './ClinicNotice';
 import { guideSubtitle, tierReason } from './guide-words';
-import { SevereSteps } from './SevereSteps';
-import { StepList } from './StepList';
+import { TierSteps } from './TierSteps';
 import type { Guide } from './use-guide';
 
 // On a shorter screen, the room of the pinned end button and a long subtitle goes to the steps.
@@ -66,14 +65,7 @@ export function StepsView({ guide, open, tier, notice, onEnd }: StepsViewProps):
       onBack={guide.showSymptoms}
       footer={(isRoomy || !isSevere) && footer}
     >
-      {isSevere ? (
-        <SevereSteps guide={guide} open={open} notices={notices} />
-      ) : (
-        <>
-          {notices}
-          <StepList guide={guide} steps={guide.steps} />
-        </>
-      )}
+      <TierSteps guide={guide} open={open} notices={notices} />
       <Group>
         <Row
           icon="add"

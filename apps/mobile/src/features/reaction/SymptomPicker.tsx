@@ -5,10 +5,10 @@ import {
   symptomsOfTier,
   type ActionPlan,
 } from '@smidgen/core';
-import { TARGET } from '@smidgen/theme';
+import { SPACE, TARGET } from '@smidgen/theme';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Badge, Chip, Column, Inline } from '../../components';
+import { Badge, Chip, Column, Inline, Text } from '../../components';
 
 // Room for the longest word of any symptom. With large text, the two columns become one.
 const NARROWEST_CHIP = 130;
@@ -27,7 +27,14 @@ export function SymptomPicker({ plan, picked, onToggle }: SymptomPickerProps): R
     <Column gap="lg">
       {tiers.map((tier) => (
         <Column key={tier} role="group" aria-label={`${TIER_LABELS[tier]} symptoms`} gap="sm">
-          <Badge label={TIER_LABELS[tier]} tone={TIER_TONES[tier]} />
+          <Inline wrap justify="space-between">
+            <Badge label={TIER_LABELS[tier]} tone={TIER_TONES[tier]} />
+            {tier === 'severe' && tiers.length > 1 && (
+              <Text variant="hint" color="quiet">
+                Milder signs are further down
+              </Text>
+            )}
+          </Inline>
           <Inline wrap align="stretch">
             {symptomsOfTier(plan, tier).map(({ id, label }) => (
               <Chip
@@ -46,5 +53,5 @@ export function SymptomPicker({ plan, picked, onToggle }: SymptomPickerProps): R
 }
 
 const styles = StyleSheet.create({
-  chip: { flexGrow: 1, flexBasis: '40%', minHeight: TARGET.guide },
+  chip: { flexGrow: 1, flexBasis: '40%', minHeight: TARGET.guide, paddingHorizontal: SPACE.xs },
 });

@@ -57,6 +57,6 @@ export function TreatmentList({
 }
 
 const styles = StyleSheet.create({
-  treatment: { paddingVertical: SPACE.xs },
-  time: { paddingBottom: SPACE.md },
+  treatment: { paddingVertical: SPACE.sm },
+  time: { paddingVertical: SPACE.sm },
 });

@@ -10,8 +10,9 @@ export function useBackOverride(active: boolean, onBack: () => void): () => void
   const leaving = useRef(false);
 
   usePreventRemove(active, ({ data }) => {
-    if (leaving.current) navigation.dispatch(data.action);
-    else onBack();
+    const isBack = data.action.type === 'GO_BACK' || data.action.type === 'POP';
+    if (isBack && !leaving.current) onBack();
+    else navigation.dispatch(data.action);
   });
 
   return () => {

@@ -1,0 +1,30 @@
+import { aChart, entryBaseAt, takenAt } from '@smidgen/dev/samples';
+import { expect, test } from 'vitest';
+import { createFormats } from '../time';
+import { crewSummary } from './crew-summary';
+import { startReaction } from './open-reaction';
+
+const at = (time) => new Date(`2027-01-07T${time}`);
+const now = at('19:30');
+const formats = createFormats({ locale: 'en-US', decimalMark: '.' });
+
+function linesFor(chart) {
+  const sections = crewSummary(chart, startReaction({ now, newId: () => 'id' }), formats, now);
+  return sections.flatMap(({ lines }) => lines).map((line) => line.replaceAll('\u00A0', ' '));
+}
+
+test.each([
+  ['2020-01-07', 23, '7 years old, 23 kg'],
+  ['2020-01-08', 22.5, '6 years old, 22.5 kg'],
+  ['2025-07-01', null, '18 months old, weight not recorded'],
+])('a child born on %s who weighs %s is "%s"', (birthDate, weightKg, line) => {
+  expect(linesFor(aChart({ patient: { birthDate, weightKg } }))).toContain(line);
+});
+
+test('the crew hears of an extra dose given after the day’s dose', () => {
+  const extra = { ...entryBaseAt(at('19:10')), kind: 'extra_dose', circumstance: 'second_dose' };
+
+  expect(linesFor(aChart({ entries: [takenAt(at('08:00')), extra] }))).toContain(
+    'An extra dose, 7:10 PM',
+  );
+});
