@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Button } from './Button';
 import { Dialog, type DialogProps } from './Dialog';
 import { Row } from './Layout';
-import { Notice } from './Notice';
+import { Failure } from './Notice';
 
 interface Props extends DialogProps {
   confirmLabel: string;
@@ -25,11 +25,7 @@ export function ConfirmDialog({
   return (
     <Dialog {...dialog}>
       {children}
-      {confirm.error && (
-        <Notice tone="danger" role="alert">
-          {confirm.error.message}
-        </Notice>
-      )}
+      <Failure message={confirm.error?.message} />
       <Row justify="end">
         <Button onClick={dialog.onClose}>{cancelLabel}</Button>
         <Button

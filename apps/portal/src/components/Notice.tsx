@@ -33,3 +33,13 @@ export function Notice({
     </div>
   );
 }
+
+/** Shows and announces why something was not done, when there is a message. */
+export function Failure({ message }: { message: string | undefined }): ReactElement | null {
+  if (!message) return null;
+  return (
+    <Notice tone="danger" role="alert">
+      {message}
+    </Notice>
+  );
+}

@@ -7,7 +7,10 @@
 }
 
 .titles {
+  display: flex;
   flex: 1 1 14rem;
+  flex-direction: column;
+  gap: 2px;
   min-width: 0;
 }
 

@@ -1,5 +1,5 @@
 import type { Day } from '@smidgen/core';
-import type { ReactElement } from 'react';
+import type { ReactElement, SyntheticEvent } from 'react';
 import { useController } from 'react-hook-form';
 import { Field, type FieldProps } from './Field';
 
@@ -11,9 +11,9 @@ export function DayField({ name, ...rest }: FieldProps & { name: string }): Reac
   const { field, fieldState } = useController<Record<string, Day | null>>({ name });
   const { value, onChange, ...input } = field;
 
-  function read({ target }: { target: HTMLInputElement }): void {
-    const isEmpty = target.value === '' && !target.validity.badInput;
-    onChange(isEmpty ? null : target.value);
+  function read({ currentTarget: box }: SyntheticEvent<HTMLInputElement>): void {
+    const isEmpty = box.value === '' && !box.validity.badInput;
+    onChange(isEmpty ? null : box.value);
   }
 
   return (
@@ -26,7 +26,7 @@ export function DayField({ name, ...rest }: FieldProps & { name: string }): Reac
           max={LAST_DAY}
           value={value ?? ''}
           onChange={read}
-          onBlur={read}
+          onKeyUp={read}
         />
       )}
     </Field>

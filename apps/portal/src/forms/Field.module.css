@@ -39,6 +39,17 @@
   text-overflow: ellipsis;
 }
 
+.box select {
+  padding-right: 1.75rem;
+  appearance: none;
+  background: var(--card) url('chevron.svg') no-repeat right 0.625rem center / 0.75rem;
+  cursor: pointer;
+}
+
+.box input:read-only {
+  background: var(--tint);
+}
+
 .box textarea {
   padding-block: 0.625rem;
   field-sizing: content;
@@ -60,20 +71,15 @@
 .box input + select {
   flex: none;
   width: auto;
-  padding-inline: var(--space-sm) var(--space-xs);
+  padding-left: var(--space-sm);
   border-end-start-radius: 0;
   border-start-start-radius: 0;
-  background: var(--tint);
+  background-color: var(--tint);
   font-weight: 600;
 }
 
 .box input + select:focus-visible {
   outline: 2px solid var(--action);
-}
-
-.box select:only-child {
-  margin-right: var(--space-sm);
-  padding-inline: var(--space-sm) 0;
 }
 
 .box input:has(+ *) {

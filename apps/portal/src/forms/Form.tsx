@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode, SubmitEvent } from 'react';
 import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { Button } from '../components/Button';
-import { Notice } from '../components/Notice';
+import { Failure } from '../components/Notice';
 import styles from './Form.module.css';
 
 export interface FormProps<Values extends FieldValues, Parsed> {
@@ -35,14 +35,8 @@ export function Form<Values extends FieldValues, Parsed>({
   );
 }
 
-export function FormError(): ReactElement | null {
-  const message = useFormState().errors.root?.message;
-  if (!message) return null;
-  return (
-    <Notice tone="danger" role="alert">
-      {message}
-    </Notice>
-  );
+export function FormError(): ReactElement {
+  return <Failure message={useFormState().errors.root?.message} />;
 }
 
 export function SubmitButton({ children }: { children: string }): ReactElement {

@@ -2,6 +2,9 @@
   display: grid;
   grid-template-columns: 14.5rem minmax(0, 1fr);
   min-height: 100dvh;
+  box-shadow:
+    inset 14.5rem 0 var(--card),
+    inset calc(14.5rem + 1px) 0 var(--hairline);
 }
 
 .sidebar {
@@ -12,7 +15,6 @@
   gap: var(--space-xl);
   height: 100dvh;
   padding: var(--space-xl) 0.875rem var(--space-lg);
-  border-right: 1px solid var(--hairline);
   background: var(--card);
 }
 
@@ -95,6 +97,7 @@
 @media (width < 1080px) {
   .frame {
     display: block;
+    box-shadow: none;
   }
 
   .sidebar {
@@ -103,7 +106,6 @@
     gap: var(--space-sm);
     height: auto;
     padding: var(--space-md) var(--space-gutter) var(--space-sm);
-    border-right: 0;
     border-bottom: 1px solid var(--hairline);
   }
 

@@ -8,6 +8,8 @@
 *::after {
   box-sizing: border-box;
   margin: 0;
+  /* Work Sans kerns its usual figures so tightly that 0.1 can read as 01. */
+  font-variant-numeric: tabular-nums !important;
 }
 
 html {

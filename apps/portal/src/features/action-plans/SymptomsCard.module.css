@@ -16,16 +16,16 @@
 .tiers {
   display: flex;
   flex: none;
-  padding: 2px;
-  border: 1px solid var(--outline);
+  background: var(--page);
+  box-shadow: inset 0 0 0 1px var(--hairline);
   border-radius: var(--radius-control);
   color: var(--quiet);
 }
 
 .tier {
   position: relative;
-  padding: 0.625rem var(--space-md);
-  border-radius: calc(var(--radius-control) - 3px);
+  padding: 0.78rem var(--space-md);
+  border-radius: inherit;
   font: var(--type-label);
 }
 

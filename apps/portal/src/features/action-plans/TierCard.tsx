@@ -23,7 +23,7 @@ import { actionPlanOf, type ActionPlanValues } from './action-plan-form';
 import { ActionTypeField } from './ActionTypeField';
 
 const HINTS: Record<TierLevel, string> = {
-  mild: 'An action tied to a medication shows the patient’s own name and dose for it.',
+  mild: 'Choose a medication as an action’s type, and the guide adds its name and dose.',
   moderate: 'A moderate reaction puts dosing on hold until it is cleared.',
   severe: 'Epinephrine and the emergency call always come first, whatever the order here.',
 };

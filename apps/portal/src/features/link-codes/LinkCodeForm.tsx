@@ -94,7 +94,7 @@ export function LinkCodeForm({ protocols, actionPlans, onMade }: Props): ReactEl
   return (
     <Form form={form} onSubmit={make}>
       <Card title="Patient">
-        <Columns shares={[2, 1]}>
+        <Columns shares={[1, 1]}>
           <TextField name="patientName" label="Full name" autoFocus />
           <DayField
             name="birthDate"

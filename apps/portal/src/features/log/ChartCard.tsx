@@ -20,6 +20,7 @@ export function ChartCard({ linkId }: { linkId: string }): ReactElement {
   return (
     <Card
       title={`Dose, ${query.data?.chart?.unit ?? 'mg'} protein`}
+      hint={query.data?.chart?.reactionCount ? 'A red dot marks a reaction.' : undefined}
       action={
         <Select
           label="Chart period"

@@ -2,7 +2,7 @@
   display: grid;
   grid-template: minmax(0, 1fr) / minmax(0, 1fr);
   place-items: center;
-  height: 11rem;
+  height: 10rem;
   font: var(--type-fine);
 }
 

@@ -29,7 +29,8 @@ export function DoseLine({ chart }: { chart: DoseChart }): ReactElement {
           {...AXIS}
           dataKey="x"
           type="number"
-          height={24}
+          height={26}
+          tickMargin={6}
           domain={[0, spanDays]}
           ticks={[0, Math.round(spanDays / 2), spanDays]}
           interval="preserveStartEnd"
@@ -38,6 +39,7 @@ export function DoseLine({ chart }: { chart: DoseChart }): ReactElement {
         <YAxis
           {...AXIS}
           width="auto"
+          interval={0}
           domain={[0, top]}
           ticks={[0, top / 2, top]}
           tickFormatter={formats.number}

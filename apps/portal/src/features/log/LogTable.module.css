@@ -1,3 +1,7 @@
+.row {
+  vertical-align: baseline;
+}
+
 .details {
   width: 40%;
   overflow-wrap: anywhere;

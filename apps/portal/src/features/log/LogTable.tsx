@@ -26,7 +26,7 @@ function LogRow({ row }: { row: PatientLogRow }): ReactElement {
   const struckOut = clsx(entry.removedAt && styles.removed);
 
   return (
-    <tr>
+    <tr className={styles.row}>
       <th scope="row" className={struckOut}>
         {whenText(entry)}
       </th>

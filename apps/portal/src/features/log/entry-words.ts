@@ -6,11 +6,12 @@ import {
   type Entry,
   type PatientLogRow,
 } from '@smidgen/core';
-import { differenceInMinutes, isThisYear, parseISO } from 'date-fns';
+import { differenceInMinutes, differenceInMonths, parseISO } from 'date-fns';
 import { formats } from '../../formats';
 
 function dayText(day: Day): string {
-  const date = isThisYear(parseISO(day)) ? formats.shortDate(day) : formats.date(day);
+  const isRecent = Math.abs(differenceInMonths(new Date(), parseISO(day))) < 6;
+  const date = isRecent ? formats.shortDate(day) : formats.date(day);
   return `${formats.shortWeekday(day)} ${date}`.replaceAll(' ', '\u00a0');
 }
 

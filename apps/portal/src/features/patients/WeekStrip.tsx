@@ -20,7 +20,7 @@ export function WeekStrip({ days }: { days: PatientRow['lastSevenDays'] }): Reac
           className={clsx(styles.day, Icon ? toneClass(tone) : styles.open)}
           title={words}
         >
-          {Icon && <Icon />}
+          {Icon && <Icon aria-hidden />}
         </span>
       ))}
     </div>

@@ -1,7 +1,8 @@
 import type { Protocol, Step } from '@smidgen/core';
 import type { ReactElement, ReactNode } from 'react';
 import { formats } from '../../formats';
-import { Editor, type Versioned } from '../../forms/Editor';
+import { Editor } from '../../forms/Editor';
+import type { Versioned } from '../../forms/use-editor';
 import { protocolConcerns } from './protocol-concerns';
 import { protocolFormSchema, protocolValues, type ProtocolValues } from './protocol-form';
 

@@ -4,7 +4,7 @@
 
 .fields {
   display: grid;
-  grid-template-columns: minmax(0, 1fr) 8.75rem 5.75rem 7.5rem;
+  grid-template-columns: minmax(0, 1fr) 9.75rem 6.125rem 7.75rem;
   align-items: start;
   gap: var(--space-sm);
 }
@@ -16,7 +16,10 @@
 /* With room for a step on one line, the first step's labels head the columns. */
 @container (width >= 58rem) {
   .fields {
-    grid-template-columns: minmax(0, 3fr) 8.75rem 5.75rem 7.5rem minmax(0, 6fr) minmax(0, 4fr);
+    grid-template-columns: minmax(0, 4fr) 9.75rem 6.125rem 7.75rem minmax(8.5rem, 7fr) minmax(
+        0,
+        5fr
+      );
   }
 
   .fields > :nth-child(n + 5) {

@@ -39,12 +39,13 @@ function changeOfDailyDose(saved: Step[], edited: Step[], currentStepId?: string
   return [`The patient’s daily dose changes from ${doseText(before)} to ${doseText(after)}.`];
 }
 
-/** Families measure by the household text, so a new dose under the old text would not be given. */
-function unchangedMeasures(saved: Step[], edited: Step[]): string[] {
-  return edited.flatMap(({ id, doseMg, measure }, index) => {
-    const before = saved.find((step) => step.id === id);
-    if (!measure || before?.measure !== measure || before.doseMg === doseMg) return [];
-    return `Step ${index + 1} is now ${formats.amount(doseMg)}, but its household measure still reads “${measure}”.`;
+/** Families go by the household measure, so a new dose under an old measure would not be given. */
+function leftOverMeasures(saved: Step[], edited: Step[]): string[] {
+  return edited.flatMap(({ doseMg, measure }, index) => {
+    const alike = [...saved, ...edited.slice(0, index)].filter((step) => step.measure === measure);
+    const [other] = alike;
+    if (!measure || !other || alike.some((step) => step.doseMg === doseMg)) return [];
+    return `Step ${index + 1} is ${formats.amount(doseMg)}, but “${measure}” was the measure for ${formats.amount(other.doseMg)}.`;
   });
 }
 
@@ -53,6 +54,6 @@ export function protocolConcerns(saved: Step[], edited: Step[], currentStepId?: 
   return [
     ...changeOfDailyDose(saved, edited, currentStepId),
     ...newSteepRises(saved, edited),
-    ...unchangedMeasures(saved, edited),
+    ...leftOverMeasures(saved, edited),
   ];
 }

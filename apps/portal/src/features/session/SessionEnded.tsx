@@ -1,6 +1,6 @@
 import { Content, Portal, Root, Title } from '@radix-ui/react-dialog';
 import type { ReactElement } from 'react';
-import { startOver } from '../../api/session';
+import { signOut, startOver } from '../../api/session';
 import { Button } from '../../components/Button';
 import { Entrance } from './Entrance';
 import styles from './Entrance.module.css';
@@ -20,7 +20,7 @@ export function SessionEnded({ email }: { email: string }): ReactElement {
             intro="Sign in to carry on. Whatever you had typed is still there."
           >
             <SignInForm fixedEmail={email} />
-            <Button variant="plain" onClick={startOver}>
+            <Button variant="plain" onClick={() => void signOut().catch(startOver)}>
               Sign in as someone else
             </Button>
           </Entrance>
