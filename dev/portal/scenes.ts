@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { DEMO_LOGINS } from '../demo/logins';
 import type { LocalPortal } from './local-portal';
+import { press } from './press';
 
 /** One view of the portal on the demo data, for a picture and for the accessibility test. */
 export interface PortalScene {
@@ -15,11 +16,6 @@ export interface PortalScene {
 }
 
 const MAYA = 'Maya Ellis';
-
-async function press(page: Page, name: string): Promise<void> {
-  const named = { name, exact: true };
-  await page.getByRole('link', named).or(page.getByRole('button', named)).first().click();
-}
 
 async function openInvitation(page: Page, portal: LocalPortal): Promise<void> {
   const data = { name: 'Tom Becker', email: 'tom@riverside.example', role: 'member' };
@@ -114,9 +110,7 @@ export async function openPortalScene(
   portal: LocalPortal,
 ): Promise<void> {
   await page.clock.install({ time: portal.clock.now() });
-  if (!scene.signedOut) {
-    await page.request.post(`${portal.url}/portal-api/session`, { data: DEMO_LOGINS.admin });
-  }
+  if (!scene.signedOut) await portal.signIn(page, DEMO_LOGINS.admin.email);
 
   await page.goto(portal.url + scene.path);
   for (const name of scene.press ?? []) await press(page, name);

@@ -1,0 +1,1 @@
+export { buildPortal as default } from '@smidgen/dev/portal/local-portal';

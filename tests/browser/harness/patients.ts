@@ -1,0 +1,27 @@
+import { addLinkedFamily } from '@smidgen/dev/local-api/seed-clinic';
+import { aChart, aClinicPlan } from '@smidgen/dev/samples';
+
+const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+
+/** A local time in January 2027, as `at('06T19:04')`. */
+export const at = (dayAndTime) => new Date(`2027-01-${dayAndTime}`);
+
+/** Links Maya, on step 4 at 20 mg, and answers with the path of her page. */
+export async function addPatient(admin, { plan, sync, ...facts } = {}) {
+  const chart = aChart({ clinicPlan: aClinicPlan(plan), ...facts });
+  await addLinkedFamily(admin, [chart], { timeZone, ...sync });
+  return `/patients/${chart.clinicPlan.linkId}`;
+}
+
+/** What the server holds for one of the portal's pages. */
+export async function stored(page, path) {
+  const response = await page.request.get(`/portal-api${path}`);
+  return response.json();
+}
+
+export function logRows(page) {
+  return page
+    .getByRole('table', { name: 'Log' })
+    .getByRole('row')
+    .filter({ has: page.getByRole('cell') });
+}

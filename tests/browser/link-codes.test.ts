@@ -1,0 +1,52 @@
+import { expect, makeLinkCode, press, test } from './harness';
+
+test('an empty form says what is missing', async ({ page }) => {
+  await page.goto('/link-codes/new');
+
+  await press(page, 'Make link code');
+
+  await expect(page.getByLabel('Full name')).toHaveAccessibleDescription('Enter a name.');
+  await expect(page.getByLabel('Date of birth')).toHaveAccessibleDescription('Choose a real date.');
+});
+
+test('a code can be made by keyboard alone', async ({ page }) => {
+  await page.goto('/link-codes/new');
+  await expect(page.getByLabel('Full name')).toBeFocused();
+
+  await page.keyboard.type('Maya Ellis');
+  await page.keyboard.press('Tab');
+  await page.keyboard.type('09092019');
+  await page.keyboard.press('Enter');
+
+  await expect(page.getByRole('dialog', { name: 'Link code for Maya Ellis' })).toContainText(
+    'until Thursday, January 14',
+  );
+});
+
+test('a code is copied to the clipboard', async ({ page, context }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  const code = await makeLinkCode(page);
+
+  await press(page, 'Copy');
+
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(code);
+});
+
+test('a printed code leaves out the list of other patients', async ({ page }) => {
+  const code = await makeLinkCode(page);
+
+  await page.emulateMedia({ media: 'print' });
+
+  await expect(page.getByRole('dialog').getByText(code)).toBeVisible();
+  await expect(page.getByRole('table', { includeHidden: true })).toBeHidden();
+});
+
+test('a code can be revoked', async ({ page }) => {
+  await makeLinkCode(page);
+  await press(page, 'Done');
+
+  await press(page, 'Revoke');
+  await press(page.getByRole('dialog'), 'Revoke');
+
+  await expect(page.getByRole('row', { name: 'Maya Ellis' })).toContainText('Revoked');
+});

@@ -1,0 +1,63 @@
+import { aMedication } from '@smidgen/dev/samples';
+import { addEpinephrine, addPatient, expect, press, save, stored, test } from './harness';
+
+async function openMedications(page, admin, medications = [aMedication()]) {
+  const maya = await addPatient(admin, { plan: { medications } });
+  await page.goto(`${maya}/medications`);
+  return maya;
+}
+
+test('picking a device adds epinephrine with its dose and route', async ({ page, admin }) => {
+  await openMedications(page, admin, []);
+
+  await addEpinephrine(page);
+
+  await expect(page.getByRole('listitem')).toHaveText(/Auto-injector 0.15\smg.*By injection/);
+});
+
+test('a liquid needs its strength', async ({ page, admin }) => {
+  await openMedications(page, admin);
+  await press(page, 'Add medication');
+  await page.getByLabel('Name').fill('Cetirizine');
+  await page.getByLabel('Dose').fill('5');
+  await page.getByLabel('Unit').selectOption('mL');
+
+  await press(page, 'Save medication');
+
+  await expect(page.getByLabel('Strength')).toHaveAccessibleDescription(/Enter the strength/);
+});
+
+test('an edited medication keeps its id, so that actions stay tied to it', async ({
+  page,
+  admin,
+}) => {
+  const injector = aMedication();
+  const maya = await openMedications(page, admin, [injector]);
+
+  await press(page, 'Edit Epinephrine');
+  await page.getByLabel('Dose').fill('0,3');
+  await save(page, 'Save medication');
+
+  expect((await stored(page, maya)).plan.medications).toMatchObject([
+    { id: injector.id, dose: 0.3 },
+  ]);
+});
+
+test('a half-typed date is refused, not dropped', async ({ page, admin }) => {
+  await openMedications(page, admin);
+  await press(page, 'Edit Epinephrine');
+  await page.getByLabel('Use by').pressSequentially('09');
+
+  await page.keyboard.press('Enter');
+
+  await expect(page.getByLabel('Use by')).toHaveAccessibleDescription('Choose a real date.');
+});
+
+test('a removed medication leaves the list', async ({ page, admin }) => {
+  await openMedications(page, admin);
+
+  await press(page, 'Remove Epinephrine');
+  await save(page, 'Remove');
+
+  await expect(page.getByText('No epinephrine listed')).toBeVisible();
+});

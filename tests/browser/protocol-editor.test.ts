@@ -1,0 +1,92 @@
+import { addPatient, expect, item, press, save, stored, test } from './harness';
+
+let maya;
+
+test.beforeEach(async ({ page, admin }) => {
+  maya = await addPatient(admin);
+  await page.goto(`${maya}/protocol`);
+});
+
+const storedSteps = async (page) => (await stored(page, maya)).plan.protocol.steps;
+
+test('a dose in mcg with a decimal comma is stored exactly', async ({ page }) => {
+  await item(page, 'Step 11').getByLabel('Dose').fill('0,7');
+  await item(page, 'Step 11').getByLabel('Unit').selectOption('mcg');
+  await item(page, 'Step 11').getByLabel('Household measure').fill('1 drop');
+  await save(page);
+
+  expect((await storedSteps(page))[10]).toMatchObject({ id: 'step-11', doseMg: 0.0007 });
+});
+
+test('an ambiguous dose gets the focus and a message', async ({ page }) => {
+  const dose = item(page, 'Step 11').getByLabel('Dose');
+  await dose.fill('1,000');
+
+  await press(page, 'Save');
+
+  await expect(dose).toHaveAccessibleDescription(/Is that 1 or 1000\?/);
+  await expect(dose).toBeFocused();
+});
+
+test('a step that is more than double is not saved until it is confirmed', async ({ page }) => {
+  await item(page, 'Step 11').getByLabel('Dose').fill('3000');
+
+  await press(page, 'Save');
+
+  await expect(page.getByRole('dialog')).toContainText(
+    'Step 11 (3000 mg) is more than double step 10 (240 mg).',
+  );
+  expect((await storedSteps(page))[10].doseMg).toBe(300);
+});
+
+test('a new dose for the current step is confirmed beside the old one', async ({ page }) => {
+  await item(page, 'Step 4').getByLabel('Dose').fill('22');
+  await press(page, 'Save');
+  await expect(page.getByRole('dialog')).toContainText('from 20 mg (Peanut, oral) to 22 mg');
+
+  await save(page, 'Confirm and save');
+
+  expect((await stored(page, maya)).step.plannedMg).toBe(22);
+});
+
+test('the current step cannot be removed', async ({ page }) => {
+  await expect(item(page, 'Step 4').getByRole('button', { name: 'Remove' })).toBeDisabled();
+});
+
+test('removing an earlier step leaves the patient on their dose', async ({ page }) => {
+  await press(item(page, 'Step 1'), 'Remove');
+  await save(page);
+
+  expect((await stored(page, maya)).step).toMatchObject({ number: 3, plannedMg: 20 });
+});
+
+test('a duplicated step follows its original, with an id of its own', async ({ page }) => {
+  await press(item(page, 'Step 4'), 'Duplicate');
+  await save(page);
+
+  const [original, duplicate] = (await storedSteps(page)).slice(3);
+  expect(duplicate).toEqual({ ...original, id: expect.not.stringMatching(/^step-4$/) });
+});
+
+test('a step can be moved two places by keyboard', async ({ page }) => {
+  await item(page, 'Step 9').getByRole('button', { name: 'Move down' }).focus();
+
+  await page.keyboard.press('Enter');
+  await page.keyboard.press('Enter');
+  await save(page);
+
+  expect((await storedSteps(page)).at(-1)).toMatchObject({ id: 'step-9', doseMg: 200 });
+});
+
+test('an added step is ready for its dose', async ({ page }) => {
+  await press(page, 'Add step');
+
+  await page.keyboard.type('400');
+  await save(page);
+
+  expect((await storedSteps(page)).at(-1)).toMatchObject({
+    food: 'Peanut',
+    doseMg: 400,
+    measure: '',
+  });
+});
