@@ -36,6 +36,7 @@ export { SchemeContext, themedStyles, typeStyle, useColors } from './theme';
 export { ToastProvider, useToast } from './Toast';
 export type { Tone } from './tones';
 export { Touchable } from './Touchable';
+export { useAnnouncement } from './use-announcement';
 export { useGoBack } from './use-go-back';
 export { useLeaveGuard } from './use-leave-guard';
 export { WeekStrip } from './WeekStrip';

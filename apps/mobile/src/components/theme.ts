@@ -32,5 +32,7 @@ export function typeStyle(variant: TypeVariant, weight?: FontWeight): TextStyle 
     fontFamily: FONT_FAMILIES[weight ?? type.weight],
     fontSize: type.size,
     lineHeight: type.line,
+    // With its usual digits, Work Sans tucks the point of 0.1 in so far that it reads as 01.
+    fontVariant: ['tabular-nums'],
   };
 }

@@ -17,7 +17,8 @@ export function useLeaveGuard(hasUnsavedChanges: boolean): LeaveGuard {
   const [heldBack, setHeldBack] = useState<NavigationAction | null>(null);
 
   usePreventRemove(hasUnsavedChanges, ({ data }) => {
-    if (released.current) navigation.dispatch(data.action);
+    // A screen that lies under another can't show its question, and must not trap the user.
+    if (released.current || !navigation.isFocused()) navigation.dispatch(data.action);
     else setHeldBack(data.action);
   });
 

@@ -8,9 +8,8 @@ export function PatientLayout(): ReactElement {
   const chart = usePatientChart(patientId);
   if (!chart) return <BackToList />;
 
-  // The key keeps what was typed for one patient from showing under another.
   return (
-    <ChartProvider key={patientId} value={chart}>
+    <ChartProvider value={chart}>
       <Stack screenOptions={{ headerShown: false }} screenLayout={lockPatientScreens} />
     </ChartProvider>
   );

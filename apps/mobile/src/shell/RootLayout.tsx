@@ -1,13 +1,14 @@
 import { Stack, ThemeProvider } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ToastProvider } from '../components';
+import { ResumeOpenReaction } from '../features/reaction/ResumeOpenReaction';
 import { useNotifications } from '../features/reminders/use-notifications';
 import { lockAppScreens } from '../features/subscription/LockGuard';
-import { DisclaimerGate } from '../features/welcome/DisclaimerGate';
 import { useAccount } from '../store';
+import { DisclaimerGate } from './DisclaimerGate';
 import { useNavigationTheme } from './use-navigation-theme';
 
-const ROUTES_WITH_GUIDANCE = ['reaction', 'patients/[patientId]'];
+const ROUTES_WITH_GUIDANCE = ['reaction', 'patients'];
 
 function guardScreen(screen: { route: { name: string }; children: ReactElement }): ReactElement {
   const content = lockAppScreens(screen);
@@ -26,7 +27,7 @@ export function RootLayout(): ReactElement {
           <Stack.Screen name="index" />
           <Stack.Protected guard={isSignedIn}>
             <Stack.Screen name="add-patient" />
-            <Stack.Screen name="patients/[patientId]" />
+            <Stack.Screen name="patients" />
             <Stack.Screen name="subscription" />
             <Stack.Screen name="settings" />
           </Stack.Protected>
@@ -35,6 +36,7 @@ export function RootLayout(): ReactElement {
           </Stack.Protected>
         </Stack>
         <Notifications />
+        <ResumeOpenReaction />
       </ToastProvider>
     </ThemeProvider>
   );

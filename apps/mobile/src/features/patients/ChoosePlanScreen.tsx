@@ -1,22 +1,16 @@
 import { currentPlan, firstName } from '@smidgen/core';
-import type { ReactElement } from 'react';
-import { Screen } from '../../components';
+import { Redirect } from 'expo-router';
+import { useState, type ReactElement } from 'react';
 import { useChart } from '../../store';
 import { PlanForm } from './PlanForm';
-import { PlanRows } from './PlanRows';
 
 export function ChoosePlanScreen(): ReactElement {
   const chart = useChart();
-  const mode = currentPlan(chart)?.mode;
+  // Saving changes the mode, and the screen must stay as it is while it slides away.
+  const [mode] = useState(currentPlan(chart)?.mode);
   const name = firstName(chart.patient.name);
 
-  if (mode === 'clinic') {
-    return (
-      <Screen title="Clinic link" subtitle={chart.patient.name}>
-        <PlanRows />
-      </Screen>
-    );
-  }
+  if (mode === 'clinic') return <Redirect href={`/patients/${chart.patient.id}/edit`} />;
 
   if (mode === 'standard') {
     return (

@@ -2,52 +2,37 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { dayOf, editPatient, patientFormSchema, patientFormValues } from '@smidgen/core';
 import { useState, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
-import {
-  Button,
-  ErrorNotice,
-  Screen,
-  showRefusal,
-  useGoBack,
-  useLeaveGuard,
-  useToast,
-} from '../../components';
-import { useServices } from '../../services/context';
+import { Button, ErrorNotice, Screen } from '../../components';
+import { useFormats } from '../../services/use-formats';
 import { useNow } from '../../services/use-now';
-import { useActions, useChart } from '../../store';
+import { useSaveAndLeave } from '../dose/use-save-and-leave';
+import { useSaveOnce } from '../dose/use-save-once';
 import { DeletePatientSheet } from './DeletePatientSheet';
 import { PatientFields } from './PatientFields';
 import { PlanRows } from './PlanRows';
 
 export function EditPatientScreen(): ReactElement {
-  const goBack = useGoBack();
-  const toast = useToast();
-  const { haptics, locale } = useServices();
-  const { record } = useActions();
-  const { patient } = useChart();
+  const { chart, save } = useSaveOnce();
+  const { decimalMark } = useFormats();
   const today = dayOf(useNow());
   const [deleting, setDeleting] = useState(false);
   const form = useForm({
-    resolver: zodResolver(patientFormSchema(today, locale.decimalMark)),
-    defaultValues: patientFormValues(patient, locale.decimalMark),
+    resolver: zodResolver(patientFormSchema(today, decimalMark)),
+    defaultValues: patientFormValues(chart.patient, decimalMark),
   });
-  const guard = useLeaveGuard(form.formState.isDirty);
+  const { saveAndLeave, error, leaveSheet } = useSaveAndLeave(form, []);
 
-  const submit = form.handleSubmit(async (details) => {
-    const outcome = await record(patient.id, (chart) => editPatient(chart, details));
-    if (!outcome.ok) return showRefusal(form, outcome);
-    haptics.success();
-    toast('Changes saved');
-    guard.release();
-    goBack();
-  });
+  const submit = form.handleSubmit((details) =>
+    saveAndLeave(() => save((latest) => editPatient(latest, details), 'Changes saved')),
+  );
 
   return (
     <Screen
       title="Edit patient"
-      subtitle={patient.name}
+      subtitle={chart.patient.name}
       footer={
         <>
-          <ErrorNotice message={form.formState.errors.root?.message} />
+          <ErrorNotice message={error} />
           <Button label="Save changes" onPress={submit} />
         </>
       }
@@ -63,7 +48,7 @@ export function EditPatientScreen(): ReactElement {
         onPress={() => setDeleting(true)}
       />
       {deleting && <DeletePatientSheet onClose={() => setDeleting(false)} />}
-      {guard.sheet}
+      {leaveSheet}
     </Screen>
   );
 }

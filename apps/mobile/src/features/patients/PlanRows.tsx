@@ -1,20 +1,19 @@
 import { currentPlan, stepCorrectableUntil, stepName } from '@smidgen/core';
-import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Group, Row } from '../../components';
 import { useFormats } from '../../services/use-formats';
 import { useNow } from '../../services/use-now';
 import { useChart } from '../../store';
+import { useOpenPage } from '../dose/use-open-page';
 import { UnlinkRow } from './UnlinkRow';
 
 /** Who sets the patient's plan, and the ways to change that. */
 export function PlanRows(): ReactElement {
-  const router = useRouter();
+  const open = useOpenPage();
   const formats = useFormats();
   const now = useNow();
   const chart = useChart();
   const plan = currentPlan(chart);
-  const open = (page: string): void => router.navigate(`/patients/${chart.patient.id}/${page}`);
 
   if (!plan) {
     return (

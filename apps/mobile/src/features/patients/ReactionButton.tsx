@@ -29,7 +29,7 @@ export function ReactionButton({ patients }: { patients: Patient[] }): ReactElem
               key={patient.id}
               title={patient.name}
               leading={<Avatar name={patient.name} />}
-              accessibilityLabel={patient.name}
+              accessibilityLabel={`Help ${patient.name}`}
               onPress={() => openGuide(patient)}
             />
           ))}

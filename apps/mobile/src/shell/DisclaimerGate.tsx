@@ -1,14 +1,11 @@
 import type { ReactElement } from 'react';
-import { Button, DISCLAIMER, Empty, Screen } from '../../components';
-import { useCall } from '../reaction/use-call';
-import { useEmergencyNumber } from '../reaction/use-emergency-number';
-import { useDisclaimer } from './use-disclaimer';
+import { Button, DISCLAIMER, Empty, Screen } from '../components';
+import { useDisclaimer } from '../features/welcome/use-disclaimer';
+import { EmergencyCallButton } from './EmergencyCallButton';
 
 /** Holds guidance back until the disclaimer is accepted. The emergency call never waits for it. */
 export function DisclaimerGate({ children }: { children: ReactElement }): ReactElement {
   const { accepted, setAccepted } = useDisclaimer();
-  const call = useCall();
-  const emergencyNumber = useEmergencyNumber();
   if (accepted) return children;
 
   return (
@@ -17,13 +14,7 @@ export function DisclaimerGate({ children }: { children: ReactElement }): ReactE
       leading="close"
       footer={
         <>
-          <Button
-            label={`Call emergency ${emergencyNumber}`}
-            variant="dangerTint"
-            size="guide"
-            icon="call"
-            onPress={() => call(emergencyNumber)}
-          />
+          <EmergencyCallButton />
           <Button label="I understand" size="guide" onPress={() => setAccepted(true)} />
         </>
       }

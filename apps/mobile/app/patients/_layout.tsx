@@ -1,0 +1,1 @@
+export { PatientStack as default } from '../../src/shell/PatientStack';

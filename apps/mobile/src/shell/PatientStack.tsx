@@ -1,0 +1,10 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+
+/**
+ * The router tells two patients apart only where `[patientId]` is a route of its own. Without this
+ * layout, a notification for one patient would open inside the screens of another.
+ */
+export function PatientStack(): ReactElement {
+  return <Stack screenOptions={{ headerShown: false }} />;
+}
