@@ -1,4 +1,5 @@
 import { describeEntry, patientIdOf, type Formats, type SyncRecord } from '@smidgen/core';
+import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Row, Text } from '../../components';
 import { useFormats } from '../../services/use-formats';
@@ -6,9 +7,11 @@ import { usePatientChart, type StoredRecord } from '../../store';
 
 export function RefusedRow({ stored }: { stored: StoredRecord }): ReactElement {
   const { record, refusal } = stored;
+  const router = useRouter();
   const formats = useFormats();
   const name = usePatientChart(patientIdOf(record))?.patient.name;
-  const date = record.type === 'entry' && formats.date(record.data.day);
+  const entry = record.type === 'entry' ? record.data : undefined;
+  const date = entry && formats.date(entry.day);
 
   return (
     <Row
@@ -16,6 +19,7 @@ export function RefusedRow({ stored }: { stored: StoredRecord }): ReactElement {
       tone="caution"
       title={titleOf(record, formats)}
       subtitle={[name, date].filter(Boolean).join(' · ')}
+      onPress={entry && (() => router.push(`/patients/${entry.patientId}/entries/${entry.id}`))}
     >
       <Text variant="hint" color="caution">
         {refusal}

@@ -28,6 +28,9 @@ export function pageNameOf(record: Change | SyncRecord): string {
   if (record.type === 'medication') return MEDICATIONS_PAGE;
   if (record.type !== 'entry') return PLAN_PAGE;
 
-  const month = record.data.day.slice(0, 7);
-  return (STANDING_KINDS.includes(record.data.kind) ? STANDING_PAGES : LOG_PAGES) + month;
+  const { kind, day } = record.data;
+  const year = day.slice(0, 4);
+  const month = day.slice(0, 7);
+  // Standing entries are few and start reads them all, so a year of them shares one page.
+  return STANDING_KINDS.includes(kind) ? STANDING_PAGES + year : LOG_PAGES + month;
 }
