@@ -19,11 +19,10 @@ export function chromiumLaunchOptions(): { executablePath: string; args: string[
 }
 
 function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  const onPath = PATH.split(delimiter).flatMap((folder) =>
-    PROGRAM_NAMES.map((name) => join(folder, name)),
-  );
-  const found = (CHROMIUM_PATH ? [CHROMIUM_PATH] : onPath).find(existsSync);
+  const chosen = process.env.CHROMIUM_PATH;
+  const folders = process.env.PATH?.split(delimiter) ?? [];
+  const onPath = folders.flatMap((folder) => PROGRAM_NAMES.map((name) => join(folder, name)));
+  const found = (chosen ? [chosen] : onPath).find(existsSync);
   if (!found)
     throw new Error('Chromium was not found. Put it on PATH, or set CHROMIUM_PATH to it.');
   return found;

@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import { format } from 'date-fns';
+import { INPUT_FORMATS } from '../stand-ins/BrowserDateTimePicker';
 
 /** Works the browser preview as a user would. */
 export interface BrowserPhone {
@@ -13,8 +14,6 @@ export interface BrowserPhone {
 }
 
 const CONTROL_ROLES = ['button', 'tab', 'link', 'radio', 'checkbox', 'switch'] as const;
-
-const INPUT_PATTERNS: Record<string, string> = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 
 /** A sheet, or a screen opened later, comes after what it covers. */
 function topmost(matches: Locator): Locator {
@@ -40,8 +39,9 @@ export function browserPhone(page: Page): BrowserPhone {
     async pickDate(label, date) {
       const picker = page.getByLabel(`${label} picker`);
       if ((await picker.count()) === 0) await press(label);
-      const pattern = INPUT_PATTERNS[String(await picker.getAttribute('type'))];
-      await picker.fill(format(date, pattern ?? "yyyy-MM-dd'T'HH:mm"));
+      const type = await picker.getAttribute('type');
+      const mode = type === 'date' || type === 'time' ? type : 'datetime';
+      await picker.fill(format(date, INPUT_FORMATS[mode]));
     },
     see: (text) => topmost(page.getByText(text)).scrollIntoViewIfNeeded(),
   };
