@@ -219,7 +219,7 @@ describe('pending notifications', () => {
     const app = await openApp({ charts: [mayaAt('19:00')], path: '/settings' });
 
     await app.press('Sign out');
-    await app.press('Sign out');
+    await app.press('Sign out now');
 
     expect(app.services.notifier.pending()).toEqual([]);
   });

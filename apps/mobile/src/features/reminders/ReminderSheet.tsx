@@ -2,9 +2,9 @@ import { removeReminder, saveReminder, type Refusal, type Reminder } from '@smid
 import { lightFormat } from 'date-fns/lightFormat';
 import { useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { Button, DateTimeField, ErrorNotice, Sheet, useToast } from '../../components';
-import { useServices } from '../../services/context';
-import { useActions, useChart, type Decide } from '../../store';
+import { Button, DateTimeField, ErrorNotice, Sheet } from '../../components';
+import type { Outcome } from '../../store';
+import { useSaveOnce } from '../dose/use-save-once';
 
 const SUGGESTED_TIME = '18:00';
 // The picker needs a whole date. On this one no zone moves its clocks, so every time exists.
@@ -17,28 +17,22 @@ interface ReminderSheetProps {
 }
 
 export function ReminderSheet({ reminder, onClose }: ReminderSheetProps): ReactElement {
-  const { haptics } = useServices();
-  const { record } = useActions();
-  const { patient } = useChart();
-  const toast = useToast();
+  const { save } = useSaveOnce();
   const [timeOfDay, setTimeOfDay] = useState(reminder?.timeOfDay ?? SUGGESTED_TIME);
   const [refusal, setRefusal] = useState<Refusal | null>(null);
 
-  async function decideAndClose(decide: Decide, doneMessage: string): Promise<void> {
-    const outcome = await record(patient.id, decide);
-    if (!outcome.ok) return setRefusal(outcome);
-    haptics.success();
-    toast(doneMessage);
-    onClose();
+  function finish(outcome: Outcome): void {
+    if (outcome.ok) onClose();
+    else setRefusal(outcome);
   }
 
-  function save(): Promise<void> {
+  async function saveTime(): Promise<void> {
     const input = { id: reminder?.id, timeOfDay, enabled: true };
-    return decideAndClose((chart, moment) => saveReminder(chart, input, moment), 'Reminder saved');
+    finish(await save((chart, moment) => saveReminder(chart, input, moment), 'Reminder saved'));
   }
 
-  function remove(id: string): Promise<void> {
-    return decideAndClose((chart, moment) => removeReminder(chart, id, moment), 'Reminder deleted');
+  async function remove(id: string): Promise<void> {
+    finish(await save((chart, moment) => removeReminder(chart, id, moment), 'Reminder deleted'));
   }
 
   function pick(time: Date): void {
@@ -59,7 +53,7 @@ export function ReminderSheet({ reminder, onClose }: ReminderSheetProps): ReactE
         error={refusal?.field && refusal.message}
       />
       {!refusal?.field && <ErrorNotice message={refusal?.message} />}
-      <Button label="Save reminder" onPress={save} />
+      <Button label="Save reminder" onPress={saveTime} />
       {reminder && (
         <Button variant="dangerText" label="Delete reminder" onPress={() => remove(reminder.id)} />
       )}
