@@ -30,6 +30,11 @@ export const STANDARD_STEPS: NumberedStep[] = STANDARD_PROTOCOL.steps.map((step,
   number: standardStepNumber(index),
 }));
 
+/** A clinic's steps count from 1. */
+export function numberedSteps(protocol: Protocol): NumberedStep[] {
+  return protocol.steps.map((step, index) => ({ ...step, number: index + 1 }));
+}
+
 function onStep(plan: Omit<Plan, 'step'>, stepId: string): Plan | null {
   const step = plan.steps.find(({ id }) => id === stepId);
   return step ? { ...plan, step } : null;
@@ -46,7 +51,7 @@ export function currentPlan(chart: Pick<Chart, 'clinicPlan' | 'standardPlan'>): 
         mode: 'clinic',
         clinic,
         protocol,
-        steps: protocol.steps.map((step, index) => ({ ...step, number: index + 1 })),
+        steps: numberedSteps(protocol),
         stepSince,
         lastStepNumber: protocol.steps.length,
         noExerciseMinutes: protocol.restMinutes,

@@ -1,6 +1,5 @@
 import { constructFrom } from 'date-fns/constructFrom';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
-import { lightFormat } from 'date-fns/lightFormat';
 import { set } from 'date-fns/set';
 import type { Day, Instant } from '../model';
 
@@ -9,7 +8,9 @@ import type { Day, Instant } from '../model';
 
 /** The calendar day in the date's own zone. */
 export function dayOf(date: Date): Day {
-  return lightFormat(date, 'yyyy-MM-dd');
+  // Formatting would clone the date, which on a TZDate costs more than all the rules that ask.
+  const fields = Date.UTC(date.getFullYear(), date.getMonth(), date.getDate());
+  return new Date(fields).toISOString().slice(0, 10);
 }
 
 /** Use this and not `toISOString`, which on a `TZDate` writes local time with an offset. */
