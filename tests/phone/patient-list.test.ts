@@ -1,3 +1,4 @@
+import { completeCheck } from '@smidgen/core';
 import {
   MAYA_ID,
   THEO,
@@ -39,6 +40,21 @@ describe('a patient’s card', () => {
     await openApp({ charts: [aChart({ clinicPlan: aClinicPlan() })] });
 
     expect(screen.getByText('Clinic · Peanut 20 mg')).toBeVisible();
+  });
+
+  test('gives the reduced dose while a safety check calls for it', async () => {
+    const chart = aChart({ clinicPlan: aClinicPlan() });
+    const { rules } = chart.clinicPlan.protocol;
+    const isIll = new Map(rules.map(({ id, trigger }) => [id, trigger === 'illness']));
+    const safetyCheck = completeCheck(chart, isIll, today(18));
+
+    await openApp({
+      now: today(18),
+      charts: [chart],
+      prepare: ({ actions }) => actions.setPatientLocal(MAYA_ID, { safetyCheck }),
+    });
+
+    expect(screen.getByText('Clinic · Peanut reduced to 10 mg')).toBeVisible();
   });
 
   test('turns Missed at the deadline while the list is open', async () => {

@@ -95,6 +95,14 @@ describe('a crash in a screen', () => {
     expect(screen.getByText(/epinephrine 0\.15 mg now/)).toBeVisible();
   });
 
+  test('that takes the whole app with it still leaves the emergency call', async () => {
+    const app = await openApp({ prepare: ({ services }) => (services.notifier.onTap = crash) });
+
+    await app.press('Call emergency');
+
+    expect(app.services.dialer.dialed).toEqual(['911']);
+  });
+
   test('in the patient’s own guide leads to the standard one', async () => {
     const app = await openApp({ charts });
     jest.spyOn(app.services, 'keepAwake').mockImplementationOnce(crash);

@@ -77,7 +77,7 @@ export const scenes: Scene[] = [
     path: '/add-patient',
     async steps(phone) {
       await fillIn(phone, STANDARD);
-      await phone.see('On this step since');
+      await phone.see('Save patient');
     },
   },
   {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text } from './Text';
 
 export const DISCLAIMER =
-  'Smidgen gives information only. Using it creates no provider–patient relationship, and it is no substitute for professional medical advice.';
+  'Smidgen only informs. It creates no provider–patient relationship and is no substitute for professional medical advice.';
 
 export function DisclaimerLine(): ReactElement {
   return (

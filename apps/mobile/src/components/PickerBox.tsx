@@ -41,7 +41,7 @@ export function PickerBox({
       <Text color={text ? 'text' : 'quiet'} style={styles.value}>
         {text ?? placeholder}
       </Text>
-      <Icon name={icon} color="text" />
+      <Icon name={open ? 'chevron-up' : icon} color="text" />
     </Touchable>
   );
 }

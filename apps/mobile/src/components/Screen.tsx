@@ -28,13 +28,15 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
-  const bottomEdge = { paddingBottom: insets.bottom + SPACE.lg };
+  const bottomEdge = { paddingBottom: Math.max(insets.bottom + SPACE.xs, SPACE.lg) };
+  // The keyboard covers the home bar, so a footer above it needs no room for that.
+  const keyboardOffset = footer ? SPACE.md - bottomEdge.paddingBottom : 0;
 
   // Android draws edge to edge and leaves the window whole under the keyboard, as iOS does.
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      keyboardVerticalOffset={footer ? -insets.bottom : 0}
+      keyboardVerticalOffset={keyboardOffset}
       style={[styles.page, { paddingTop: insets.top }]}
     >
       {title !== undefined && <TitleBar title={title} {...titleBar} />}

@@ -1,6 +1,6 @@
 import { SPACE } from '@smidgen/theme';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { IconButton } from './IconButton';
 import { Column, Inline } from './Layout';
 import { Text } from './Text';
@@ -19,6 +19,7 @@ export interface TitleBarProps {
 
 // The bar does not scroll, so large text must leave room for the screen under it.
 const LARGEST_SCALE = 1.3;
+const LEAST_WIDTH_FOR_PAGE_TITLE = 375;
 
 export function TitleBar({
   title,
@@ -28,6 +29,7 @@ export function TitleBar({
   actions,
 }: TitleBarProps): ReactElement {
   const goBack = useGoBack();
+  const isWide = useWindowDimensions().width >= LEAST_WIDTH_FOR_PAGE_TITLE;
   const leave = onBack ?? goBack;
 
   return (
@@ -37,8 +39,7 @@ export function TitleBar({
       <Column fill>
         <Text
           role="heading"
-          variant={leading === 'none' ? 'pageTitle' : 'title'}
-          numberOfLines={2}
+          variant={leading === 'none' && isWide ? 'pageTitle' : 'title'}
           maxFontSizeMultiplier={LARGEST_SCALE}
         >
           {title}

@@ -19,7 +19,7 @@ export function DisclaimerGate({ children }: { children: ReactElement }): ReactE
         </>
       }
     >
-      <Empty icon="information-circle-outline" title="Information only" message={DISCLAIMER} />
+      <Empty icon="information-circle-outline" title="Not medical advice" message={DISCLAIMER} />
     </Screen>
   );
 }

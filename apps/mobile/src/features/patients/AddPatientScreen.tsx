@@ -11,7 +11,8 @@ import {
 import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
-import { Button, ErrorNotice, Screen, showRefusal, useLeaveGuard } from '../../components';
+import { StyleSheet } from 'react-native';
+import { Button, Column, ErrorNotice, Screen, showRefusal, useLeaveGuard } from '../../components';
 import { useServices } from '../../services/context';
 import { useNow } from '../../services/use-now';
 import { useActions } from '../../store';
@@ -19,6 +20,8 @@ import { EpinephrinePicker } from '../medications/EpinephrinePicker';
 import { PatientFields } from './PatientFields';
 import { PlanFields } from './PlanFields';
 import { useClinicLink } from './use-clinic-link';
+
+const LOOK_ABOVE = 'Look over the marked fields above.';
 
 export function AddPatientScreen(): ReactElement {
   const router = useRouter();
@@ -33,7 +36,10 @@ export function AddPatientScreen(): ReactElement {
     defaultValues: { ...emptyPlanForm(today), name: '', birthDate: '', weightKg: '' },
   });
   const mode = useWatch({ control: form.control, name: 'mode' });
-  const guard = useLeaveGuard(form.formState.isDirty);
+  const { errors, isDirty } = form.formState;
+  // The code's field is next to the button. The others can be scrolled out of sight.
+  const hasErrorsAbove = Object.keys(errors).some((name) => name !== 'code');
+  const guard = useLeaveGuard(isDirty);
 
   function openPatient(): void {
     haptics.success();
@@ -56,24 +62,22 @@ export function AddPatientScreen(): ReactElement {
     else showRefusal(form, outcome);
   });
 
+  // The button is not pinned, so that nobody saves without passing the step and the epinephrine.
   return (
-    <Screen
-      title="Add patient"
-      leading="close"
-      footer={
-        <>
-          <ErrorNotice message={form.formState.errors.root?.message} />
-          <Button label={mode === 'clinic' ? 'Find my clinic' : 'Save patient'} onPress={submit} />
-        </>
-      }
-    >
+    <Screen title="Add patient" leading="close">
       <FormProvider {...form}>
         <PatientFields today={today} />
         <PlanFields today={today} />
       </FormProvider>
       {mode === 'standard' && <EpinephrinePicker value={epinephrine} onChange={setEpinephrine} />}
+      <Column gap="md" justify="flex-end" style={styles.end}>
+        <ErrorNotice message={errors.root?.message ?? (hasErrorsAbove ? LOOK_ABOVE : null)} />
+        <Button label={mode === 'clinic' ? 'Find my clinic' : 'Save patient'} onPress={submit} />
+      </Column>
       {link.sheet}
       {guard.sheet}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ end: { flexGrow: 1 } });

@@ -27,19 +27,12 @@ export function EditPatientScreen(): ReactElement {
   );
 
   return (
-    <Screen
-      title="Edit patient"
-      subtitle={chart.patient.name}
-      footer={
-        <>
-          <ErrorNotice message={error} />
-          <Button label="Save changes" onPress={submit} />
-        </>
-      }
-    >
+    <Screen title="Edit patient" subtitle={chart.patient.name}>
       <FormProvider {...form}>
         <PatientFields today={today} />
       </FormProvider>
+      <ErrorNotice message={error} />
+      <Button label="Save changes" onPress={submit} />
       <PlanRows />
       <Button
         label="Delete patient"

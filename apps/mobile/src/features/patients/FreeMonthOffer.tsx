@@ -27,7 +27,7 @@ export function FreeMonthOffer(): ReactElement {
     <Banner
       icon="gift-outline"
       title="Your first month is free"
-      message="One subscription covers the whole family. You need no payment details to start."
+      message="One subscription covers the whole family. No card is needed to start."
     >
       <ErrorNotice message={error} />
       <Column gap="xs">

@@ -1,7 +1,14 @@
-import { currentPlan, todayStatus, weekStatuses, type Chart, type Formats } from '@smidgen/core';
+import {
+  currentPlan,
+  resultInForce,
+  todayStatus,
+  weekStatuses,
+  type Chart,
+  type Formats,
+  type SafetyResult,
+} from '@smidgen/core';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
 import {
   Avatar,
   Badge,
@@ -16,14 +23,20 @@ import {
   type Tone,
 } from '../../components';
 import { useFormats } from '../../services/use-formats';
+import { usePatientLocal } from '../../store';
 
 const MODE_LABELS = { clinic: 'Clinic', standard: 'Standard' };
-const LEAST_NAME_WIDTH = 120;
 
-function planLine(chart: Chart, formats: Formats): string {
+/** While a safety check has reduced today's dose, the full amount must not stand beside "Due". */
+function planLine(chart: Chart, result: SafetyResult | null, formats: Formats): string {
   const plan = currentPlan(chart);
   if (!plan) return 'Needs a new plan';
-  return `${MODE_LABELS[plan.mode]} · ${plan.step.food} ${formats.amount(plan.step.doseMg)}`;
+
+  const amount =
+    result?.kind === 'reduce'
+      ? `reduced to ${formats.amount(result.doseMg)}`
+      : formats.amount(plan.step.doseMg);
+  return `${MODE_LABELS[plan.mode]} · ${plan.step.food} ${amount}`;
 }
 
 function badgeOf(chart: Chart, now: Date): { label: string; tone: Tone; icon?: IconName } {
@@ -37,9 +50,9 @@ function badgeOf(chart: Chart, now: Date): { label: string; tone: Tone; icon?: I
 
 export function PatientCard({ chart, now }: { chart: Chart; now: Date }): ReactElement {
   const router = useRouter();
-  const { fontScale } = useWindowDimensions();
   const { id, name } = chart.patient;
-  const plan = planLine(chart, useFormats());
+  const result = resultInForce(usePatientLocal(id).safetyCheck, chart, now);
+  const plan = planLine(chart, result, useFormats());
   const badge = badgeOf(chart, now);
 
   return (
@@ -50,20 +63,18 @@ export function PatientCard({ chart, now }: { chart: Chart; now: Date }): ReactE
       <Card>
         <Inline gap="md" align="flex-start">
           <Avatar name={name} />
-          <Inline fill wrap>
-            <Column style={[styles.names, { flexBasis: LEAST_NAME_WIDTH * fontScale }]}>
+          <Column fill>
+            <Inline gap="xs" justify="space-between" wrap>
               <Text variant="cardTitle">{name}</Text>
-              <Text variant="hint" color="quiet">
-                {plan}
-              </Text>
-            </Column>
-            <Badge {...badge} />
-          </Inline>
+              <Badge {...badge} />
+            </Inline>
+            <Text variant="hint" color="quiet">
+              {plan}
+            </Text>
+          </Column>
         </Inline>
         <WeekStrip days={weekStatuses(chart, now)} />
       </Card>
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({ names: { flexGrow: 1, flexShrink: 1 } });

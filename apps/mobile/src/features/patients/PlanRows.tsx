@@ -47,12 +47,12 @@ export function PlanRows(): ReactElement {
 
   return (
     <Group label="Standard mode">
-      <Row icon="trending-up" title={step} subtitle="Up-doses and steps down are on the Plan tab" />
+      <Row icon="trending-up" title={step} subtitle="Change steps on the Plan tab" />
       {correctableUntil && (
         <Row
           icon="create-outline"
           title="Correct the step"
-          subtitle={`Possible until ${formats.when(correctableUntil, now)}`}
+          subtitle={`Until ${formats.when(correctableUntil, now)}`}
           onPress={() => open('correct-step')}
         />
       )}

@@ -42,7 +42,6 @@ export function UnlinkRow({ patient, clinicName }: UnlinkRowProps): ReactElement
         title={`Unlink from ${clinicName}?`}
         message={`They will no longer see ${firstName(patient.name)}’s log or set the plan. You keep the history and the Reaction Guide, and choose a new plan before the next dose. Linking again takes a new code.`}
         confirmLabel="Unlink"
-        destructive
         error={error}
         onConfirm={confirm}
         onClose={close}

@@ -51,7 +51,7 @@ export function NewPasswordStep({ email, onBack }: NewPasswordStepProps): ReactE
       <Banner
         icon="mail-outline"
         title="Check your email"
-        message={`If ${email} has an account, a code is on its way. It works for 15 minutes.`}
+        message={`If ${email} has an account, a code is on its way. It works for 15\u00a0minutes.`}
       />
       <FormTextField
         control={form.control}
@@ -69,7 +69,7 @@ export function NewPasswordStep({ email, onBack }: NewPasswordStepProps): ReactE
         password
         {...NEW_PASSWORD_INPUT}
         returnKeyType="go"
-        onSubmitEditing={() => void submit()}
+        onSubmitEditing={() => !isSubmitting && void submit()}
       />
       <ErrorNotice message={errors.root?.message} />
       <Button label="Save and sign in" busy={isSubmitting} onPress={submit} />

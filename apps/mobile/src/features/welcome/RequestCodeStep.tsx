@@ -33,7 +33,7 @@ export function RequestCodeStep({ email, onSent }: RequestCodeStepProps): ReactE
         label="Email"
         {...EMAIL_INPUT}
         returnKeyType="send"
-        onSubmitEditing={() => void submit()}
+        onSubmitEditing={() => !isSubmitting && void submit()}
       />
       <ErrorNotice message={errors.root?.message} />
       <Button label="Send code" busy={isSubmitting} onPress={submit} />

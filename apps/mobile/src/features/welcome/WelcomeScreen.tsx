@@ -1,42 +1,33 @@
-import { SPACE } from '@smidgen/theme';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Banner, Button, Column, Logo, Screen, Text } from '../../components';
+import { Banner, Button, Screen } from '../../components';
 import { useSignedOutNotice } from '../../store';
+import { Brand } from './Brand';
+import { useIsKeyboardOpen } from './use-is-keyboard-open';
 import { WelcomeForm } from './WelcomeForm';
 
 export function WelcomeScreen(): ReactElement {
   const router = useRouter();
   const notice = useSignedOutNotice();
+  const isKeyboardOpen = useIsKeyboardOpen();
 
   return (
     <Screen
       footer={
-        <Button
-          label="Help with a reaction"
-          variant="dangerTint"
-          icon="medkit"
-          onPress={() => router.navigate('/reaction')}
-        />
+        // Just above the keyboard, it would be taken for the form's own button.
+        !isKeyboardOpen && (
+          <Button
+            label="Help with a reaction"
+            variant="dangerTint"
+            icon="medkit"
+            onPress={() => router.navigate('/reaction')}
+          />
+        )
       }
     >
-      <Column gap="xs" align="center" style={styles.brand}>
-        <Logo />
-        <Text role="heading" variant="pageTitle" style={styles.name}>
-          Smidgen
-        </Text>
-        <Text color="quiet" align="center">
-          Food allergy treatment, one dose at a time
-        </Text>
-      </Column>
+      <Brand />
       {notice !== null && <Banner tone="caution" message={notice} />}
       <WelcomeForm />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  brand: { paddingTop: SPACE.xl, paddingBottom: SPACE.xs },
-  name: { marginTop: SPACE.xs },
-});

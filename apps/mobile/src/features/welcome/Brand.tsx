@@ -1,0 +1,40 @@
+import { SPACE, TARGET } from '@smidgen/theme';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Column, Inline, Logo, Text } from '../../components';
+
+const TALL_PHONE_HEIGHT = 780;
+
+/** On a short phone it shrinks to one line, so that the form's button stays in sight. */
+export function Brand(): ReactElement {
+  const isTall = useWindowDimensions().height >= TALL_PHONE_HEIGHT;
+  const name = (
+    <Text role="heading" variant="pageTitle">
+      Smidgen
+    </Text>
+  );
+
+  if (!isTall) {
+    return (
+      <Inline gap="md" justify="center" style={styles.short}>
+        <Logo size={TARGET.least} />
+        {name}
+      </Inline>
+    );
+  }
+
+  return (
+    <Column gap="sm" align="center" style={styles.tall}>
+      <Logo />
+      {name}
+      <Text color="quiet" align="center">
+        Food allergy treatment, one dose at a time
+      </Text>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  short: { paddingTop: SPACE.sm },
+  tall: { paddingTop: SPACE.xl, paddingBottom: SPACE.xs },
+});
