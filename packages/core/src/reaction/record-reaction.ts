@@ -44,7 +44,8 @@ export const pastReactionSchema = reactionEndingSchema.extend({
 });
 export type PastReaction = z.infer<typeof pastReactionSchema>;
 
-function doseBefore(entries: Entry[], time: Instant): Dose | undefined {
+/** `entries` are oldest first. */
+export function doseBefore(entries: Entry[], time: Instant): Dose | undefined {
   return entries
     .filter((entry) => entry.kind === 'dose')
     .findLast((dose) => dose.removedAt === null && dose.deviceTime <= time);

@@ -42,4 +42,4 @@ export function EpinephrinePicker({ value, onChange }: EpinephrinePickerProps): 
   );
 }
 
-const styles = StyleSheet.create({ chip: { flexGrow: 1, paddingHorizontal: 2 } });
+const styles = StyleSheet.create({ chip: { flexGrow: 1, flexBasis: '40%' } });

@@ -45,7 +45,7 @@ export function MedicationRow({
     >
       <Text>{`${medicationDoseText(medication)} · ${MEDICATION_ROUTE_LABELS[route]}`}</Text>
       <Text variant="hint" color="quiet">
-        {facts.filter(Boolean).join(' · ')}
+        {facts.filter(Boolean).join('\n')}
       </Text>
       <Expiry medication={medication} />
       {kind !== 'other' && inForce && inForce !== medication && (

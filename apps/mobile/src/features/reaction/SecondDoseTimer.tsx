@@ -39,11 +39,12 @@ export function SecondDoseTimer({ dueAt, step, onDone }: SecondDoseTimerProps): 
     <Card tone="caution">
       <Column align="center" gap="xs">
         <Text variant="cardTitle" align="center">
-          If no better, a second dose in
+          Check them again in
         </Text>
         <Text role="timer" variant="figure" style={styles.digits}>
           {`${Math.floor(secondsLeft / 60)}:${seconds}`}
         </Text>
+        <Text align="center">If no better, use a second dose.</Text>
       </Column>
     </Card>
   );

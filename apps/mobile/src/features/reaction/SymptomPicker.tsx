@@ -53,5 +53,5 @@ export function SymptomPicker({ plan, picked, onToggle }: SymptomPickerProps): R
 }
 
 const styles = StyleSheet.create({
-  chip: { flexGrow: 1, flexBasis: '40%', minHeight: TARGET.guide, paddingHorizontal: SPACE.xs },
+  chip: { flexGrow: 1, flexBasis: '40%', minHeight: TARGET.guide, paddingHorizontal: SPACE.sm },
 });

@@ -68,7 +68,12 @@ export function SymptomsView({
         {notice}
         <SymptomPicker plan={plan} picked={open?.symptoms ?? []} onToggle={guide.toggleSymptom} />
         {!open && onAlreadyOver && (
-          <Button label="Record a reaction that is over" variant="text" onPress={onAlreadyOver} />
+          <Button
+            label="Record a reaction that is over"
+            variant="text"
+            size="guide"
+            onPress={onAlreadyOver}
+          />
         )}
         <DisclaimerLine />
       </ScrollView>
