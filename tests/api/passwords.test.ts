@@ -38,6 +38,17 @@ describe.each(STORAGES)('passwords, on %s', (storage) => {
     await post(api, '/auth/refresh', { refreshToken: phone.refreshToken }).expect(401);
   });
 
+  test('a sign-in with the old password that a reset overtakes is refused', async () => {
+    const code = await mailedCode();
+    const { matches } = api.services.passwords;
+    api.services.passwords.matches = async (password, storedHash) => {
+      await confirm(code).expect(204);
+      return matches(password, storedHash);
+    };
+
+    await signIn(SEEDED_PASSWORD).expect(401);
+  });
+
   test('a code may be typed with a space in it', async () => {
     const code = await mailedCode();
 

@@ -37,3 +37,7 @@ export function accountDeleted(): ApiError {
 export function signedOut(): ApiError {
   return new ApiError(401, 'signed_out', 'You have been signed out. Sign in again.');
 }
+
+export function wrongCredentials(): ApiError {
+  return new ApiError(401, 'wrong_credentials', 'That email and password don’t match.');
+}

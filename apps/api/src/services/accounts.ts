@@ -6,11 +6,11 @@ import type {
   ResetConfirmation,
   SignedIn,
 } from '@smidgen/core';
-import { accountDeleted, ApiError } from '../errors';
+import { accountDeleted, ApiError, wrongCredentials } from '../errors';
 import type { SessionKey, StoredAccount } from '../repositories';
 import { resetCodeNotValid, sendResetCode, spendResetCode } from './reset-codes';
 import type { Services } from './services';
-import { startSession } from './sessions';
+import { endSession, startSession } from './sessions';
 
 function withoutPassword({ id, email, createdAt, disclaimerAcceptedAt }: StoredAccount): Account {
   return { id, email, createdAt, disclaimerAcceptedAt };
@@ -57,10 +57,16 @@ export async function signUp(services: Services, credentials: Credentials): Prom
 export async function signIn(services: Services, credentials: Credentials): Promise<SignedIn> {
   const account = await services.repositories.accounts.findByEmail(credentials.email);
   const matches = await services.passwords.matches(credentials.password, account?.passwordHash);
-  if (!account || !matches) {
-    throw new ApiError(401, 'wrong_credentials', 'That email and password don’t match.');
+  if (!account || !matches) throw wrongCredentials();
+
+  const answer = await signedIn(services, account);
+  // A reset may have signed every phone out while the old password was being checked.
+  const { passwordHash } = await getAccount(services, account.id);
+  if (passwordHash !== account.passwordHash) {
+    await endSession(services, answer.refreshToken);
+    throw wrongCredentials();
   }
-  return signedIn(services, account);
+  return answer;
 }
 
 export async function acceptDisclaimer(services: Services, accountId: string): Promise<Account> {

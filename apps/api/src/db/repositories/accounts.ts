@@ -30,6 +30,8 @@ export function createAccountRepository(database: Database): AccountRepository {
     setPassword: (id, passwordHash, keptSessionId) =>
       inTransaction(database, async (transaction) => {
         const notKept = keptSessionId ? ne(deviceSessions.id, keptSessionId) : undefined;
+        // Unlike the update's own lock, this one makes a new session wait for the commit.
+        await transaction.select().from(accounts).where(eq(accounts.id, id)).for('update');
         await transaction.update(accounts).set({ passwordHash }).where(eq(accounts.id, id));
         await transaction.delete(resetCodes).where(eq(resetCodes.accountId, id));
         await transaction
