@@ -17,13 +17,13 @@ test.each([
   ['07T22:59', true],
   ['07T23:01', false],
 ])('on %s, recording a dose missed at 23:00 the day before is offered: %s', (now, offered) => {
-  expect(canRecordMissedDose(missedAt(at('06T23:00')), aChart(), at(now))).toBe(offered);
+  expect(canRecordMissedDose(missedAt(at('06T23:00')), at(now))).toBe(offered);
 });
 
 test('a missed day that lies wholly over 24 hours back can’t be recorded', () => {
   const missed = missedAt(at('06T01:30'), { day: '2027-01-05' });
 
-  expect(canRecordMissedDose(missed, aChart(), at('07T01:00'))).toBe(false);
+  expect(canRecordMissedDose(missed, at('07T01:00'))).toBe(false);
 });
 
 test('deleting a running deferral says that it ends', () => {

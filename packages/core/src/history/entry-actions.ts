@@ -1,12 +1,12 @@
 import { subHours } from 'date-fns/subHours';
-import { BACKDATE_HOURS, currentPlan, deferralEnd, doseOn } from '../dosing';
+import { BACKDATE_HOURS, currentPlan, deferralEnd } from '../dosing';
 import type { Chart, Entry } from '../model';
 import { dayOf, instantOf } from '../time';
 import type { LogItem } from './log-items';
 
 /** Whether this is a Missed entry whose dose can still be recorded as given. */
-export function canRecordMissedDose(entry: Entry, chart: Chart, now: Date): boolean {
-  if (entry.kind !== 'missed' || doseOn(chart.entries, entry.day)) return false;
+export function canRecordMissedDose(entry: Entry, now: Date): boolean {
+  if (entry.kind !== 'missed') return false;
   const earliest = subHours(now, BACKDATE_HOURS);
   return entry.deviceTime >= instantOf(earliest) && entry.day >= dayOf(earliest);
 }

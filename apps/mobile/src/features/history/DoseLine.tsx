@@ -11,7 +11,8 @@ const CARD_INSET = SPACE.gutter + SPACE.lg + 1;
 const DIGIT_WIDTH = 8;
 /** The line stops this short of each end, so that a dot there is whole. */
 const DOT_RADIUS = 5;
-const LONGEST_SPAN_IN_DATES = 300;
+/** Past this, the axis names months, and the line is finer so that its marks stay apart. */
+const LONG_SPAN_DAYS = 300;
 
 export function DoseLine({ chart }: { chart: DoseChart }): ReactElement {
   const styles = useStyles();
@@ -27,7 +28,8 @@ export function DoseLine({ chart }: { chart: DoseChart }): ReactElement {
   const meanSpacing = lineWidth / Math.max(chart.points.length - 1, 1);
 
   const middleDay = shiftDay(chart.firstDay, Math.round(chart.spanDays / 2));
-  const formatDay = chart.spanDays > LONGEST_SPAN_IN_DATES ? formats.month : formats.shortDate;
+  const isLong = chart.spanDays > LONG_SPAN_DAYS;
+  const formatDay = isLong ? formats.month : formats.shortDate;
 
   return (
     <View accessible role="img" aria-label={describeDoseChart(chart, formats)}>
@@ -43,8 +45,8 @@ export function DoseLine({ chart }: { chart: DoseChart }): ReactElement {
           disableScroll
           animationDuration={0}
           color={colors.action}
-          thickness={2.5}
-          dataPointsRadius={DOT_RADIUS}
+          thickness={isLong ? 1.25 : 2.5}
+          dataPointsRadius={isLong ? DOT_RADIUS / 2 : DOT_RADIUS}
           areaChart
           startFillColor={colors.action}
           endFillColor={colors.action}

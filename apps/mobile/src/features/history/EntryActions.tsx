@@ -1,52 +1,42 @@
-import { canEdit, canRecordMissedDose, editableUntil, type LogItem } from '@smidgen/core';
+import {
+  canEdit,
+  canRecordMissedDose,
+  editableUntil,
+  type Entry,
+  type LogItem,
+} from '@smidgen/core';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, Inline, Text } from '../../components';
+import { Banner, Button, Inline, Text } from '../../components';
 import { useFormats } from '../../services/use-formats';
 import { useNow } from '../../services/use-now';
-import { useChart } from '../../store';
 import { useOpenPage } from '../dose/use-open-page';
 import { DeleteButton } from './DeleteButton';
 
 export function EntryActions({ item }: { item: LogItem }): ReactElement {
   const { entry } = item;
   const now = useNow();
-  const chart = useChart();
-  const formats = useFormats();
   const open = useOpenPage();
 
   if (canEdit(entry, now)) {
     const editor = entry.kind === 'reaction' ? 'past-reaction' : 'edit-entry';
     return (
-      <>
-        <Text variant="fine" color="quiet" align="center">
-          You can change this until {formats.when(editableUntil(entry), now)}.
-        </Text>
-        <Inline wrap>
-          <DeleteButton item={item} style={styles.half} />
-          <Button
-            label="Edit"
-            icon="create-outline"
-            onPress={() => open(`${editor}?entryId=${entry.id}`)}
-            style={styles.half}
-          />
-        </Inline>
-      </>
+      <Inline wrap>
+        <DeleteButton item={item} style={styles.half} />
+        <Button
+          label="Edit"
+          icon="create-outline"
+          onPress={() => open(`${editor}?entryId=${entry.id}`)}
+          style={styles.half}
+        />
+      </Inline>
     );
   }
 
   return (
     <>
-      {canRecordMissedDose(entry, chart, now) && (
-        <>
-          <Text variant="fine" color="quiet" align="center">
-            Was it given after all? Never give extra to catch up.
-          </Text>
-          <Button
-            label="Record the dose"
-            onPress={() => open(`log-dose?given=1&day=${entry.day}`)}
-          />
-        </>
+      {canRecordMissedDose(entry, now) && (
+        <Button label="Record the dose" onPress={() => open(`log-dose?given=1&day=${entry.day}`)} />
       )}
       <Button
         label="Add a note"
@@ -55,6 +45,23 @@ export function EntryActions({ item }: { item: LogItem }): ReactElement {
         onPress={() => open(`add-note?entryId=${entry.id}`)}
       />
     </>
+  );
+}
+
+export function ActionHint({ entry }: { entry: Entry }): ReactElement | null {
+  const now = useNow();
+  const formats = useFormats();
+
+  if (canRecordMissedDose(entry, now)) {
+    return (
+      <Banner message="If the dose was given but not logged, record it now. Never give extra to catch up." />
+    );
+  }
+  if (!canEdit(entry, now)) return null;
+  return (
+    <Text variant="fine" color="quiet" align="center">
+      You can change this until {formats.when(editableUntil(entry), now)}.
+    </Text>
   );
 }
 

@@ -4,7 +4,7 @@ import { Card, Column, IconTile, Inline, Screen, Text } from '../../components';
 import { useFormats } from '../../services/use-formats';
 import { useAccess, useChart, useEntrySync, useHistory } from '../../store';
 import { ReactionTimeline } from '../reaction/ReactionTimeline';
-import { EntryActions } from './EntryActions';
+import { ActionHint, EntryActions } from './EntryActions';
 import { DoubleDoseBanner, RefusalBanner } from './EntryBanners';
 import { planFacts, recordFacts } from './entry-facts';
 import { entryIcon } from './entry-icon';
@@ -50,6 +50,7 @@ function EntryDetail({ item, dose }: { item: LogItem; dose: Dose | undefined }):
         label="Details"
         facts={[...planFacts(entry, formats), ...recordFacts(entry, sync, formats)]}
       />
+      {canChange && <ActionHint entry={entry} />}
       <ReadOnlyBanner />
     </Screen>
   );

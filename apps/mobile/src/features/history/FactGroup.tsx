@@ -12,18 +12,23 @@ export function FactGroup({ label, facts }: { label: string; facts: Fact[] }): R
           key={fact.label}
           accessible
           aria-label={`${fact.label}: ${fact.value}`}
-          wrap
-          justify="space-between"
+          align="baseline"
           style={styles.fact}
         >
-          <Text variant="hint" color="quiet">
+          <Text variant="hint" color="quiet" style={styles.label}>
             {fact.label}
           </Text>
-          <Text weight={500}>{fact.value}</Text>
+          <Text weight={500} align="right" style={styles.value}>
+            {fact.value}
+          </Text>
         </Inline>
       ))}
     </Group>
   );
 }
 
-const styles = StyleSheet.create({ fact: { rowGap: 0, paddingVertical: SPACE.md } });
+const styles = StyleSheet.create({
+  fact: { paddingVertical: SPACE.md },
+  label: { maxWidth: '45%' },
+  value: { flex: 1 },
+});
