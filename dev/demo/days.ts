@@ -23,7 +23,7 @@ import {
   takenAt,
 } from '../samples';
 
-export interface DemoDay {
+interface DemoDay {
   patientId: string;
   /** When the family usually doses. */
   time: Date;

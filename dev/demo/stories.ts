@@ -2,6 +2,7 @@ import {
   dayOf,
   instantOf,
   MIN_HOURS_BETWEEN_DOSES,
+  numberedSteps,
   shiftDay,
   STANDARD_STEPS,
   stepCopy,
@@ -117,7 +118,7 @@ export function standardChart(story: Story, now: Date): Chart {
 
 export function linkedChart(story: ClinicStory, clinic: ClinicContact, now: Date): Chart {
   const { protocol } = story;
-  const steps = protocol.steps.map((step, index) => ({ ...step, number: index + 1 }));
+  const steps = numberedSteps(protocol);
   const { chart, medications, place, startedAt } = tell(story, steps, 'clinic', now);
 
   const link: Entry = { ...entryBaseAt(startedAt), kind: 'link', clinicName: clinic.name };

@@ -71,6 +71,18 @@ test('a revoked code is not valid', async () => {
   expect((await admin.read('/link-codes')).rows).toMatchObject([{ state: 'revoked' }]);
 });
 
+test('a code that was revoked to correct the name is not taken for a twin’s', async () => {
+  const { admin, issued, phone } = await issue({ patientName: 'Peggy Ellis' });
+  await admin.post(`/link-codes/${issued.id}/revoke`);
+
+  const corrected = await admin.post(
+    '/link-codes',
+    aCodeRequest({ patientName: 'Margaret Ellis' }),
+  );
+
+  await redeem(phone, corrected.body.code, { name: 'Peggy' }).expect(200);
+});
+
 test('a used code cannot be revoked', async () => {
   const { admin, issued, phone } = await issue();
   await redeem(phone, issued.code);

@@ -1,6 +1,7 @@
 import { createClinicWithAdmin, inviteAdmin } from '@smidgen/api/src/commands/clinics';
-import { describe, expect, test } from 'vitest';
-import { post, setUpApi, tablesHolding } from '../harness';
+import { startMailCatcher } from '@smidgen/dev/mail';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { post, runToEnd, setUpApi, tablesHolding } from '../harness';
 import { browserAfter, newAdmin, newColleague, signIn } from './portal';
 
 const api = setUpApi('PostgreSQL');
@@ -31,6 +32,24 @@ describe('the operator', () => {
       clinic: { name: 'Hillside Allergy', npi: '1234567893' },
       staff: [{ email: IVY.email, role: 'admin', invitationExpiresAt: null }],
     });
+  });
+
+  test('runs create-clinic from the command line, which sends the invitation by SMTP', async () => {
+    const mail = await startMailCatcher();
+    onTestFinished(() => mail.close());
+    const clinic = ['--name=Hillside', '--phone=202 555 0111', '--npi=1234567893'];
+    const args = [
+      'dist/operator.js',
+      'create-clinic',
+      ...clinic,
+      '--admin-name=Ivy',
+      `--admin-email=${IVY.email}`,
+    ];
+
+    const result = await runToEnd(args, api.databaseUrl, { SMTP_URL: mail.url });
+
+    expect(result.stdout).toBe('Created Hillside, and invited ivy@example.com as its admin.');
+    expect(mail.caught[0].text).toContain('https://smidgen.example/accept-invitation#');
   });
 
   test('is stopped by a mistyped NPI', async () => {

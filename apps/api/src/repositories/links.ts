@@ -10,7 +10,7 @@ export interface StoredLinkCode extends NewLinkCode {
   usedAt: Instant | null;
 }
 
-export type CodeHolder = Pick<StoredLinkCode, 'id' | 'patientName'>;
+export type CodeHolder = Pick<StoredLinkCode, 'id' | 'patientName' | 'revokedAt'>;
 
 export interface NewLink {
   codeId: string;

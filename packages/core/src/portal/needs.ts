@@ -22,7 +22,7 @@ export interface UnreviewedReactions {
   grades: ReactionGrade[];
 }
 
-export interface NeedFacts {
+interface NeedFacts {
   plan: Plan;
   standing: PatientStanding;
   /** At least the last `RECENT_DAYS` days. */

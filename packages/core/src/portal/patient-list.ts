@@ -24,7 +24,7 @@ export const NEED_KINDS = [
   'paused',
   'step_complete',
 ] as const;
-export type NeedKind = (typeof NEED_KINDS)[number];
+type NeedKind = (typeof NEED_KINDS)[number];
 
 /** Something about a patient that the clinic should know. */
 export interface Need {

@@ -4,7 +4,7 @@ import { emailSchema, newPasswordSchema } from '../wire';
 
 export const STAFF_IDLE_MINUTES = 30;
 
-export const STAFF_ROLES = ['admin', 'member'] as const;
+const STAFF_ROLES = ['admin', 'member'] as const;
 export type StaffRole = (typeof STAFF_ROLES)[number];
 
 const roleSchema = z.enum(STAFF_ROLES, 'Choose a role.');

@@ -64,7 +64,11 @@ export function createLinkRepository(database: Database): LinkRepository {
 
     listCodeHolders: (clinicId, birthDate) =>
       database
-        .select({ id: linkCodes.id, patientName: linkCodes.patientName })
+        .select({
+          id: linkCodes.id,
+          patientName: linkCodes.patientName,
+          revokedAt: linkCodes.revokedAt,
+        })
         .from(linkCodes)
         .where(and(eq(linkCodes.clinicId, clinicId), eq(linkCodes.birthDate, birthDate))),
 

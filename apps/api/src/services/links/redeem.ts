@@ -47,7 +47,8 @@ function checkIsTheirCode({ code, holders, patient }: Redemption): void {
   // Twins share a date of birth. A nickname matches neither of them, and so passes.
   const hasTheirFirstName = ({ patientName }: CodeHolder): boolean =>
     firstName(foldName(patientName)) === firstName(foldName(patient.name));
-  if (!hasTheirFirstName(code) && holders.some(hasTheirFirstName)) {
+  const bornThatDay = holders.filter(({ revokedAt }) => revokedAt === null);
+  if (!hasTheirFirstName(code) && bornThatDay.some(hasTheirFirstName)) {
     const message = `This code was made for someone else born on the same day. Use the one for ${firstName(patient.name)}.`;
     throw new ApiError(409, 'name_mismatch', message, 'code');
   }
