@@ -11,7 +11,8 @@ import {
   takenAt,
 } from '@smidgen/dev/samples';
 import { expect, test } from 'vitest';
-import { dayStatuses, streak, todayStatus } from './day-status';
+import { dayStatuses, todayStatus } from './day-status';
+import { streak } from './streak';
 
 const MONDAY = '2027-01-04';
 const missed = missedAt(at('Tue 12:00'));

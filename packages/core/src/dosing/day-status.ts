@@ -67,17 +67,3 @@ export function weekStatuses(chart: Chart, now: Date): { day: Day; status: DaySt
   const today = dayOf(now);
   return daysFromTo(shiftDay(today, -6), today).map((day) => ({ day, status: statusOn(day) }));
 }
-
-/**
- * Dosed days in a row, from a chart with the whole log. A deferred or held day neither adds to
- * it nor breaks it, so that it never rewards dosing while ill.
- */
-export function streak(chart: Chart, now: Date): number {
-  const statusOn = dayStatuses(chart, now);
-  let dosedDays = 0;
-  for (let day = dayOf(now); ; day = shiftDay(day, -1)) {
-    const status = statusOn(day);
-    if (status === 'missed' || status === 'none') return dosedDays;
-    if (status === 'taken' || status === 'reduced') dosedDays += 1;
-  }
-}

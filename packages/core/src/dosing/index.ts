@@ -29,4 +29,5 @@ export * from './plan-change';
 export * from './reminders';
 export * from './safety-check';
 export * from './standard-steps';
+export * from './streak';
 export { MIN_HOURS_BETWEEN_DOSES, deferralEnd } from './waits';

@@ -3,7 +3,6 @@ import {
   dayOf,
   dayOnStep,
   nextDose,
-  streak,
   weekStatuses,
   type Formats,
   type NextDose,
@@ -12,8 +11,9 @@ import {
 import type { ReactElement } from 'react';
 import { Card, Text, WeekStrip } from '../../components';
 import { useFormats } from '../../services/use-formats';
-import { useChart, useHistory } from '../../store';
+import { useChart } from '../../store';
 import { Tile, Tiles } from './Tiles';
+import { useStreak } from './use-streak';
 
 interface FactProps {
   value: string;
@@ -41,16 +41,13 @@ function nextDoseFact(next: NextDose, formats: Formats, now: Date): FactProps {
 export function Progress({ plan, now }: { plan: Plan | null; now: Date }): ReactElement {
   const chart = useChart();
   const formats = useFormats();
-  const { entries, loading } = useHistory();
+  const streak = useStreak();
 
   return (
     <>
       <Tiles>
         <Fact {...nextDoseFact(nextDose(chart, now), formats, now)} />
-        <Fact
-          value={loading ? '…' : countOf(streak({ ...chart, entries }, now), 'day')}
-          label="Streak"
-        />
+        <Fact value={streak === null ? '…' : countOf(streak, 'day')} label="Streak" />
         {plan && <Fact value={`Day ${dayOnStep(plan, now)}`} label="On this step" />}
       </Tiles>
       <Card>
