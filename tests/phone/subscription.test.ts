@@ -36,7 +36,7 @@ describe('the lock', () => {
   });
 
   test('the locked view leads to History', async () => {
-    const app = await openApp({ charts, subscription: 'past_due', path: MAYA });
+    await openApp({ charts, subscription: 'past_due', path: MAYA });
 
     fireEvent.press(screen.getByRole('button', { name: 'History' }));
 

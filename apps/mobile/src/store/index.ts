@@ -1,7 +1,7 @@
 export type { Decide } from './actions/record-actions';
 export type { SyncStatus } from './app-state';
 export type { StoredRecord } from './disk/stored-record';
-export type { PatientLocal, Preferences } from './disk/stored-values';
+export type { Preferences } from './disk/stored-values';
 export {
   useAccess,
   useAccount,

@@ -10,7 +10,7 @@ const LAPSE_WARNING_HOURS = 2 * 24;
 /** Why logging is locked. `unconfirmed` means that Billing has not answered for too long. */
 export type Lock = 'none' | 'past_due' | 'cancelled' | 'unconfirmed';
 
-export interface AccessWarning {
+interface AccessWarning {
   kind: 'trial_ending' | 'unconfirmed';
   endsAt: Instant;
 }
