@@ -94,3 +94,11 @@ test.each([
 
   expect(doseOfReaction(reaction, [dose, reaction])).toBeUndefined();
 });
+
+test('a reaction follows a dose that was recorded after it', () => {
+  const yesterday = takenAt(at('04T19:00'));
+  const reaction = reactionAt(at('05T19:20'), { doseEventId: yesterday.id });
+  const recordedLater = takenAt(at('05T19:00'));
+
+  expect(doseOfReaction(reaction, [yesterday, recordedLater, reaction])).toBe(recordedLater);
+});

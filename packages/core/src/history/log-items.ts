@@ -1,5 +1,6 @@
 import { doubleDoseDays, standingMissed } from '../dosing';
 import { byTime, type Dose, type Entry, type EntryOf } from '../model';
+import { doseBefore } from '../reaction';
 
 export type AddedNote = EntryOf<'added_note'>;
 
@@ -56,10 +57,10 @@ export function byDayAndTime(a: Entry, b: Entry): number {
   return a.day < b.day ? -1 : 1;
 }
 
-/** The dose that a reaction followed, unless it has since been removed or moved past it. */
+/**
+ * The dose that a reaction followed, from `entries` that are oldest first. It is found by its
+ * time, since a dose is often recorded only once the reaction is over.
+ */
 export function doseOfReaction(reaction: Entry, entries: Entry[]): Dose | undefined {
-  if (reaction.kind !== 'reaction') return undefined;
-  const dose = entries.find(({ id }) => id === reaction.doseEventId);
-  if (dose?.kind !== 'dose' || dose.removedAt) return undefined;
-  return dose.deviceTime <= reaction.deviceTime ? dose : undefined;
+  return reaction.kind === 'reaction' ? doseBefore(entries, reaction.deviceTime) : undefined;
 }

@@ -53,5 +53,5 @@ function syncText({ syncState, serverTime }: EntrySync, entry: Entry, formats: F
   if (syncState === 'needs_attention' || entry.author === 'clinic') return '';
   if (syncState === 'pending' || entry.kind !== 'dose' || !serverTime)
     return SYNC_LABELS[syncState];
-  return `${SYNC_LABELS.synced}\u00a0${shortTime(serverTime, entry, formats)}`;
+  return `${SYNC_LABELS.synced} ${shortTime(serverTime, entry, formats)}`;
 }

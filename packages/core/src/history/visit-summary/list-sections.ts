@@ -1,7 +1,7 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import type { Entry, Medication } from '../../model';
 import { MEDICATION_ROUTE_LABELS, medicationDoseText } from '../../reaction';
-import { formatMinutes, type Formats } from '../../time';
+import { countOf, formatMinutes, type Formats } from '../../time';
 import { describeEntry } from '../describe-entry';
 import { entryFlags } from '../entry-flags';
 import { doseOfReaction, type LogItem } from '../log-items';
@@ -37,13 +37,15 @@ function listSection<Item>({ title, items, limit, row }: List<Item>): Html {
 }
 
 export function reactionsSection(items: LogItem[], formats: Formats): Html {
-  const entries = items.map(({ entry }) => entry);
+  const oldestFirst = items.map(({ entry }) => entry).reverse();
 
   function onset(reaction: Entry): string {
-    const dose = doseOfReaction(reaction, entries);
+    const dose = doseOfReaction(reaction, oldestFirst);
     if (!dose) return formats.timeAt(reaction.deviceTime, reaction.utcOffsetMinutes);
     const minutes = differenceInMinutes(reaction.deviceTime, dose.deviceTime);
-    return `${formatMinutes(minutes)} after ${formats.amount(dose.takenMg)}`;
+    const hours = Math.floor(minutes / 60);
+    const delay = hours < 3 ? formatMinutes(minutes) : countOf(hours, 'hour');
+    return `${delay} after ${formats.amount(dose.takenMg)}`;
   }
 
   return listSection({
