@@ -33,6 +33,11 @@ export function ReactionGuide({
 
   useEffect(() => keepAwake(), [keepAwake]);
 
+  function closeSheetAndLeave(): void {
+    setEnding(false);
+    leave();
+  }
+
   return (
     <>
       {open && tier && !pickingSymptoms ? (
@@ -53,7 +58,11 @@ export function ReactionGuide({
           onAlreadyOver={onAlreadyOver}
         />
       )}
-      {renderEnding({ visible: ending, onStay: () => setEnding(false), onLeave: leave })}
+      {renderEnding({
+        visible: ending,
+        onStay: () => setEnding(false),
+        onLeave: closeSheetAndLeave,
+      })}
     </>
   );
 }

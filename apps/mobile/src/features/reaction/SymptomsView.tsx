@@ -1,7 +1,7 @@
 import { latestDose } from '@smidgen/core';
 import { SPACE } from '@smidgen/theme';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Button, DisclaimerLine, Inline, Screen } from '../../components';
 import { useFormats } from '../../services/use-formats';
 import { useNow } from '../../services/use-now';
@@ -10,6 +10,8 @@ import { SymptomPicker } from './SymptomPicker';
 import { useCall } from './use-call';
 import { useEmergencyNumber } from './use-emergency-number';
 import type { Guide } from './use-guide';
+
+const LARGE_TEXT_SCALE = 1.3;
 
 interface SymptomsViewProps {
   guide: Guide;
@@ -29,6 +31,7 @@ export function SymptomsView({
   const now = useNow();
   const call = useCall();
   const emergencyNumber = useEmergencyNumber();
+  const hasRoomForIcons = useWindowDimensions().fontScale < LARGE_TEXT_SCALE;
   const dose = latestDose(chart?.entries ?? [], now);
 
   // Whoever comes back from this call should find the epinephrine step waiting.
@@ -51,7 +54,7 @@ export function SymptomsView({
           label="Severe or not sure"
           variant="danger"
           size="guide"
-          icon="warning"
+          icon={hasRoomForIcons ? 'warning' : undefined}
           onPress={guide.showSevereSteps}
           style={styles.severe}
         />
@@ -59,7 +62,7 @@ export function SymptomsView({
           label={`Call ${emergencyNumber}`}
           variant="dangerTint"
           size="guide"
-          icon="call"
+          icon={hasRoomForIcons ? 'call' : undefined}
           onPress={callAndShowSevereSteps}
           style={styles.call}
         />
