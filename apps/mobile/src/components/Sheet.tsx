@@ -53,6 +53,7 @@ function Panel({ title, message, onClose, children }: Omit<SheetProps, 'visible'
           <IconButton icon="close" label="Dismiss" onPress={onClose} />
         </Inline>
         <ScrollView
+          style={styles.scroller}
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.body, { paddingBottom: insets.bottom + SPACE.gutter }]}
@@ -75,5 +76,7 @@ const useStyles = themedStyles((colors) => ({
     boxShadow: `0 0 0 1px ${colors.hairline}`,
   },
   header: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.gutter },
+  // On a phone a scroll view grows by default, and would stretch a short sheet to the top.
+  scroller: { flexGrow: 0 },
   body: { gap: SPACE.md, paddingHorizontal: SPACE.gutter, paddingTop: SPACE.md },
 }));

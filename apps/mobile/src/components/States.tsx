@@ -24,11 +24,11 @@ export function Empty({ icon, tone, title, message, children }: EmptyProps): Rea
     <Column gap="lg" style={styles.state}>
       <Column gap="md" align="center">
         <IconTile icon={icon} tone={tone} size={72} />
-        <Text role="heading" variant="title" align="center" style={styles.text}>
+        <Text role="heading" variant="title" align="center">
           {title}
         </Text>
         {message !== undefined && (
-          <Text color="quiet" align="center" style={styles.text}>
+          <Text color="quiet" align="center">
             {message}
           </Text>
         )}
@@ -66,5 +66,4 @@ export function Loading({ label = 'Loading…' }: { label?: string }): ReactElem
 
 const styles = StyleSheet.create({
   state: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACE.xl },
-  text: { alignSelf: 'stretch' },
 });

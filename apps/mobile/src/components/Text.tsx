@@ -40,6 +40,6 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
   capitals: { textTransform: 'uppercase', letterSpacing: 0.5 },
 });

@@ -16,6 +16,7 @@ interface WeekStripProps {
 }
 
 export function WeekStrip({ days }: WeekStripProps): ReactElement {
+  const styles = useStyles();
   const formats = useFormats();
   const today = days.at(-1)?.day;
   const spoken = days.map(
@@ -32,8 +33,8 @@ export function WeekStrip({ days }: WeekStripProps): ReactElement {
       justify="space-between"
     >
       {days.map(({ day, status }) => (
-        <Column key={day} gap="xs" align="center">
-          <Text variant="caption" color="quiet" allowFontScaling={false}>
+        <Column key={day} gap="xs" align="center" style={styles.day}>
+          <Text variant="caption" color="quiet" numberOfLines={1} allowFontScaling={false}>
             {day === today ? 'Today' : formats.shortWeekday(day)}
           </Text>
           <DayTile status={status} />
@@ -50,6 +51,7 @@ function DayTile({ status }: { status: DayStatus }): ReactElement {
 }
 
 const useStyles = themedStyles((colors) => ({
+  day: { flexShrink: 1, minWidth: TILE_SIZE },
   due: {
     width: TILE_SIZE,
     height: TILE_SIZE,
