@@ -1,10 +1,14 @@
+import type { ApiErrorBody } from '@smidgen/core';
+
 /** Its message is fit for the screen. */
 export class PortalError extends Error {
   readonly code: string;
+  readonly field: string | undefined;
 
-  constructor({ code, message }: { code: string; message: string }) {
+  constructor({ code, message, field }: ApiErrorBody) {
     super(message);
     this.code = code;
+    this.field = field;
   }
 }
 

@@ -9,7 +9,6 @@
   border-radius: var(--radius-control);
   font-weight: 600;
   text-decoration: none;
-  white-space: nowrap;
   transition:
     filter 120ms,
     background-color 120ms;

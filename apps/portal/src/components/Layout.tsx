@@ -7,9 +7,9 @@ interface Props {
   children: ReactNode;
 }
 
-export function Stack({ gap = 'lg', align, children }: Props & { align?: 'start' }): ReactElement {
+export function Stack({ gap = 'lg', children }: Props): ReactElement {
   return (
-    <div className={styles.stack} style={{ gap: `var(--space-${gap})`, alignItems: align }}>
+    <div className={styles.stack} style={{ gap: `var(--space-${gap})` }}>
       {children}
     </div>
   );

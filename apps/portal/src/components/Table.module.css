@@ -54,6 +54,7 @@
 
 .actions {
   width: 0;
+  white-space: nowrap;
 }
 
 .actions > div {

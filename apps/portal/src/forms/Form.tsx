@@ -1,37 +1,56 @@
 import type { ReactElement, ReactNode, SubmitEvent } from 'react';
-import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import {
+  FormProvider,
+  useFormContext,
+  useFormState,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
+import { PortalError } from '../api/portal-error';
 import { Button } from '../components/Button';
 import { Failure } from '../components/Notice';
 import styles from './Form.module.css';
 
 export interface FormProps<Values extends FieldValues, Parsed> {
   form: UseFormReturn<Values, unknown, Parsed>;
-  /** When it rejects, the form keeps what was typed and `FormError` shows why. */
+  /** If it rejects, what was typed stays, and its field or else `FormError` shows why. */
   onSubmit: (parsed: Parsed) => Promise<void>;
   children: ReactNode;
 }
 
 export function Form<Values extends FieldValues, Parsed>({
   form,
+  ...rest
+}: FormProps<Values, Parsed>): ReactElement {
+  return (
+    <FormProvider {...form}>
+      <FormElement {...rest} />
+    </FormProvider>
+  );
+}
+
+function FormElement<Parsed>({
   onSubmit,
   children,
-}: FormProps<Values, Parsed>): ReactElement {
-  const submit = form.handleSubmit((parsed) =>
-    onSubmit(parsed).catch(({ message }: Error) => form.setError('root', { message })),
-  );
+}: Omit<FormProps<FieldValues, Parsed>, 'form'>): ReactElement {
+  const { handleSubmit, getValues, setError } = useFormContext<FieldValues, unknown, Parsed>();
 
-  function submitThisFormOnly(event: SubmitEvent): void {
+  function showFailure(error: Error): void {
+    const field = error instanceof PortalError ? error.field : undefined;
+    const place = field && field in getValues() ? field : 'root';
+    setError(place, { message: error.message }, { shouldFocus: true });
+  }
+
+  function submit(event: SubmitEvent): void {
     // React bubbles a dialog's events to the form that opened it.
     event.stopPropagation();
-    void submit(event);
+    void handleSubmit((parsed) => onSubmit(parsed).catch(showFailure))(event);
   }
 
   return (
-    <FormProvider {...form}>
-      <form className={styles.form} noValidate onSubmit={submitThisFormOnly}>
-        {children}
-      </form>
-    </FormProvider>
+    <form className={styles.form} noValidate onSubmit={submit}>
+      {children}
+    </form>
   );
 }
 

@@ -5,7 +5,7 @@ import { useFieldError } from './use-field-error';
 
 type InputProps = Pick<
   ComponentProps<'input'>,
-  'type' | 'inputMode' | 'autoComplete' | 'autoFocus' | 'readOnly' | 'max'
+  'type' | 'inputMode' | 'autoComplete' | 'autoFocus' | 'readOnly'
 >;
 
 interface Props extends FieldProps {

@@ -39,8 +39,10 @@
 
 .account > p {
   overflow: hidden;
+  max-width: 12.75rem;
   padding-inline: var(--space-md);
   text-overflow: ellipsis;
+  white-space: nowrap;
 }
 
 .link {

@@ -29,7 +29,7 @@ export function PatientsPage(): ReactElement {
 
   function searchFor(text: string): void {
     setSearch(text);
-    change({});
+    if (page > 1) change({ page: 1 });
   }
 
   function showAll(): void {

@@ -14,7 +14,7 @@
 }
 
 /* With room for a step on one line, the first step's labels head the columns. */
-@container (width >= 58rem) {
+@container (width >= 62rem) {
   .fields {
     grid-template-columns: minmax(0, 4fr) 9.75rem 6.125rem 7.75rem minmax(8.5rem, 7fr) minmax(
         0,

@@ -88,7 +88,7 @@ function StepFields({ name }: { name: string }): ReactElement {
       <DoseField name={`${name}.doseMg`} label="Dose" />
       <TextField name={`${name}.minDays`} label="Interval" suffix="days" inputMode="numeric" />
       <SelectField name={`${name}.route`} label="Route" options={optionsOf(DOSE_ROUTE_LABELS)} />
-      <TextField name={`${name}.measure`} label="Household measure" />
+      <LongTextField name={`${name}.measure`} label="Household measure" />
       <LongTextField name={`${name}.notes`} label="Notes" />
     </div>
   );
