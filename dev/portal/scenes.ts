@@ -31,7 +31,7 @@ async function mistypeCurrentDose(page: Page): Promise<void> {
 
 async function openProtocolsOffline(page: Page): Promise<void> {
   await page.getByText(MAYA).waitFor();
-  await page.context().setOffline(true);
+  await page.route('**/portal-api/**', (route) => route.abort());
   await press(page, 'Protocols');
 }
 

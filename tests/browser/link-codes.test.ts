@@ -9,6 +9,16 @@ test('an empty form says what is missing', async ({ page }) => {
   await expect(page.getByLabel('Date of birth')).toHaveAccessibleDescription('Choose a real date.');
 });
 
+test('the server’s refusal of a date of birth stands beside that field', async ({ page }) => {
+  await page.goto('/link-codes/new');
+  await page.getByLabel('Full name').fill('Maya Ellis');
+  await page.getByLabel('Date of birth').fill('2029-09-14');
+
+  await press(page, 'Make link code');
+
+  await expect(page.getByLabel('Date of birth')).toHaveAccessibleDescription(/in the future/);
+});
+
 test('a code can be made by keyboard alone', async ({ page }) => {
   await page.goto('/link-codes/new');
   await expect(page.getByLabel('Full name')).toBeFocused();

@@ -13,6 +13,8 @@ export default defineConfig({
     launchOptions: chromiumLaunchOptions(),
     locale: 'en-US',
     actionTimeout: 15_000,
+    // Opening a window takes as long as most tests. Each has a clinic and a session of its own.
+    reuseContext: true,
     contextOptions: { reducedMotion: 'reduce' },
   },
 });

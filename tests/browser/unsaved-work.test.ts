@@ -58,8 +58,8 @@ test('a colleague’s change to another part of the plan costs no typed work', a
   expect(plan).toMatchObject({ protocol: { name: 'Mine' }, medications: [{ dose: 0.15 }] });
 });
 
-test('a save with no connection says so and keeps the work', async ({ page, context }) => {
-  await context.setOffline(true);
+test('a save with no connection says so and keeps the work', async ({ page }) => {
+  await page.route('**/portal-api/**', (route) => route.abort());
 
   await press(page, 'Save');
 
@@ -85,13 +85,14 @@ test('work that was discarded on leaving is gone', async ({ page }) => {
   await expect(page.getByLabel('Name')).toHaveValue('Peanut ladder');
 });
 
-test('closing the tab asks first', async ({ page }) => {
+test('reloading the page asks first', async ({ page }) => {
   await page.getByLabel('Name').click();
-  const question = page.waitForEvent('dialog');
+  const asking = page.waitForEvent('dialog');
+  page.once('dialog', (question) => question.accept());
 
-  await page.close({ runBeforeUnload: true });
+  await page.reload();
 
-  expect((await question).type()).toBe('beforeunload');
+  expect((await asking).type()).toBe('beforeunload');
 });
 
 test('leaving after a save asks nothing', async ({ page }) => {

@@ -25,6 +25,7 @@ export const portalTest = base.extend({
       });
     });
     await provide(page);
+    page.removeAllListeners('pageerror');
     expect(problems).toEqual([]);
   },
 });
