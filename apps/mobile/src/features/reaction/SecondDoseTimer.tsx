@@ -39,12 +39,12 @@ export function SecondDoseTimer({ dueAt, step, onDone }: SecondDoseTimerProps): 
     <Card tone="caution">
       <Column align="center" gap="xs">
         <Text variant="cardTitle" align="center">
-          Check them again in
+          Stay with them
         </Text>
         <Text role="timer" variant="figure" style={styles.digits}>
           {`${Math.floor(secondsLeft / 60)}:${seconds}`}
         </Text>
-        <Text align="center">If no better, use a second dose.</Text>
+        <Text align="center">Then a second dose, if no better.</Text>
       </Column>
     </Card>
   );
