@@ -18,7 +18,12 @@ export function createMemoryStorage(): MemoryStorage {
     keys: () => Promise.resolve([...values.keys()]),
     async readMany(keys) {
       await access(keys, storage.failReads);
-      return new Map([...values].filter(([key]) => keys.includes(key)));
+      const found = new Map<string, string>();
+      for (const key of keys) {
+        const value = values.get(key);
+        if (value !== undefined) found.set(key, value);
+      }
+      return found;
     },
     async write(key, value) {
       await access([key], storage.failWrites);

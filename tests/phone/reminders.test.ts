@@ -42,6 +42,15 @@ describe('the Reminders screen', () => {
     expect(app.services.notifier.calls).toEqual([{ name: 'requestPermission' }]);
   });
 
+  test('Patient Home leads there when a reminder is on but cannot reach this phone', async () => {
+    const app = await openApp({ charts: [mayaAt('19:00')], notifications: 'denied' });
+    await app.press('Maya');
+
+    await app.press('Reminders can’t reach this phone');
+
+    expect(app.pathname()).toBe(REMINDERS);
+  });
+
   test('the banner opens the phone’s settings', async () => {
     const app = await openApp({ charts: [aChart()], path: REMINDERS, notifications: 'denied' });
 
@@ -68,6 +77,16 @@ describe('the Reminders screen', () => {
 
     expect(screen.getByText('Missed-dose alert at 11:15 PM')).toBeVisible();
     expect(pendingToday(app)).toEqual(bookings(MAYA_ID, '19:15', '23:15'));
+  });
+
+  test('a saved reminder is confirmed on screen and by touch', async () => {
+    const app = await openApp({ charts: [aChart()], path: REMINDERS });
+
+    await app.press('Add a reminder');
+    await app.press('Save reminder');
+
+    expect(screen.getByText('Reminder saved')).toBeVisible();
+    expect(app.services.haptics.played).toEqual(['success']);
   });
 
   test('a moved reminder leaves nothing at its old time', async () => {
@@ -213,6 +232,20 @@ describe('pending notifications', () => {
     await app.foreground();
 
     expect(pendingToday(app)).toEqual(bookings(MAYA_ID, '19:00', '23:00'));
+  });
+
+  test('a slow run does not bring back a reminder that was switched off meanwhile', async () => {
+    const app = await openApp({ charts: [mayaAt('19:00')], path: REMINDERS });
+    let answerAtLast;
+    const slowAnswer = new Promise((resolve) => (answerAtLast = resolve));
+    jest.spyOn(app.services.notifier, 'pendingIds').mockReturnValueOnce(slowAnswer);
+    await app.foreground();
+
+    await app.press('7:00 PM reminder');
+    answerAtLast([]);
+    await app.settle();
+
+    expect(app.services.notifier.pending()).toEqual([]);
   });
 
   test('signing out cancels them all', async () => {

@@ -63,7 +63,7 @@ function whatToExpect(chart: Chart, now: Date): string {
   }
   switch (todayStatus(chart, now)) {
     case 'held':
-      return 'Reminders stay quiet while dosing is on hold.';
+      return 'While dosing is on hold, no reminder asks for a dose.';
     case 'deferred':
       return 'Reminders stay quiet while a dose is deferred.';
     default:

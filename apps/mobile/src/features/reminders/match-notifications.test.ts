@@ -1,4 +1,4 @@
-import { aChart, aReminder, takenAt } from '@smidgen/dev/samples';
+import { aChart, aReminder, deferredAt, pausedAt, reactionAt, takenAt } from '@smidgen/dev/samples';
 import { createFakeNotifier } from '@smidgen/dev/stand-ins/fake-notifier';
 import { createMovableClock } from '@smidgen/dev/stand-ins/movable-clock';
 import { expect, test, vi } from 'vitest';
@@ -33,11 +33,15 @@ test('an alert that the phone is late to show stays pending', async () => {
   expect(timesOf(notifier)).toContainEqual(today('23:00'));
 });
 
-test('a late reminder is cancelled once the dose is logged', async () => {
+test.each([
+  takenAt(today('19:05')),
+  deferredAt(today('19:05')),
+  pausedAt(today('19:05')),
+  reactionAt(today('19:05'), { tier: 'severe', holdCause: 'severe' }),
+])('a late reminder is cancelled once a $kind is logged', async (entry) => {
   const notifier = await notifierBookedAtNoon();
-  const dosed = { ...chart, entries: [takenAt(today('19:05'))] };
 
-  await matchNotifications(notifier, [dosed], today('19:05'));
+  await matchNotifications(notifier, [{ ...chart, entries: [entry] }], today('19:05'));
 
   expect(timesOf(notifier)).not.toContainEqual(today('19:00'));
 });

@@ -13,13 +13,8 @@ export async function matchNotifications(
 ): Promise<void> {
   const pendingIds = await notifier.pendingIds();
   const planned = plannedNotifications(charts, now);
-
-  // One whose time has just come may not have been shown yet. It stays if it is still true.
-  const overdue = plannedNotifications(charts, subHours(now, LATE_HOURS)).filter(
-    ({ at }) => at <= now,
-  );
-  const wantedIds = [...overdue, ...planned].map(({ id }) => id);
-  const staleIds = pendingIds.filter((id) => !wantedIds.includes(id));
+  const unplannedIds = pendingIds.filter((id) => !planned.some((booking) => booking.id === id));
+  const staleIds = withoutOverdue(unplannedIds, charts, now);
 
   // One refusal must not hold up the others, and the next run tries it again.
   await Promise.allSettled(staleIds.map((id) => notifier.cancel(id)));
@@ -28,4 +23,12 @@ export async function matchNotifications(
   await Promise.allSettled(
     planned.map(({ patientId, at, ...message }) => notifier.schedule(patientId, at, message)),
   );
+}
+
+/** One whose time has just come may not have been shown yet. It stays if it is still true. */
+function withoutOverdue(ids: string[], charts: Chart[], now: Date): string[] {
+  if (ids.length === 0) return ids;
+  const plannedEarlier = plannedNotifications(charts, subHours(now, LATE_HOURS));
+  const overdueIds = plannedEarlier.filter(({ at }) => at <= now).map(({ id }) => id);
+  return ids.filter((id) => !overdueIds.includes(id));
 }

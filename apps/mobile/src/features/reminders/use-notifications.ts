@@ -1,7 +1,7 @@
 import { usePathname, useRouter } from 'expo-router';
 import { useEffect, useEffectEvent, useReducer, useState } from 'react';
 import { useServices } from '../../services/context';
-import { useActions, useCharts, useIsStorageOpen, useSyncStatus } from '../../store';
+import { useActions, useCharts, useIsStorageOpen } from '../../store';
 import { createQueue } from '../../store/queue';
 import { matchNotifications } from './match-notifications';
 
@@ -27,7 +27,6 @@ function useMatchingNotifications(wakeCount: number): void {
   const { clock, notifier } = useServices();
   const charts = useCharts();
   const isStorageOpen = useIsStorageOpen();
-  const { lastSyncedAt } = useSyncStatus();
   const [inTurn] = useState(createQueue);
 
   useEffect(() => {
@@ -41,7 +40,7 @@ function useMatchingNotifications(wakeCount: number): void {
     return () => {
       isNewest = false;
     };
-  }, [charts, clock, inTurn, isStorageOpen, lastSyncedAt, notifier, wakeCount]);
+  }, [charts, clock, inTurn, isStorageOpen, notifier, wakeCount]);
 }
 
 /** After travel, a reload moves days and reminders to local time. It waits out a reaction. */
