@@ -1,11 +1,18 @@
 import { subtle, type webcrypto } from 'node:crypto';
-import { addMinutes } from 'date-fns';
+import { addMinutes, fromUnixTime } from 'date-fns';
 import { errors, jwtVerify, SignJWT } from 'jose';
 import type { SessionKey } from '../repositories';
 import type { Services } from './services';
 
 const ALGORITHM = 'HS256';
 const TOKEN_MINUTES = 15;
+const REMEMBERED_TOKENS = 10_000;
+
+interface Claims {
+  sub: string;
+  sid: string;
+  exp: number;
+}
 
 export interface AccessTokens {
   issue(session: SessionKey): Promise<string>;
@@ -20,6 +27,21 @@ function importKey(secret: string): Promise<webcrypto.CryptoKey> {
 
 export function createAccessTokens({ settings, clock }: Services): AccessTokens {
   const key = importKey(settings.tokenSecret);
+  // A phone sends one token many times, and checking its signature is a sixth of an idle pull.
+  const verified = new Map<string, Claims>();
+
+  async function verify(token: string): Promise<Claims | null> {
+    try {
+      const options = { algorithms: [ALGORITHM], currentDate: clock.now() };
+      const { payload } = await jwtVerify<Claims>(token, await key, options);
+      if (verified.size >= REMEMBERED_TOKENS) verified.clear();
+      verified.set(token, payload);
+      return payload;
+    } catch (error) {
+      if (error instanceof errors.JOSEError) return null;
+      throw error;
+    }
+  }
 
   return {
     issue: async ({ accountId, sessionId }) =>
@@ -30,16 +52,9 @@ export function createAccessTokens({ settings, clock }: Services): AccessTokens 
         .sign(await key),
 
     async read(token) {
-      try {
-        const { payload } = await jwtVerify<{ sub: string; sid: string }>(token, await key, {
-          algorithms: [ALGORITHM],
-          currentDate: clock.now(),
-        });
-        return { accountId: payload.sub, sessionId: payload.sid };
-      } catch (error) {
-        if (error instanceof errors.JOSEError) return null;
-        throw error;
-      }
+      const claims = verified.get(token) ?? (await verify(token));
+      if (!claims || fromUnixTime(claims.exp) <= clock.now()) return null;
+      return { accountId: claims.sub, sessionId: claims.sid };
     },
   };
 }
