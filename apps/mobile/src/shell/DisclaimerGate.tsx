@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button, DISCLAIMER, Empty, Screen } from '../components';
-import { useDisclaimer } from '../features/welcome/use-disclaimer';
+import { useDisclaimer } from '../hooks/use-disclaimer';
 import { EmergencyCallButton } from './EmergencyCallButton';
 
 /** Holds guidance back until the disclaimer is accepted. The emergency call never waits for it. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button } from '../components';
-import { useCall } from '../features/reaction/use-call';
-import { useEmergencyNumber } from '../features/reaction/use-emergency-number';
+import { useCall } from '../hooks/use-call';
+import { useEmergencyNumber } from '../hooks/use-emergency-number';
 
 /** For the screens that stand between the user and the Reaction Guide. */
 export function EmergencyCallButton(): ReactElement {

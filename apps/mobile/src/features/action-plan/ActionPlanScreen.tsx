@@ -2,8 +2,8 @@ import { TIERS_SEVERE_FIRST, actionPlanInForce, firstName, medicationsOf } from 
 import type { ActionPlanInForce } from '@smidgen/core';
 import type { ReactElement } from 'react';
 import { Button, DisclaimerLine, Group, Row, Screen } from '../../components';
+import { useOpenPage } from '../../hooks/use-open-page';
 import { useActions, useChart } from '../../store';
-import { useOpenPage } from '../dose/use-open-page';
 import { NoEpinephrineNotice } from '../medications/MedicationNotices';
 import { EmergencyNumberRow } from '../reaction/EmergencyNumberRow';
 import { TierCard } from './TierCard';

@@ -6,13 +6,13 @@ import {
 } from '@smidgen/core';
 import type { ReactElement } from 'react';
 import { Banner, Button, useToast } from '../../components';
+import { useOpenPage } from '../../hooks/use-open-page';
 import { useFormats } from '../../services/use-formats';
 import { useNow } from '../../services/use-now';
 import { useActions, useChart } from '../../store';
 import { BLOCK_LOOKS, blockMessage } from './block-words';
 import { CallClinicButton } from './CallClinicButton';
 import { ClearHoldButton } from './ClearHoldButton';
-import { useOpenPage } from './use-open-page';
 
 /** Says why there is no dose now, until when, and what to do next. */
 export function BlockBanner({ block }: { block: DoseBlock }): ReactElement {

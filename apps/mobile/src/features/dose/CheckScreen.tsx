@@ -2,6 +2,7 @@ import { currentPlan, doseGate } from '@smidgen/core';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button, DisclaimerLine, Text, useGoBack } from '../../components';
+import { useSaveOnce } from '../../hooks/use-save-once';
 import { useNow } from '../../services/use-now';
 import { BeforeYouGive } from './BeforeYouGive';
 import { BlockBanner } from './BlockBanner';
@@ -9,7 +10,6 @@ import { BlockedScreen } from './BlockedScreen';
 import { CheckFrame } from './CheckFrame';
 import { GoAheadBanner } from './GoAheadBanner';
 import { SafetyCheckFlow } from './SafetyCheckFlow';
-import { useSaveOnce } from './use-save-once';
 
 /** The Defer/Reduce check on its own. It never says to proceed while something blocks the dose. */
 export function CheckScreen(): ReactElement {

@@ -1,9 +1,9 @@
 import { firstName } from '@smidgen/core';
 import type { ReactElement } from 'react';
 import { Banner, Button } from '../../components';
+import { useOpenPage } from '../../hooks/use-open-page';
 import { useChart } from '../../store';
 import { CallClinicButton } from './CallClinicButton';
-import { useOpenPage } from './use-open-page';
 
 export function ExtraDoseAdvice({ title }: { title: string }): ReactElement {
   const name = firstName(useChart().patient.name);

@@ -2,8 +2,8 @@ import { describeRemoval, removeEntry, type LogItem } from '@smidgen/core';
 import { useState, type ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Button, ConfirmSheet, useGoBack } from '../../components';
+import { useSaveOnce } from '../../hooks/use-save-once';
 import { useNow } from '../../services/use-now';
-import { useSaveOnce } from '../dose/use-save-once';
 
 interface DeleteButtonProps {
   item: LogItem;

@@ -1,8 +1,8 @@
 import { editDose, editNote, type Dose } from '@smidgen/core';
 import type { ReactElement } from 'react';
+import { useSaveOnce } from '../../hooks/use-save-once';
 import { useHistory } from '../../store';
 import { DoseForm } from '../dose/DoseForm';
-import { useSaveOnce } from '../dose/use-save-once';
 import { NoSuchEntry } from './NoSuchEntry';
 import { NoteForm } from './NoteForm';
 import { useRouteEntry } from './use-route-entry';

@@ -8,9 +8,9 @@ import {
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Banner, Button, Inline, Text } from '../../components';
+import { useOpenPage } from '../../hooks/use-open-page';
 import { useFormats } from '../../services/use-formats';
 import { useNow } from '../../services/use-now';
-import { useOpenPage } from '../dose/use-open-page';
 import { DeleteButton } from './DeleteButton';
 
 export function EntryActions({ item }: { item: LogItem }): ReactElement {

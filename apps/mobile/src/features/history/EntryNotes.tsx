@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Column, Group, Icon, Inline, Text, Touchable } from '../../components';
 import { useFormats } from '../../services/use-formats';
 import { useEntrySync } from '../../store';
-import { SYNC_LABELS } from './sync-labels';
+import { SYNC_LABELS } from '../sync-status/sync-words';
 
 export function EntryNotes({ item }: { item: LogItem }): ReactElement | null {
   const { entry, addedNotes } = item;

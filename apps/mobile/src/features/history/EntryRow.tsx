@@ -1,11 +1,11 @@
 import { describeEntry, shortTime, type Entry, type Formats, type LogItem } from '@smidgen/core';
 import type { ReactElement } from 'react';
 import { Icon, Inline, Row, Text } from '../../components';
+import { useOpenPage } from '../../hooks/use-open-page';
 import { useFormats } from '../../services/use-formats';
 import { useEntrySync, type EntrySync } from '../../store';
-import { useOpenPage } from '../dose/use-open-page';
+import { SYNC_LABELS } from '../sync-status/sync-words';
 import { entryIcon } from './entry-icon';
-import { SYNC_LABELS } from './sync-labels';
 import { FlagBadges } from './FlagBadges';
 
 export function EntryRow({ item }: { item: LogItem }): ReactElement {

@@ -12,9 +12,9 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { Button, ErrorNotice, FormTextField, Screen } from '../../components';
+import { useSaveAndLeave } from '../../hooks/use-save-and-leave';
+import { useSaveOnce } from '../../hooks/use-save-once';
 import { useFormats } from '../../services/use-formats';
-import { useSaveAndLeave } from '../dose/use-save-and-leave';
-import { useSaveOnce } from '../dose/use-save-once';
 
 const noteFormSchema = z.object({ note: noteSchema });
 

@@ -9,7 +9,7 @@ import {
 } from '@smidgen/core';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import type { EntrySync } from '../../store';
-import { SYNC_LABELS } from './sync-labels';
+import { SYNC_LABELS } from '../sync-status/sync-words';
 
 export interface Fact {
   label: string;

@@ -14,10 +14,10 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button, ConfirmSheet, ErrorNotice, IconButton, Screen } from '../../components';
+import { useSaveAndLeave } from '../../hooks/use-save-and-leave';
+import { useSaveOnce } from '../../hooks/use-save-once';
 import { useServices } from '../../services/context';
 import type { Decide } from '../../store';
-import { useSaveAndLeave } from '../dose/use-save-and-leave';
-import { useSaveOnce } from '../dose/use-save-once';
 import { MedicationFields, emptyMedication } from './MedicationFields';
 
 /** Adds a medicine of the family's own, or edits the one that the route names. */

@@ -1,10 +1,10 @@
 import { expiryWarning, firstName, medicationInForce, medicationsOf } from '@smidgen/core';
 import type { ReactElement } from 'react';
 import { Banner } from '../../components';
+import { useOpenPage } from '../../hooks/use-open-page';
 import { useFormats } from '../../services/use-formats';
 import { useNow } from '../../services/use-now';
 import { useChart } from '../../store';
-import { useOpenPage } from '../dose/use-open-page';
 
 /** Draws nothing while epinephrine is recorded and no medicine is near its expiry. */
 export function MedicationNotices(): ReactElement {

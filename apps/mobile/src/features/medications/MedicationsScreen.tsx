@@ -1,8 +1,8 @@
 import { firstName, medicationsOf } from '@smidgen/core';
 import type { ReactElement } from 'react';
 import { Banner, Button, Empty, Group, IconButton, Screen } from '../../components';
+import { useOpenPage } from '../../hooks/use-open-page';
 import { useActions, useChart } from '../../store';
-import { useOpenPage } from '../dose/use-open-page';
 import { NoEpinephrineNotice } from './MedicationNotices';
 import { MedicationRow } from './MedicationRow';
 

@@ -3,10 +3,10 @@ import { dayOf, editPatient, patientFormSchema, patientFormValues } from '@smidg
 import { useState, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { Button, ErrorNotice, Screen } from '../../components';
+import { useSaveAndLeave } from '../../hooks/use-save-and-leave';
+import { useSaveOnce } from '../../hooks/use-save-once';
 import { useFormats } from '../../services/use-formats';
 import { useNow } from '../../services/use-now';
-import { useSaveAndLeave } from '../dose/use-save-and-leave';
-import { useSaveOnce } from '../dose/use-save-once';
 import { DeletePatientSheet } from './DeletePatientSheet';
 import { PatientFields } from './PatientFields';
 import { PlanRows } from './PlanRows';

@@ -5,13 +5,13 @@ import { IconButton, Inline, Screen } from '../../components';
 import { useFormats } from '../../services/use-formats';
 import { useNow } from '../../services/use-now';
 import { useActions, useCharts } from '../../store';
-import { SyncBanner } from '../settings/SyncBanner';
 import { AccessBanner } from '../subscription/AccessBanner';
+import { SyncBanner } from '../sync-status/SyncBanner';
+import { SyncLine } from '../sync-status/SyncLine';
 import { AddPatientButton } from './AddPatientButton';
 import { NoPatients } from './NoPatients';
 import { PatientCard } from './PatientCard';
 import { ReactionButton } from './ReactionButton';
-import { SyncLine } from './SyncLine';
 
 function greeting(now: Date): string {
   const hour = now.getHours();

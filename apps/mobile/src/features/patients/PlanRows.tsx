@@ -1,10 +1,10 @@
 import { currentPlan, stepCorrectableUntil, stepName } from '@smidgen/core';
 import type { ReactElement } from 'react';
 import { Group, Row } from '../../components';
+import { useOpenPage } from '../../hooks/use-open-page';
 import { useFormats } from '../../services/use-formats';
 import { useNow } from '../../services/use-now';
 import { useChart } from '../../store';
-import { useOpenPage } from '../dose/use-open-page';
 import { UnlinkRow } from './UnlinkRow';
 
 /** Who sets the patient's plan, and the ways to change that. */

@@ -1,8 +1,8 @@
 import { dayOnStep, lowerSteps, type Plan } from '@smidgen/core';
 import type { ReactElement } from 'react';
 import { Button, Card, GroupLabel, Text } from '../../components';
+import { useOpenPage } from '../../hooks/use-open-page';
 import { useNow } from '../../services/use-now';
-import { useOpenPage } from '../dose/use-open-page';
 import { DoseFigure } from '../today/DoseFigure';
 
 export function CurrentStepCard({ plan }: { plan: Plan }): ReactElement {

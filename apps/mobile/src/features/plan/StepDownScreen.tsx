@@ -5,9 +5,9 @@ import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { Banner, Button, ErrorNotice, FormTextField, Screen, SelectField } from '../../components';
+import { useSaveAndLeave } from '../../hooks/use-save-and-leave';
+import { useSaveOnce } from '../../hooks/use-save-once';
 import { useFormats } from '../../services/use-formats';
-import { useSaveAndLeave } from '../dose/use-save-and-leave';
-import { useSaveOnce } from '../dose/use-save-once';
 import { ConfirmationBox, confirmedSchema } from './ConfirmationBox';
 
 const formSchema = z.object({

@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { Banner, Button, ErrorNotice, FormTextField, Screen } from '../../components';
+import { useSaveAndLeave } from '../../hooks/use-save-and-leave';
+import type { SaveOnce } from '../../hooks/use-save-once';
 import { useFormats } from '../../services/use-formats';
 import type { Decide } from '../../store';
 import { GivenAtField } from '../dose/GivenAtField';
-import { useSaveAndLeave } from '../dose/use-save-and-leave';
-import type { SaveOnce } from '../dose/use-save-once';
 import { ConfirmationBox, confirmedSchema } from './ConfirmationBox';
 
 const formSchema = z.object({

@@ -2,10 +2,10 @@ import { countOf, currentPlan, upDoseStatus } from '@smidgen/core';
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button, Screen, useGoBack } from '../../components';
+import { useSaveOnce } from '../../hooks/use-save-once';
 import { useFormats } from '../../services/use-formats';
 import { useNow } from '../../services/use-now';
 import { BlockedScreen } from '../dose/BlockedScreen';
-import { useSaveOnce } from '../dose/use-save-once';
 import { Verdict } from '../dose/Verdict';
 import { UpDoseForm } from './UpDoseForm';
 

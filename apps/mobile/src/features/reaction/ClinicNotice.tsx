@@ -1,7 +1,7 @@
 import { currentPlan, type Chart } from '@smidgen/core';
 import type { ReactElement } from 'react';
 import { Banner, Button } from '../../components';
-import { useCall } from './use-call';
+import { useCall } from '../../hooks/use-call';
 
 export function ClinicNotice({ chart }: { chart: Chart }): ReactElement {
   const call = useCall();

@@ -4,9 +4,9 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { Button, ErrorNotice, FormTextField, Row, Sheet } from '../../components';
+import { useEmergencyNumber } from '../../hooks/use-emergency-number';
 import { useServices } from '../../services/context';
 import { useActions } from '../../store';
-import { useEmergencyNumber } from './use-emergency-number';
 
 const formSchema = z.object({ number: emergencyNumberSchema });
 

@@ -22,10 +22,10 @@ import {
   FormTextField,
   Screen,
 } from '../../components';
+import { useSaveAndLeave } from '../../hooks/use-save-and-leave';
+import { useSaveOnce } from '../../hooks/use-save-once';
 import { useNow } from '../../services/use-now';
 import type { Decide } from '../../store';
-import { useSaveAndLeave } from '../dose/use-save-and-leave';
-import { useSaveOnce } from '../dose/use-save-once';
 import { tierReason } from './guide-words';
 import { OutcomeChoice } from './OutcomeChoice';
 import { SymptomsField } from './SymptomsField';

@@ -1,8 +1,8 @@
 import { TIER_LABELS, doseOfReaction, type Reaction } from '@smidgen/core';
 import type { ReactElement } from 'react';
 import { Banner, Button, Screen, useGoBack } from '../../components';
+import { useOpenPage } from '../../hooks/use-open-page';
 import { useChart } from '../../store';
-import { useOpenPage } from '../dose/use-open-page';
 import { ClinicNotice } from './ClinicNotice';
 import { guideSubtitle } from './guide-words';
 import { ReactionTimeline } from './ReactionTimeline';

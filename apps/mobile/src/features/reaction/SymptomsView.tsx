@@ -3,12 +3,12 @@ import { SPACE } from '@smidgen/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Button, DisclaimerLine, Inline, Screen } from '../../components';
+import { useCall } from '../../hooks/use-call';
+import { useEmergencyNumber } from '../../hooks/use-emergency-number';
 import { useFormats } from '../../services/use-formats';
 import { useNow } from '../../services/use-now';
 import { guideSubtitle } from './guide-words';
 import { SymptomPicker } from './SymptomPicker';
-import { useCall } from './use-call';
-import { useEmergencyNumber } from './use-emergency-number';
 import type { Guide } from './use-guide';
 
 const LARGE_TEXT_SCALE = 1.3;

@@ -1,12 +1,12 @@
 import { secondDoseDueAt, type OpenReaction } from '@smidgen/core';
 import type { ReactElement, ReactNode } from 'react';
 import { Banner, Button, Group } from '../../components';
+import { useCall } from '../../hooks/use-call';
+import { useEmergencyNumber } from '../../hooks/use-emergency-number';
 import { CrewSummary } from './CrewSummary';
 import { EpinephrineCard } from './EpinephrineCard';
 import { SecondDoseTimer } from './SecondDoseTimer';
 import { StepDone, StepToDo } from './StepRow';
-import { useCall } from './use-call';
-import { useEmergencyNumber } from './use-emergency-number';
 import type { Guide } from './use-guide';
 
 interface TierStepsProps {

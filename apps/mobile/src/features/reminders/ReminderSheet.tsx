@@ -3,8 +3,8 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { Button, DateTimeField, ErrorNotice, Sheet } from '../../components';
+import { useSaveOnce } from '../../hooks/use-save-once';
 import type { Outcome } from '../../store';
-import { useSaveOnce } from '../dose/use-save-once';
 
 const SUGGESTED_TIME = '18:00';
 // The picker needs a whole date. On this one no zone moves its clocks, so every time exists.

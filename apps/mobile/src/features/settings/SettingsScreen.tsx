@@ -7,9 +7,9 @@ import { useNow } from '../../services/use-now';
 import { useAccess, useAccount, useActions, useSyncStatus } from '../../store';
 import { EmergencyNumberRow } from '../reaction/EmergencyNumberRow';
 import { stateLabel } from '../subscription/subscription-words';
+import { syncSummary } from '../sync-status/sync-words';
 import { AppearanceRow } from './AppearanceRow';
 import { SignOutRow } from './SignOutRow';
-import { syncSummary } from './sync-words';
 
 export function SettingsScreen(): ReactElement {
   const router = useRouter();

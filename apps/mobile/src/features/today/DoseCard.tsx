@@ -1,10 +1,10 @@
 import { resultInForce, todayStatus, type Dose, type DoseGate, type Plan } from '@smidgen/core';
 import type { ReactElement } from 'react';
 import { Badge, Button, Card, GroupLabel, StatusBadge, Text } from '../../components';
+import { useOpenPage } from '../../hooks/use-open-page';
 import { useFormats } from '../../services/use-formats';
 import { useChart, useEntrySync, usePatientLocal } from '../../store';
-import { useOpenPage } from '../dose/use-open-page';
-import { SYNC_LABELS } from '../history/sync-labels';
+import { SYNC_LABELS } from '../sync-status/sync-words';
 import { Aftercare } from './Aftercare';
 import { DoseFigure } from './DoseFigure';
 

@@ -9,12 +9,12 @@ import {
 } from '@smidgen/core';
 import type { ReactElement } from 'react';
 import { Banner } from '../../components';
+import { useOpenPage } from '../../hooks/use-open-page';
 import { useFormats } from '../../services/use-formats';
 import { useChart, usePatientLocal } from '../../store';
 import { BlockBanner } from '../dose/BlockBanner';
 import { ExtraDoseAdvice } from '../dose/ExtraDoseAdvice';
 import { PlanChangeNotice } from '../dose/PlanChangeNotice';
-import { useOpenPage } from '../dose/use-open-page';
 
 interface DoseNoticesProps {
   gate: DoseGate;

@@ -1,8 +1,8 @@
 import { enabledReminders } from '@smidgen/core';
 import type { ReactElement } from 'react';
 import { Banner } from '../../components';
+import { useOpenPage } from '../../hooks/use-open-page';
 import { useChart } from '../../store';
-import { useOpenPage } from '../dose/use-open-page';
 
 export function ReminderInvite(): ReactElement | null {
   const chart = useChart();

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Icon, Text } from '../../components';
-import { useOpenPage } from '../dose/use-open-page';
+import { useOpenPage } from '../../hooks/use-open-page';
 import { Tile, Tiles } from './Tiles';
 
 const CARE_PAGES = [

@@ -2,7 +2,7 @@ import { SPACE } from '@smidgen/theme';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, Checkbox, DISCLAIMER, Text } from '../../components';
-import { useDisclaimer } from './use-disclaimer';
+import { useDisclaimer } from '../../hooks/use-disclaimer';
 
 /** `required` is on once the user has tried to go on. */
 export function DisclaimerCard({ required }: { required: boolean }): ReactElement {

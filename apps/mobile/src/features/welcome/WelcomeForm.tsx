@@ -4,10 +4,10 @@ import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button, Column, ErrorNotice, FormTextField, Inline, showRefusal } from '../../components';
+import { useDisclaimer } from '../../hooks/use-disclaimer';
 import { useActions } from '../../store';
 import { DisclaimerCard } from './DisclaimerCard';
 import { EMAIL_INPUT, NEW_PASSWORD_INPUT } from './input-hints';
-import { useDisclaimer } from './use-disclaimer';
 
 export function WelcomeForm(): ReactElement {
   const router = useRouter();

@@ -1,8 +1,8 @@
 import type { Chart } from '@smidgen/core';
 import { useState } from 'react';
-import { useToast } from '../../components';
-import { useServices } from '../../services/context';
-import { useActions, useChart, type Decide, type Outcome } from '../../store';
+import { useToast } from '../components';
+import { useServices } from '../services/context';
+import { useActions, useChart, type Decide, type Outcome } from '../store';
 
 export interface SaveOnce {
   chart: Chart;

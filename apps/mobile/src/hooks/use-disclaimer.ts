@@ -1,6 +1,6 @@
 import { instantOf } from '@smidgen/core';
-import { useServices } from '../../services/context';
-import { useAccount, useActions, usePreferences } from '../../store';
+import { useServices } from '../services/context';
+import { useAccount, useActions, usePreferences } from '../store';
 
 interface Disclaimer {
   accepted: boolean;

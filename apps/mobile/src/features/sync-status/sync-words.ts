@@ -1,6 +1,12 @@
 import { countOf, type Formats } from '@smidgen/core';
 import type { IconName, Tone } from '../../components';
-import type { SyncStatus } from '../../store';
+import type { EntrySync, SyncStatus } from '../../store';
+
+export const SYNC_LABELS: Record<EntrySync['syncState'], string> = {
+  pending: 'pending sync',
+  synced: 'synced',
+  needs_attention: 'needs attention',
+};
 
 const DAMAGE_TITLE = 'Some saved data couldn’t be read';
 
@@ -21,7 +27,7 @@ export function needAttentionText(count: number): string {
   return `${countOf(count, 'change')} ${count === 1 ? 'needs' : 'need'} attention`;
 }
 
-export interface SyncSummary {
+interface SyncSummary {
   icon: IconName;
   tone: Tone;
   text: string;

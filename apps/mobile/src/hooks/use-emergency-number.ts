@@ -1,6 +1,6 @@
 import { emergencyNumberFor } from '@smidgen/core';
-import { useServices } from '../../services/context';
-import { usePreferences } from '../../store';
+import { useServices } from '../services/context';
+import { usePreferences } from '../store';
 
 export function useEmergencyNumber(): string {
   const { locale } = useServices();

@@ -1,5 +1,5 @@
-import { useToast } from '../../components';
-import { useServices } from '../../services/context';
+import { useToast } from '../components';
+import { useServices } from '../services/context';
 
 /** Opens the dialer. It returns nothing to wait for, so a call button is never busy. */
 export function useCall(): (phoneNumber: string) => void {

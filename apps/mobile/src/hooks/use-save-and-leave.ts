@@ -5,8 +5,8 @@ import {
   type FieldValues,
   type UseFormReturn,
 } from 'react-hook-form';
-import { showRefusal, useGoBack, useLeaveGuard } from '../../components';
-import type { Outcome } from '../../store';
+import { showRefusal, useGoBack, useLeaveGuard } from '../components';
+import type { Outcome } from '../store';
 
 interface SaveAndLeave {
   /** Leaves the screen once the save is done. A refusal keeps the form and shows in it. */

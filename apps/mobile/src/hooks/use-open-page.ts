@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { useChart } from '../../store';
+import { useChart } from '../store';
 
 /** Opens one of the pages of the route's patient, such as "reminders". */
 export function useOpenPage(): (page: string) => void {

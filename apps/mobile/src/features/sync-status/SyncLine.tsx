@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Icon, Inline, Text } from '../../components';
 import { useFormats } from '../../services/use-formats';
 import { useSyncStatus } from '../../store';
-import { syncSummary } from '../settings/sync-words';
+import { syncSummary } from './sync-words';
 
 export function SyncLine({ now }: { now: Date }): ReactElement {
   const { icon, text } = syncSummary(useSyncStatus(), useFormats(), now);
