@@ -79,7 +79,7 @@ export const STYLESHEET = html`<style>
     width: 145px;
   }
   .second {
-    width: 125px;
+    width: 140px;
   }
   .symptoms {
     width: 160px;

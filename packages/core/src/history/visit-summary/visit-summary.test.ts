@@ -87,7 +87,9 @@ test('a hold is stated beside the step', () => {
 });
 
 test('medications are listed with their doses', () => {
-  expect(textOf({ ownMedications: [aMedication()] })).toContain('Epinephrine 0.15 mg By injection');
+  expect(textOf({ ownMedications: [aMedication()] })).toContain(
+    'Epinephrine 0.15 mg · By injection',
+  );
 });
 
 test('HTML in a name stays text', () => {
