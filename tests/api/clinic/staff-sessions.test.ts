@@ -114,6 +114,18 @@ describe('a password reset', () => {
     await admin.get('/session').expect(401);
   });
 
+  test('stops a sign-in with the old password that it overtakes', async () => {
+    const { email } = await newAdmin(api);
+    const code = await mailedCode(email);
+    const { matches } = api.services.passwords;
+    api.services.passwords.matches = async (typed, storedHash) => {
+      await confirm(email, code).expect(204);
+      return matches(typed, storedHash);
+    };
+
+    await signIn(api, email).expect(401);
+  });
+
   test('takes its code once', async () => {
     const { email } = await newAdmin(api);
     const code = await mailedCode(email);

@@ -109,5 +109,5 @@ export async function acceptInvitation(
     .set({ passwordHash, invitationHash: null, invitationExpiresAt: null })
     .where(isInvitedWith(services, token));
   if (!rowCount) throw invitationNotValid();
-  return startSession(services, invitee, 'joined');
+  return startSession(services, { session: invitee, passwordHash }, 'joined');
 }

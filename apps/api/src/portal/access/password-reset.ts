@@ -6,10 +6,10 @@ import { staff, staffResetCodes, staffSessions } from '../../db/schema';
 import { resetCodeNotValid, sendResetCode, spendResetCode } from '../../services/reset-codes';
 import { audit } from '../audit';
 import type { PortalServices } from '../context';
-import { findLogin } from './sessions';
+import { findLogin, type Login } from './sessions';
 
 /** Someone who was only invited has no password, and a reset must not revive a lapsed invitation. */
-function findMember(services: PortalServices, email: string): ReturnType<typeof findLogin> {
+function findMember(services: PortalServices, email: string): Promise<Login | undefined> {
   return findLogin(services, and(eq(staff.email, email), isNotNull(staff.passwordHash)));
 }
 

@@ -6,11 +6,17 @@ import {
 } from '@smidgen/core';
 import { subMinutes } from 'date-fns';
 import { and, eq, gt, lte, type SQL } from 'drizzle-orm';
+import { inTransaction } from '../../db/database';
 import { clinics, staff, staffSessions } from '../../db/schema';
-import { ApiError } from '../../errors';
+import { wrongCredentials } from '../../errors';
 import { hashToken, randomToken } from '../../services/secrets';
 import { audit } from '../audit';
 import type { PortalServices } from '../context';
+
+export interface Login {
+  session: StaffSession;
+  passwordHash: string | null;
+}
 
 export interface StartedSession {
   token: string;
@@ -29,7 +35,7 @@ function idleSince({ clock }: PortalServices): string {
 export async function findLogin(
   { database }: PortalServices,
   condition: SQL | undefined,
-): Promise<{ session: StaffSession; passwordHash: string | null } | undefined> {
+): Promise<Login | undefined> {
   const [found] = await database
     .select({ ...sessionFields, passwordHash: staff.passwordHash })
     .from(staff)
@@ -41,25 +47,35 @@ export async function findLogin(
   return { session, passwordHash };
 }
 
-export async function startSession(
+export function startSession(
   services: PortalServices,
-  session: StaffSession,
+  { session, passwordHash }: Login,
   action: AuditAction,
 ): Promise<StartedSession> {
-  const { database, clock } = services;
   const staffId = session.staff.id;
   const token = randomToken();
 
-  await database
-    .delete(staffSessions)
-    .where(
-      and(eq(staffSessions.staffId, staffId), lte(staffSessions.lastUsedAt, idleSince(services))),
-    );
-  await database
-    .insert(staffSessions)
-    .values({ tokenHash: hashToken(token), staffId, lastUsedAt: clock.now().toISOString() });
-  await audit(database, { ...services, ...session }, { action });
-  return { token, session };
+  return inTransaction(services.database, async (transaction) => {
+    // A reset or a removal may have come while the password was being checked.
+    const [member] = await transaction
+      .select()
+      .from(staff)
+      .where(eq(staff.id, staffId))
+      .for('share');
+    if (member?.passwordHash !== passwordHash) throw wrongCredentials();
+
+    const hasLapsed = lte(staffSessions.lastUsedAt, idleSince(services));
+    await transaction
+      .delete(staffSessions)
+      .where(and(eq(staffSessions.staffId, staffId), hasLapsed));
+
+    const lastUsedAt = services.clock.now().toISOString();
+    await transaction
+      .insert(staffSessions)
+      .values({ tokenHash: hashToken(token), staffId, lastUsedAt });
+    await audit(transaction, { ...services, ...session }, { action });
+    return { token, session };
+  });
 }
 
 export async function signIn(
@@ -68,10 +84,8 @@ export async function signIn(
 ): Promise<StartedSession> {
   const login = await findLogin(services, eq(staff.email, email));
   const matches = await services.passwords.matches(password, login?.passwordHash);
-  if (!login || !matches) {
-    throw new ApiError(401, 'wrong_credentials', 'That email and password don’t match.');
-  }
-  return startSession(services, login.session, 'signed_in');
+  if (!login || !matches) throw wrongCredentials();
+  return startSession(services, login, 'signed_in');
 }
 
 /** Starts the idle minutes again. The role is read afresh, so a change takes effect at once. */
