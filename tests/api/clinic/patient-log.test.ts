@@ -49,6 +49,16 @@ test('acceptance check 9: a finished reaction is in the Patient Log, with its tr
   expect(await logOf(patient, 'filter=reactions')).toMatchObject([{ entry: reaction, dose }]);
 });
 
+test('a reaction follows the dose before it, even one that was recorded afterwards', async () => {
+  const yesterdays = takenAt(daysAgo(1, '12:00'));
+  const reaction = reactionAt(daysAgo(0, '09:22'), { doseEventId: yesterdays.id });
+  const patient = await newPatient(api, { entries: [yesterdays, reaction] });
+
+  await patient.phone.push(record('entry', dose));
+
+  expect(await logOf(patient, 'filter=reactions')).toMatchObject([{ dose }]);
+});
+
 test('an edited entry shows what it said before, newest first', async () => {
   const patient = await newPatient(api, { entries: [dose] });
 

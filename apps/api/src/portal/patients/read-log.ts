@@ -3,11 +3,11 @@ import {
   chartPeriod,
   dayOf,
   doseChart,
+  doseOfReaction,
   exportFileName,
   logCsv,
   logItems,
   matchesFilter,
-  type Dose,
   type Entry,
   type Instant,
   type LogItem,
@@ -62,12 +62,6 @@ function itemsAskedFor(
     .filter(({ entry: { day } }) => (!from || from <= day) && (!to || day <= to));
 }
 
-function doseBefore(entry: Entry, entries: Entry[]): Dose | null {
-  if (entry.kind !== 'reaction') return null;
-  const dose = entries.find(({ id }) => id === entry.doseEventId);
-  return dose?.kind === 'dose' ? dose : null;
-}
-
 export async function readLogPage(
   context: StaffContext,
   linkId: string,
@@ -90,7 +84,7 @@ export async function readLogPage(
     ...item,
     serverTime: log.serverTimeOf(item.entry),
     earlierVersions: earlier.filter(({ id }) => id === item.entry.id),
-    dose: doseBefore(item.entry, log.entries),
+    dose: doseOfReaction(item.entry, log.entries) ?? null,
   }));
   return { rows, total };
 }
