@@ -1,5 +1,5 @@
 .badge {
-  display: inline-block;
+  display: inline-flex;
   padding: var(--space-xs) var(--space-sm);
   border-radius: var(--radius-badge);
   font: var(--type-fine);
