@@ -91,6 +91,22 @@ test('acceptance check 9: a finished reaction is in History and in the portal’
   await expect(phone.page.getByRole('button', { name: /^Severe reaction/ })).toBeVisible();
 });
 
+test('epinephrine and the emergency call are both in view on the smallest phone', async ({
+  page,
+  phone,
+}) => {
+  await linkMaya(phone, await makeLinkCode(page));
+  await phone.page.setViewportSize({ width: 320, height: 568 });
+
+  await phone.press('Reaction');
+  await phone.press('Severe or not sure');
+
+  const epinephrine = phone.page.getByRole('heading', { name: /^Use epinephrine/ });
+  const call = phone.page.getByRole('button', { name: /^Call emergency/ });
+  await expect(epinephrine).toBeInViewport({ ratio: 1 });
+  await expect(call).toBeInViewport({ ratio: 1 });
+});
+
 for (const protocol of [CANADIAN_LADDER, SUBLINGUAL_PEANUT]) {
   test(`the doses of "${protocol.name}", typed by hand, show exactly on the phone`, async ({
     page,
