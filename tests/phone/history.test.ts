@@ -47,8 +47,10 @@ describe('the list', () => {
     await app.press('Maya');
     await app.press('History');
 
-    const days = screen.getAllByRole('heading', { name: /day/ }).map((day) => day.props.children);
-    expect(days).toEqual(['Today', 'Yesterday', 'Tuesday · Jan 5, 2027']);
+    const days = screen.getAllByRole('heading', { name: /day/ });
+    expect(days[0]).toHaveTextContent('Today');
+    expect(days[1]).toHaveTextContent('Yesterday');
+    expect(days[2]).toHaveTextContent('Tuesday · Jan 5, 2027');
   });
 
   test('an empty log says where to begin', async () => {
