@@ -4,7 +4,7 @@ import { portOf } from '@smidgen/api/src/listen';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
-export interface CaughtMail extends Mail {
+interface CaughtMail extends Mail {
   from: string;
 }
 

@@ -16,14 +16,9 @@ export function createMemoryStorage(): MemoryStorage {
     failReads: null,
     failWrites: null,
     keys: () => Promise.resolve([...values.keys()]),
-    async readMany(keys) {
-      await access(keys, storage.failReads);
-      const found = new Map<string, string>();
-      for (const key of keys) {
-        const value = values.get(key);
-        if (value !== undefined) found.set(key, value);
-      }
-      return found;
+    async read(key) {
+      await access([key], storage.failReads);
+      return values.get(key) ?? null;
     },
     async write(key, value) {
       await access([key], storage.failWrites);

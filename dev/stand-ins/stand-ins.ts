@@ -51,7 +51,6 @@ export function createStandIns(surroundings: Surroundings): StandIns {
     clock,
     newId: () => crypto.randomUUID(),
     storage,
-    tokens,
     network,
     lifecycle: createFakeLifecycle(),
     api,

@@ -8,8 +8,8 @@ const KEY = 'tokens';
 export function createStoredTokens(keychain: KeyValueStorage): TokenStore {
   return {
     async read() {
-      const stored = (await keychain.readMany([KEY])).get(KEY);
-      return stored === undefined ? null : tokensSchema.parse(JSON.parse(stored));
+      const stored = await keychain.read(KEY);
+      return stored === null ? null : tokensSchema.parse(JSON.parse(stored));
     },
     write: (tokens) => keychain.write(KEY, JSON.stringify(tokens)),
     clear: () => keychain.remove([KEY]),

@@ -10,11 +10,11 @@ const logMonths = (keys) => keys.flatMap((key) => /log\/(.*)/.exec(key)?.[1] ?? 
 
 test('start reads only the last months of a long log', async () => {
   const { phone } = await aFamily({ charts: [aChart({ entries: A_YEAR_OF_DOSES })] });
-  const readMany = vi.spyOn(phone.storage, 'readMany');
+  const read = vi.spyOn(phone.storage, 'read');
 
   await phone.restart();
 
-  expect(logMonths(readMany.mock.calls.flat(2))).toEqual(['2027-01', '2026-12']);
+  expect(logMonths(read.mock.calls.flat())).toEqual(['2027-01', '2026-12']);
 });
 
 test('saving a dose writes its month and nothing else', async () => {

@@ -116,7 +116,7 @@ function killable(storage, life: { writesLeft: number }) {
     };
   return {
     keys: () => storage.keys(),
-    readMany: (keys) => storage.readMany(keys),
+    read: (key) => storage.read(key),
     write: unlessKilled((key, value) => storage.write(key, value)),
     remove: unlessKilled((keys) => storage.remove(keys)),
   };

@@ -23,7 +23,6 @@ export function createDeviceServices(apiUrl: string): Services {
     clock: deviceClock,
     newId: randomUUID,
     storage: deviceStorage,
-    tokens: deviceTokens,
     network: deviceNetwork,
     lifecycle: deviceLifecycle,
     api,

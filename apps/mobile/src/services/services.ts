@@ -13,7 +13,6 @@ import type { Network } from './network';
 import type { Notifier } from './notifier';
 import type { Sharing } from './sharing';
 import type { KeyValueStorage } from './storage';
-import type { TokenStore } from './tokens';
 
 /** All that the app takes from the world outside it. The entry point hands these in. */
 export interface Services {
@@ -21,7 +20,6 @@ export interface Services {
   /** A random UUID. */
   newId: () => string;
   storage: KeyValueStorage;
-  tokens: TokenStore;
   network: Network;
   lifecycle: Lifecycle;
   api: ApiClient;

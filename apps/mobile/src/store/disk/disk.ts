@@ -52,8 +52,8 @@ export class Disk {
     const copies: Data[] = [];
     for (const key of this.keysOf(name)) {
       try {
-        const text = (await this.storage.readMany([key])).get(key);
-        if (text === undefined) continue;
+        const text = await this.storage.read(key);
+        if (text === null) continue;
         copies.push(schema.parse(envelopeSchema.parse(JSON.parse(text)).data));
         this.unreadable.delete(key);
       } catch {
