@@ -1,7 +1,8 @@
 import { useNavigation } from 'expo-router';
-import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import type { NavigationAction } from 'expo-router/react-navigation';
 import { useRef, useState, type ReactElement } from 'react';
 import { ConfirmSheet } from './ConfirmSheet';
+import { useHeldScreen } from './use-held-screen';
 
 interface LeaveGuard {
   /** The question. Render it anywhere in the screen. */
@@ -10,16 +11,16 @@ interface LeaveGuard {
   release: () => void;
 }
 
-/** Asks before the back button, a swipe or Android's back throws away what was typed. */
+/** Asks before the back button or Android's back throws away what was typed. */
 export function useLeaveGuard(hasUnsavedChanges: boolean): LeaveGuard {
   const navigation = useNavigation();
   const released = useRef(false);
   const [heldBack, setHeldBack] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(hasUnsavedChanges, ({ data }) => {
+  useHeldScreen(hasUnsavedChanges, (action) => {
     // A screen that lies under another can't show its question, and must not trap the user.
-    if (released.current || !navigation.isFocused()) navigation.dispatch(data.action);
-    else setHeldBack(data.action);
+    if (released.current || !navigation.isFocused()) navigation.dispatch(action);
+    else setHeldBack(action);
   });
 
   function discard(): void {
