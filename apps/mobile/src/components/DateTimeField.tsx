@@ -11,7 +11,6 @@ type PickerProps = Pick<DateTimePickerProps, 'mode' | 'minimumDate' | 'maximumDa
 interface DateTimeFieldProps extends FieldProps, PickerProps {
   label: string;
   value: Date | null;
-  placeholder?: string;
   startOpen?: boolean;
 }
 
@@ -21,7 +20,6 @@ export function DateTimeField({
   minimumDate,
   maximumDate,
   onChange,
-  placeholder = mode === 'date' ? 'Choose a date' : 'Choose a time',
   startOpen = false,
   ...field
 }: DateTimeFieldProps): ReactElement {
@@ -40,7 +38,7 @@ export function DateTimeField({
       <PickerBox
         label={field.label}
         text={value ? textOf(value) : undefined}
-        placeholder={placeholder}
+        placeholder={mode === 'date' ? 'Choose a date' : 'Choose a time'}
         icon={mode === 'date' ? 'calendar-outline' : 'time-outline'}
         open={open}
         invalid={Boolean(field.error)}

@@ -7,25 +7,16 @@ interface DayFieldProps extends FieldProps {
   label: string;
   value: Day | null;
   onChange: (day: Day) => void;
-  earliest?: Day;
   latest?: Day;
-  placeholder?: string;
 }
 
 /** A `DateTimeField` for a calendar day. */
-export function DayField({
-  value,
-  onChange,
-  earliest,
-  latest,
-  ...field
-}: DayFieldProps): ReactElement {
+export function DayField({ value, onChange, latest, ...field }: DayFieldProps): ReactElement {
   // A date with a time and no offset is read in the phone's zone, which the pickers work in.
   return (
     <DateTimeField
       mode="date"
       value={value ? new Date(`${value}T12:00:00`) : null}
-      minimumDate={earliest ? new Date(`${earliest}T00:00:00`) : undefined}
       maximumDate={latest ? new Date(`${latest}T23:59:59`) : undefined}
       onChange={(date) => onChange(dayOf(date))}
       {...field}

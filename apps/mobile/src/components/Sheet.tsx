@@ -1,6 +1,15 @@
 import { RADIUS, SPACE } from '@smidgen/theme';
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useIsFocused } from 'expo-router';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
 import { Inline } from './Layout';
@@ -18,7 +27,10 @@ export interface SheetProps {
 
 /** iOS shows one at a time, so change a sheet's content rather than open another as it closes. */
 export function Sheet({ visible, ...panel }: SheetProps): ReactElement | null {
-  if (!visible) return null;
+  // A modal floats above every screen, such as another patient's that a notification opened.
+  const isScreenInFront = useIsFocused();
+  if (!visible || !isScreenInFront) return null;
+
   return (
     <Modal
       transparent
@@ -39,6 +51,10 @@ export function Sheet({ visible, ...panel }: SheetProps): ReactElement | null {
 function Panel({ title, message, onClose, children }: Omit<SheetProps, 'visible'>): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+
+  // The panel moves only for a keyboard that opens after it, and an earlier one would cover it.
+  useEffect(() => Keyboard.dismiss(), []);
+
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />

@@ -41,13 +41,13 @@ export function Empty({ icon, tone, title, message, children }: EmptyProps): Rea
 interface FailureProps {
   title: string;
   message: string;
-  onRetry?: PressHandler;
+  onRetry: PressHandler;
 }
 
 export function Failure({ title, message, onRetry }: FailureProps): ReactElement {
   return (
     <Empty icon="alert-circle-outline" tone="caution" title={title} message={message}>
-      {onRetry && <Button label="Try again" icon="refresh" onPress={onRetry} />}
+      <Button label="Try again" icon="refresh" onPress={onRetry} />
     </Empty>
   );
 }

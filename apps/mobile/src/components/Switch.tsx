@@ -1,5 +1,5 @@
 import { COLORS, SPACE } from '@smidgen/theme';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Switch as NativeSwitch } from 'react-native';
 import { useColors } from './theme';
 
@@ -7,16 +7,24 @@ interface SwitchProps {
   /** What a screen reader says. */
   label: string;
   value: boolean;
-  onChange: (value: boolean) => unknown;
+  onChange: (value: boolean) => Promise<void>;
 }
 
 export function Switch({ label, value, onChange }: SwitchProps): ReactElement {
   const colors = useColors();
+  // A native switch springs back unless its value follows at once, and a save takes a moment.
+  const [valueBeingSaved, setValueBeingSaved] = useState<boolean | null>(null);
+
+  function change(next: boolean): void {
+    setValueBeingSaved(next);
+    void onChange(next).finally(() => setValueBeingSaved(null));
+  }
+
   return (
     <NativeSwitch
       accessibilityLabel={label}
-      value={value}
-      onValueChange={(next) => void onChange(next)}
+      value={valueBeingSaved ?? value}
+      onValueChange={change}
       hitSlop={SPACE.sm}
       trackColor={{ false: colors.outline, true: colors.action }}
       thumbColor={COLORS.light.card}

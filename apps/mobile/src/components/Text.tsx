@@ -1,5 +1,5 @@
 import { TYPE, type ColorName, type FontWeight, type TypeVariant } from '@smidgen/theme';
-import { useContext, type ReactElement } from 'react';
+import { createContext, useContext, type ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { typeStyle, useColors } from './theme';
 import { InkContext } from './tones';
@@ -11,16 +11,22 @@ interface TextProps extends NativeTextProps {
   align?: 'left' | 'center' | 'right';
 }
 
+const InsideTextContext = createContext(false);
+
 export function Text({
   variant = 'body',
   color,
   weight,
   align,
   style,
+  children,
   ...rest
 }: TextProps): ReactElement {
   const colors = useColors();
   const ink = useContext(InkContext);
+  // Android squeezes the whole line to a nested text's line height, and iOS can shrink a text
+  // that has one far more than it needs to fit.
+  const dropsLineHeight = useContext(InsideTextContext) || rest.adjustsFontSizeToFit;
   // As in the systems' own type, titles grow less than body text with the text size setting.
   const largestScale = TYPE[variant].size >= TYPE.title.size ? 1.5 : 2;
 
@@ -30,16 +36,20 @@ export function Text({
       style={[
         styles.text,
         typeStyle(variant, weight),
+        dropsLineHeight && styles.noLineHeight,
         variant === 'groupLabel' && styles.capitals,
         { color: colors[color ?? ink], textAlign: align },
         style,
       ]}
       {...rest}
-    />
+    >
+      <InsideTextContext value>{children}</InsideTextContext>
+    </NativeText>
   );
 }
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1, minWidth: 0 },
+  noLineHeight: { lineHeight: undefined },
   capitals: { textTransform: 'uppercase', letterSpacing: 0.5 },
 });

@@ -46,6 +46,10 @@ export function TextField({
           secureTextEntry={password && !revealed}
           autoCapitalize={password ? 'none' : 'sentences'}
           autoCorrect={!password}
+          // On iOS this also gives a number pad its Done button.
+          returnKeyType={input.multiline ? undefined : 'done'}
+          // iOS keeps the caret above the keyboard only in a field that grows rather than scrolls.
+          scrollEnabled={!input.multiline}
           onFocus={() => setFocused(true)}
           onBlur={(event) => {
             setFocused(false);

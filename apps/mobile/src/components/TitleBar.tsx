@@ -1,4 +1,4 @@
-import { SPACE } from '@smidgen/theme';
+import { SPACE, type TypeVariant } from '@smidgen/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { IconButton } from './IconButton';
@@ -20,6 +20,7 @@ export interface TitleBarProps {
 // The bar does not scroll, so large text must leave room for the screen under it.
 const LARGEST_SCALE = 1.3;
 const LEAST_WIDTH_FOR_PAGE_TITLE = 375;
+const MOST_CHARACTERS_IN_LARGE_TYPE = 24;
 
 export function TitleBar({
   title,
@@ -32,16 +33,17 @@ export function TitleBar({
   const isWide = useWindowDimensions().width >= LEAST_WIDTH_FOR_PAGE_TITLE;
   const leave = onBack ?? goBack;
 
+  function titleType(): TypeVariant {
+    if (title.length > MOST_CHARACTERS_IN_LARGE_TYPE) return 'strong';
+    return leading === 'none' && isWide ? 'pageTitle' : 'title';
+  }
+
   return (
     <Inline gap="md" style={styles.bar}>
       {leading === 'back' && <IconButton icon="chevron-back" label="Back" onPress={leave} />}
       {leading === 'close' && <IconButton icon="close" label="Close" onPress={leave} />}
       <Column fill>
-        <Text
-          role="heading"
-          variant={leading === 'none' && isWide ? 'pageTitle' : 'title'}
-          maxFontSizeMultiplier={LARGEST_SCALE}
-        >
+        <Text role="heading" variant={titleType()} maxFontSizeMultiplier={LARGEST_SCALE}>
           {title}
         </Text>
         {Boolean(subtitle) && (

@@ -1,4 +1,4 @@
-import { RADIUS, SPACE, TARGET } from '@smidgen/theme';
+import { RADIUS, SPACE } from '@smidgen/theme';
 import { createContext, useCallback, useContext, useEffect, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -50,7 +50,7 @@ function Toast({ message, kind }: ToastProps): ReactElement {
   useAnnouncement(message);
 
   return (
-    <Inline style={[styles.toast, { marginBottom: insets.bottom }]}>
+    <Inline style={[styles.toast, { marginTop: insets.top }]}>
       <Icon name={kind === 'done' ? 'checkmark-circle' : 'alert-circle'} color="page" />
       <Text role="status" weight={500} color="page">
         {message}
@@ -64,8 +64,8 @@ const useStyles = themedStyles((colors) => ({
     position: 'absolute',
     left: SPACE.gutter,
     right: SPACE.gutter,
-    // Clear of the tab bar and of a pinned button, either of which may be the way to the guide.
-    bottom: TARGET.guide + SPACE.xxl,
+    // Over the title: any lower, it would hide a screen's buttons or lie under the keyboard.
+    top: SPACE.sm,
     padding: SPACE.lg,
     borderRadius: RADIUS.control,
     backgroundColor: colors.text,

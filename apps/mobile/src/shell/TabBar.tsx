@@ -2,7 +2,7 @@ import { SPACE, TARGET, type ColorName } from '@smidgen/theme';
 import { useRouter } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Icon, Text, Touchable, themedStyles, type IconName } from '../components';
 import { useChart } from '../store';
 
@@ -12,6 +12,9 @@ const TABS = [
   { route: 'plan', label: 'Plan', icon: 'clipboard' },
 ] as const;
 
+// VoiceOver knows tabs only by the bar around them.
+const BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const router = useRouter();
@@ -19,7 +22,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const current = state.routes[state.index]?.name;
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View accessibilityRole={BAR_ROLE} style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {TABS.map(({ route, label, icon }) => (
         <Tab
           key={route}
