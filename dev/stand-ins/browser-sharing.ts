@@ -21,4 +21,5 @@ export const browserSharing: Sharing = {
     document.body.append(frame);
     return Promise.resolve();
   },
+  removeFiles() {},
 };

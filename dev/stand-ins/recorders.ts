@@ -22,7 +22,7 @@ export function createRecordingDialer(): RecordingDialer {
 }
 
 export interface RecordingSharing extends Sharing {
-  /** A PDF's content is the HTML that it would be printed from. */
+  /** The files on the phone. A PDF's content is the HTML that it would be printed from. */
   shared: { fileName: string; content: string }[];
   failing: boolean;
 }
@@ -39,6 +39,9 @@ export function createRecordingSharing(): RecordingSharing {
     failing: false,
     shareCsv: share,
     sharePdf: share,
+    removeFiles() {
+      sharing.shared = [];
+    },
   };
   return sharing;
 }

@@ -1,6 +1,7 @@
 import { MAYA_ID, THEO, THEO_ID, aChart, aMedication } from '@smidgen/dev/samples';
 import { screen } from '@testing-library/react-native';
-import { openApp } from './harness';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
+import { TEST_LOGIN, openApp } from './harness';
 
 const MAYA = `/patients/${MAYA_ID}`;
 const charts = [aChart({ ownMedications: [aMedication()] })];
@@ -53,6 +54,120 @@ describe('getting around', () => {
     await app.press('Go to the start');
 
     expect(app.pathname()).toBe('/');
+  });
+});
+
+describe('the swipe back', () => {
+  const FORM = { charts, path: MAYA + '/edit' };
+
+  /** Whether each native screen around the form, in all the nested stacks, takes the swipe. */
+  function swipeSettings() {
+    const settings = new Set();
+    for (let element = screen.getByLabelText('Name'); element; element = element.parent) {
+      if (element.type === 'RNSScreen') settings.add(element.props.gestureEnabled !== false);
+    }
+    return [...settings];
+  }
+
+  test('is off while a form has unsaved changes', async () => {
+    const app = await openApp(FORM);
+
+    await app.type('Name', 'May');
+
+    expect(swipeSettings()).toEqual([false]);
+  });
+
+  test('is on again, where the system has one, once the changes are undone', async () => {
+    const app = await openApp(FORM);
+    await app.type('Name', 'May');
+
+    await app.type('Name', 'Maya');
+
+    expect(swipeSettings()).toEqual([Platform.OS === 'ios']);
+  });
+});
+
+describe('a sheet', () => {
+  test('closes the keyboard that would cover it', async () => {
+    const app = await openApp({ charts, path: MAYA + '/edit' });
+    const dismiss = jest.spyOn(Keyboard, 'dismiss');
+
+    await app.press('Delete patient');
+
+    expect(dismiss).toHaveBeenCalled();
+  });
+
+  test('does not stay above the patient whom a notification opens', async () => {
+    const family = [aChart(), aChart({ patient: THEO })];
+    const app = await openApp({ charts: family, path: MAYA + '/edit' });
+    await app.press('Delete patient');
+
+    app.services.notifier.tap({ patientId: THEO_ID });
+    await app.settle();
+
+    expect(screen.queryByText('Delete for good', { includeHiddenElements: true })).toBeNull();
+  });
+});
+
+test('the unit inside the dose figure has no line height to squeeze the digits with', async () => {
+  await openApp({ charts, path: MAYA });
+
+  expect(StyleSheet.flatten(screen.getByText('mg').props.style).lineHeight).toBeUndefined();
+});
+
+describe('an exported file', () => {
+  async function exportLog() {
+    const app = await openApp({ charts, path: MAYA + '/history' });
+    await app.press('Export');
+    await app.press('Whole log');
+    return app;
+  }
+
+  test('stays for the receiving app while Smidgen is in use', async () => {
+    const app = await exportLog();
+
+    await app.foreground();
+
+    expect(app.services.sharing.shared).toHaveLength(1);
+  });
+
+  test('is removed at the next start', async () => {
+    const app = await exportLog();
+
+    await app.restart();
+
+    expect(app.services.sharing.shared).toEqual([]);
+  });
+
+  test('is removed with its patient', async () => {
+    const app = await exportLog();
+
+    await app.open(MAYA + '/edit');
+    await app.press('Delete patient');
+    await app.type(/to confirm/, 'Maya');
+    await app.press('Delete for good');
+
+    expect(app.services.sharing.shared).toEqual([]);
+  });
+
+  test('is removed at sign-out', async () => {
+    const app = await exportLog();
+
+    await app.open('/settings');
+    await app.press('Sign out');
+    await app.press('Sign out now');
+
+    expect(app.services.sharing.shared).toEqual([]);
+  });
+
+  test('is removed with the account', async () => {
+    const app = await exportLog();
+
+    await app.open('/settings/delete-account');
+    await app.type('Password', TEST_LOGIN.password);
+    await app.press('Delete my account');
+
+    expect(app.services.sharing.shared).toEqual([]);
   });
 });
 

@@ -2,30 +2,48 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
-/** Each call opens the share sheet on a new file, and rejects when the file cannot be made. */
+/** Sharing opens the share sheet on a new file, and rejects when the file cannot be made. */
 export interface Sharing {
   shareCsv: (fileName: string, csv: string) => Promise<void>;
   sharePdf: (fileName: string, html: string) => Promise<void>;
+  /** A file outlasts its share sheet, since the receiving app may read it later. */
+  removeFiles: () => void;
 }
 
-/** The receiving app may read a file after the sheet closes, so each lasts until the next. */
-function newExportFile(fileName: string): File {
-  const folder = new Directory(Paths.cache, 'exports');
-  if (folder.exists) folder.delete();
-  folder.create();
+const EXPORTS = 'exports';
+/** expo-print's own folder. A PDF stays there if the app is killed before it is moved. */
+const PRINTS = 'Print';
+
+function removeFiles(): void {
+  for (const name of [EXPORTS, PRINTS]) {
+    try {
+      const folder = new Directory(Paths.cache, name);
+      if (folder.exists) folder.delete();
+    } catch {
+      // This must not keep the app from opening, and the next start tries again.
+    }
+  }
+}
+
+function exportFile(fileName: string): File {
+  const folder = new Directory(Paths.cache, EXPORTS);
+  folder.create({ idempotent: true });
   return new File(folder, fileName);
 }
 
 export const deviceSharing: Sharing = {
   async shareCsv(fileName, csv) {
-    const file = newExportFile(fileName);
+    removeFiles();
+    const file = exportFile(fileName);
     file.write(csv);
     await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
   },
   async sharePdf(fileName, html) {
+    removeFiles();
     const printed = await printToFileAsync({ html });
-    const file = newExportFile(fileName);
+    const file = exportFile(fileName);
     await new File(printed.uri).move(file);
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   },
+  removeFiles,
 };

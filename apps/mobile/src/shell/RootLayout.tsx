@@ -6,6 +6,7 @@ import { useNotifications } from '../features/reminders/use-notifications';
 import { lockAppScreens } from '../features/subscription/LockGuard';
 import { useAccount } from '../store';
 import { DisclaimerGate } from './DisclaimerGate';
+import { RemoveExports } from './RemoveExports';
 import { useNavigationTheme } from './use-navigation-theme';
 
 const ROUTES_WITH_GUIDANCE = ['reaction', 'patients'];
@@ -37,6 +38,7 @@ export function RootLayout(): ReactElement {
         </Stack>
         <Notifications />
         <ResumeOpenReaction />
+        <RemoveExports />
       </ToastProvider>
     </ThemeProvider>
   );
