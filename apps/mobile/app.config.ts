@@ -47,6 +47,8 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-router', { sitemap: false }],
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    // The app is in English. Mirrored, a chart's dates would run against its line.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: SAGE }],
     ['expo-secure-store', { faceIDPermission: false }],
     [

@@ -41,6 +41,13 @@ if (Platform.OS === 'android') {
     ]);
   });
 
+  test('with no earliest day, the dialog goes back before 1970', async () => {
+    await renderAsync(<Picker />);
+
+    const [{ minimumDate }] = androidDialog.open.mock.lastCall;
+    expect(new Date(minimumDate).getFullYear()).toBe(1900);
+  });
+
   test('a dismissed dialog closes the picker and changes nothing', async () => {
     const handlers = { onChange: jest.fn(), onClose: jest.fn() };
 

@@ -49,6 +49,9 @@ function AndroidDialogs(props: DateTimePickerProps): null {
   return null;
 }
 
+/** Given only a latest date, Android's dialog snaps back to 1970 from any earlier year. */
+const EARLIEST_DATE = new Date(1900, 0, 1);
+
 /** Android has no dialog for a date and a time together, so it asks for one after the other. */
 async function askInDialogs(
   { mode, value, minimumDate, maximumDate }: DateTimePickerProps,
@@ -59,7 +62,7 @@ async function askInDialogs(
       DateTimePickerAndroid.open({
         mode: part,
         value: start,
-        minimumDate,
+        minimumDate: minimumDate ?? EARLIEST_DATE,
         maximumDate,
         is24Hour,
         // A date with no earliest day, such as a birth date, is too far back to page to.
@@ -77,4 +80,4 @@ async function askInDialogs(
 
 export const DeviceDateTimePicker = Platform.OS === 'android' ? AndroidDialogs : IosWheel;
 
-const styles = StyleSheet.create({ wheel: { alignSelf: 'center' } });
+const styles = StyleSheet.create({ wheel: { alignSelf: 'center', maxWidth: '100%' } });

@@ -1,4 +1,4 @@
-import { addNetworkStateListener } from 'expo-network';
+import { addNetworkStateListener, type NetworkState } from 'expo-network';
 import type { Unsubscribe } from './unsubscribe';
 
 export interface Network {
@@ -8,8 +8,13 @@ export interface Network {
 
 export const deviceNetwork: Network = {
   onReconnect(listener) {
-    const subscription = addNetworkStateListener(({ isConnected }) => {
-      if (isConnected) listener();
+    let last: NetworkState = {};
+    const subscription = addNetworkStateListener((state) => {
+      // Android reports the same state again at each change of signal strength.
+      const hasChanged =
+        state.type !== last.type || state.isInternetReachable !== last.isInternetReachable;
+      last = state;
+      if (hasChanged && state.isConnected) listener();
     });
     return () => subscription.remove();
   },
