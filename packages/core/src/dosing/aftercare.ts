@@ -1,9 +1,8 @@
 import { addMinutes } from 'date-fns/addMinutes';
-import type { Chart, EntryOf } from '../model';
+import type { Chart } from '../model';
 import { inZoneOf } from '../time';
 import type { Plan } from './current-plan';
-import { entriesInForce } from './log';
-import { tooSoonUntil, wasEaten } from './waits';
+import { allergenEaten } from './waits';
 
 export interface Aftercare {
   givenAt: Date;
@@ -15,7 +14,7 @@ export interface Aftercare {
 
 /** The times that follow the last dose, for as long as any is still to come. */
 export function aftercare(chart: Chart, plan: Plan, now: Date): Aftercare | null {
-  const last = entriesInForce(chart.entries, now).findLast(wasEaten);
+  const last = allergenEaten(chart, now).at(-1);
   if (!last) return null;
 
   const givenAt = inZoneOf(last.deviceTime, now);
@@ -25,10 +24,4 @@ export function aftercare(chart: Chart, plan: Plan, now: Date): Aftercare | null
     noExerciseUntil: addMinutes(givenAt, plan.noExerciseMinutes),
   };
   return Object.values(ends).some((end) => end > now) ? { givenAt, ...ends } : null;
-}
-
-/** An extra dose, for the 12 hours that it starts. */
-export function recentExtraDose(chart: Chart, now: Date): EntryOf<'extra_dose'> | null {
-  const last = entriesInForce(chart.entries, now).findLast(wasEaten);
-  return last?.kind === 'extra_dose' && tooSoonUntil(chart, now) ? last : null;
 }

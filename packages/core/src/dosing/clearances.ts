@@ -12,7 +12,8 @@ export function acknowledgeMissedDays(chart: Chart, moment: Moment): Decision {
 /** Whether the empty days behind a hold could be days that were dosed while logging was locked. */
 export function mayHaveKeptDosing(chart: Chart, now: Date): boolean {
   const hold = activeHold(chart, now);
-  if (hold?.cause !== 'no_dose' || chart.unlockedSince === null) return false;
+  const followsBreak = hold?.cause === 'no_dose' || hold?.cause === 'dosed_after_break';
+  if (!followsBreak || chart.unlockedSince === null) return false;
   const dayUnlocked = dayOf(inZoneOf(chart.unlockedSince, now));
   return daysBetween(dayUnlocked, dayOf(now)) < HOLD_AFTER_DAYS;
 }

@@ -32,7 +32,7 @@ export const STANDARD_STEPS: NumberedStep[] = STANDARD_PROTOCOL.steps.map((step,
 
 /** A clinic's steps count from 1. */
 export function numberedSteps(protocol: Protocol): NumberedStep[] {
-  return protocol.steps.map((step, index) => ({ ...step, number: index + 1 }));
+  return protocol.steps.map((step, index) => ({ number: index + 1, ...step }));
 }
 
 function onStep(plan: Omit<Plan, 'step'>, stepId: string): Plan | null {

@@ -46,8 +46,10 @@ export function dayStatuses(chart: Chart, now: Date): (day: Day) => DayStatus {
   }
 
   return (day) => {
-    const settled = doseStatuses.get(day) ?? (day === today && restrictedStatus(chart, now));
-    if (settled) return settled;
+    const dosed = doseStatuses.get(day);
+    if (dosed) return dosed;
+    const restricted = day === today ? restrictedStatus(chart, now) : null;
+    if (restricted) return restricted;
     if (deferralDays.has(day)) return 'deferred';
     if (missedDays.has(day)) return 'missed';
     if (day === today) return 'due';

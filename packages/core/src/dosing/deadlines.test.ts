@@ -1,11 +1,15 @@
 import {
   aChart,
+  aClinicPlan,
   aReminder,
+  aStandardPlan,
   at,
   deferredAt,
+  entryBaseAt,
   momentAt,
   pausedAt,
   reactionAt,
+  removed,
   saved,
   takenAt,
 } from '@smidgen/dev/samples';
@@ -84,6 +88,28 @@ test('a later change of reminder does not turn an excused day Missed', () => {
   const chart = dosedOnMonday([], { reminders, entries: [deferredAt(at('Tue 18:00'))] });
 
   expect(missedDays(chart, 'Thu 07:01')).toEqual([]);
+});
+
+test('the days between an unlink and a new plan are not Missed, and the next one is', () => {
+  const unlink = { ...entryBaseAt(at('Tue 09:00')), kind: 'unlink', wasPaused: false };
+  const clinicPlan = aClinicPlan({ unlinkedAt: unlink.deviceTime });
+  const pickedAt = instantOf(at('Thu 09:00'));
+  const standardPlan = aStandardPlan({ followsLinkId: clinicPlan.linkId, pickedAt });
+  const chart = dosedOnMonday(['19:00'], { clinicPlan, standardPlan, entries: [unlink] });
+
+  expect(missedDays(chart, 'Thu 23:00')).toEqual(['2027-01-07']);
+});
+
+test('three days deferred for illness are not Missed', () => {
+  const entries = ['Tue 08:00', 'Wed 08:00', 'Thu 08:00'].map((time) => deferredAt(at(time)));
+
+  expect(missedDays(dosedOnMonday(['19:00'], { entries }), 'Sat 09:00')).toEqual([]);
+});
+
+test('a day whose dose was deleted is Missed', () => {
+  const chart = dosedOnMonday(['19:00'], { entries: [removed(takenAt(at('Tue 19:00')))] });
+
+  expect(missedDays(chart, 'Wed 09:00')).toEqual(['2027-01-05']);
 });
 
 test('two phones give a Missed day the same id', () => {

@@ -42,11 +42,23 @@ function hasEntryOn({ entries }: Chart, day: Day, kinds: EntryKind[]): boolean {
   return entries.some((it) => it.day === day && it.removedAt === null && kinds.includes(it.kind));
 }
 
+/** Whether the time fell between an unlink and the plan that has been chosen since. */
+function hadNoPlanAt(chart: Chart, time: Date): boolean {
+  const lastLinkChange = chartAsOf(chart, time).entries.findLast(
+    ({ kind }) => kind === 'link' || kind === 'unlink',
+  );
+  if (lastLinkChange?.kind !== 'unlink') return false;
+
+  const isLinked = currentPlan(chart)?.mode === 'clinic';
+  const chosenAt = isLinked ? chart.clinicPlan?.linkedAt : chart.standardPlan?.pickedAt;
+  return chosenAt ? instantOf(time) <= chosenAt : false;
+}
+
 /** Whether the day, as the log stands, has no answer and no excuse at its deadline. */
 export function isMissedAt(chart: Chart, day: Day, deadline: Date): boolean {
   if (chart.unlockedSince === null || instantOf(deadline) <= chart.unlockedSince) return false;
 
-  if (hasEntryOn(chart, day, ['dose', 'deferral'])) return false;
+  if (hasEntryOn(chart, day, ['dose', 'deferral']) || hadNoPlanAt(chart, deadline)) return false;
 
   const then = chartAsOf(chart, deadline);
   if (activeDeferral(then, deadline) || activePause(then, deadline)) return false;

@@ -28,7 +28,7 @@ export function doseFormSchema(
   });
 }
 
-export interface DoseFormValues {
+interface DoseFormValues {
   amount: string;
   /** Null for "now", which moves on with the clock until the dose is saved. */
   givenAt: Date | null;

@@ -1,37 +1,53 @@
 import { clamp } from 'date-fns/clamp';
 import { differenceInHours } from 'date-fns/differenceInHours';
+import { endOfMinute } from 'date-fns/endOfMinute';
 import { min } from 'date-fns/min';
+import { startOfMinute } from 'date-fns/startOfMinute';
 import { subHours } from 'date-fns/subHours';
 import { refuse, type Chart, type Day, type DoseFlag, type Refusal } from '../model';
-import { inZoneOf, timeOnDay } from '../time';
+import { inZoneOf, instantOf, timeOnDay } from '../time';
 import { CONTACT_ALLERGIST, restriction, type Restriction } from './gate';
-import { chartAsOf, doseOn, entriesInForce } from './log';
+import { chartAsOf, doseOn } from './log';
 import { unacknowledgedMissedDays } from './missed-days';
 import { enabledReminders } from './reminders';
-import { MIN_HOURS_BETWEEN_DOSES, wasEaten } from './waits';
+import { MIN_HOURS_BETWEEN_DOSES, allergenEaten } from './waits';
 
 /** How far back a dose may be dated. */
 export const BACKDATE_HOURS = 24;
 
-export function timeRefusal(givenAt: Date, enteredAt: Date, now: Date): Refusal | null {
+const AFTER_MISSED_DAYS = `${CONTACT_ALLERGIST}: two days in a row were missed by then. Tap “I understand” on Today, and this dose can be recorded.`;
+
+/** In an edit, the 24 hours count back from when the entry was made. */
+export function timeRefusal(givenAt: Date, now: Date, enteredAt = now): Refusal | null {
   if (givenAt > now) return refuse('That time is still to come.', 'givenAt');
   if (givenAt >= subHours(enteredAt, BACKDATE_HOURS)) return null;
   return refuse(`Choose a time in the past ${BACKDATE_HOURS} hours.`, 'givenAt');
 }
 
+/**
+ * Screens and pickers show no seconds, so a wait that ended within the dose's minute does not
+ * count against it.
+ */
 function restrictionAt(chart: Chart, givenAt: Date, now: Date): Restriction | null {
-  const then = chartAsOf(chart, givenAt);
-  // Missed days that have been acknowledged since no longer stand in the way.
-  const entries = unacknowledgedMissedDays(chart, now)
-    ? then.entries
-    : then.entries.filter(({ kind }) => kind !== 'missed');
-  return restriction({ ...then, entries }, inZoneOf(givenAt, now));
+  const missedDaysStand = unacknowledgedMissedDays(chart, now) !== null;
+  const minuteStart = instantOf(startOfMinute(givenAt));
+  const entries = chart.entries.filter(({ kind, deviceTime }) => {
+    // Missed days that have been acknowledged since no longer stand in the way.
+    if (kind === 'missed') return missedDaysStand;
+    // A reaction in the same minute followed the dose.
+    return kind !== 'reaction' || deviceTime < minuteStart;
+  });
+
+  const at = (time: Date): Restriction | null =>
+    restriction(chartAsOf({ ...chart, entries }, time), inZoneOf(time, now));
+  return at(givenAt) ? at(min([endOfMinute(givenAt), now])) : null;
 }
 
 function isNearAnotherDose(chart: Chart, givenAt: Date, now: Date): boolean {
-  return entriesInForce(chart.entries, now)
-    .filter(wasEaten)
-    .some((it) => Math.abs(differenceInHours(it.deviceTime, givenAt)) < MIN_HOURS_BETWEEN_DOSES);
+  return allergenEaten(chart, now).some(({ deviceTime }) => {
+    const hours = differenceInHours(startOfMinute(deviceTime), startOfMinute(givenAt));
+    return Math.abs(hours) < MIN_HOURS_BETWEEN_DOSES;
+  });
 }
 
 /**
@@ -54,7 +70,7 @@ export function judgeDoseTime(
     case 'on_hold':
       return { ok: true, flags: ['during_hold', ...spacing] };
     case 'contact_allergist':
-      return refuse(`Two days in a row were missed by then. ${CONTACT_ALLERGIST}.`, 'givenAt');
+      return refuse(AFTER_MISSED_DAYS, 'givenAt');
     case 'deferred':
       return refuse('The dose was deferred at that time.', 'givenAt');
     default:

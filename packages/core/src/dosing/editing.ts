@@ -18,6 +18,7 @@ import { newEntryBase } from './log';
 
 const EDIT_HOURS = 24;
 const EDITABLE_KINDS: EntryKind[] = ['dose', 'deferral', 'extra_dose', 'reaction', 'added_note'];
+const TIMING_FLAGS: DoseFlag[] = ['during_pause', 'during_hold', 'too_soon'];
 
 export const EDITING_CLOSED = `An entry can be changed for ${EDIT_HOURS} hours. You can still add a note.`;
 
@@ -44,7 +45,7 @@ function moveDose(
   const deviceTime = instantOf(givenAt);
   if (deviceTime === dose.deviceTime) return { ok: true, dose };
 
-  const badTime = timeRefusal(givenAt, new Date(dose.createdAt), now);
+  const badTime = timeRefusal(givenAt, now, new Date(dose.createdAt));
   if (badTime) return badTime;
 
   const day = dayAtOffset(givenAt, dose.utcOffsetMinutes);
@@ -52,7 +53,7 @@ function moveDose(
   const timing = judgeDoseTime({ ...chart, entries: others }, { givenAt, day }, now);
   if (!timing.ok) return timing;
 
-  const kept = dose.flags.filter((flag) => flag === 'unchecked' || flag === 'up_dose');
+  const kept = dose.flags.filter((flag) => !TIMING_FLAGS.includes(flag));
   return { ok: true, dose: { ...dose, deviceTime, day, flags: [...kept, ...timing.flags] } };
 }
 

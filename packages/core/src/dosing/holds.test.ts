@@ -113,3 +113,23 @@ test('"We kept dosing" does not clear a reaction', () => {
 
   expect(() => cleared(chart, at('Sat 10:00'), 'kept_dosing')).toThrow('Only your allergist');
 });
+
+const dosedInHold = takenAt(at('Fri 19:00'), { flags: ['unchecked', 'during_hold'] });
+
+test('a dose given during a break’s hold does not lift it', () => {
+  const chart = aChart({ entries: [takenAt(at('Mon 19:00')), dosedInHold] });
+
+  expect(activeHold(chart, at('Sat 19:00'))).toMatchObject({ cause: 'dosed_after_break' });
+});
+
+test('a clearance lifts the hold that such a dose left standing', () => {
+  const chart = aChart({ entries: [takenAt(at('Mon 19:00')), dosedInHold] });
+
+  expect(activeHold(cleared(chart, at('Sat 10:00')), at('Sat 19:00'))).toBeNull();
+});
+
+test('another phone’s doses show that there was no break, and lift that hold', () => {
+  const chart = aChart({ entries: [takenAt(at('Thu 19:00')), dosedInHold] });
+
+  expect(activeHold(chart, at('Sat 19:00'))).toBeNull();
+});

@@ -7,7 +7,7 @@ import {
   type HoldCause,
 } from '../model';
 import { dayOf, daysBetween, shiftDay } from '../time';
-import { dayAdded, entriesInForce } from './log';
+import { dayAdded, entriesInForce, latestDose } from './log';
 
 /** This many whole days with no dose put dosing on hold. */
 export const HOLD_AFTER_DAYS = 3;
@@ -17,10 +17,10 @@ type EntryCause = HoldCause | 'unlinked_while_paused';
 
 export interface Hold {
   /** The most serious cause, where there are several. */
-  cause: EntryCause | 'no_dose';
+  cause: EntryCause | 'no_dose' | 'dosed_after_break';
   /** The day of that cause, or the first day with no dose. */
   since: Day;
-  /** What a clearance must list to lift it. */
+  /** What a clearance must list to lift it. A break has none: any clearance ends it. */
   keys: string[];
 }
 
@@ -74,19 +74,33 @@ export function lastRestartDay(chart: Chart, now: Date): Day {
   return restartDays(chart, now).sort().at(-1) ?? dayOf(now);
 }
 
+function isBreakBetween(restartDay: Day, day: Day): boolean {
+  return daysBetween(restartDay, day) > HOLD_AFTER_DAYS;
+}
+
+function wasGivenInHold(entry: Entry): boolean {
+  return entry.kind === 'dose' && entry.flags.includes('during_hold');
+}
+
+function holdAfterBreak(chart: Chart, now: Date): Hold | null {
+  const restartDay = lastRestartDay(chart, now);
+  if (isBreakBetween(restartDay, dayOf(now))) {
+    return { cause: 'no_dose', since: shiftDay(restartDay, 1), keys: [] };
+  }
+
+  // Only the allergist ends the hold, so it outlasts a dose that was given in spite of it.
+  const dose = latestDose(chart.entries, now);
+  if (!dose || !wasGivenInHold(dose)) return null;
+  const entries = chart.entries.filter((entry) => !wasGivenInHold(entry));
+  if (!isBreakBetween(lastRestartDay({ ...chart, entries }, now), dose.day)) return null;
+  return { cause: 'dosed_after_break', since: dose.day, keys: [] };
+}
+
 export function activeHold(chart: Chart, now: Date): Hold | null {
   const standing = holdsIn(entriesInForce(chart.entries, now))
     .filter(({ end }) => end === undefined)
     .sort((a, b) => ENTRY_CAUSES.indexOf(a.cause) - ENTRY_CAUSES.indexOf(b.cause));
   const worst = standing.at(-1);
-  if (worst) {
-    return { cause: worst.cause, since: worst.start.day, keys: standing.map(({ key }) => key) };
-  }
-
-  const firstEmptyDay = shiftDay(lastRestartDay(chart, now), 1);
-  if (daysBetween(firstEmptyDay, dayOf(now)) >= HOLD_AFTER_DAYS) {
-    return { cause: 'no_dose', since: firstEmptyDay, keys: [] };
-  }
-
-  return null;
+  if (!worst) return holdAfterBreak(chart, now);
+  return { cause: worst.cause, since: worst.start.day, keys: standing.map(({ key }) => key) };
 }

@@ -2,6 +2,7 @@ import {
   ILLNESS_HALVES,
   aChart,
   aClinicPlan,
+  aProtocol,
   at,
   deferredAt,
   entryBaseAt,
@@ -9,9 +10,11 @@ import {
   momentAt,
   pausedAt,
   reactionAt,
+  resumedAt,
   saved,
   takenAt,
 } from '@smidgen/dev/samples';
+import { addSeconds } from 'date-fns';
 import { describe, expect, test } from 'vitest';
 import { currentPlan } from './current-plan';
 import { weekStatuses } from './day-status';
@@ -20,6 +23,13 @@ import { completeCheck } from './safety-check';
 
 const entryOf = (decision) => decision.changes[0].data;
 const twentyMg = { takenMg: 20, note: '', confirmedAbove: false };
+
+const STEP_FIVE = { number: 5, food: 'Peanut', plannedMg: 40, route: 'oral' };
+const stepChangeFrom = (from, time) => ({
+  ...entryBaseAt(time, 'clinic'),
+  kind: 'step_change',
+  from,
+});
 
 function checkOf(chart, yesIds, now) {
   const plan = currentPlan(chart);
@@ -74,6 +84,25 @@ describe('after the safety check', () => {
     expect(log(input)).toMatchObject({ ok: false, message: expect.stringContaining(cause) });
   });
 
+  test('a dose dated yesterday takes nothing from today’s answers', () => {
+    const decision = log({ yes: ['illness'], givenAt: at('Wed 19:10') });
+
+    expect(entryOf(decision)).toMatchObject({ advisedMg: 20, reasons: [], flags: ['unchecked'] });
+  });
+
+  test('a dose dated before a change of step copies the earlier step', () => {
+    const entries = [stepChangeFrom(STEP_FIVE, at('Thu 12:00'))];
+
+    expect(entryOf(log({ entries, givenAt: at('Thu 08:00') })).step).toEqual(STEP_FIVE);
+  });
+
+  test('a plan with no questions lets the dose go ahead', () => {
+    const chart = aChart({ clinicPlan: aClinicPlan({ protocol: aProtocol({ rules: [] }) }) });
+    const dose = { ...twentyMg, givenAt: now, check: checkOf(chart, [], now) };
+
+    expect(logDose(chart, dose, momentAt(now)).ok).toBe(true);
+  });
+
   test('a deferral records all its reasons', () => {
     const chart = aChart();
 
@@ -94,8 +123,12 @@ describe('a dose already given', () => {
   const now = at('Thu 08:00');
   const twoMissed = [missedAt(at('Tue 12:00')), missedAt(at('Wed 12:00'))];
 
-  function recordLastNight(chart) {
-    return recordGivenDose(chart, { ...twentyMg, givenAt: at('Wed 19:10') }, momentAt(now));
+  function recordLastNight(chart, input = {}) {
+    return recordGivenDose(
+      chart,
+      { ...twentyMg, givenAt: at('Wed 19:10'), check: null, ...input },
+      momentAt(now),
+    );
   }
 
   test('makes a Missed yesterday Taken and leaves today Due', () => {
@@ -132,9 +165,35 @@ describe('a dose already given', () => {
   });
 
   test('copies the step that applied at its time', () => {
-    const from = { number: 5, food: 'Peanut', plannedMg: 40, route: 'oral' };
-    const stepDown = { ...entryBaseAt(at('Thu 07:00')), kind: 'step_change', from };
+    const chart = aChart({ entries: [stepChangeFrom(STEP_FIVE, at('Thu 07:00'))] });
 
-    expect(entryOf(recordLastNight(aChart({ entries: [stepDown] }))).step).toEqual(from);
+    expect(entryOf(recordLastNight(chart)).step).toEqual(STEP_FIVE);
+  });
+
+  test('needs a confirmation for the full amount just after a check said to reduce', () => {
+    const chart = aChart({ clinicPlan: aClinicPlan() });
+    const check = checkOf(chart, ['illness'], at('Wed 19:00'));
+
+    expect(recordLastNight(chart, { check }).message).toContain('more than the advised');
+  });
+
+  test('is flagged just after a check said to defer', () => {
+    const check = checkOf(aChart(), ['illness'], at('Wed 19:00'));
+
+    expect(entryOf(recordLastNight(aChart(), { check }))).toMatchObject({
+      flags: ['unchecked', 'told_to_defer'],
+      reasons: [{ trigger: 'illness' }],
+    });
+  });
+
+  const halfPast = (time) => addSeconds(at(time), 30);
+
+  test.each([
+    ['a deferral ended', [deferredAt(halfPast('Wed 16:10'), 3)]],
+    ['a pause ended', [pausedAt(at('Wed 09:00')), resumedAt(halfPast('Wed 19:10'))]],
+    ['12 hours were up', [{ ...entryBaseAt(halfPast('Wed 07:10')), kind: 'extra_dose' }]],
+    ['its own reaction started', [reactionAt(at('Wed 19:10'), { tier: 'severe' })]],
+  ])('gets no flag when it is timed to the minute in which %s', (_, entries) => {
+    expect(entryOf(recordLastNight(aChart({ entries }))).flags).toEqual(['unchecked']);
   });
 });

@@ -19,6 +19,11 @@ test.each([
     { entries: [deferredAt(at('Thu 11:00'))] },
     { kind: 'at', time: at('Fri 11:00') },
   ],
+  [
+    'tomorrow, after a dose and a deferral that ends today',
+    { entries: [...dosed, deferredAt(at('Thu 11:00'), 3)] },
+    { kind: 'tomorrow' },
+  ],
   ['unknown in a pause', { reminders, entries: [pausedAt(at('Thu 09:00'))] }, { kind: 'on_hold' }],
 ])('the next dose is %s', (_, facts, expected) => {
   expect(nextDose(aChart(facts), at('Thu 12:00'))).toEqual(expected);

@@ -33,6 +33,7 @@ export function nextDose(chart: Chart, now: Date): NextDose {
     .find((time) => time >= earliest);
   if (reminder) return { kind: 'at', time: reminder };
 
-  if (freeDay !== today && block?.kind !== 'deferred') return { kind: 'tomorrow' };
+  const isDeferredPastToday = block?.kind === 'deferred' && dayOf(block.until) > today;
+  if (freeDay !== today && !isDeferredPastToday) return { kind: 'tomorrow' };
   return block ? { kind: 'at', time: earliest } : { kind: 'today' };
 }

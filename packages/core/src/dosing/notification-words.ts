@@ -33,12 +33,17 @@ export function reminderWords(name: string, gate: DoseGate): NotificationWords |
 }
 
 export function missedWords(name: string, gate: DoseGate): NotificationWords {
+  const title = `No dose was logged for ${name}`;
   const advice = 'Don’t give it near bedtime, and never double up.';
-  const mustCall = gate.kind === 'contact_allergist' || gate.kind === 'on_hold';
-  return {
-    title: `No dose was logged for ${name}`,
-    body: mustCall ? `${CONTACT_ALLERGIST}. ${advice}` : advice,
-  };
+  switch (gate.kind) {
+    case 'open':
+      return { title, body: advice };
+    case 'contact_allergist':
+    case 'on_hold':
+      return { title, body: `${CONTACT_ALLERGIST}. ${advice}` };
+    default:
+      return { title, body: `Open Smidgen before any dose. ${advice}` };
+  }
 }
 
 export function deferralEndWords(name: string): NotificationWords {

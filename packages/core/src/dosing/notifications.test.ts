@@ -5,6 +5,7 @@ import {
   aReminder,
   at,
   deferredAt,
+  entryBaseAt,
   pausedAt,
   reactionAt,
   sampleId,
@@ -95,6 +96,19 @@ test('a reminder under 12 hours after a dose says to wait', () => {
   const chart = remindedAt('08:00', { entries: [takenAt(at('Mon 23:55'))] });
 
   expect(wordsAt(chart, 'Tue 08:00').title).toBe('Maya’s dose needs to wait');
+});
+
+test('a deadline under 12 hours after last night’s dose still alerts, and says to look first', () => {
+  const chart = remindedAt('07:00', { entries: [takenAt(at('Mon 23:30'))] });
+
+  expect(wordsAt(chart, 'Tue 11:00').body).toMatch(/^Open Smidgen before any dose/);
+});
+
+test('no alert says that nothing was logged just after a dose given in a deferral', () => {
+  const givenAnyway = { ...entryBaseAt(at('Tue 17:00')), kind: 'extra_dose' };
+  const chart = remindedAt('19:00', { entries: [deferredAt(at('Mon 18:00')), givenAnyway] });
+
+  expect(timetable([chart], at('Tue 17:01'))).not.toContain('Tue 23:00 missed');
 });
 
 test('a missed-dose alert gives the first name and warns against bedtime and doubling', () => {

@@ -2,6 +2,7 @@ import { byTime, firstName, type Chart, type Day } from '../model';
 import { dayOf, daysFromTo, inZoneOf, shiftDay, timeOnDay } from '../time';
 import { currentPlan } from './current-plan';
 import { isMissedAt, missedEntryFor, reminderDeadline } from './deadlines';
+import { recentExtraDose } from './extra-dose';
 import { doseGate } from './gate';
 import {
   deferralEndWords,
@@ -15,7 +16,7 @@ import { activeDeferral, deferralEnd } from './waits';
 /** A fourth day with no dose is always a hold, so nothing later could fall due. */
 const DAYS_BOOKED_AHEAD = 4;
 /** iOS keeps 64. */
-export const MAX_PENDING_NOTIFICATIONS = 60;
+const MAX_PENDING_NOTIFICATIONS = 60;
 const NIGHT = { fromHour: 21, untilHour: 7 };
 
 export interface PlannedNotification extends NotificationWords {
@@ -47,9 +48,9 @@ function missedAlert(chart: Chart, day: Day, now: Date): Booking[] {
   const at = reminderDeadline(chart, day, now);
   if (!at || at <= now || !isMissedAt(chart, day, at)) return [];
 
-  // After a dose just past midnight, an alert for the day before could prompt a second one.
+  // After a dose just past midnight, or one given in a deferral, an alert could prompt another.
   const gate = doseGate(chart, at);
-  if (gate.kind === 'already_taken' || gate.kind === 'too_soon') return [];
+  if (gate.kind === 'already_taken' || recentExtraDose(chart, at)?.day === day) return [];
   return [{ kind: 'missed', at, ...missedWords(firstName(chart.patient.name), gate) }];
 }
 

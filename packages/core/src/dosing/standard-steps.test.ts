@@ -11,7 +11,9 @@ import {
 } from '@smidgen/dev/samples';
 import { expect, test } from 'vitest';
 import { currentPlan } from './current-plan';
+import { editDose } from './editing';
 import { recordStepDown, recordUpDose, upDoseStatus } from './standard-steps';
+import { tooSoonUntil } from './waits';
 
 const now = at('Thu 11:00');
 const fourteenDaysIn = (facts = {}) =>
@@ -63,6 +65,27 @@ test('an up-dose adds no dose to a day that has one', () => {
   const dosed = fourteenDaysIn({ entries: [takenAt(at('Thu 08:00'))] });
 
   expect(dosesOf(saved(dosed, upDose(dosed)))).toMatchObject([{ takenMg: 20 }]);
+});
+
+test('an up-dose after a dose at home starts the 12 hours again', () => {
+  const dosed = fourteenDaysIn({ entries: [takenAt(at('Thu 08:00'))] });
+
+  expect(tooSoonUntil(saved(dosed, upDose(dosed)), now)).toEqual(at('Thu 22:00'));
+});
+
+test('an up-dose whose time is corrected is not too soon after itself', () => {
+  const chart = saved(fourteenDaysIn(), upDose(fourteenDaysIn()));
+  const input = { entryId: dosesOf(chart)[0].id, takenMg: 40, givenAt: at('Thu 09:30'), note: '' };
+
+  const edited = saved(chart, editDose(chart, input, momentAt(now)));
+
+  expect(dosesOf(edited)[0].flags).toEqual(['up_dose']);
+});
+
+test('an up-dose cannot be dated before the 14 days were up', () => {
+  const input = { toStepId: 'standard-5', givenAt: at('Wed 15:00'), note: '' };
+
+  expect(recordUpDose(fourteenDaysIn(), input, momentAt(now))).toMatchObject({ field: 'givenAt' });
 });
 
 test.each([

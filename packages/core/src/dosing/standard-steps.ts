@@ -7,7 +7,7 @@ import { doseOn, entriesInForce, newEntryBase } from './log';
 import { refuseBlocked, saveDose } from './log-dose';
 
 export type UpDoseStatus =
-  | { kind: 'ready'; next: NumberedStep }
+  | { kind: 'ready'; from: Day; next: NumberedStep }
   | { kind: 'waiting'; from: Day; afterReaction: boolean }
   | { kind: 'blocked'; block: DoseBlock }
   | { kind: 'top_step' };
@@ -30,7 +30,7 @@ export function upDoseStatus(chart: Chart, plan: Plan, now: Date): UpDoseStatus 
   const block = restriction(chart, now);
   if (block && block.kind !== 'too_soon') return { kind: 'blocked', block };
 
-  return { kind: 'ready', next };
+  return { kind: 'ready', from, next };
 }
 
 export function lowerSteps(plan: Plan): NumberedStep[] {
@@ -78,13 +78,16 @@ export function recordUpDose(
   if (status.kind === 'blocked') return refuseBlocked(status.block.kind);
   if (status.kind !== 'ready' || status.next.id !== toStepId) return refuse(STEP_CHANGED);
 
-  const badTime = timeRefusal(givenAt, moment.now, moment.now);
+  const badTime = timeRefusal(givenAt, moment.now);
   if (badTime) return badTime;
 
-  const move = moveStep(chart, plan, { to: status.next, at: givenAt, note }, moment);
-  if (doseOn(chart.entries, dayOf(inZoneOf(givenAt, moment.now)))) {
-    return { ok: true, changes: move };
+  const day = dayOf(inZoneOf(givenAt, moment.now));
+  if (day < status.from) {
+    return refuse(`That is before the ${plan.step.minDays} days on this step were up.`, 'givenAt');
   }
+
+  const move = moveStep(chart, plan, { to: status.next, at: givenAt, note }, moment);
+  if (doseOn(chart.entries, day)) return { ok: true, changes: move };
 
   const { doseMg } = status.next;
   const dose = saveDose(

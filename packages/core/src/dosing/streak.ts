@@ -21,8 +21,12 @@ export function streak(chart: Chart, now: Date): number {
     return statuses.includes('missed') || statuses.includes('none');
   }
 
-  const firstBreak = latestFirst.findIndex((day, index) =>
-    isBrokenBetween(day, latestFirst[index - 1] ?? tomorrow),
-  );
-  return firstBreak === -1 ? latestFirst.length : firstBreak;
+  let count = 0;
+  let nextDosedDay = tomorrow;
+  for (const day of latestFirst) {
+    if (isBrokenBetween(day, nextDosedDay)) break;
+    count += 1;
+    nextDosedDay = day;
+  }
+  return count;
 }

@@ -1,7 +1,7 @@
 import { addHours } from 'date-fns/addHours';
 import type { Chart, Deferral, Entry } from '../model';
 import { inZoneOf } from '../time';
-import { entriesInForce } from './log';
+import { doseOn, entriesInForce } from './log';
 
 export const MIN_HOURS_BETWEEN_DOSES = 12;
 
@@ -18,13 +18,28 @@ export function activeDeferral(chart: Chart, now: Date): Deferral | null {
   return running.at(-1) ?? null;
 }
 
-export function wasEaten(entry: Entry): boolean {
-  return entry.kind === 'dose' || entry.kind === 'extra_dose';
+/** An up-dose on a day already dosed at home has no dose entry, only its change of step. */
+function isUpDoseOnTopOfAnother(entry: Entry, entries: Entry[]): boolean {
+  if (entry.kind !== 'step_change' || entry.author !== 'family') return false;
+  if (entry.to.plannedMg < entry.from.plannedMg) return false;
+  const dose = doseOn(entries, entry.day);
+  return dose !== undefined && !dose.flags.includes('up_dose');
+}
+
+/** An entry for each time that the patient ate the allergen, oldest first. */
+export function allergenEaten(chart: Chart, now: Date): Entry[] {
+  const entries = entriesInForce(chart.entries, now);
+  return entries.filter(
+    (entry) =>
+      entry.kind === 'dose' ||
+      entry.kind === 'extra_dose' ||
+      isUpDoseOnTopOfAnother(entry, entries),
+  );
 }
 
 /** When enough time will have passed since the last dose. Null once it has. */
 export function tooSoonUntil(chart: Chart, now: Date): Date | null {
-  const last = entriesInForce(chart.entries, now).findLast(wasEaten);
+  const last = allergenEaten(chart, now).at(-1);
   if (!last) return null;
   const until = addHours(last.deviceTime, MIN_HOURS_BETWEEN_DOSES);
   return until > now ? inZoneOf(until, now) : null;

@@ -47,3 +47,9 @@ test('deleting a clinic patient’s entry says that the clinic still sees it', (
     'Riverside Allergy will still see it',
   );
 });
+
+test('deleting an up-dose says that the step stays', () => {
+  expect(removalOf(takenAt(at('07T10:00'), { flags: ['up_dose'] }))).toContain(
+    'does not undo the change of step',
+  );
+});

@@ -23,6 +23,9 @@ export function describeRemoval(item: LogItem, chart: Chart, now: Date): string 
 const ONLY_A_MISTAKE = 'Delete it only if it was recorded by mistake.';
 
 function effectOfRemoval({ entry, sharesDayWithDose }: LogItem, now: Date): string {
+  if (entry.kind === 'dose' && entry.flags.includes('up_dose')) {
+    return 'Deleting an up-dose does not undo the change of step. If that was a mistake too, record a step down on the Plan tab.';
+  }
   if (entry.kind === 'dose') {
     return sharesDayWithDose
       ? 'The other dose of that day stays. Delete this one only if it was not given.'

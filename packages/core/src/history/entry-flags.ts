@@ -12,6 +12,7 @@ const DOSE_FLAG_WORDS: Record<DoseFlag, EntryFlag> = {
   unchecked: { label: 'No safety check', tone: 'tint' },
   up_dose: { label: 'Up-dose in the clinic', tone: 'tint' },
   above_advised: { label: 'More than advised', tone: 'warning' },
+  told_to_defer: { label: 'The check said to defer', tone: 'warning' },
   during_pause: { label: 'Given during a pause', tone: 'warning' },
   during_hold: { label: 'Given during a hold', tone: 'warning' },
   too_soon: { label: 'Too soon after a dose', tone: 'warning' },

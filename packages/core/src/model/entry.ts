@@ -46,6 +46,7 @@ const DOSE_FLAGS = [
   'unchecked',
   'up_dose',
   'above_advised',
+  'told_to_defer',
   'during_pause',
   'during_hold',
   'too_soon',
@@ -88,7 +89,7 @@ export type ReactionOutcome = (typeof REACTION_OUTCOMES)[number];
 
 export const actionDoneSchema = z.object({
   actionId: idSchema,
-  /** The words that were on screen, with the medicine and its dose filled in. */
+  /** A medicine or the call in the past tense, as "Gave epinephrine 0.15 mg". Else the plan's words. */
   text: requiredText(LIMITS.noteCharacters, 'Say what was done.'),
   medicationKind: z.enum(MEDICATION_KINDS).nullable(),
   doneAt: instantSchema,

@@ -25,14 +25,7 @@ export const stepSchema = z.object({
 });
 export type Step = z.infer<typeof stepSchema>;
 
-export const TRIGGERS = [
-  'illness',
-  'vaccination',
-  'dental',
-  'exercise',
-  'asthma',
-  'other',
-] as const;
+const TRIGGERS = ['illness', 'vaccination', 'dental', 'exercise', 'asthma', 'other'] as const;
 export type Trigger = (typeof TRIGGERS)[number];
 
 const ruleBase = z.object({

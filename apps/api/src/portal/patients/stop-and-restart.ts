@@ -31,7 +31,7 @@ export function releaseHold({ chart, now }: CurrentChart, seen: HoldRelease): Se
   if (!hold) throw new ApiError(409, 'not_on_hold', 'Dosing is no longer on hold.');
 
   const holdKeys = hold.keys.filter((key) => seen.holdKeys.includes(key));
-  const isTheHoldSeen = hold.cause === 'no_dose' ? seen.holdKeys.length === 0 : holdKeys.length > 0;
+  const isTheHoldSeen = hold.keys.length === 0 ? seen.holdKeys.length === 0 : holdKeys.length > 0;
   if (!isTheHoldSeen) {
     const message = 'The hold has changed since you opened this page. Read the log again first.';
     throw new ApiError(409, 'hold_changed', message);

@@ -1,11 +1,11 @@
-import { BLOCK_TITLES, type DoseBlock } from '@smidgen/core';
+import { BLOCK_TITLES, dayOf, doseOn, shiftDay, type DoseBlock } from '@smidgen/core';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button, DisclaimerLine, Group, Row, Screen, useGoBack } from '../../components';
 import { useFormats } from '../../services/use-formats';
 import { useNow } from '../../services/use-now';
 import { useChart } from '../../store';
-import { BLOCK_LOOKS, blockMessage } from './block-words';
+import { BLOCK_LOOKS, EXTRA_DOSE_OFFERS, blockMessage } from './block-words';
 import { WaysOn } from './BlockBanner';
 import { Verdict } from './Verdict';
 
@@ -33,7 +33,8 @@ export function BlockedScreen({ block }: { block: DoseBlock }): ReactElement {
 /** Ways to make the log match what really happened. */
 function Corrections({ block }: { block: DoseBlock }): ReactElement | null {
   const router = useRouter();
-  const { patient } = useChart();
+  const { patient, entries } = useChart();
+  const yesterday = shiftDay(dayOf(useNow()), -1);
 
   function row(title: string, subtitle: string, page: string): ReactElement {
     return (
@@ -51,14 +52,21 @@ function Corrections({ block }: { block: DoseBlock }): ReactElement | null {
       return (
         <Group label="Not what happened?">
           {row('See today’s entry', 'Edit it, or delete it', `entries/${block.dose.id}`)}
-          {row('An extra dose was given', 'Record it, and see what to do', 'extra-dose')}
+          {row(EXTRA_DOSE_OFFERS.second_dose, 'Record it, and see what to do', 'extra-dose')}
+          {!doseOn(entries, yesterday) &&
+            row(
+              'Record a dose already given',
+              'For yesterday',
+              `log-dose?given=1&day=${yesterday}`,
+            )}
         </Group>
       );
     case 'deferred':
       return (
         <Group label="Not what happened?">
           {row('See the deferral', 'Delete it if it was a mistake', `entries/${block.deferral.id}`)}
-          {row('A dose was given anyway', 'Record it, and see what to do', 'extra-dose')}
+          {row(EXTRA_DOSE_OFFERS.during_deferral, 'Record it, and see what to do', 'extra-dose')}
+          {row('Record a dose already given', 'From before the deferral', 'log-dose?given=1')}
         </Group>
       );
     case 'paused':

@@ -1,8 +1,8 @@
 import { currentPlan } from '@smidgen/core';
 import type { ReactElement } from 'react';
 import { Button } from '../../components';
+import { useCall } from '../../hooks/use-call';
 import { useChart } from '../../store';
-import { useCall } from '../reaction/use-call';
 
 /** Draws nothing in standard mode, where the app knows no allergist. */
 export function CallClinicButton({ variant }: { variant?: 'card' }): ReactElement | null {

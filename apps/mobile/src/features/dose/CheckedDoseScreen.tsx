@@ -1,20 +1,21 @@
-import { doseGate, logDose, stepCopy } from '@smidgen/core';
+import { checkedDoseAdvice, doseGate, logDose, stepCopy } from '@smidgen/core';
 import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components';
+import { useSaveOnce } from '../../hooks/use-save-once';
 import { useNow } from '../../services/use-now';
 import { BeforeYouGive } from './BeforeYouGive';
 import { BlockedScreen } from './BlockedScreen';
-import { DoseForm } from './DoseForm';
 import { GoAheadBanner } from './GoAheadBanner';
+import { NewDoseForm } from './NewDoseForm';
 import { SafetyCheckFlow, type GoAhead } from './SafetyCheckFlow';
-import { useSaveOnce } from './use-save-once';
 
 /** The gate, then the safety check, then the form. If either lapses, the form gives way to it. */
 export function CheckedDoseScreen(): ReactElement {
   const router = useRouter();
   const { chart, save } = useSaveOnce();
-  const gate = doseGate(chart, useNow());
+  const now = useNow();
+  const gate = doseGate(chart, now);
   // Kept here, so that it outlives the form if the check has to be taken again.
   const [note, setNote] = useState('');
 
@@ -24,12 +25,12 @@ export function CheckedDoseScreen(): ReactElement {
   function form({ check, result, changeAnswers }: GoAhead): ReactElement {
     const advisedMg = result.kind === 'reduce' ? result.doseMg : plan.step.doseMg;
     return (
-      <DoseForm
+      <NewDoseForm
         title="Log dose"
         step={stepCopy(plan.step)}
         measure={result.kind === 'proceed' ? plan.step.measure : undefined}
         initial={{ takenMg: advisedMg, givenAt: null, note }}
-        advisedMgAt={() => advisedMg}
+        advisedMgAt={(givenAt) => checkedDoseAdvice(chart, plan, { givenAt, check }, now).advisedMg}
         onNoteChange={setNote}
         onSave={(input) =>
           save((fresh, moment) => logDose(fresh, { ...input, check }, moment), 'Dose logged')

@@ -1,16 +1,25 @@
-import { firstName, ruleLabel, type Plan, type SafetyResult } from '@smidgen/core';
+import {
+  doseGate,
+  firstName,
+  ruleLabel,
+  type Chart,
+  type Plan,
+  type SafetyResult,
+} from '@smidgen/core';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button, DisclaimerLine, ErrorNotice, Group, Row } from '../../components';
+import { useSaveAndLeave } from '../../hooks/use-save-and-leave';
 import { useFormats } from '../../services/use-formats';
 import { useNow } from '../../services/use-now';
-import { useChart, type Outcome } from '../../store';
+import type { Outcome } from '../../store';
+import { BlockBanner } from './BlockBanner';
 import { CheckFrame } from './CheckFrame';
 import { TRIGGER_ICONS, outcomeWords } from './rule-words';
-import { useSaveAndLeave } from './use-save-and-leave';
 import { Verdict } from './Verdict';
 
 interface DeferResultProps {
+  chart: Chart;
   plan: Plan;
   result: Extract<SafetyResult, { kind: 'defer' }>;
   onRecord: () => Promise<Outcome>;
@@ -18,13 +27,17 @@ interface DeferResultProps {
 }
 
 export function DeferResult({
+  chart,
   plan,
   result,
   onRecord,
   onChangeAnswers,
 }: DeferResultProps): ReactElement {
-  const name = firstName(useChart().patient.name);
-  const until = useFormats().when(result.until, useNow());
+  const now = useNow();
+  const name = firstName(chart.patient.name);
+  const until = useFormats().when(result.until, now);
+  const gate = doseGate(chart, now);
+  const isOutlasted = doseGate(chart, result.until).kind !== 'open';
   const { saveAndLeave, error } = useSaveAndLeave(useForm(), []);
 
   const footer = (
@@ -57,10 +70,11 @@ export function DeferResult({
       <Group>
         <Row
           icon="alarm-outline"
-          title={`No dose until ${until}`}
+          title={`No dose until ${until}${isOutlasted ? ' at the earliest' : ''}`}
           subtitle="We’ll ask these questions again first."
         />
       </Group>
+      {isOutlasted && gate.kind !== 'open' && <BlockBanner block={gate} />}
       <DisclaimerLine />
     </CheckFrame>
   );

@@ -12,19 +12,21 @@ import {
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Button, ConfirmSheet, ErrorNotice, FormTextField, Screen } from '../../components';
+import { useSaveAndLeave } from '../../hooks/use-save-and-leave';
 import { useServices } from '../../services/context';
 import { useFormats } from '../../services/use-formats';
 import { useChart, type Outcome } from '../../store';
 import { GivenAtField } from './GivenAtField';
-import { useSaveAndLeave } from './use-save-and-leave';
 
-interface DoseFormProps {
+export interface DoseFormProps {
   title: string;
   step: StepCopy;
   /** A `givenAt` of null is now. */
   initial: { takenMg: number; givenAt: Date | null; note: string };
   /** More than this needs a confirmation. */
   advisedMgAt: (givenAt: Date) => number;
+  /** An amount left as advised changes with the advice when another time is picked. */
+  amountFollowsTime?: boolean;
   /** The household measure. It shows only while the amount is the step's full one. */
   measure?: string;
   /** When the entry was made, if this is an edit. */
@@ -44,10 +46,11 @@ export function DoseForm(props: DoseFormProps): ReactElement {
   const formats = useFormats();
   const [unit] = useState(unitFor(initial.takenMg));
   const schema = doseFormSchema(unit, formats.decimalMark);
+  const asTyped = (mg: number): string => formats.number(fromMg(mg, unit));
   const form = useForm({
     resolver: zodResolver(schema),
     defaultValues: {
-      amount: formats.number(fromMg(initial.takenMg, unit)),
+      amount: asTyped(initial.takenMg),
       givenAt: initial.givenAt,
       note: initial.note,
     },
@@ -58,6 +61,10 @@ export function DoseForm(props: DoseFormProps): ReactElement {
   const [amount, note] = useWatch({ control: form.control, name: ['amount', 'note'] });
   const typedMg = schema.safeParse({ amount, givenAt: null, note: '' }).data?.amount;
   useEffect(() => onNoteChange?.(note), [note, onNoteChange]);
+
+  function followTime(picked: Date, earlier: Date): void {
+    if (typedMg === advisedMgAt(earlier)) form.setValue('amount', asTyped(advisedMgAt(picked)));
+  }
 
   async function submit(values: DoseFormResult): Promise<void> {
     const givenAt = values.givenAt ?? clock.now();
@@ -99,7 +106,12 @@ export function DoseForm(props: DoseFormProps): ReactElement {
         returnKeyType="done"
         selectTextOnFocus
       />
-      <GivenAtField control={form.control} name="givenAt" enteredAt={props.enteredAt} />
+      <GivenAtField
+        control={form.control}
+        name="givenAt"
+        enteredAt={props.enteredAt}
+        onPick={props.amountFollowsTime ? followTime : undefined}
+      />
       {props.aboveNote}
       <FormTextField
         control={form.control}

@@ -1,32 +1,33 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { doseGate, noteSchema, recordExtraDose } from '@smidgen/core';
+import { extraDoseCircumstance, noteSchema, recordExtraDose } from '@smidgen/core';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { Button, ErrorNotice, FormTextField, Screen } from '../../components';
+import { useSaveAndLeave } from '../../hooks/use-save-and-leave';
+import { useSaveOnce } from '../../hooks/use-save-once';
 import { useNow } from '../../services/use-now';
 import type { Decide } from '../../store';
 import { ExtraDoseAdvice } from './ExtraDoseAdvice';
 import { GivenAtField } from './GivenAtField';
-import { useSaveAndLeave } from './use-save-and-leave';
-import { useSaveOnce } from './use-save-once';
 
 const formSchema = z.object({ givenAt: z.date().nullable(), note: noteSchema });
+type FormValues = z.infer<typeof formSchema>;
 
 /** For a second dose in a day, or one given during a deferral. */
-export function ExtraDoseScreen(): ReactElement {
+export function ExtraDoseScreen({ initial }: { initial?: FormValues }): ReactElement {
   const { chart, save } = useSaveOnce();
-  const wasDeferred = doseGate(chart, useNow()).kind === 'deferred';
+  const now = useNow();
+  const circumstance = extraDoseCircumstance(chart, initial?.givenAt ?? now, now);
   const form = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: { givenAt: null, note: '' },
+    defaultValues: initial ?? { givenAt: null, note: '' },
   });
   const { saveAndLeave, error, leaveSheet } = useSaveAndLeave(form, ['givenAt']);
 
-  function submit({ givenAt, note }: z.infer<typeof formSchema>): Promise<void> {
-    const circumstance = wasDeferred ? 'during_deferral' : 'second_dose';
+  function submit({ givenAt, note }: FormValues): Promise<void> {
     const decide: Decide = (fresh, moment) =>
-      recordExtraDose(fresh, { circumstance, note, givenAt: givenAt ?? moment.now }, moment);
+      recordExtraDose(fresh, { note, givenAt: givenAt ?? moment.now }, moment);
     return saveAndLeave(() => save(decide, 'Added to the log and flagged'));
   }
 
@@ -39,7 +40,7 @@ export function ExtraDoseScreen(): ReactElement {
 
   return (
     <Screen
-      title={wasDeferred ? 'Dose given anyway' : 'Extra dose'}
+      title={circumstance === 'during_deferral' ? 'Dose given anyway' : 'Extra dose'}
       subtitle={chart.patient.name}
       footer={footer}
     >

@@ -19,6 +19,7 @@ interface GivenAtFieldProps<Typed extends FieldValues, Parsed> {
   name: FieldPathByValue<Typed, Date | null>;
   /** When the entry was made, if not now. */
   enteredAt?: Date;
+  onPick?: (picked: Date, earlier: Date) => void;
 }
 
 /** The time of a dose, within the past 24 hours. Until one is picked it reads as now. */
@@ -26,12 +27,18 @@ export function GivenAtField<Typed extends FieldValues, Parsed>({
   control,
   name,
   enteredAt,
+  onPick,
 }: GivenAtFieldProps<Typed, Parsed>): ReactElement {
   const now = useNow();
   const formats = useFormats();
   const { field, fieldState } = useController({ control, name });
   const time: Date = field.value ?? now;
   const dayMaySurprise = dayOf(time) !== dayOf(now) || time.getHours() < MORNING_HOUR;
+
+  function pick(picked: Date): void {
+    field.onChange(picked);
+    onPick?.(picked, time);
+  }
 
   return (
     <DateTimeField
@@ -40,7 +47,7 @@ export function GivenAtField<Typed extends FieldValues, Parsed>({
       value={time}
       minimumDate={subHours(enteredAt ?? now, BACKDATE_HOURS)}
       maximumDate={now}
-      onChange={field.onChange}
+      onChange={pick}
       hint={
         dayMaySurprise && !enteredAt
           ? `This counts for ${formats.weekday(dayOf(time))}.`

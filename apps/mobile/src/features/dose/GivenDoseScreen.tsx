@@ -1,14 +1,22 @@
-import { currentPlan, likelyDoseTime, recordGivenDose, stepAt, type Day } from '@smidgen/core';
+import {
+  currentPlan,
+  givenDoseAdvice,
+  likelyDoseTime,
+  recordGivenDose,
+  type Day,
+} from '@smidgen/core';
 import type { ReactElement } from 'react';
 import { Banner } from '../../components';
+import { useSaveOnce } from '../../hooks/use-save-once';
 import { useNow } from '../../services/use-now';
+import { usePatientLocal } from '../../store';
 import { BlockedScreen } from './BlockedScreen';
-import { DoseForm } from './DoseForm';
-import { useSaveOnce } from './use-save-once';
+import { NewDoseForm } from './NewDoseForm';
 
 /** For a dose that was given before the app was opened. `day` presets the time within that day. */
 export function GivenDoseScreen({ day }: { day: Day | undefined }): ReactElement {
   const { chart, save } = useSaveOnce();
+  const { safetyCheck: check } = usePatientLocal(chart.patient.id);
   const now = useNow();
   const plan = currentPlan(chart);
 
@@ -16,16 +24,20 @@ export function GivenDoseScreen({ day }: { day: Day | undefined }): ReactElement
   if (!plan) return <BlockedScreen block={{ kind: 'no_plan' }} />;
 
   const givenAt = day ? likelyDoseTime(chart, day, now) : null;
-  const step = stepAt(chart, plan, givenAt ?? now, now);
+  const advice = givenDoseAdvice(chart, plan, { givenAt: givenAt ?? now, check }, now);
 
   return (
-    <DoseForm
+    <NewDoseForm
       title="Dose already given"
-      step={step}
-      initial={{ takenMg: step.plannedMg, givenAt, note: '' }}
-      advisedMgAt={(time) => stepAt(chart, plan, time, now).plannedMg}
+      step={advice.step}
+      initial={{ takenMg: advice.advisedMg, givenAt, note: '' }}
+      advisedMgAt={(time) => givenDoseAdvice(chart, plan, { givenAt: time, check }, now).advisedMg}
+      amountFollowsTime
       onSave={(input) =>
-        save((fresh, moment) => recordGivenDose(fresh, input, moment), 'Dose recorded')
+        save(
+          (fresh, moment) => recordGivenDose(fresh, { ...input, check }, moment),
+          'Dose recorded',
+        )
       }
       header={
         <Banner message="For a dose given in the past 24 hours. The log will show that it was recorded without the safety check." />

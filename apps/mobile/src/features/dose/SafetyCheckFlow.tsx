@@ -1,4 +1,5 @@
 import {
+  dayOf,
   planKey,
   recordDeferral,
   resultInForce,
@@ -9,13 +10,13 @@ import {
   type SafetyResult,
 } from '@smidgen/core';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import type { SaveOnce } from '../../hooks/use-save-once';
 import { useNow } from '../../services/use-now';
 import { useActions, usePatientLocal } from '../../store';
 import { CheckFrame } from './CheckFrame';
 import { DeferResult } from './DeferResult';
 import { PlanChangeNotice } from './PlanChangeNotice';
 import { Questions } from './Questions';
-import type { SaveOnce } from './use-save-once';
 
 /** A safety check that lets the dose go ahead, in full or reduced. */
 export interface GoAhead {
@@ -62,8 +63,14 @@ export function SafetyCheckFlow(props: SafetyCheckFlowProps): ReactElement {
   const result = resultInForce(check, chart, now);
   if (!check || !result || isChangingAnswers) {
     const answers = check && result ? answersOf(check, plan) : new Map();
+    // The key drops answers that were given yesterday, or to another plan.
     return (
-      <Questions key={planKey(plan)} plan={plan} initialAnswers={answers} onComplete={complete}>
+      <Questions
+        key={dayOf(now) + planKey(plan)}
+        plan={plan}
+        initialAnswers={answers}
+        onComplete={complete}
+      >
         {props.belowQuestions}
       </Questions>
     );
@@ -74,6 +81,7 @@ export function SafetyCheckFlow(props: SafetyCheckFlowProps): ReactElement {
 
   return (
     <DeferResult
+      chart={chart}
       plan={plan}
       result={result}
       onRecord={() =>

@@ -2,6 +2,7 @@ import {
   MIN_HOURS_BETWEEN_DOSES,
   ruleLabel,
   type DoseBlock,
+  type ExtraDoseCircumstance,
   type Formats,
   type Hold,
 } from '@smidgen/core';
@@ -24,11 +25,18 @@ export const BLOCK_LOOKS: Record<DoseBlock['kind'], BlockLook> = {
   too_soon: { tone: 'caution', icon: 'time' },
 };
 
+export const EXTRA_DOSE_OFFERS: Record<ExtraDoseCircumstance, string> = {
+  second_dose: 'An extra dose was given',
+  during_deferral: 'A dose was given anyway',
+};
+
 function holdReason({ cause, since }: Hold, formats: Formats): string {
   const day = formats.longDate(since);
   switch (cause) {
     case 'no_dose':
       return `No dose was logged from ${day} on. After a break, the usual dose may be too much.`;
+    case 'dosed_after_break':
+      return `The dose on ${day} followed a break, when the usual dose may be too much.`;
     case 'epinephrine':
       return `Epinephrine was used on ${day}.`;
     case 'unlinked_while_paused':

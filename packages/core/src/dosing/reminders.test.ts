@@ -1,0 +1,48 @@
+import { aChart, aReminder, at, momentAt, saved } from '@smidgen/dev/samples';
+import { expect, test } from 'vitest';
+import { instantOf } from '../time';
+import { enabledReminders, removeReminder, saveReminder } from './reminders';
+
+const moment = momentAt(at('Thu 15:00'));
+const evening = aReminder('19:00');
+const chart = aChart({ reminders: [evening] });
+const twelve = Array.from({ length: 12 }, (_, index) => aReminder(`${10 + index}:00`));
+
+test('a moved reminder takes the place of the old one, and is active from now', () => {
+  const decision = saveReminder(chart, { ...evening, timeOfDay: '08:00' }, moment);
+
+  expect(saved(chart, decision).reminders).toMatchObject([
+    { id: evening.id, timeOfDay: '08:00', activeFrom: instantOf(moment.now) },
+  ]);
+});
+
+test('a second reminder at the same time is refused', () => {
+  const decision = saveReminder(chart, { timeOfDay: '19:00', enabled: true }, moment);
+
+  expect(decision).toMatchObject({ ok: false, field: 'timeOfDay' });
+});
+
+test('a thirteenth reminder is refused', () => {
+  const input = { timeOfDay: '08:00', enabled: true };
+
+  expect(saveReminder(aChart({ reminders: twelve }), input, moment).message).toContain('most 12');
+});
+
+test('one of twelve reminders can still be switched off', () => {
+  const input = { ...twelve[0], enabled: false };
+
+  expect(saveReminder(aChart({ reminders: twelve }), input, moment).ok).toBe(true);
+});
+
+test('a deleted reminder leaves the chart', () => {
+  expect(saved(chart, removeReminder(chart, evening.id, moment)).reminders).toEqual([]);
+});
+
+test('the enabled reminders come earliest first', () => {
+  const reminders = [evening, aReminder('12:00', { enabled: false }), aReminder('08:00')];
+
+  expect(enabledReminders(aChart({ reminders }))).toMatchObject([
+    { timeOfDay: '08:00' },
+    { timeOfDay: '19:00' },
+  ]);
+});
