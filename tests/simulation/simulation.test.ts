@@ -1,0 +1,61 @@
+import { describe, expect, test } from 'vitest';
+import { replyOf } from './harness/api';
+import { failureOf, storyOf } from './harness/report';
+import { runSchedule, type Sabotage } from './harness/schedule';
+
+const QUICK_SEEDS = Array.from({ length: 20 }, (_, index) => index + 1);
+
+test.each(QUICK_SEEDS)('nothing is lost and both phones agree, with seed %i', async (seed) => {
+  const result = await runSchedule(seed);
+
+  expect(result.problems, failureOf(result)).toEqual([]);
+});
+
+test('a seed tells the same story each time', async () => {
+  const first = await runSchedule(1);
+  const second = await runSchedule(1);
+
+  expect(storyOf(second)).toBe(storyOf(first));
+});
+
+describe('with sync broken on purpose', () => {
+  /** As if the phone stored the cursor first and the page second. */
+  const cursorAheadOfPage: Sabotage = (fetch) => {
+    let cursor: string | undefined;
+    return async (address, init) => {
+      const url = new URL(address);
+      if (init.method !== 'GET' || url.pathname !== '/sync') return fetch(address, init);
+
+      if (cursor) url.searchParams.set('since', cursor);
+      const reply = await fetch(url.href, init);
+      if (reply.ok) cursor = (await reply.json()).cursor;
+      return reply;
+    };
+  };
+
+  /** As if the phone took a push for stored once it had tried to send it. */
+  const acknowledgedUnheard: Sabotage = (fetch) => async (address, init) => {
+    if (init.method !== 'POST' || !address.endsWith('/sync')) return fetch(address, init);
+
+    const stored = { outcome: 'stored', serverTime: '2027-01-01T00:00:00.000Z' };
+    const results = JSON.parse(init.body).records.map(() => stored);
+    const reply = await fetch(address, init).catch(() => null);
+    return reply?.ok ? reply : replyOf(200, JSON.stringify({ results }));
+  };
+
+  async function quickRunReports(problem: RegExp, sabotage: Sabotage) {
+    for (const seed of QUICK_SEEDS) {
+      const { problems } = await runSchedule(seed, sabotage);
+      if (problems.some((text) => problem.test(text))) return true;
+    }
+    return false;
+  }
+
+  test('a cursor ahead of its page is caught, as an entry that a phone lacks', async () => {
+    expect(await quickRunReports(/^phone . lacks entry/, cursorAheadOfPage)).toBe(true);
+  });
+
+  test('a false acknowledgement is caught, as an entry that the server lacks', async () => {
+    expect(await quickRunReports(/^the server lacks entry/, acknowledgedUnheard)).toBe(true);
+  });
+});
