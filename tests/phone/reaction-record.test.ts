@@ -36,6 +36,18 @@ async function reactionsOnServer(app) {
 }
 
 describe('ending the guide', () => {
+  test('when symptoms are back, the steps say what was given before', async () => {
+    const app = await openGuide();
+    await app.press('Throat tightness');
+    await app.press('Done: Use epinephrine');
+    await endAndSave(app);
+
+    await app.press('Symptoms are back');
+    await app.press('Severe or not sure');
+
+    expect(screen.getByText('Gave epinephrine 0.15 mg, 6:30 PM')).toBeVisible();
+  });
+
   test('acceptance check 9: a finished reaction is in History, with its timeline', async () => {
     const app = await openGuide();
     await app.press('Throat tightness');

@@ -1,4 +1,4 @@
-import { aChart, entryBaseAt, takenAt } from '@smidgen/dev/samples';
+import { aChart, entryBaseAt, reactionAt, takenAt } from '@smidgen/dev/samples';
 import { expect, test } from 'vitest';
 import { createFormats } from '../time';
 import { crewSummary } from './crew-summary';
@@ -26,5 +26,22 @@ test('the crew hears of an extra dose given after the day’s dose', () => {
 
   expect(linesFor(aChart({ entries: [takenAt(at('08:00')), extra] }))).toContain(
     'An extra dose, 7:10 PM',
+  );
+});
+
+test('the crew hears of an up-dose given after the day’s dose', () => {
+  const dose = takenAt(at('08:00'));
+  const steps = { from: dose.step, to: { ...dose.step, plannedMg: 40 } };
+  const upDose = { ...entryBaseAt(at('16:00')), kind: 'step_change', ...steps };
+
+  expect(linesFor(aChart({ entries: [dose, upDose] }))).toContain('An up-dose of 40 mg, 4:00 PM');
+});
+
+test('when symptoms are back, the crew hears of the epinephrine that was given before', () => {
+  const doneAt = at('18:42').toISOString();
+  const actionsDone = [{ text: 'Gave epinephrine', medicationKind: 'epinephrine', doneAt }];
+
+  expect(linesFor(aChart({ entries: [reactionAt(at('18:40'), { actionsDone })] }))).toContain(
+    'Gave epinephrine, 6:42 PM',
   );
 });

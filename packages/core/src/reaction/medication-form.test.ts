@@ -33,6 +33,10 @@ test.each(['15', '3', '1.5'])('an injector of %s mg is taken for a slip', (dose)
   expect(parse({ dose }).error.issues[0].message).toMatch(/more than the largest device/);
 });
 
+test('a slip in an epinephrine dose is refused also where the route was left wrong', () => {
+  expect(faultyFields({ dose: '15', route: 'oral' })).toEqual(['dose']);
+});
+
 test.each(['mL', 'drop'])('a liquid measured by the %s needs its strength', (unit) => {
   expect(faultyFields({ ...SYRUP, unit, strength: ' ' })).toEqual(['strength']);
 });

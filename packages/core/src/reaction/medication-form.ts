@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { formatAmount, formatNumber, parseAmount, toMg, type DecimalMark } from '../amounts';
-import { EPINEPHRINE_DEVICES } from '../clinical';
+import { EPINEPHRINE_DEVICES, type EpinephrineDevice } from '../clinical';
 import { medicationSchema, type MedicationUnit } from '../model';
 import type { MedicationDetails } from './own-medications';
 
@@ -46,12 +46,15 @@ function doseProblem(typed: MedicationFormValues, decimalMark: DecimalMark): str
   const dose = parseAmount(typed.dose, { unit, decimalMark });
   if (!dose.ok) return dose.message;
 
-  const devices = EPINEPHRINE_DEVICES.filter((device) => device.route === route);
-  if (kind !== 'epinephrine' || devices.length === 0) return null;
-  if (unit !== 'mg' && unit !== 'mcg') return null;
+  if (kind !== 'epinephrine' || (unit !== 'mg' && unit !== 'mcg')) return null;
 
   // A lost decimal mark would otherwise stand in large type on the emergency screen.
-  const largestMg = Math.max(...devices.map(({ doseMg }) => doseMg));
+  const largestMg = largestDeviceMg(route === 'nasal' ? 'nasal' : 'injection');
   if (toMg(dose.value, unit) <= largestMg) return null;
   return `That is more than the largest device holds (${formatAmount(largestMg, decimalMark)}). Check the label.`;
+}
+
+function largestDeviceMg(route: EpinephrineDevice['route']): number {
+  const devices = EPINEPHRINE_DEVICES.filter((device) => device.route === route);
+  return Math.max(...devices.map(({ doseMg }) => doseMg));
 }

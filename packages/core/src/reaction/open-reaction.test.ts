@@ -11,6 +11,7 @@ import {
   tierOf,
   toggleSymptom,
   undoStep,
+  wasLeftOpen,
 } from './open-reaction';
 
 const at = (time) => new Date(`2027-01-07T${time}`);
@@ -69,4 +70,13 @@ test('a medicine that a tier gives twice is ticked one dose at a time', () => {
   const given = markStepDone(started, first, at('19:21'));
 
   expect(doneFor(given, repeat, [first, repeat])).toBeUndefined();
+});
+
+test.each([
+  ['01:29', false],
+  ['01:30', true],
+])('with its last step done at 19:30, a reaction counts as left open at %s: %s', (time, isLeft) => {
+  const treated = markStepDone(started, epinephrine, at('19:30'));
+
+  expect(wasLeftOpen(treated, new Date(`2027-01-08T${time}`))).toBe(isLeft);
 });

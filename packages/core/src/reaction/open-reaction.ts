@@ -98,13 +98,13 @@ export function doneFor(
   step: GuideStep,
   steps: GuideStep[],
 ): ActionDone | undefined {
-  const fromLowerTier = (done: ActionDone): boolean =>
-    steps.every(({ id }) => id !== done.actionId);
-  const isRepeat = steps.find(({ logText }) => logText === step.logText) !== step;
-  return open.actionsDone.find((done) => {
-    if (done.actionId === step.id) return true;
-    return !isRepeat && done.text === step.logText && fromLowerTier(done);
-  });
+  const own = open.actionsDone.find(({ actionId }) => actionId === step.id);
+  const repeatsAnEarlierStep = steps.find(({ logText }) => logText === step.logText) !== step;
+  if (own || repeatsAnEarlierStep) return own;
+
+  const stepIds = steps.map(({ id }) => id);
+  const fromLowerTiers = open.actionsDone.filter(({ actionId }) => !stepIds.includes(actionId));
+  return fromLowerTiers.find(({ text }) => text === step.logText);
 }
 
 export function undoStep(open: OpenReaction, actionId: string): OpenReaction {

@@ -1,4 +1,10 @@
-import { canDiscard, wasLeftOpen, type OpenReaction } from '@smidgen/core';
+import {
+  RECENT_MEDICINE_HOURS,
+  canDiscard,
+  recentMedicineLines,
+  wasLeftOpen,
+  type OpenReaction,
+} from '@smidgen/core';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Banner, Button, ErrorNotice, useToast } from '../../components';
@@ -29,9 +35,17 @@ export function PatientGuideScreen(): ReactElement {
     else toast(saved.message, 'problem');
   }
 
+  const givenEarlier = recentMedicineLines(chart.entries, formats, now);
   const notice = (
     <>
       <ErrorNotice message={unsaved ? NOT_SAVED : null} />
+      {open?.tierReached && givenEarlier.length > 0 && (
+        <Banner
+          icon="time-outline"
+          title={`Earlier, in the past ${RECENT_MEDICINE_HOURS} hours`}
+          message={givenEarlier.join('\n')}
+        />
+      )}
       {open && wasLeftOpen(open, now) && (
         <Banner tone="caution" title={`This reaction began ${formats.ago(open.startedAt, now)}`}>
           <Button

@@ -32,7 +32,7 @@ export interface GuideInput {
   onChange: (open: OpenReaction | null) => void;
 }
 
-export interface ShownStep extends GuideStep {
+interface ShownStep extends GuideStep {
   done: ActionDone | undefined;
 }
 
