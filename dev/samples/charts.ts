@@ -62,6 +62,7 @@ export function aChart({ addedAt, ...facts }: ChartFacts = {}): Chart {
   return {
     unlockedSince: LONG_AGO,
     reactionOpen: false,
+    logUnreadable: false,
     ...facts,
     patient,
     standardPlan: standardPlan && own(standardPlan),

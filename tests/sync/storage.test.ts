@@ -4,6 +4,7 @@ import {
   aChart,
   aStandardPlan,
   dailyDoses,
+  reactionAt,
   sampleId,
   takenAt,
 } from '@smidgen/dev/samples';
@@ -142,6 +143,34 @@ describe.each([
 
     expect(phone.log).toEqual(entries);
     expect(phone.state.sync.damage).toBe('refetched');
+  });
+});
+
+describe('the gate, with a page that can’t be read', () => {
+  async function phoneWithout(page) {
+    const entries = [...dailyDoses(60, YESTERDAY), reactionAt(YESTERDAY)];
+    const { phone } = await aFamily({ charts: [aChart({ entries })] });
+    phone.storage.failReads = new RegExp(`${page}$`);
+    await phone.restart();
+    return phone;
+  }
+
+  test.each([
+    ['standing/2027', 'log_unreadable'],
+    ['log/2027-01', 'log_unreadable'],
+    ['log/2026-11', 'open'],
+  ])('without %s is %s', async (page, kind) => {
+    const phone = await phoneWithout(page);
+
+    expect(doseGate(phone.chart, NOW).kind).toBe(kind);
+  });
+
+  test('opens once the page is fetched again', async () => {
+    const phone = await phoneWithout('standing/2027');
+
+    await phone.sync();
+
+    expect(doseGate(phone.chart, NOW).kind).toBe('open');
   });
 });
 

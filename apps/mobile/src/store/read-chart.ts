@@ -17,12 +17,14 @@ interface ChartConditions {
   today: Day;
   unlockedSince: Instant | null;
   openReaction: OpenReaction | null;
+  /** The unreadable keys whose records the server has since sent again. */
+  restoredKeys: string[];
 }
 
 /** Reads all that the rules need today and no more. Null if the file lacks the patient. */
 export async function readChart(
   file: PatientFile,
-  { today, unlockedSince, openReaction }: ChartConditions,
+  { today, unlockedSince, openReaction, restoredKeys }: ChartConditions,
 ): Promise<Chart | null> {
   const pages = await file.read([PLAN_PAGE, MEDICATIONS_PAGE]);
   const records = pages.flatMap((page) => [...page.values()]).map(({ record }) => record);
@@ -41,7 +43,17 @@ export async function readChart(
     entries,
     unlockedSince,
     reactionOpen: isReactionOpen(openReaction, entries),
+    logUnreadable: pagesThatCanBlock(file, today)
+      .flatMap((name) => file.unreadableKeys(name))
+      .some((key) => !restoredKeys.includes(key)),
   };
+}
+
+/** Where a hold, a pause, a running deferral or today's dose could be. */
+function pagesThatCanBlock(file: PatientFile, today: Day): string[] {
+  const firstRecentPage = LOG_PAGES + shiftDay(today, -RECENT_DAYS).slice(0, 7);
+  const recentPages = file.pageNames(LOG_PAGES).filter((name) => name >= firstRecentPage);
+  return [...file.pageNames(STANDING_PAGES), ...recentPages];
 }
 
 /** Goes back month by month to a dose from before the recent days, however long ago that was. */

@@ -60,11 +60,12 @@ export class Session {
     const today = dayOf(now);
     const { unlockedSince } = accessAt(subscription, now);
     const openReaction = this.context.state.getState().locals[patientId]?.openReaction ?? null;
-    const inputs = [file.saveCount, today, unlockedSince, openReaction?.id];
+    const restoredKeys = progress.completedAt ? progress.refetchedKeys : [];
+    const inputs = [file.saveCount, today, unlockedSince, openReaction?.id, ...restoredKeys];
     const last = this.charts.get(file);
     if (last && shallow(last.inputs, inputs)) return last.chart;
 
-    const chart = await readChart(file, { today, unlockedSince, openReaction });
+    const chart = await readChart(file, { today, unlockedSince, openReaction, restoredKeys });
     this.charts.set(file, { inputs, chart });
     return chart;
   }

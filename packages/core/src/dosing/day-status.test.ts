@@ -56,6 +56,12 @@ test('a day is not Missed once the phone learns that the clinic had paused it', 
   expect(dayStatuses(chart, at('Wed 09:00'))('2027-01-05')).toBe('held');
 });
 
+test('today is not Due while part of the log can’t be read', () => {
+  const chart = aChart({ entries: weekToMonday, logUnreadable: true });
+
+  expect(todayStatus(chart, at('Tue 09:00'))).toBe('held');
+});
+
 test('a day before the patient was added has no status', () => {
   expect(dayStatuses(aChart({ addedAt: at('Tue 09:00') }), at('Tue 10:00'))(MONDAY)).toBe('none');
 });

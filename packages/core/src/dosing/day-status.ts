@@ -12,7 +12,7 @@ export type DayStatus = 'taken' | 'reduced' | 'deferred' | 'missed' | 'held' | '
 
 /** A patient who must not dose never reads Due. */
 function restrictedStatus(chart: Chart, now: Date): 'held' | 'deferred' | null {
-  if (chart.reactionOpen || !currentPlan(chart)) return 'held';
+  if (chart.reactionOpen || chart.logUnreadable || !currentPlan(chart)) return 'held';
   const kind = restriction(chart, now)?.kind;
   if (kind === undefined || kind === 'too_soon') return null;
   return kind === 'deferred' ? 'deferred' : 'held';

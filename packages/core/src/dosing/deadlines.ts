@@ -56,6 +56,7 @@ function hadNoPlanAt(chart: Chart, time: Date): boolean {
 
 /** Whether the day, as the log stands, has no answer and no excuse at its deadline. */
 export function isMissedAt(chart: Chart, day: Day, deadline: Date): boolean {
+  if (chart.logUnreadable) return false;
   if (chart.unlockedSince === null || instantOf(deadline) <= chart.unlockedSince) return false;
 
   if (hasEntryOn(chart, day, ['dose', 'deferral']) || hadNoPlanAt(chart, deadline)) return false;

@@ -64,6 +64,9 @@ export function judgeDoseTime(
   }
 
   const spacing: DoseFlag[] = isNearAnotherDose(chart, givenAt, now) ? ['too_soon'] : [];
+  // Doses that can't be read would pass for a break.
+  if (chart.logUnreadable) return { ok: true, flags: spacing };
+
   switch (restrictionAt(chart, givenAt, now)?.kind) {
     case 'paused':
       return { ok: true, flags: ['during_pause', ...spacing] };

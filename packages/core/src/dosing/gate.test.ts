@@ -20,6 +20,7 @@ const BLOCKS_IN_ORDER = [
   ['locked', { unlockedSince: null }],
   ['already_taken', { entries: [takenAt(at('Tue 00:10'))] }],
   ['reaction_open', { reactionOpen: true }],
+  ['log_unreadable', { logUnreadable: true }],
   ['no_plan', { clinicPlan: endedLink }],
   ['paused', { entries: [pausedAt(at('Tue 07:00'))] }],
   ['on_hold', { entries: [reactionAt(at('Mon 23:30'), { tier: 'moderate' })] }],

@@ -18,6 +18,7 @@ export type DoseBlock =
   | { kind: 'locked' }
   | { kind: 'already_taken'; dose: Dose }
   | { kind: 'reaction_open' }
+  | { kind: 'log_unreadable' }
   | { kind: 'no_plan' }
   | Restriction;
 
@@ -29,6 +30,7 @@ export const BLOCK_TITLES: Record<DoseBlock['kind'], string> = {
   locked: 'Logging needs a subscription',
   already_taken: 'Today’s dose is already logged',
   reaction_open: 'A reaction is still open',
+  log_unreadable: 'Part of the log can’t be read',
   no_plan: 'Choose a plan before the next dose',
   paused: 'Your clinic has paused dosing',
   on_hold: CONTACT_ALLERGIST,
@@ -62,6 +64,7 @@ export function doseGate(chart: Chart, now: Date): DoseGate {
   if (dose) return { kind: 'already_taken', dose };
 
   if (chart.reactionOpen) return { kind: 'reaction_open' };
+  if (chart.logUnreadable) return { kind: 'log_unreadable' };
 
   const plan = currentPlan(chart);
   if (!plan) return { kind: 'no_plan' };

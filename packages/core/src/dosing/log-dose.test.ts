@@ -1,5 +1,6 @@
 import {
   ILLNESS_HALVES,
+  LONG_AGO,
   aChart,
   aClinicPlan,
   aProtocol,
@@ -162,6 +163,12 @@ describe('a dose already given', () => {
     const acknowledgement = { ...entryBaseAt(at('Thu 07:59')), kind: 'acknowledgement' };
 
     expect(recordLastNight(aChart({ entries: [...twoMissed, acknowledgement] })).ok).toBe(true);
+  });
+
+  test('is not flagged for a break where the earlier doses can’t be read', () => {
+    const chart = aChart({ addedAt: new Date(LONG_AGO), logUnreadable: true });
+
+    expect(entryOf(recordLastNight(chart)).flags).toEqual(['unchecked']);
   });
 
   test('copies the step that applied at its time', () => {

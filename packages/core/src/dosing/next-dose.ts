@@ -16,7 +16,7 @@ export type NextDose =
 
 export function nextDose(chart: Chart, now: Date): NextDose {
   const block = restriction(chart, now);
-  if (chart.reactionOpen || !currentPlan(chart)) return { kind: 'on_hold' };
+  if (chart.reactionOpen || chart.logUnreadable || !currentPlan(chart)) return { kind: 'on_hold' };
   if (block && block.kind !== 'deferred' && block.kind !== 'too_soon') return { kind: 'on_hold' };
 
   const today = dayOf(now);

@@ -70,6 +70,7 @@ test.each([
   ['a hold', { entries: [reactionAt(at('Mon 08:00'), { tier: 'moderate' })] }],
   ['a pause', { entries: [pausedAt(at('Mon 08:00'))] }],
   ['a lock', { unlockedSince: null }],
+  ['a log that can’t be read', { logUnreadable: true }],
 ])('nothing is booked in %s', (_, facts) => {
   expect(timetable([remindedAt('19:00', facts)], at('Mon 09:00'))).toEqual([]);
 });

@@ -27,6 +27,7 @@ export function upDoseStatus(chart: Chart, plan: Plan, now: Date): UpDoseStatus 
 
   if (chart.unlockedSince === null) return { kind: 'blocked', block: { kind: 'locked' } };
   if (chart.reactionOpen) return { kind: 'blocked', block: { kind: 'reaction_open' } };
+  if (chart.logUnreadable) return { kind: 'blocked', block: { kind: 'log_unreadable' } };
   const block = restriction(chart, now);
   if (block && block.kind !== 'too_soon') return { kind: 'blocked', block };
 

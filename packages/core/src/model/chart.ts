@@ -22,6 +22,8 @@ export interface Chart {
   unlockedSince: Instant | null;
   /** The Reaction Guide was started on this phone and not ended. */
   reactionOpen: boolean;
+  /** Storage failed on entries that the rules need, and they have not been fetched again yet. */
+  logUnreadable: boolean;
 }
 
 /** Longer than the longest deferral. */

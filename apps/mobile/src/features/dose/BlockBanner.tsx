@@ -7,6 +7,7 @@ import {
 import type { ReactElement } from 'react';
 import { Banner, Button, useToast } from '../../components';
 import { useOpenPage } from '../../hooks/use-open-page';
+import { useSyncOnPull } from '../../hooks/use-sync-on-pull';
 import { useFormats } from '../../services/use-formats';
 import { useNow } from '../../services/use-now';
 import { useActions, useChart } from '../../store';
@@ -30,6 +31,7 @@ export function WaysOn({ block }: { block: DoseBlock }): ReactElement | null {
   const now = useNow();
   const { record } = useActions();
   const open = useOpenPage();
+  const sync = useSyncOnPull();
   const toast = useToast();
 
   async function acknowledge(): Promise<void> {
@@ -46,6 +48,8 @@ export function WaysOn({ block }: { block: DoseBlock }): ReactElement | null {
           onPress={() => open('reaction')}
         />
       );
+    case 'log_unreadable':
+      return <Button label="Fetch it again" variant="card" onPress={sync} />;
     case 'no_plan':
       return <Button label="Choose a plan" onPress={() => open('choose-plan')} />;
     case 'paused':

@@ -69,6 +69,7 @@ function Corrections({ block }: { block: DoseBlock }): ReactElement | null {
           {row('Record a dose already given', 'From before the deferral', 'log-dose?given=1')}
         </Group>
       );
+    case 'log_unreadable':
     case 'paused':
     case 'on_hold':
     case 'too_soon':

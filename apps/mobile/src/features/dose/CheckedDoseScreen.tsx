@@ -1,4 +1,4 @@
-import { checkedDoseAdvice, doseGate, logDose, stepCopy } from '@smidgen/core';
+import { checkedDoseAdvice, doseGate, firstName, logDose, stepCopy } from '@smidgen/core';
 import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components';
@@ -21,6 +21,7 @@ export function CheckedDoseScreen(): ReactElement {
 
   if (gate.kind !== 'open') return <BlockedScreen block={gate} />;
   const { plan } = gate;
+  const savedMessage = `${firstName(chart.patient.name)}’s dose is logged`;
 
   function form({ check, result, changeAnswers }: GoAhead): ReactElement {
     const advisedMg = result.kind === 'reduce' ? result.doseMg : plan.step.doseMg;
@@ -33,7 +34,7 @@ export function CheckedDoseScreen(): ReactElement {
         advisedMgAt={(givenAt) => checkedDoseAdvice(chart, plan, { givenAt, check }, now).advisedMg}
         onNoteChange={setNote}
         onSave={(input) =>
-          save((fresh, moment) => logDose(fresh, { ...input, check }, moment), 'Dose logged')
+          save((fresh, moment) => logDose(fresh, { ...input, check }, moment), savedMessage)
         }
         header={<GoAheadBanner plan={plan} result={result} />}
         aboveNote={<BeforeYouGive plan={plan} />}

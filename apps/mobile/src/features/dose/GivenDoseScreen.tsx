@@ -1,5 +1,6 @@
 import {
   currentPlan,
+  firstName,
   givenDoseAdvice,
   likelyDoseTime,
   recordGivenDose,
@@ -36,7 +37,7 @@ export function GivenDoseScreen({ day }: { day: Day | undefined }): ReactElement
       onSave={(input) =>
         save(
           (fresh, moment) => recordGivenDose(fresh, { ...input, check }, moment),
-          'Dose recorded',
+          `${firstName(chart.patient.name)}’s dose is recorded`,
         )
       }
       header={

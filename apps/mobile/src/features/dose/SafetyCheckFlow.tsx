@@ -1,5 +1,6 @@
 import {
   dayOf,
+  firstName,
   planKey,
   recordDeferral,
   resultInForce,
@@ -79,14 +80,13 @@ export function SafetyCheckFlow(props: SafetyCheckFlowProps): ReactElement {
   const changeAnswers = (): void => setChangingAnswers(true);
   if (result.kind !== 'defer') return props.children({ check, result, changeAnswers });
 
+  const savedMessage = `${firstName(chart.patient.name)}’s deferral is recorded`;
   return (
     <DeferResult
       chart={chart}
       plan={plan}
       result={result}
-      onRecord={() =>
-        save((fresh, moment) => recordDeferral(fresh, check, moment), 'Deferral recorded')
-      }
+      onRecord={() => save((fresh, moment) => recordDeferral(fresh, check, moment), savedMessage)}
       onChangeAnswers={changeAnswers}
     />
   );

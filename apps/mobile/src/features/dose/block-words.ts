@@ -17,6 +17,7 @@ export const BLOCK_LOOKS: Record<DoseBlock['kind'], BlockLook> = {
   locked: { tone: 'caution', icon: 'lock-closed' },
   already_taken: { tone: 'caution', icon: 'hand-left' },
   reaction_open: { tone: 'danger', icon: 'medkit' },
+  log_unreadable: { tone: 'warning', icon: 'cloud-download' },
   no_plan: { tone: 'caution', icon: 'clipboard' },
   paused: { tone: 'warning', icon: 'hand-left' },
   on_hold: { tone: 'danger', icon: 'alert-circle' },
@@ -58,6 +59,8 @@ export function blockMessage(block: DoseBlock, formats: Formats, now: Date): str
     }
     case 'reaction_open':
       return 'End it in the Reaction Guide before the next dose, or discard it if you were only looking.';
+    case 'log_unreadable':
+      return 'A hold, a deferral or today’s dose could be in that part. Connect to fetch it again before the next dose.';
     case 'no_plan':
       return 'No clinic is linked now, so there is no dose to show. History and the Reaction Guide are still here.';
     case 'paused': {

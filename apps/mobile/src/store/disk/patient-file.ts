@@ -56,6 +56,11 @@ export class PatientFile {
     return this.names.filter((name) => this.unreadPages.has(name));
   }
 
+  /** The storage keys of this page that failed to read. */
+  unreadableKeys(pageName: string): string[] {
+    return this.disk.unreadableKeys(this.pagesPrefix + pageName);
+  }
+
   get isFullyRead(): boolean {
     return this.unreadPages.size === 0;
   }
