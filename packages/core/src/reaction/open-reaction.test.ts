@@ -40,13 +40,21 @@ test('Done tapped twice keeps the first time', () => {
 });
 
 test('the second dose falls due five minutes after the first', () => {
-  expect(secondDoseDueAt(markStepDone(started, epinephrine, at('19:21')))).toEqual(at('19:26'));
+  const once = markStepDone(started, epinephrine, at('19:21'));
+
+  expect(secondDoseDueAt(once, at('19:22'))).toEqual(at('19:26'));
+});
+
+test('a reaction left open overnight does not urge a second dose in the morning', () => {
+  const once = markStepDone(started, epinephrine, at('19:21'));
+
+  expect(secondDoseDueAt(once, new Date('2027-01-08T08:00'))).toBeNull();
 });
 
 test('no third dose falls due', () => {
   const once = markStepDone(started, epinephrine, at('19:21'));
 
-  expect(secondDoseDueAt(markStepDone(once, secondDose, at('19:26')))).toBeNull();
+  expect(secondDoseDueAt(markStepDone(once, secondDose, at('19:26')), at('19:40'))).toBeNull();
 });
 
 test('a reaction can be discarded only while no step is done', () => {

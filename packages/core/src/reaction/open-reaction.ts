@@ -115,8 +115,12 @@ export function canDiscard(open: OpenReaction): boolean {
   return open.actionsDone.length === 0;
 }
 
-/** When the wait for a second dose of epinephrine ends. Null unless exactly one was given. */
-export function secondDoseDueAt(open: OpenReaction): Date | null {
+/**
+ * When the wait for a second dose of epinephrine ends. Null unless exactly one was given, and in
+ * a reaction that was left open long ago.
+ */
+export function secondDoseDueAt(open: OpenReaction, now: Date): Date | null {
+  if (wasLeftOpen(open, now)) return null;
   const [first, second] = open.actionsDone.filter((done) => done.medicationKind === 'epinephrine');
   return first && !second ? addMinutes(first.doneAt, SECOND_DOSE_MINUTES) : null;
 }

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Banner, Button, Group } from '../../components';
 import { useCall } from '../../hooks/use-call';
 import { useEmergencyNumber } from '../../hooks/use-emergency-number';
+import { useNow } from '../../services/use-now';
 import { CrewSummary } from './CrewSummary';
 import { EpinephrineCard } from './EpinephrineCard';
 import { SecondDoseTimer } from './SecondDoseTimer';
@@ -18,6 +19,7 @@ interface TierStepsProps {
 
 export function TierSteps({ guide, open, notices }: TierStepsProps): ReactElement {
   const { steps, markDone, undo } = guide;
+  const now = useNow();
   const call = useCall();
   const emergencyNumber = useEmergencyNumber();
 
@@ -25,7 +27,7 @@ export function TierSteps({ guide, open, notices }: TierStepsProps): ReactElemen
   const isEmergency = steps.some(({ role }) => role === 'epinephrine' || role === 'emergency_call');
   const firstDose = steps[0]?.role === 'epinephrine' && !steps[0].done ? steps[0] : undefined;
   const secondDose = steps.find(({ role }) => role === 'second_epinephrine');
-  const dueAt = firstDose ? null : secondDoseDueAt(open);
+  const dueAt = firstDose ? null : secondDoseDueAt(open, now);
   const listed = steps.filter((step) => step !== firstDose);
 
   return (
