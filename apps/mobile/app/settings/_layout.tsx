@@ -1,1 +1,1 @@
-export { SettingsLayout as default } from '../../src/features/settings/SettingsLayout';
+export { PlainStack as default } from '../../src/shell/PlainStack';

@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
-export function SettingsLayout(): ReactElement {
+export function PlainStack(): ReactElement {
   return <Stack screenOptions={{ headerShown: false }} />;
 }
