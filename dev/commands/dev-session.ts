@@ -19,7 +19,7 @@ export async function runDevSession(
 ): Promise<void> {
   try {
     for (const port of ports) await checkPortIsFree(port);
-    const catcher = await startMailCatcher({ onMail: printMail });
+    const catcher = await startMailCatcher(printMail);
     const mailer = createSmtpMailer(catcher.url, 'Smidgen <hello@smidgen.example>');
     // On every address, so that a phone on the same network reaches it.
     printSummary(await startServers({ port: DEV_PORTS.api, host: '0.0.0.0', mailer }));

@@ -15,17 +15,8 @@ export interface MailCatcher {
   close(): Promise<void>;
 }
 
-interface MailCatcherOptions {
-  /** A free one by default. */
-  port?: number;
-  onMail?: (mail: CaughtMail) => void;
-}
-
 /** An SMTP server on loopback that delivers nothing. */
-export async function startMailCatcher({
-  port = 0,
-  onMail,
-}: MailCatcherOptions = {}): Promise<MailCatcher> {
+export async function startMailCatcher(onMail?: (mail: Mail) => void): Promise<MailCatcher> {
   const caught: CaughtMail[] = [];
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
@@ -41,7 +32,7 @@ export async function startMailCatcher({
     },
   });
 
-  const server = smtp.listen(port, '127.0.0.1');
+  const server = smtp.listen(0, '127.0.0.1');
   await once(server, 'listening');
   return {
     url: `smtp://127.0.0.1:${portOf(server)}`,
