@@ -18,7 +18,9 @@ export interface Studio {
   schemes: readonly ('light' | 'dark')[];
 }
 
-const SAFE_AREA = { top: 47, bottom: 34 };
+// Tall phones have a notch and a home bar, and short ones only a status bar.
+const TALL_PHONE_HEIGHT = 780;
+const SAFE_AREAS = { tall: { top: 47, bottom: 34 }, short: { top: 20, bottom: 0 } };
 const STEP_TIMEOUT_MS = 15_000;
 const ANIMATION_MS = 400;
 
@@ -61,7 +63,8 @@ async function openPhone(services: TestServices, apiUrl: string, studio: Studio)
   context.setDefaultTimeout(STEP_TIMEOUT_MS);
   const page = await context.newPage();
   const devTools = await context.newCDPSession(page);
-  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA });
+  const insets = studio.viewport.height >= TALL_PHONE_HEIGHT ? SAFE_AREAS.tall : SAFE_AREAS.short;
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
   return page;
 }
 

@@ -10,6 +10,7 @@ import {
   takenAt,
 } from '@smidgen/dev/samples';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { openApp } from './harness';
 
 const today = (hour) => new Date(2027, 0, 7, hour);
@@ -21,6 +22,14 @@ test('acceptance check 11: two patients on one account are both listed', async (
 
   expect(card('Maya')).toHaveAccessibleName(/Taken$/);
   expect(card('Theo')).toHaveAccessibleName(/Due$/);
+});
+
+test('a pull to refresh that cannot reach the server says so', async () => {
+  await openApp({ charts: siblings, online: false });
+
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+  expect(await screen.findByText("Can't reach the server, try again")).toBeVisible();
 });
 
 test.each([

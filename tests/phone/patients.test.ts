@@ -71,11 +71,10 @@ describe('adding a patient', () => {
 
     await app.press('Save patient');
 
-    expect(screen.getAllByRole('alert').map(({ props }) => props.children)).toEqual([
-      'Enter a name.',
-      'Choose the date of birth.',
-      'Choose one of these.',
-    ]);
+    const [name, birthDate, mode] = screen.getAllByRole('alert');
+    expect(name).toHaveTextContent('Enter a name.');
+    expect(birthDate).toHaveTextContent('Choose the date of birth.');
+    expect(mode).toHaveTextContent('Choose one of these.');
   });
 
   test('a weight in pounds gets a message, and the form keeps what was typed', async () => {

@@ -71,7 +71,6 @@ describe('the Reminders screen', () => {
   test('a reminder added offline is booked with its missed-dose alert', async () => {
     const app = await openApp({ charts: [aChart()], path: REMINDERS, online: false });
 
-    await app.press('Add a reminder');
     await app.pickDate('Time', today('19:15'));
     await app.press('Save reminder');
 
@@ -82,7 +81,6 @@ describe('the Reminders screen', () => {
   test('a saved reminder is confirmed on screen and by touch', async () => {
     const app = await openApp({ charts: [aChart()], path: REMINDERS });
 
-    await app.press('Add a reminder');
     await app.press('Save reminder');
 
     expect(screen.getByText('Reminder saved')).toBeVisible();
@@ -114,7 +112,7 @@ describe('the Reminders screen', () => {
     await app.press('Edit the 7:00 PM reminder');
     await app.press('Delete reminder');
 
-    expect(screen.getByText('No reminders yet')).toBeVisible();
+    expect(screen.getByText('When is the daily dose?')).toBeVisible();
     expect(app.services.notifier.pending()).toEqual([]);
   });
 
@@ -146,7 +144,6 @@ describe('the Reminders screen', () => {
 
   test('a reminder that could not be stored keeps its time for another try', async () => {
     const app = await openApp({ charts: [aChart()], path: REMINDERS });
-    await app.press('Add a reminder');
     await app.pickDate('Time', today('19:15'));
     app.services.storage.failWrites = /./;
     await app.press('Save reminder');
@@ -177,7 +174,6 @@ describe('missed doses', () => {
     const app = await openApp({ charts: [aChart()] });
     await app.press('Maya');
     await app.press('Reminders');
-    await app.press('Add a reminder');
     await app.pickDate('Time', today('19:00'));
     await app.press('Save reminder');
     await app.back();

@@ -117,10 +117,15 @@ describe('deleting the account', () => {
     return app;
   }
 
-  test('returns to Welcome, with no patient or notification left on the phone', async () => {
+  test('returns to Welcome', async () => {
     const app = await deleteAccount();
 
     expect(app.pathname()).toBe('/welcome');
+  });
+
+  test('leaves no patient or notification on the phone', async () => {
+    const app = await deleteAccount();
+
     expect([...app.services.storage.values.keys()]).toEqual(['smidgen/preferences']);
     expect(app.services.notifier.pending()).toEqual([]);
   });

@@ -1,5 +1,13 @@
 import { readdirSync } from 'node:fs';
-import { MAYA_ID, aChart, aReminder, takenAt } from '@smidgen/dev/samples';
+import {
+  MAYA_ID,
+  aChart,
+  aClinicPlan,
+  aReminder,
+  pausedAt,
+  reactionAt,
+  takenAt,
+} from '@smidgen/dev/samples';
 import { DEFAULT_NOW as NOW } from '@smidgen/dev/situation/situation';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { addDays, addHours, subDays } from 'date-fns';
@@ -23,7 +31,7 @@ describe('the lock', () => {
     expect(await screen.findByText('What do you see?')).toBeVisible();
   });
 
-  test('it stops reminders, and says not to stop treatment', async () => {
+  test('it stops reminders', async () => {
     const app = await openApp({ charts, path: MAYA });
     expect(app.services.notifier.pending()).not.toEqual([]);
 
@@ -32,7 +40,50 @@ describe('the lock', () => {
 
     expect(app.services.notifier.pending()).toEqual([]);
     expect(screen.getByText('Reminders have stopped')).toBeVisible();
+  });
+
+  test('it says not to stop treatment', async () => {
+    await openApp({ charts, subscription: 'past_due', path: MAYA });
+
     expect(screen.getByText(/Don’t stop treatment/)).toBeVisible();
+  });
+
+  test.each([
+    ['a hold', reactionAt(subDays(NOW, 1), { tier: 'severe' }), /Contact your allergist before/],
+    ['a clinic’s pause', pausedAt(subDays(NOW, 1)), /Your clinic has paused dosing/],
+  ])('%s shows through it, in place of the advice to go on', async (_, entry, title) => {
+    const maya = aChart({ clinicPlan: aClinicPlan(), entries: [lastDose, entry] });
+
+    await openApp({ charts: [maya], subscription: 'past_due', path: MAYA });
+
+    expect(screen.getByText(title)).toBeVisible();
+    expect(screen.queryByText(/Don’t stop treatment/)).not.toBeOnTheScreen();
+  });
+
+  test('days that could not be logged read Locked, and not On hold', async () => {
+    await openApp({ charts, subscription: 'past_due', now: addDays(NOW, 5) });
+
+    expect(screen.getByRole('button', { name: /^Maya, .*, Locked$/ })).toBeVisible();
+  });
+
+  test('a patient can still be deleted', async () => {
+    const app = await openApp({ charts, subscription: 'past_due', path: MAYA });
+
+    await app.press('Delete patient');
+    await app.type('Type “Maya” to confirm', 'Maya');
+    await app.press('Delete for good');
+
+    expect(screen.getByText('Add your first patient')).toBeVisible();
+  });
+
+  test('a clinic can still be unlinked', async () => {
+    const maya = aChart({ clinicPlan: aClinicPlan() });
+    const app = await openApp({ charts: [maya], subscription: 'past_due', path: MAYA });
+
+    await app.press('Unlink from the clinic');
+    await app.press('Unlink');
+
+    expect(await app.serverEntries()).toMatchObject([{ kind: 'unlink' }]);
   });
 
   test('the locked view leads to History', async () => {
@@ -144,14 +195,24 @@ describe('the Subscription screen', () => {
     expect(screen.getByText(/Renews on .*, at \$4.99 a month/)).toBeVisible();
   });
 
-  test('cancelling says first that it locks logging at once, and then does', async () => {
+  async function askToCancel() {
     const app = await openApp({ path });
-
     await app.press('Manage subscription');
     await app.press('Cancel subscription');
+    return app;
+  }
+
+  test('cancelling says first that it locks logging at once', async () => {
+    await askToCancel();
+
     expect(screen.getByText(/Logging locks at once/)).toBeVisible();
+  });
+
+  test('a confirmed cancellation locks logging', async () => {
+    const app = await askToCancel();
 
     await app.press('Cancel and lock logging');
+
     expect(screen.getByText('Logging and reminders are off')).toBeVisible();
   });
 

@@ -52,6 +52,7 @@ const GIVE_EPINEPHRINE = ['Throat tightness', 'Done: Use epinephrine'];
 
 export const scenes: Scene[] = [
   { name: 'guide-symptoms', ...at('reaction') },
+  { name: 'guide-symptoms-milder', ...at('reaction'), steps: tapping('Milder symptoms') },
   { name: 'guide-symptoms-picked', ...at('reaction'), steps: tapping('Itchy mouth') },
   {
     name: 'guide-mild',

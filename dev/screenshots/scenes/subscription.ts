@@ -1,6 +1,6 @@
 import { addDays, addHours, subDays } from 'date-fns';
 import { setSubscription } from '../../local-api/seed';
-import { MAYA_ID, aChart, dailyDoses } from '../../samples';
+import { MAYA_ID, aChart, aClinicPlan, dailyDoses, pausedAt } from '../../samples';
 import { DEFAULT_NOW } from '../../situation/situation';
 import type { Scene } from '../scene';
 
@@ -30,6 +30,12 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'lock-patient', path: mayaHome, charts, subscription: 'cancelled' },
+  {
+    name: 'lock-patient-paused',
+    path: mayaHome,
+    charts: [aChart({ clinicPlan: aClinicPlan(), entries: [pausedAt(subDays(DEFAULT_NOW, 1))] })],
+    subscription: 'past_due',
+  },
   { name: 'lock-other-screen', path: '/add-patient', subscription: 'past_due' },
   {
     name: 'lock-trial-ending',

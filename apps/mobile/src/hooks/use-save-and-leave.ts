@@ -1,3 +1,4 @@
+import { useRouter, type Href } from 'expo-router';
 import { useRef, type ReactElement } from 'react';
 import {
   useFormState,
@@ -11,30 +12,38 @@ import type { Outcome } from '../store';
 interface SaveAndLeave {
   /** Leaves the screen once the save is done. A refusal keeps the form and shows in it. */
   saveAndLeave: (save: () => Promise<Outcome>) => Promise<void>;
+  /** The same, for a save that has already been made. */
+  finish: (outcome: Outcome) => void;
   /** A refusal that belongs to no field. */
   error: string | undefined;
   /** Asks before what was typed is lost. Render it anywhere in the screen. */
   leaveSheet: ReactElement;
 }
 
+/** A refusal can show beside any of `fields`. Without `next`, leaving goes back. */
 export function useSaveAndLeave<Typed extends FieldValues, Parsed>(
   form: UseFormReturn<Typed, unknown, Parsed>,
-  fields: FieldPath<Typed>[],
+  fields: FieldPath<Typed>[] = [],
+  next?: Href,
 ): SaveAndLeave {
   const { isDirty, errors } = useFormState({ control: form.control });
   const guard = useLeaveGuard(isDirty);
+  const router = useRouter();
   const goBack = useGoBack();
   // The button can still be tapped while the screen slides away.
   const isSaved = useRef(false);
 
-  async function saveAndLeave(save: () => Promise<Outcome>): Promise<void> {
-    if (isSaved.current) return;
-    const outcome = await save();
+  function finish(outcome: Outcome): void {
     if (!outcome.ok) return showRefusal(form, outcome, fields);
     isSaved.current = true;
     guard.release();
-    goBack();
+    if (next) router.replace(next);
+    else goBack();
   }
 
-  return { saveAndLeave, error: errors.root?.message, leaveSheet: guard.sheet };
+  async function saveAndLeave(save: () => Promise<Outcome>): Promise<void> {
+    if (!isSaved.current) finish(await save());
+  }
+
+  return { saveAndLeave, finish, error: errors.root?.message, leaveSheet: guard.sheet };
 }

@@ -4,3 +4,4 @@ export {
   knownSubscriptionSchema,
   type KnownSubscription,
 } from './known-subscription';
+export * from './while-locked';

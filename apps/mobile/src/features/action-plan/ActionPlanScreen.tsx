@@ -1,9 +1,10 @@
-import { TIERS_SEVERE_FIRST, actionPlanInForce, firstName, medicationsOf } from '@smidgen/core';
+import { TIERS_SEVERE_FIRST, actionPlanInForce, medicationsOf } from '@smidgen/core';
 import type { ActionPlanInForce } from '@smidgen/core';
 import type { ReactElement } from 'react';
 import { Button, DisclaimerLine, Group, Row, Screen } from '../../components';
 import { useOpenPage } from '../../hooks/use-open-page';
-import { useActions, useChart } from '../../store';
+import { useSyncOnPull } from '../../hooks/use-sync-on-pull';
+import { useChart } from '../../store';
 import { NoEpinephrineNotice } from '../medications/MedicationNotices';
 import { EmergencyNumberRow } from '../reaction/EmergencyNumberRow';
 import { TierCard } from './TierCard';
@@ -11,15 +12,15 @@ import { TierCard } from './TierCard';
 export function ActionPlanScreen(): ReactElement {
   const chart = useChart();
   const openPage = useOpenPage();
-  const { syncNow } = useActions();
+  const syncOnPull = useSyncOnPull();
   const inForce = actionPlanInForce(chart);
   const medications = medicationsOf(chart);
 
   return (
     <Screen
       title="Action plan"
-      subtitle={firstName(chart.patient.name)}
-      onRefresh={syncNow}
+      subtitle={chart.patient.name}
+      onRefresh={syncOnPull}
       footer={
         <Button
           label="Open the Reaction Guide"

@@ -1,9 +1,11 @@
 import { describeRemoval, removeEntry, type LogItem } from '@smidgen/core';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Button, ConfirmSheet, useGoBack } from '../../components';
+import { useConfirmation } from '../../hooks/use-confirmation';
 import { useSaveOnce } from '../../hooks/use-save-once';
 import { useNow } from '../../services/use-now';
+import type { Decide } from '../../store';
 
 interface DeleteButtonProps {
   item: LogItem;
@@ -14,22 +16,8 @@ export function DeleteButton({ item, style }: DeleteButtonProps): ReactElement {
   const now = useNow();
   const { chart, save } = useSaveOnce();
   const goBack = useGoBack();
-  const [asking, setAsking] = useState(false);
-  const [failure, setFailure] = useState<string | null>(null);
-
-  async function remove(): Promise<void> {
-    const outcome = await save(
-      (fresh, moment) => removeEntry(fresh, item.entry.id, moment),
-      'Entry deleted',
-    );
-    if (!outcome.ok) return setFailure(outcome.message);
-    goBack();
-  }
-
-  function close(): void {
-    setAsking(false);
-    setFailure(null);
-  }
+  const decide: Decide = (fresh, moment) => removeEntry(fresh, item.entry.id, moment);
+  const { ask, sheetProps } = useConfirmation(() => save(decide, 'Entry deleted'), goBack);
 
   return (
     <>
@@ -37,19 +25,16 @@ export function DeleteButton({ item, style }: DeleteButtonProps): ReactElement {
         label="Delete"
         icon="trash-outline"
         variant="dangerTint"
-        onPress={() => setAsking(true)}
+        onPress={ask}
         style={style}
       />
       <ConfirmSheet
-        visible={asking}
+        {...sheetProps}
         title="Delete this entry?"
         message={describeRemoval(item, chart, now)}
         confirmLabel="Delete entry"
         cancelLabel="Keep it"
         destructive
-        error={failure}
-        onConfirm={remove}
-        onClose={close}
       />
     </>
   );

@@ -75,6 +75,7 @@ function RangeButton({ range, selected, onPress }: RangeButtonProps): ReactEleme
           weight={selected ? 600 : 500}
           color={selected ? 'text' : 'quiet'}
           align="center"
+          maxFontSizeMultiplier={1.5}
         >
           {CHART_RANGE_LABELS[range]}
         </Text>

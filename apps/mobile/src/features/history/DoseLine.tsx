@@ -90,7 +90,7 @@ function lineData({ points }: DoseChart, dayWidth: number, colors: Colors): line
 }
 
 const useStyles = themedStyles((colors) => ({
-  drawing: { marginTop: SPACE.sm, pointerEvents: 'none' },
+  drawing: { marginTop: SPACE.lg, pointerEvents: 'none' },
   amount: { ...typeStyle('caption'), color: colors.quiet },
   dates: { marginTop: SPACE.sm },
 }));

@@ -7,7 +7,7 @@ import {
 } from '@smidgen/core';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Banner, Button, Inline, Text } from '../../components';
+import { Button, Inline, Text } from '../../components';
 import { useOpenPage } from '../../hooks/use-open-page';
 import { useFormats } from '../../services/use-formats';
 import { useNow } from '../../services/use-now';
@@ -48,15 +48,10 @@ export function EntryActions({ item }: { item: LogItem }): ReactElement {
   );
 }
 
-export function ActionHint({ entry }: { entry: Entry }): ReactElement | null {
+export function EditableUntil({ entry }: { entry: Entry }): ReactElement | null {
   const now = useNow();
   const formats = useFormats();
 
-  if (canRecordMissedDose(entry, now)) {
-    return (
-      <Banner message="If the dose was given but not logged, record it now. Never give extra to catch up." />
-    );
-  }
   if (!canEdit(entry, now)) return null;
   return (
     <Text variant="fine" color="quiet" align="center">

@@ -1,5 +1,7 @@
+import { canRecordMissedDose, type Entry } from '@smidgen/core';
 import type { ReactElement } from 'react';
 import { Banner, Button, useToast } from '../../components';
+import { useNow } from '../../services/use-now';
 import { useActions } from '../../store';
 
 export function RefusalBanner({ reason }: { reason: string | null }): ReactElement {
@@ -20,6 +22,14 @@ export function RefusalBanner({ reason }: { reason: string | null }): ReactEleme
     >
       <Button label="Try again" variant="card" size="small" icon="refresh" onPress={retry} />
     </Banner>
+  );
+}
+
+export function MissedDoseBanner({ entry }: { entry: Entry }): ReactElement | null {
+  const now = useNow();
+  if (!canRecordMissedDose(entry, now)) return null;
+  return (
+    <Banner message="If the dose was given but not logged, record it now. Never give extra to catch up." />
   );
 }
 

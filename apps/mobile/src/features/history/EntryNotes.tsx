@@ -1,4 +1,4 @@
-import { fullTime, type Entry, type LogItem } from '@smidgen/core';
+import { type Entry, type LogItem } from '@smidgen/core';
 import { SPACE } from '@smidgen/theme';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -38,7 +38,7 @@ function AddedNoteRow({ entry }: { entry: Entry }): ReactElement {
         <Column fill gap="xs">
           <Text>{entry.note}</Text>
           <Text variant="hint" color="quiet">
-            Added {fullTime(entry.createdAt, entry, formats)} · {SYNC_LABELS[syncState]}
+            Added {formats.date(entry.day)} · {SYNC_LABELS[syncState]}
           </Text>
         </Column>
         <Icon name="chevron-forward" size={18} color="quiet" />

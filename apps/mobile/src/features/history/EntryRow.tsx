@@ -1,4 +1,11 @@
-import { describeEntry, shortTime, type Entry, type Formats, type LogItem } from '@smidgen/core';
+import {
+  dayAtOffset,
+  describeEntry,
+  shortTime,
+  type Entry,
+  type Formats,
+  type LogItem,
+} from '@smidgen/core';
 import type { ReactElement } from 'react';
 import { Icon, Inline, Row, Text } from '../../components';
 import { useOpenPage } from '../../hooks/use-open-page';
@@ -15,11 +22,7 @@ export function EntryRow({ item }: { item: LogItem }): ReactElement {
   const sync = useEntrySync(entry);
 
   const { title, tone, summary } = describeEntry(entry, formats);
-  const subtitle = [
-    shortTime(entry.deviceTime, entry, formats),
-    summary,
-    syncText(sync, entry, formats),
-  ];
+  const times = [shortTime(entry.deviceTime, entry, formats), syncText(sync, entry, formats)];
   const latestNote = (addedNotes.at(-1) ?? entry).note;
 
   return (
@@ -27,9 +30,10 @@ export function EntryRow({ item }: { item: LogItem }): ReactElement {
       icon={entryIcon(entry)}
       tone={tone}
       title={title}
-      subtitle={subtitle.filter(Boolean).join(' · ')}
+      subtitle={times.filter(Boolean).join(' · ')}
       onPress={() => open(`entries/${entry.id}`)}
     >
+      {summary !== '' && <Text variant="hint">{summary}</Text>}
       {latestNote !== '' && (
         <Text variant="hint" color="quiet" numberOfLines={1}>
           “{latestNote}”
@@ -51,7 +55,10 @@ export function EntryRow({ item }: { item: LogItem }): ReactElement {
 function syncText({ syncState, serverTime }: EntrySync, entry: Entry, formats: Formats): string {
   // A refusal has a line of its own, and the clinic's entries come from the server.
   if (syncState === 'needs_attention' || entry.author === 'clinic') return '';
-  if (syncState === 'pending' || entry.kind !== 'dose' || !serverTime)
-    return SYNC_LABELS[syncState];
-  return `${SYNC_LABELS.synced} ${shortTime(serverTime, entry, formats)}`;
+  if (syncState === 'pending' || !serverTime) return SYNC_LABELS[syncState];
+
+  // The row has room for the time or the date. The entry's own page gives both.
+  const day = dayAtOffset(serverTime, entry.utcOffsetMinutes);
+  const when = day === entry.day ? shortTime(serverTime, entry, formats) : formats.shortDate(day);
+  return `${SYNC_LABELS.synced} ${when}`;
 }

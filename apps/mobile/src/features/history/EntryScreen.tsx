@@ -4,10 +4,10 @@ import { Card, Column, IconTile, Inline, Screen, Text } from '../../components';
 import { useFormats } from '../../services/use-formats';
 import { useAccess, useChart, useEntrySync, useHistory } from '../../store';
 import { ReactionTimeline } from '../reaction/ReactionTimeline';
-import { ActionHint, EntryActions } from './EntryActions';
-import { DoubleDoseBanner, RefusalBanner } from './EntryBanners';
 import { planFacts, recordFacts } from './entry-facts';
 import { entryIcon } from './entry-icon';
+import { EditableUntil, EntryActions } from './EntryActions';
+import { DoubleDoseBanner, MissedDoseBanner, RefusalBanner } from './EntryBanners';
 import { EntryNotes } from './EntryNotes';
 import { FactGroup } from './FactGroup';
 import { FlagBadges } from './FlagBadges';
@@ -44,13 +44,14 @@ function EntryDetail({ item, dose }: { item: LogItem; dose: Dose | undefined }):
       {sync.syncState === 'needs_attention' && <RefusalBanner reason={sync.refusal} />}
       <EntryCard item={item} />
       {item.sharesDayWithDose && <DoubleDoseBanner />}
+      {canChange && <MissedDoseBanner entry={entry} />}
       {entry.kind === 'reaction' && <ReactionTimeline reaction={entry} dose={dose} />}
       <EntryNotes item={item} />
       <FactGroup
         label="Details"
         facts={[...planFacts(entry, formats), ...recordFacts(entry, sync, formats)]}
       />
-      {canChange && <ActionHint entry={entry} />}
+      {canChange && <EditableUntil entry={entry} />}
       <ReadOnlyBanner />
     </Screen>
   );

@@ -12,7 +12,7 @@ interface FilterChipsProps {
 export function FilterChips({ value, onChange }: FilterChipsProps): ReactElement {
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.edgeToEdge}>
-      <Inline role="radiogroup" aria-label="Type of entry" style={styles.chips}>
+      <Inline role="radiogroup" aria-label="Type of entry" gap="xs" style={styles.chips}>
         {LOG_FILTERS.map((filter) => (
           <Chip
             key={filter}

@@ -3,17 +3,10 @@ import { SPACE } from '@smidgen/theme';
 import { useRouter } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import {
-  Banner,
-  Column,
-  Empty,
-  Loading,
-  Screen,
-  useRefreshControl,
-  useToast,
-} from '../../components';
+import { Banner, Column, Empty, Loading, Screen, useRefreshControl } from '../../components';
+import { useSyncOnPull } from '../../hooks/use-sync-on-pull';
 import { useNow } from '../../services/use-now';
-import { useActions, useChart, useHistory } from '../../store';
+import { useChart, useHistory } from '../../store';
 import { ExportButton } from '../export/ExportButton';
 import { DayGroup, groupByDay } from './DayGroup';
 import { DoseChartCard } from './DoseChartCard';
@@ -82,15 +75,6 @@ export function HistoryScreen(): ReactElement {
       />
     </Screen>
   );
-}
-
-function useSyncOnPull(): () => Promise<void> {
-  const { syncNow } = useActions();
-  const toast = useToast();
-  return async () => {
-    const outcome = await syncNow();
-    if (!outcome.ok) toast(outcome.message, 'problem');
-  };
 }
 
 function NoEntries({ filter }: { filter: LogFilter }): ReactElement {

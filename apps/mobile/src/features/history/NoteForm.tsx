@@ -11,7 +11,7 @@ import {
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { Button, ErrorNotice, FormTextField, Screen } from '../../components';
+import { FormTextField, SaveButton, Screen } from '../../components';
 import { useSaveAndLeave } from '../../hooks/use-save-and-leave';
 import { useSaveOnce } from '../../hooks/use-save-once';
 import { useFormats } from '../../services/use-formats';
@@ -45,12 +45,7 @@ export function NoteForm({ entry, title, hint, initialNote, decide }: NoteFormPr
     describeEntry(entry, formats).title,
     formats.shortDate(entry.day),
   ];
-  const footer = (
-    <>
-      <ErrorNotice message={error} />
-      <Button label="Save note" onPress={form.handleSubmit(submit)} />
-    </>
-  );
+  const footer = <SaveButton label="Save note" error={error} onPress={form.handleSubmit(submit)} />;
 
   return (
     <Screen title={title} subtitle={about.join(' · ')} footer={footer}>

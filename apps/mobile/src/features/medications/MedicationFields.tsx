@@ -95,7 +95,6 @@ export function MedicationFields({ control }: MedicationFieldsProps): ReactEleme
         placeholder="As on the label"
         autoCapitalize="words"
         autoCorrect={false}
-        returnKeyType="done"
       />
       <Inline gap="md" align="flex-start">
         <FormTextField
@@ -103,7 +102,6 @@ export function MedicationFields({ control }: MedicationFieldsProps): ReactEleme
           name="dose"
           label="Dose"
           keyboardType="decimal-pad"
-          returnKeyType="done"
           style={styles.half}
         />
         <SelectField
@@ -122,7 +120,6 @@ export function MedicationFields({ control }: MedicationFieldsProps): ReactEleme
           hint="As on the bottle, in mg per mL or per 5 mL."
           autoCapitalize="none"
           autoCorrect={false}
-          returnKeyType="done"
         />
       )}
       <SelectField label="Route" options={ROUTES} value={route.value} onChange={route.onChange} />

@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import {
   addMedication,
   editMedication,
-  firstName,
   medicationFormSchema,
   medicationFormValues,
   medicationInForce,
@@ -13,7 +12,7 @@ import {
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { Button, ConfirmSheet, ErrorNotice, IconButton, Screen } from '../../components';
+import { ConfirmSheet, IconButton, SaveButton, Screen } from '../../components';
 import { useSaveAndLeave } from '../../hooks/use-save-and-leave';
 import { useSaveOnce } from '../../hooks/use-save-once';
 import { useServices } from '../../services/context';
@@ -35,7 +34,7 @@ export function MedicationFormScreen(): ReactElement {
       ? medicationFormValues(stored, locale.decimalMark)
       : emptyMedication(hasEpinephrine ? 'antihistamine' : 'epinephrine'),
   });
-  const { saveAndLeave, error, leaveSheet } = useSaveAndLeave(form, []);
+  const { saveAndLeave, error, leaveSheet } = useSaveAndLeave(form);
 
   function submit(details: MedicationDetails): Promise<void> {
     const decide: Decide = (fresh, moment) =>
@@ -54,7 +53,7 @@ export function MedicationFormScreen(): ReactElement {
   return (
     <Screen
       title={stored ? 'Edit medicine' : 'Add a medicine'}
-      subtitle={firstName(chart.patient.name)}
+      subtitle={chart.patient.name}
       actions={
         stored && (
           <IconButton
@@ -65,10 +64,7 @@ export function MedicationFormScreen(): ReactElement {
         )
       }
       footer={
-        <>
-          <ErrorNotice message={error} />
-          <Button label="Save medicine" onPress={form.handleSubmit(submit)} />
-        </>
+        <SaveButton label="Save medicine" error={error} onPress={form.handleSubmit(submit)} />
       }
     >
       <MedicationFields control={form.control} />

@@ -2,16 +2,17 @@ import { firstName, medicationsOf } from '@smidgen/core';
 import type { ReactElement } from 'react';
 import { Banner, Button, Empty, Group, IconButton, Screen } from '../../components';
 import { useOpenPage } from '../../hooks/use-open-page';
-import { useActions, useChart } from '../../store';
+import { useSyncOnPull } from '../../hooks/use-sync-on-pull';
+import { useChart } from '../../store';
 import { NoEpinephrineNotice } from './MedicationNotices';
 import { MedicationRow } from './MedicationRow';
 
 export function MedicationsScreen(): ReactElement {
   const chart = useChart();
   const openPage = useOpenPage();
-  const { syncNow } = useActions();
+  const syncOnPull = useSyncOnPull();
 
-  const name = firstName(chart.patient.name);
+  const { name } = chart.patient;
   const clinicName = chart.clinicPlan?.clinic.name;
   const medications = medicationsOf(chart);
   const fromClinic = medications.filter(({ source }) => source === 'clinic');
@@ -20,11 +21,11 @@ export function MedicationsScreen(): ReactElement {
 
   if (medications.length === 0) {
     return (
-      <Screen title="Medications" subtitle={name} onRefresh={syncNow}>
+      <Screen title="Medications" subtitle={name} onRefresh={syncOnPull}>
         <Empty
           icon="medkit-outline"
           title="No medicines yet"
-          message={`Start with ${name}’s epinephrine. The Reaction Guide shows each medicine’s name and dose when you need it.`}
+          message={`Start with ${firstName(name)}’s epinephrine. The Reaction Guide shows each medicine’s name and dose when you need it.`}
         >
           <Button label="Add a medicine" icon="add" onPress={add} />
         </Empty>
@@ -37,7 +38,7 @@ export function MedicationsScreen(): ReactElement {
       title="Medications"
       subtitle={name}
       actions={<IconButton icon="add" label="Add a medicine" onPress={add} />}
-      onRefresh={syncNow}
+      onRefresh={syncOnPull}
     >
       <NoEpinephrineNotice />
       {fromClinic.length > 0 && (

@@ -8,7 +8,7 @@ export function AddPatientButton(): ReactElement {
   const needsFreeMonth = useNeedsFreeMonth();
   const [offering, setOffering] = useState(false);
 
-  // Both of the offer's buttons open another screen, which the sheet must not cover.
+  // Both of the offer's buttons open another screen, and the sheet must not come back after it.
   useFocusEffect(useCallback(() => () => setOffering(false), []));
 
   return (

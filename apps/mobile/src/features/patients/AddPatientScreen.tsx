@@ -8,11 +8,11 @@ import {
   planFormSchema,
   type EpinephrineDevice,
 } from '@smidgen/core';
-import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { Button, Column, ErrorNotice, Screen, showRefusal, useLeaveGuard } from '../../components';
+import { Column, SaveButton, Screen } from '../../components';
+import { useSaveAndLeave } from '../../hooks/use-save-and-leave';
 import { useServices } from '../../services/context';
 import { useNow } from '../../services/use-now';
 import { useActions } from '../../store';
@@ -24,7 +24,6 @@ import { useClinicLink } from './use-clinic-link';
 const LOOK_ABOVE = 'Look over the marked fields above.';
 
 export function AddPatientScreen(): ReactElement {
-  const router = useRouter();
   const { clock, haptics, locale, newId } = useServices();
   const { addPatient } = useActions();
   const today = dayOf(useNow());
@@ -36,30 +35,26 @@ export function AddPatientScreen(): ReactElement {
     defaultValues: { ...emptyPlanForm(today), name: '', birthDate: '', weightKg: '' },
   });
   const mode = useWatch({ control: form.control, name: 'mode' });
-  const { errors, isDirty } = form.formState;
+  const patientHome = `/patients/${patientId}`;
+  const { saveAndLeave, finish, error, leaveSheet } = useSaveAndLeave(
+    form,
+    ['code', 'birthDate'],
+    patientHome,
+  );
+  const link = useClinicLink(finish);
   // The code's field is next to the button. The others can be scrolled out of sight.
-  const hasErrorsAbove = Object.keys(errors).some((name) => name !== 'code');
-  const guard = useLeaveGuard(isDirty);
+  const hasErrorsAbove = Object.keys(form.formState.errors).some((name) => name !== 'code');
 
-  function openPatient(): void {
-    haptics.success();
-    guard.release();
-    router.replace(`/patients/${patientId}`);
-  }
-
-  const link = useClinicLink({
-    onLinked: openPatient,
-    onRefused: (refusal) => showRefusal(form, refusal, ['code', 'birthDate']),
-  });
-
-  const submit = form.handleSubmit(async (values) => {
+  const submit = form.handleSubmit((values) => {
     const moment = { now: clock.now(), newId };
     const patient = newPatient(patientId, values, moment.now);
     if (values.mode === 'clinic') return link.begin(values.code, patient);
 
-    const outcome = await addPatient(newStandardChart(patient, values, epinephrine, moment));
-    if (outcome.ok) openPatient();
-    else showRefusal(form, outcome);
+    return saveAndLeave(async () => {
+      const outcome = await addPatient(newStandardChart(patient, values, epinephrine, moment));
+      if (outcome.ok) haptics.success();
+      return outcome;
+    });
   });
 
   // The button is not pinned, so that nobody saves without passing the step and the epinephrine.
@@ -71,11 +66,14 @@ export function AddPatientScreen(): ReactElement {
       </FormProvider>
       {mode === 'standard' && <EpinephrinePicker value={epinephrine} onChange={setEpinephrine} />}
       <Column gap="md" justify="flex-end" style={styles.end}>
-        <ErrorNotice message={errors.root?.message ?? (hasErrorsAbove ? LOOK_ABOVE : null)} />
-        <Button label={mode === 'clinic' ? 'Find my clinic' : 'Save patient'} onPress={submit} />
+        <SaveButton
+          label={mode === 'clinic' ? 'Find my clinic' : 'Save patient'}
+          error={error ?? (hasErrorsAbove ? LOOK_ABOVE : null)}
+          onPress={submit}
+        />
       </Column>
       {link.sheet}
-      {guard.sheet}
+      {leaveSheet}
     </Screen>
   );
 }

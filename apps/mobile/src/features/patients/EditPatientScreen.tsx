@@ -1,13 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { dayOf, editPatient, patientFormSchema, patientFormValues } from '@smidgen/core';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
-import { Button, ErrorNotice, Screen } from '../../components';
+import { SaveButton, Screen } from '../../components';
 import { useSaveAndLeave } from '../../hooks/use-save-and-leave';
 import { useSaveOnce } from '../../hooks/use-save-once';
 import { useFormats } from '../../services/use-formats';
 import { useNow } from '../../services/use-now';
-import { DeletePatientSheet } from './DeletePatientSheet';
+import { DeletePatientButton } from './DeletePatientButton';
 import { PatientFields } from './PatientFields';
 import { PlanRows } from './PlanRows';
 
@@ -15,12 +15,11 @@ export function EditPatientScreen(): ReactElement {
   const { chart, save } = useSaveOnce();
   const { decimalMark } = useFormats();
   const today = dayOf(useNow());
-  const [deleting, setDeleting] = useState(false);
   const form = useForm({
     resolver: zodResolver(patientFormSchema(today, decimalMark)),
     defaultValues: patientFormValues(chart.patient, decimalMark),
   });
-  const { saveAndLeave, error, leaveSheet } = useSaveAndLeave(form, []);
+  const { saveAndLeave, error, leaveSheet } = useSaveAndLeave(form);
 
   const submit = form.handleSubmit((details) =>
     saveAndLeave(() => save((latest) => editPatient(latest, details), 'Changes saved')),
@@ -31,16 +30,9 @@ export function EditPatientScreen(): ReactElement {
       <FormProvider {...form}>
         <PatientFields today={today} />
       </FormProvider>
-      <ErrorNotice message={error} />
-      <Button label="Save changes" onPress={submit} />
+      <SaveButton label="Save changes" error={error} onPress={submit} />
       <PlanRows />
-      <Button
-        label="Delete patient"
-        variant="dangerText"
-        icon="trash-outline"
-        onPress={() => setDeleting(true)}
-      />
-      {deleting && <DeletePatientSheet onClose={() => setDeleting(false)} />}
+      <DeletePatientButton />
       {leaveSheet}
     </Screen>
   );

@@ -4,6 +4,8 @@ import { Button, Empty, Failure, Loading } from '../../components';
 import { useActions, useSyncStatus } from '../../store';
 import { FreeMonthOffer, useNeedsFreeMonth } from './FreeMonthOffer';
 
+const INVITATION = 'Add your first patient';
+
 export function NoPatients(): ReactElement {
   const router = useRouter();
   const { syncNow } = useActions();
@@ -16,17 +18,21 @@ export function NoPatients(): ReactElement {
   }
   if (downloading) return <Loading label="Fetching your patients…" />;
 
+  if (needsFreeMonth) {
+    return (
+      <Empty icon="people-outline" title={INVITATION}>
+        <FreeMonthOffer />
+      </Empty>
+    );
+  }
+
   return (
     <Empty
       icon="people-outline"
-      title="Add your first patient"
+      title={INVITATION}
       message="Keep each day’s dose, the safety check and the reaction plan in one place."
     >
-      {needsFreeMonth ? (
-        <FreeMonthOffer />
-      ) : (
-        <Button label="Add a patient" icon="add" onPress={() => router.navigate('/add-patient')} />
-      )}
+      <Button label="Add a patient" icon="add" onPress={() => router.navigate('/add-patient')} />
     </Empty>
   );
 }

@@ -1,5 +1,6 @@
 import {
   currentPlan,
+  restrictionWhileLocked,
   resultInForce,
   todayStatus,
   weekStatuses,
@@ -42,7 +43,8 @@ function planLine(chart: Chart, result: SafetyResult | null, formats: Formats): 
 function badgeOf(chart: Chart, now: Date): { label: string; tone: Tone; icon?: IconName } {
   if (chart.reactionOpen) return { label: 'Reaction', tone: 'danger', icon: 'medkit' };
   const status = todayStatus(chart, now);
-  if (status === 'due' && chart.unlockedSince === null) {
+  const isUndosed = status === 'due' || status === 'held';
+  if (chart.unlockedSince === null && isUndosed && !restrictionWhileLocked(chart, now)) {
     return { label: 'Locked', tone: 'tint', icon: 'lock-closed' };
   }
   return STATUS_LOOKS[status];
@@ -63,7 +65,7 @@ export function PatientCard({ chart, now }: { chart: Chart; now: Date }): ReactE
       <Card>
         <Inline gap="md" align="flex-start">
           <Avatar name={name} />
-          <Column fill>
+          <Column fill gap="xs">
             <Inline gap="xs" justify="space-between" wrap>
               <Text variant="cardTitle">{name}</Text>
               <Badge {...badge} />

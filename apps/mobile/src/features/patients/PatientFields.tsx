@@ -14,7 +14,6 @@ export function PatientFields({ today }: { today: Day }): ReactElement {
         autoCapitalize="words"
         autoCorrect={false}
         autoComplete="off"
-        returnKeyType="done"
       />
       <Controller
         control={control}
@@ -35,7 +34,6 @@ export function PatientFields({ today }: { today: Day }): ReactElement {
         label="Weight (optional)"
         unit="kg"
         inputMode="decimal"
-        returnKeyType="done"
       />
     </>
   );

@@ -1,10 +1,11 @@
-import { countOf, dayOf, todayStatus, type Chart } from '@smidgen/core';
+import { countOf, dayOf, todayStatus, type Chart, type Formats } from '@smidgen/core';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { IconButton, Inline, Screen } from '../../components';
+import { useSyncOnPull } from '../../hooks/use-sync-on-pull';
 import { useFormats } from '../../services/use-formats';
 import { useNow } from '../../services/use-now';
-import { useActions, useCharts } from '../../store';
+import { useCharts } from '../../store';
 import { AccessBanner } from '../subscription/AccessBanner';
 import { SyncBanner } from '../sync-status/SyncBanner';
 import { SyncLine } from '../sync-status/SyncLine';
@@ -23,19 +24,25 @@ function isDue(chart: Chart, now: Date): boolean {
   return chart.unlockedSince !== null && todayStatus(chart, now) === 'due';
 }
 
+function subtitle(charts: Chart[], now: Date, formats: Formats): string {
+  const today = dayOf(now);
+  const dueCount = charts.filter((chart) => isDue(chart, now)).length;
+  if (dueCount === 0) return formats.longDate(today);
+  return `${formats.weekday(today)} · ${countOf(dueCount, 'dose')}\u00a0due`;
+}
+
 export function PatientListScreen(): ReactElement {
   const router = useRouter();
   const charts = useCharts();
   const now = useNow();
-  const { syncNow } = useActions();
-  const date = useFormats().longDate(dayOf(now));
-  const dueCount = charts.filter((chart) => isDue(chart, now)).length;
+  const syncOnPull = useSyncOnPull();
+  const formats = useFormats();
 
   return (
     <Screen
       leading="none"
       title={greeting(now)}
-      subtitle={dueCount > 0 ? `${date} · ${countOf(dueCount, 'dose')}\u00a0due` : date}
+      subtitle={subtitle(charts, now, formats)}
       actions={
         <Inline>
           <AddPatientButton />
@@ -46,7 +53,7 @@ export function PatientListScreen(): ReactElement {
           />
         </Inline>
       }
-      onRefresh={syncNow}
+      onRefresh={syncOnPull}
       footer={<ReactionButton patients={charts.map(({ patient }) => patient)} />}
     >
       <AccessBanner />

@@ -47,7 +47,6 @@ export function PlanFields({ today, asksForMode = true }: PlanFieldsProps): Reac
           autoCapitalize="characters"
           autoCorrect={false}
           autoComplete="off"
-          returnKeyType="done"
         />
       )}
       {mode.value === 'standard' && <StepFields today={today} />}

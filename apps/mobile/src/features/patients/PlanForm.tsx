@@ -8,19 +8,11 @@ import {
 } from '@smidgen/core';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
-import {
-  Button,
-  ErrorNotice,
-  Screen,
-  Text,
-  showRefusal,
-  useGoBack,
-  useLeaveGuard,
-  useToast,
-} from '../../components';
-import { useServices } from '../../services/context';
+import { SaveButton, Screen, Text } from '../../components';
+import { useSaveAndLeave } from '../../hooks/use-save-and-leave';
+import { useSaveOnce } from '../../hooks/use-save-once';
 import { useNow } from '../../services/use-now';
-import { useActions, useChart } from '../../store';
+import type { Decide } from '../../store';
 import { PlanFields } from './PlanFields';
 import { useClinicLink } from './use-clinic-link';
 
@@ -33,39 +25,22 @@ interface PlanFormProps {
 
 /** Links the route's patient to a clinic, or picks their standard step. */
 export function PlanForm({ title, introduction, startWith }: PlanFormProps): ReactElement {
-  const goBack = useGoBack();
-  const toast = useToast();
-  const { haptics } = useServices();
-  const { record } = useActions();
-  const { patient } = useChart();
+  const { chart, save } = useSaveOnce();
+  const { patient } = chart;
   const today = dayOf(useNow());
   const form = useForm({
     resolver: zodResolver(planFormSchema(today)),
     defaultValues: { ...emptyPlanForm(today), birthDate: patient.birthDate, ...startWith },
   });
   const mode = useWatch({ control: form.control, name: 'mode' });
-  const guard = useLeaveGuard(form.formState.isDirty);
+  const { saveAndLeave, finish, error, leaveSheet } = useSaveAndLeave(form, ['code']);
+  const link = useClinicLink(finish);
 
-  function finish(): void {
-    haptics.success();
-    guard.release();
-    goBack();
-  }
-
-  const link = useClinicLink({
-    onLinked: finish,
-    onRefused: (refusal) => showRefusal(form, refusal, ['code']),
-  });
-
-  const submit = form.handleSubmit(async (choice) => {
+  const submit = form.handleSubmit((choice) => {
     if (choice.mode === 'clinic') return link.begin(choice.code, patient);
 
-    const outcome = await record(patient.id, (chart, moment) =>
-      pickStandardStep(chart, choice, moment),
-    );
-    if (!outcome.ok) return showRefusal(form, outcome);
-    toast('Step saved');
-    finish();
+    const decide: Decide = (fresh, moment) => pickStandardStep(fresh, choice, moment);
+    return saveAndLeave(() => save(decide, 'Step saved'));
   });
 
   return (
@@ -73,10 +48,11 @@ export function PlanForm({ title, introduction, startWith }: PlanFormProps): Rea
       title={title}
       subtitle={patient.name}
       footer={
-        <>
-          <ErrorNotice message={form.formState.errors.root?.message} />
-          <Button label={mode === 'clinic' ? 'Find my clinic' : 'Save plan'} onPress={submit} />
-        </>
+        <SaveButton
+          label={mode === 'clinic' ? 'Find my clinic' : 'Save plan'}
+          error={error}
+          onPress={submit}
+        />
       }
     >
       <Text color="quiet">{introduction}</Text>
@@ -84,7 +60,7 @@ export function PlanForm({ title, introduction, startWith }: PlanFormProps): Rea
         <PlanFields today={today} asksForMode={startWith.mode === null} />
       </FormProvider>
       {link.sheet}
-      {guard.sheet}
+      {leaveSheet}
     </Screen>
   );
 }

@@ -1,10 +1,11 @@
-import { currentPlan, stepCorrectableUntil, stepName } from '@smidgen/core';
+import { currentPlan, stepCorrectableUntil } from '@smidgen/core';
 import type { ReactElement } from 'react';
 import { Group, Row } from '../../components';
 import { useOpenPage } from '../../hooks/use-open-page';
 import { useFormats } from '../../services/use-formats';
 import { useNow } from '../../services/use-now';
 import { useChart } from '../../store';
+import { stepLabel } from './step-choice';
 import { UnlinkRow } from './UnlinkRow';
 
 /** Who sets the patient's plan, and the ways to change that. */
@@ -37,17 +38,20 @@ export function PlanRows(): ReactElement {
           title={plan.clinic.name}
           subtitle="Sets the plan and reads the log"
         />
-        <UnlinkRow patient={chart.patient} clinicName={plan.clinic.name} />
+        <UnlinkRow clinicName={plan.clinic.name} onUnlinked={() => open('choose-plan')} />
       </Group>
     );
   }
 
-  const step = `${stepName(plan.step.number)} · ${formats.amount(plan.step.doseMg)}`;
   const correctableUntil = stepCorrectableUntil(chart, now);
 
   return (
     <Group label="Standard mode">
-      <Row icon="trending-up" title={step} subtitle="Change steps on the Plan tab" />
+      <Row
+        icon="trending-up"
+        title={stepLabel(plan.step, formats)}
+        subtitle="Change steps on the Plan tab"
+      />
       {correctableUntil && (
         <Row
           icon="create-outline"

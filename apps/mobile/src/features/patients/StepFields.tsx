@@ -2,7 +2,6 @@ import {
   STANDARD_STEPS,
   ageGroup,
   shownStepId,
-  stepName,
   type Day,
   type PlanFormValues,
 } from '@smidgen/core';
@@ -10,24 +9,21 @@ import type { ReactElement } from 'react';
 import { Controller, useFormContext, useWatch } from 'react-hook-form';
 import { Banner, Checkbox, DayField, SelectField } from '../../components';
 import { useFormats } from '../../services/use-formats';
+import { stepChoice } from './step-choice';
 
 export function StepFields({ today }: { today: Day }): ReactElement {
   const formats = useFormats();
   const { control } = useFormContext<PlanFormValues>();
   const birthDate = useWatch({ control, name: 'birthDate' });
   const age = birthDate ? ageGroup(birthDate, today) : null;
-  const steps = STANDARD_STEPS.map((step) => ({
-    value: step.id,
-    label: `${stepName(step.number)} · ${formats.amount(step.doseMg)}`,
-    hint: [step.measure, step.notes].filter(Boolean).join(' · '),
-  }));
+  const steps = STANDARD_STEPS.map((step) => stepChoice(step, formats));
 
   return (
     <>
       {age === 'under_one' && (
         <Banner
           tone="caution"
-          title="This product starts at age 1"
+          title="This product starts at age&nbsp;1"
           message="By the date of birth, this child is younger. Check the date, and ask the allergist before any dose."
         >
           <Controller

@@ -1,32 +1,23 @@
-import { firstName, type Patient } from '@smidgen/core';
-import { useRouter } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { firstName } from '@smidgen/core';
+import { type ReactElement } from 'react';
 import { ConfirmSheet, Row, useToast } from '../../components';
-import { useActions } from '../../store';
+import { useConfirmation } from '../../hooks/use-confirmation';
+import { useActions, useChart } from '../../store';
 
 interface UnlinkRowProps {
-  patient: Patient;
   clinicName: string;
+  onUnlinked?: () => void;
 }
 
-export function UnlinkRow({ patient, clinicName }: UnlinkRowProps): ReactElement {
-  const router = useRouter();
-  const toast = useToast();
+export function UnlinkRow({ clinicName, onUnlinked }: UnlinkRowProps): ReactElement {
+  const { patient } = useChart();
   const { unlink } = useActions();
-  const [asking, setAsking] = useState(false);
-  const [error, setError] = useState<string | null>(null);
+  const toast = useToast();
+  const { ask, sheetProps } = useConfirmation(() => unlink(patient.id), announce);
 
-  function close(): void {
-    setAsking(false);
-    setError(null);
-  }
-
-  async function confirm(): Promise<void> {
-    const outcome = await unlink(patient.id);
-    if (!outcome.ok) return setError(outcome.message);
-    close();
+  function announce(): void {
     toast(`Unlinked from ${clinicName}`);
-    router.navigate(`/patients/${patient.id}/choose-plan`);
+    onUnlinked?.();
   }
 
   return (
@@ -35,16 +26,13 @@ export function UnlinkRow({ patient, clinicName }: UnlinkRowProps): ReactElement
         icon="unlink-outline"
         title="Unlink from the clinic"
         subtitle="They stop seeing the log"
-        onPress={() => setAsking(true)}
+        onPress={ask}
       />
       <ConfirmSheet
-        visible={asking}
+        {...sheetProps}
         title={`Unlink from ${clinicName}?`}
         message={`They will no longer see ${firstName(patient.name)}’s log or set the plan. You keep the history and the Reaction Guide, and choose a new plan before the next dose. Linking again takes a new code.`}
         confirmLabel="Unlink"
-        error={error}
-        onConfirm={confirm}
-        onClose={close}
       />
     </>
   );

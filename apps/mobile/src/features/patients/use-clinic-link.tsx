@@ -1,7 +1,8 @@
-import { firstName, type Patient, type Refusal } from '@smidgen/core';
+import { firstName, type Patient } from '@smidgen/core';
 import { useState, type ReactElement } from 'react';
 import { ConfirmSheet, useToast } from '../../components';
-import { useActions } from '../../store';
+import { useServices } from '../../services/context';
+import { useActions, type Outcome } from '../../store';
 
 interface Offer {
   code: string;
@@ -10,18 +11,15 @@ interface Offer {
   error?: string;
 }
 
-interface ClinicLinkHandlers {
-  onLinked: () => void;
-  onRefused: (refusal: Refusal) => void;
-}
-
 interface ClinicLink {
   /** Looks the code up, and asks whether that is the right clinic before spending it. */
   begin: (code: string, patient: Patient) => Promise<void>;
   sheet: ReactElement | null;
 }
 
-export function useClinicLink({ onLinked, onRefused }: ClinicLinkHandlers): ClinicLink {
+/** `onFinish` hears of the link, or of a refusal that the form should show. */
+export function useClinicLink(onFinish: (outcome: Outcome) => void): ClinicLink {
+  const { haptics } = useServices();
   const toast = useToast();
   const { previewLinkCode, redeemLinkCode } = useActions();
   const [offer, setOffer] = useState<Offer | null>(null);
@@ -29,7 +27,7 @@ export function useClinicLink({ onLinked, onRefused }: ClinicLinkHandlers): Clin
   async function begin(code: string, patient: Patient): Promise<void> {
     const preview = await previewLinkCode(code);
     if (preview.ok) setOffer({ code, patient, clinicName: preview.clinicName });
-    else onRefused(preview);
+    else onFinish(preview);
   }
 
   async function accept(accepted: Offer): Promise<void> {
@@ -38,9 +36,11 @@ export function useClinicLink({ onLinked, onRefused }: ClinicLinkHandlers): Clin
     if (!outcome.ok && !outcome.field) return setOffer({ ...accepted, error: outcome.message });
 
     setOffer(null);
-    if (!outcome.ok) return onRefused(outcome);
-    toast(`Linked to ${outcome.clinicName}`);
-    onLinked();
+    if (outcome.ok) {
+      haptics.success();
+      toast(`Linked to ${outcome.clinicName}`);
+    }
+    onFinish(outcome);
   }
 
   const sheet = offer && (

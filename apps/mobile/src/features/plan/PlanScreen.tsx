@@ -3,7 +3,8 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { DisclaimerLine, Group, Row, Screen } from '../../components';
 import { useOpenPage } from '../../hooks/use-open-page';
-import { useActions, useChart } from '../../store';
+import { useSyncOnPull } from '../../hooks/use-sync-on-pull';
+import { useChart } from '../../store';
 import { BeforeYouGive } from '../dose/BeforeYouGive';
 import { BlockBanner } from '../dose/BlockBanner';
 import { Shortcuts } from '../today/Shortcuts';
@@ -15,7 +16,7 @@ export function PlanScreen(): ReactElement {
   const chart = useChart();
   const router = useRouter();
   const open = useOpenPage();
-  const { syncNow } = useActions();
+  const syncOnPull = useSyncOnPull();
   const plan = currentPlan(chart);
 
   return (
@@ -23,7 +24,7 @@ export function PlanScreen(): ReactElement {
       title="Plan"
       subtitle={chart.patient.name}
       onBack={() => router.dismissTo('/')}
-      onRefresh={syncNow}
+      onRefresh={syncOnPull}
     >
       {plan ? <CurrentStepCard plan={plan} /> : <BlockBanner block={{ kind: 'no_plan' }} />}
       <Shortcuts />

@@ -1,13 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { currentPlan, lowerSteps, noteSchema, recordStepDown, stepName } from '@smidgen/core';
+import { currentPlan, lowerSteps, noteSchema, recordStepDown } from '@smidgen/core';
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { Banner, Button, ErrorNotice, FormTextField, Screen, SelectField } from '../../components';
+import { Banner, FormTextField, SaveButton, Screen, SelectField } from '../../components';
 import { useSaveAndLeave } from '../../hooks/use-save-and-leave';
 import { useSaveOnce } from '../../hooks/use-save-once';
 import { useFormats } from '../../services/use-formats';
+import { stepChoice, stepLabel } from '../patients/step-choice';
 import { ConfirmationBox, confirmedSchema } from './ConfirmationBox';
 
 const formSchema = z.object({
@@ -31,11 +32,7 @@ export function StepDownScreen(): ReactElement {
 
   const options = lowerSteps(plan)
     .reverse()
-    .map(({ id, number, doseMg, measure, notes }) => ({
-      value: id,
-      label: `${stepName(number)} · ${formats.amount(doseMg)}`,
-      hint: measure || notes,
-    }));
+    .map((lower) => stepChoice(lower, formats));
 
   function submit(input: z.infer<typeof formSchema>): Promise<void> {
     return saveAndLeave(() =>
@@ -44,10 +41,7 @@ export function StepDownScreen(): ReactElement {
   }
 
   const footer = (
-    <>
-      <ErrorNotice message={error} />
-      <Button label="Save the lower step" onPress={form.handleSubmit(submit)} />
-    </>
+    <SaveButton label="Save the lower step" error={error} onPress={form.handleSubmit(submit)} />
   );
 
   return (
@@ -55,7 +49,7 @@ export function StepDownScreen(): ReactElement {
       <Banner
         large
         icon="arrow-down-circle"
-        title={`Now on ${stepName(plan.step.number)}, ${formats.amount(plan.step.doseMg)}`}
+        title={`Now on ${stepLabel(plan.step, formats)}`}
         message="The lower dose starts at once. Going back up takes an up-dose in a clinic, one step at a time."
       />
       <SelectField

@@ -3,7 +3,7 @@ import { noteSchema, recordUpDose, stepName, type NumberedStep } from '@smidgen/
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { Banner, Button, ErrorNotice, FormTextField, Screen } from '../../components';
+import { Banner, FormTextField, SaveButton, Screen } from '../../components';
 import { useSaveAndLeave } from '../../hooks/use-save-and-leave';
 import type { SaveOnce } from '../../hooks/use-save-once';
 import { useFormats } from '../../services/use-formats';
@@ -38,10 +38,11 @@ export function UpDoseForm({ chart, save, from, to }: UpDoseFormProps): ReactEle
   }
 
   const footer = (
-    <>
-      <ErrorNotice message={error} />
-      <Button label={`Record the ${newDose} up-dose`} onPress={form.handleSubmit(submit)} />
-    </>
+    <SaveButton
+      label={`Record the ${newDose} up-dose`}
+      error={error}
+      onPress={form.handleSubmit(submit)}
+    />
   );
 
   return (

@@ -21,8 +21,9 @@ export function UpDoseScreen(): ReactElement {
   const status = upDoseStatus(chart, plan, now);
   if (status.kind === 'top_step') return toPlanTab;
   if (status.kind === 'blocked') return <BlockedScreen block={status.block} />;
-  if (status.kind === 'ready')
+  if (status.kind === 'ready') {
     return <UpDoseForm chart={chart} save={save} from={plan.step} to={status.next} />;
+  }
 
   const days = countOf(plan.step.minDays, 'day');
   const reason = status.afterReaction

@@ -3,7 +3,7 @@ import { emergencyNumberFor, emergencyNumberSchema } from '@smidgen/core';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { Button, ErrorNotice, FormTextField, Row, Sheet } from '../../components';
+import { Button, FormTextField, Row, SaveButton, Sheet } from '../../components';
 import { useEmergencyNumber } from '../../hooks/use-emergency-number';
 import { useServices } from '../../services/context';
 import { useActions } from '../../store';
@@ -56,12 +56,14 @@ function EmergencyNumberSheet({ onClose }: { onClose: () => void }): ReactElemen
         name="number"
         label="Number to call"
         keyboardType="phone-pad"
-        returnKeyType="done"
         selectTextOnFocus
         onSubmitEditing={() => void submit()}
       />
-      <ErrorNotice message={form.formState.errors.root?.message} />
-      <Button label="Save number" onPress={submit} />
+      <SaveButton
+        label="Save number"
+        error={form.formState.errors.root?.message}
+        onPress={submit}
+      />
       {current !== regional && (
         <Button
           label={`Use ${regional}, from this phone’s region`}

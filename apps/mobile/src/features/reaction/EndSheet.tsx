@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { reactionEndingSchema, type ReactionEnding } from '@smidgen/core';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { Button, ErrorNotice, FormTextField, Sheet } from '../../components';
+import { Button, FormTextField, SaveButton, Sheet } from '../../components';
 import type { Outcome } from '../../store';
 import { OutcomeChoice } from './OutcomeChoice';
 import type { EndingProps } from './ReactionGuide';
@@ -54,8 +54,12 @@ export function EndSheet({
         placeholder="Anything the allergist should know"
         multiline
       />
-      <ErrorNotice message={formState.errors.root?.message} />
-      <Button label="Save reaction" size="guide" onPress={handleSubmit(save)} />
+      <SaveButton
+        label="Save reaction"
+        error={formState.errors.root?.message}
+        size="guide"
+        onPress={handleSubmit(save)}
+      />
       <Button label="Leave it open for now" variant="text" size="guide" onPress={onLeave} />
     </Sheet>
   );

@@ -3,7 +3,6 @@ import {
   actionPlanInForce,
   earliestReactionStart,
   editReaction,
-  firstName,
   holdCauseOf,
   medicationsOf,
   pastReactionSchema,
@@ -14,14 +13,7 @@ import {
 import type { PastReaction, Reaction } from '@smidgen/core';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import {
-  Banner,
-  Button,
-  DateTimeField,
-  ErrorNotice,
-  FormTextField,
-  Screen,
-} from '../../components';
+import { Banner, DateTimeField, FormTextField, SaveButton, Screen } from '../../components';
 import { useSaveAndLeave } from '../../hooks/use-save-and-leave';
 import { useSaveOnce } from '../../hooks/use-save-once';
 import { useNow } from '../../services/use-now';
@@ -39,7 +31,7 @@ export function PastReactionForm({ stored }: { stored?: Reaction }): ReactElemen
     resolver: zodResolver(pastReactionSchema),
     defaultValues: formValues(stored, now),
   });
-  const { saveAndLeave, error, leaveSheet } = useSaveAndLeave(form, []);
+  const { saveAndLeave, error, leaveSheet } = useSaveAndLeave(form);
   const { control } = form;
   const { field: startedAt } = useController({ control, name: 'startedAt' });
   const { field: symptoms } = useController({ control, name: 'symptoms' });
@@ -61,15 +53,13 @@ export function PastReactionForm({ stored }: { stored?: Reaction }): ReactElemen
   return (
     <Screen
       title={stored ? 'Edit reaction' : 'Record a reaction'}
-      subtitle={firstName(chart.patient.name)}
+      subtitle={chart.patient.name}
       footer={
-        <>
-          <ErrorNotice message={error} />
-          <Button
-            label={tier ? `Save ${tier} reaction` : 'Save reaction'}
-            onPress={form.handleSubmit(submit)}
-          />
-        </>
+        <SaveButton
+          label={tier ? `Save ${tier} reaction` : 'Save reaction'}
+          error={error}
+          onPress={form.handleSubmit(submit)}
+        />
       }
     >
       <DateTimeField

@@ -1,4 +1,4 @@
-import { EDITING_CLOSED, editableEntry, firstName } from '@smidgen/core';
+import { EDITING_CLOSED, editableEntry } from '@smidgen/core';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Empty, Screen } from '../../components';
@@ -18,7 +18,7 @@ export function PastReactionScreen(): ReactElement {
   if (stored?.kind === 'reaction') return <PastReactionForm stored={stored} />;
 
   return (
-    <Screen title="Edit reaction" subtitle={firstName(chart.patient.name)}>
+    <Screen title="Edit reaction" subtitle={chart.patient.name}>
       <Empty
         icon="lock-closed-outline"
         title="This reaction can’t be changed"

@@ -4,37 +4,38 @@ import {
   TIER_TONES,
   symptomsOfTier,
   type ActionPlan,
+  type TierLevel,
 } from '@smidgen/core';
 import { SPACE, TARGET } from '@smidgen/theme';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Badge, Chip, Column, Inline, Text } from '../../components';
+import { Badge, Chip, Column, Inline } from '../../components';
 
 // Room for the longest word of any symptom. With large text, the two columns become one.
 const NARROWEST_CHIP = 130;
 
 interface SymptomPickerProps {
   plan: ActionPlan;
+  /** All three, unless given. */
+  tiers?: readonly TierLevel[];
   picked: string[];
   onToggle: (symptomId: string) => void;
 }
 
-export function SymptomPicker({ plan, picked, onToggle }: SymptomPickerProps): ReactElement {
+export function SymptomPicker({
+  plan,
+  tiers = TIERS_SEVERE_FIRST,
+  picked,
+  onToggle,
+}: SymptomPickerProps): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const tiers = TIERS_SEVERE_FIRST.filter((tier) => symptomsOfTier(plan, tier).length > 0);
+  const tiersInUse = tiers.filter((tier) => symptomsOfTier(plan, tier).length > 0);
 
   return (
     <Column gap="lg">
-      {tiers.map((tier) => (
+      {tiersInUse.map((tier) => (
         <Column key={tier} role="group" aria-label={`${TIER_LABELS[tier]} symptoms`} gap="sm">
-          <Inline wrap justify="space-between">
-            <Badge label={TIER_LABELS[tier]} tone={TIER_TONES[tier]} />
-            {tier === 'severe' && tiers.length > 1 && (
-              <Text variant="hint" color="quiet">
-                Milder signs are further down
-              </Text>
-            )}
-          </Inline>
+          <Badge label={TIER_LABELS[tier]} tone={TIER_TONES[tier]} />
           <Inline wrap align="stretch">
             {symptomsOfTier(plan, tier).map(({ id, label }) => (
               <Chip

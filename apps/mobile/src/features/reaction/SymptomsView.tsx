@@ -1,7 +1,7 @@
 import { latestDose } from '@smidgen/core';
 import { SPACE } from '@smidgen/theme';
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Button, DisclaimerLine, Inline, Screen } from '../../components';
 import { useCall } from '../../hooks/use-call';
 import { useEmergencyNumber } from '../../hooks/use-emergency-number';
@@ -33,12 +33,28 @@ export function SymptomsView({
   const emergencyNumber = useEmergencyNumber();
   const hasRoomForIcons = useWindowDimensions().fontScale < LARGE_TEXT_SCALE;
   const dose = latestDose(chart?.entries ?? [], now);
+  const picker = { plan, picked: open?.symptoms ?? [], onToggle: guide.toggleSymptom };
+  const list = useRef<ScrollView>(null);
+  const milderTop = useRef(0);
+  const [isNearMilder, setIsNearMilder] = useState(false);
 
   // Whoever comes back from this call should find the epinephrine step waiting.
   function callAndShowSevereSteps(): void {
     call(emergencyNumber);
     guide.showSevereSteps();
   }
+
+  // The severe symptoms come first and fill the screen, so until a pick the footer points past them.
+  const milderButton = !isNearMilder && (
+    <Button
+      label="Milder symptoms"
+      variant="tint"
+      size="guide"
+      icon="arrow-down"
+      onPress={() => list.current?.scrollTo({ y: milderTop.current })}
+    />
+  );
+  const stepsButton = <Button label="Show what to do" size="guide" onPress={guide.showSteps} />;
 
   return (
     <Screen
@@ -47,7 +63,7 @@ export function SymptomsView({
       leading="close"
       onBack={onClose}
       scroll={false}
-      footer={tier && <Button label="Show what to do" size="guide" onPress={guide.showSteps} />}
+      footer={tier ? stepsButton : milderButton}
     >
       <Inline align="stretch" style={styles.shortcuts}>
         <Button
@@ -67,9 +83,19 @@ export function SymptomsView({
           style={styles.call}
         />
       </Inline>
-      <ScrollView contentContainerStyle={styles.list}>
+      <ScrollView
+        ref={list}
+        contentContainerStyle={styles.list}
+        scrollEventThrottle={100}
+        onScroll={({ nativeEvent }) =>
+          setIsNearMilder(nativeEvent.contentOffset.y > milderTop.current / 3)
+        }
+      >
         {notice}
-        <SymptomPicker plan={plan} picked={open?.symptoms ?? []} onToggle={guide.toggleSymptom} />
+        <SymptomPicker {...picker} tiers={['severe']} />
+        <View onLayout={({ nativeEvent }) => (milderTop.current = nativeEvent.layout.y)}>
+          <SymptomPicker {...picker} tiers={['moderate', 'mild']} />
+        </View>
         {!open && onAlreadyOver && (
           <Button
             label="Record a reaction that is over"

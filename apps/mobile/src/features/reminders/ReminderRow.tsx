@@ -31,11 +31,11 @@ export function ReminderRow({
         style={styles.main}
       >
         <Text variant="pageTitle" color={color}>
-          <Text variant="strong" color={color} style={styles.period}>
+          <Text variant="strong" color={color}>
             {before}
           </Text>
           {digits}
-          <Text variant="strong" color={color} style={styles.period}>
+          <Text variant="strong" color={color}>
             {after}
           </Text>
         </Text>
@@ -50,6 +50,4 @@ export function ReminderRow({
 
 const styles = StyleSheet.create({
   main: { flex: 1, gap: SPACE.xs, paddingVertical: SPACE.md },
-  // A line height of its own would squeeze the digits' line on a phone.
-  period: { lineHeight: undefined },
 });

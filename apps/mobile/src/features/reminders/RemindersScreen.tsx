@@ -1,11 +1,11 @@
 import { MISSED_AFTER_HOURS, countOf, type Reminder } from '@smidgen/core';
 import { useState, type ReactElement } from 'react';
-import { Banner, Button, Empty, IconButton, Screen } from '../../components';
+import { Banner, Empty, IconButton, Screen, Sheet } from '../../components';
 import { useServices } from '../../services/context';
 import { useChart } from '../../store';
 import { LateRemindersHelp } from './LateRemindersHelp';
+import { ReminderForm } from './ReminderForm';
 import { ReminderList } from './ReminderList';
-import { ReminderSheet } from './ReminderSheet';
 import { useNotificationPermission } from './use-notification-permission';
 
 export function RemindersScreen(): ReactElement {
@@ -14,6 +14,7 @@ export function RemindersScreen(): ReactElement {
   const permission = useNotificationPermission({ ask: true });
   const [sheet, setSheet] = useState<{ reminder?: Reminder } | null>(null);
   const add = (): void => setSheet({});
+  const closeSheet = (): void => setSheet(null);
 
   return (
     <Screen
@@ -37,14 +38,22 @@ export function RemindersScreen(): ReactElement {
       ) : (
         <Empty
           icon="notifications-outline"
-          title="No reminders yet"
-          message={`Pick a time for the daily dose. If none is logged ${countOf(MISSED_AFTER_HOURS, 'hour')} later, you get an alert too.`}
+          title="When is the daily dose?"
+          message={`You get a reminder then. If no dose is logged ${countOf(MISSED_AFTER_HOURS, 'hour')} later, you get an alert too.`}
         >
-          <Button icon="add" label="Add a reminder" onPress={add} />
+          <ReminderForm />
         </Empty>
       )}
       <LateRemindersHelp />
-      {sheet && <ReminderSheet reminder={sheet.reminder} onClose={() => setSheet(null)} />}
+      {sheet && (
+        <Sheet
+          visible
+          title={sheet.reminder ? 'Edit reminder' : 'New reminder'}
+          onClose={closeSheet}
+        >
+          <ReminderForm reminder={sheet.reminder} onDone={closeSheet} />
+        </Sheet>
+      )}
     </Screen>
   );
 }

@@ -4,9 +4,8 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import {
   Banner,
-  Button,
-  ErrorNotice,
   FormTextField,
+  SaveButton,
   Screen,
   showRefusal,
   useGoBack,
@@ -22,14 +21,15 @@ export function ChangePasswordScreen(): ReactElement {
   const account = useAccount();
   const toast = useToast();
   const goBack = useGoBack();
-  const { control, formState, handleSubmit, setError, setFocus } = useForm({
+  const form = useForm({
     resolver: zodResolver(changePasswordSchema),
     defaultValues: { currentPassword: '', newPassword: '' },
   });
+  const { errors, isSubmitting } = form.formState;
 
-  const save = handleSubmit(async (change) => {
+  const submit = form.handleSubmit(async (change) => {
     const outcome = await changePassword(change);
-    if (!outcome.ok) return showRefusal({ setError }, outcome, ['currentPassword']);
+    if (!outcome.ok) return showRefusal(form, outcome, ['currentPassword']);
     haptics.success();
     toast('Password changed');
     goBack();
@@ -40,30 +40,31 @@ export function ChangePasswordScreen(): ReactElement {
       title="Change password"
       subtitle={account?.email}
       footer={
-        <>
-          <ErrorNotice message={formState.errors.root?.message} />
-          <Button label="Save new password" busy={formState.isSubmitting} onPress={() => save()} />
-        </>
+        <SaveButton
+          label="Save new password"
+          error={errors.root?.message}
+          busy={isSubmitting}
+          onPress={submit}
+        />
       }
     >
       <FormTextField
-        control={control}
+        control={form.control}
         name="currentPassword"
         label="Current password"
         password
         autoComplete="current-password"
         returnKeyType="next"
         submitBehavior="submit"
-        onSubmitEditing={() => setFocus('newPassword')}
+        onSubmitEditing={() => form.setFocus('newPassword')}
       />
       <FormTextField
-        control={control}
+        control={form.control}
         name="newPassword"
         label="New password"
         password
         {...NEW_PASSWORD_INPUT}
-        returnKeyType="done"
-        onSubmitEditing={() => void save()}
+        onSubmitEditing={() => !isSubmitting && void submit()}
       />
       <Banner message="Your other phones will be signed out. They keep whatever hasn’t synced." />
     </Screen>

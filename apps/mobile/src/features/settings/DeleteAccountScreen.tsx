@@ -4,11 +4,10 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import {
   Banner,
-  Button,
-  ErrorNotice,
   FormTextField,
   Group,
   Row,
+  SaveButton,
   Screen,
   showRefusal,
   useToast,
@@ -20,28 +19,19 @@ export function DeleteAccountScreen(): ReactElement {
   const account = useAccount();
   const names = useCharts().map(({ patient }) => firstName(patient.name));
   const toast = useToast();
-  const { control, formState, handleSubmit, setError } = useForm({
+  const form = useForm({
     resolver: zodResolver(deleteAccountSchema),
     defaultValues: { password: '' },
   });
 
-  const confirm = handleSubmit(async ({ password }) => {
+  const submit = form.handleSubmit(async ({ password }) => {
     const outcome = await deleteAccount(password);
     if (outcome.ok) return toast('Your account was deleted');
-    showRefusal({ setError }, outcome, ['password']);
+    showRefusal(form, outcome, ['password']);
   });
 
   return (
-    <Screen
-      title="Delete account"
-      subtitle={account?.email}
-      footer={
-        <>
-          <ErrorNotice message={formState.errors.root?.message} />
-          <Button label="Delete my account" variant="danger" onPress={() => confirm()} />
-        </>
-      }
-    >
+    <Screen title="Delete account" subtitle={account?.email}>
       <Banner
         large
         tone="danger"
@@ -62,13 +52,18 @@ export function DeleteAccountScreen(): ReactElement {
         <Row icon="notifications-off-outline" title="Reminders and subscription" />
       </Group>
       <FormTextField
-        control={control}
+        control={form.control}
         name="password"
         label="Password"
         hint="To confirm that it’s you"
         password
         autoComplete="current-password"
-        returnKeyType="done"
+      />
+      <SaveButton
+        label="Delete my account"
+        variant="danger"
+        error={form.formState.errors.root?.message}
+        onPress={submit}
       />
     </Screen>
   );

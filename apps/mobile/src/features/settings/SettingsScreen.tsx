@@ -1,10 +1,11 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { DISCLAIMER, Group, Row, Screen } from '../../components';
+import { useSyncOnPull } from '../../hooks/use-sync-on-pull';
 import { useServices } from '../../services/context';
 import { useFormats } from '../../services/use-formats';
 import { useNow } from '../../services/use-now';
-import { useAccess, useAccount, useActions, useSyncStatus } from '../../store';
+import { useAccess, useAccount, useSyncStatus } from '../../store';
 import { EmergencyNumberRow } from '../reaction/EmergencyNumberRow';
 import { stateLabel } from '../subscription/subscription-words';
 import { syncSummary } from '../sync-status/sync-words';
@@ -14,13 +15,13 @@ import { SignOutRow } from './SignOutRow';
 export function SettingsScreen(): ReactElement {
   const router = useRouter();
   const { appVersion } = useServices();
-  const { syncNow } = useActions();
+  const syncOnPull = useSyncOnPull();
   const account = useAccount();
   const access = useAccess();
   const sync = syncSummary(useSyncStatus(), useFormats(), useNow());
 
   return (
-    <Screen title="Settings" onRefresh={syncNow}>
+    <Screen title="Settings" onRefresh={syncOnPull}>
       <Group label="Account">
         <Row icon="person-outline" title="Signed in" subtitle={account?.email} />
         <Row
@@ -28,12 +29,12 @@ export function SettingsScreen(): ReactElement {
           tone={access.locked ? 'caution' : 'tint'}
           title="Subscription"
           subtitle={stateLabel(access)}
-          onPress={() => router.push('/subscription')}
+          onPress={() => router.navigate('/subscription')}
         />
         <Row
           icon="key-outline"
           title="Change password"
-          onPress={() => router.push('/settings/password')}
+          onPress={() => router.navigate('/settings/password')}
         />
       </Group>
 
@@ -45,7 +46,7 @@ export function SettingsScreen(): ReactElement {
           tone={sync.tone}
           title="Sync"
           subtitle={sync.text}
-          onPress={() => router.push('/settings/sync')}
+          onPress={() => router.navigate('/settings/sync')}
         />
       </Group>
 
@@ -60,7 +61,7 @@ export function SettingsScreen(): ReactElement {
           icon="trash-outline"
           tone="danger"
           title="Delete account"
-          onPress={() => router.push('/settings/delete-account')}
+          onPress={() => router.navigate('/settings/delete-account')}
         />
       </Group>
     </Screen>

@@ -1,39 +1,30 @@
 import { countOf } from '@smidgen/core';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Banner, ConfirmSheet, Row } from '../../components';
+import { useConfirmation } from '../../hooks/use-confirmation';
 import { useActions, useSyncStatus } from '../../store';
 
 export function SignOutRow(): ReactElement {
   const { signOut, syncRecords } = useActions();
   const { pendingCount, needsAttention } = useSyncStatus();
-  const [isAsking, setIsAsking] = useState(false);
-  const [error, setError] = useState<string | null>(null);
+  const { ask, sheetProps } = useConfirmation(signOut);
   const unsyncedCount = pendingCount + needsAttention.length;
 
-  function ask(): void {
+  function syncAndAsk(): void {
     // A last try, so that the warning goes away if the server can be reached after all.
     void syncRecords();
-    setError(null);
-    setIsAsking(true);
-  }
-
-  async function confirm(): Promise<void> {
-    const outcome = await signOut();
-    if (!outcome.ok) setError(outcome.message);
+    ask();
   }
 
   return (
     <>
-      <Row icon="log-out-outline" title="Sign out" onPress={ask} />
+      <Row icon="log-out-outline" title="Sign out" onPress={syncAndAsk} />
       <ConfirmSheet
-        visible={isAsking}
+        {...sheetProps}
         title="Sign out?"
         message="Reminders and missed-dose alerts stop on this phone until you sign in again."
         confirmLabel="Sign out now"
         cancelLabel="Stay signed in"
-        error={error}
-        onConfirm={confirm}
-        onClose={() => setIsAsking(false)}
       >
         {unsyncedCount > 0 && (
           <Banner

@@ -17,7 +17,7 @@ export function AccessBanner(): ReactElement | null {
   const router = useRouter();
   const notice = useNotice();
   if (!notice) return null;
-  return <Banner tone="caution" {...notice} onPress={() => router.push('/subscription')} />;
+  return <Banner tone="caution" {...notice} onPress={() => router.navigate('/subscription')} />;
 }
 
 function useNotice(): Notice | null {

@@ -1,4 +1,4 @@
-import { BLOCK_TITLES, type Lock } from '@smidgen/core';
+import { BLOCK_TITLES, currentPlan, restrictionWhileLocked, type Lock } from '@smidgen/core';
 import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -10,26 +10,53 @@ import {
   Column,
   ConfirmSheet,
   DisclaimerLine,
+  Group,
   Inline,
   Screen,
   Text,
 } from '../../components';
-import { useActions, useChart } from '../../store';
+import { useOpenPage } from '../../hooks/use-open-page';
+import { useSyncOnPull } from '../../hooks/use-sync-on-pull';
+import { useFormats } from '../../services/use-formats';
+import { useNow } from '../../services/use-now';
+import { useChart } from '../../store';
+import { BLOCK_LOOKS, blockMessage } from '../dose/block-words';
+import { CallClinicButton } from '../dose/CallClinicButton';
+import { DeletePatientButton } from '../patients/DeletePatientButton';
+import { UnlinkRow } from '../patients/UnlinkRow';
 import { KEEP_TREATING, LOCK_REASONS } from './subscription-words';
+
+const AFTER_A_BREAK = 'After two days with no dose, call them before the next.';
 
 export function LockedPatientScreen({ lock }: { lock: Lock }): ReactElement {
   const router = useRouter();
-  const { patient } = useChart();
-  const { syncNow } = useActions();
+  const open = useOpenPage();
+  const chart = useChart();
+  const formats = useFormats();
+  const now = useNow();
+  const syncOnPull = useSyncOnPull();
   const [isExplaining, setIsExplaining] = useState(false);
+  const { patient } = chart;
+  const clinic = currentPlan(chart)?.clinic;
+  const block = restrictionWhileLocked(chart, now);
 
   function openSubscription(): void {
     setIsExplaining(false);
-    router.push('/subscription');
+    router.navigate('/subscription');
   }
 
   return (
-    <Screen title={patient.name} actions={<Avatar name={patient.name} />} onRefresh={syncNow}>
+    <Screen title={patient.name} actions={<Avatar name={patient.name} />} onRefresh={syncOnPull}>
+      {block && (
+        <Banner
+          large
+          {...BLOCK_LOOKS[block.kind]}
+          title={BLOCK_TITLES[block.kind]}
+          message={blockMessage(block, formats, now)}
+        >
+          <CallClinicButton variant="card" />
+        </Banner>
+      )}
       <Card>
         <Column gap="xs">
           <Text role="heading" variant="title">
@@ -53,14 +80,14 @@ export function LockedPatientScreen({ lock }: { lock: Lock }): ReactElement {
           icon="stats-chart-outline"
           variant="tint"
           style={styles.half}
-          onPress={() => router.navigate(`/patients/${patient.id}/history`)}
+          onPress={() => open('history')}
         />
         <Button
           label="Reaction"
           icon="medkit"
           variant="dangerTint"
           style={styles.half}
-          onPress={() => router.push(`/patients/${patient.id}/reaction`)}
+          onPress={() => open('reaction')}
         />
       </Inline>
 
@@ -69,8 +96,14 @@ export function LockedPatientScreen({ lock }: { lock: Lock }): ReactElement {
         tone="caution"
         icon="notifications-off"
         title="Reminders have stopped"
-        message={KEEP_TREATING}
+        message={block ? undefined : `${KEEP_TREATING} ${AFTER_A_BREAK}`}
       />
+      {clinic && (
+        <Group>
+          <UnlinkRow clinicName={clinic.name} />
+        </Group>
+      )}
+      <DeletePatientButton />
       <DisclaimerLine />
 
       <ConfirmSheet

@@ -9,7 +9,7 @@ export function LockedScreen({ lock }: { lock: Lock }): ReactElement {
   return (
     <Screen title="Locked">
       <Empty icon="lock-closed" title="This needs a subscription" message={LOCK_REASONS[lock]}>
-        <Button label="See subscription" onPress={() => router.push('/subscription')} />
+        <Button label="See subscription" onPress={() => router.navigate('/subscription')} />
       </Empty>
     </Screen>
   );

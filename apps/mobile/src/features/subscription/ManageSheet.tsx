@@ -1,6 +1,6 @@
 import type { Subscription, SubscriptionChange } from '@smidgen/core';
 import { useState, type ReactElement } from 'react';
-import { Button, ErrorNotice, Sheet, useToast } from '../../components';
+import { Button, ErrorNotice, SaveButton, Sheet, useToast } from '../../components';
 import { useActions } from '../../store';
 import { PlanChoice } from './PlanChoice';
 import { KEEP_TREATING } from './subscription-words';
@@ -36,9 +36,9 @@ export function ManageSheet({ subscription, onClose }: ManageSheetProps): ReactE
     const message = `${CANCEL_WARNING}\n\n${KEEP_TREATING}`;
     return (
       <Sheet visible title="Cancel your subscription?" message={message} onClose={onClose}>
-        <ErrorNotice message={error} />
-        <Button
+        <SaveButton
           label="Cancel and lock logging"
+          error={error}
           variant="tint"
           onPress={() => apply({ action: 'cancel' }, 'Subscription cancelled')}
         />

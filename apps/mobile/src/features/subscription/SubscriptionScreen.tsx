@@ -1,6 +1,19 @@
 import type { BillingPlan, Subscription } from '@smidgen/core';
 import { useState, type ReactElement } from 'react';
-import { Banner, Button, ErrorNotice, Failure, Group, Row, Screen, Text } from '../../components';
+import {
+  Banner,
+  Button,
+  Card,
+  Column,
+  ErrorNotice,
+  Failure,
+  Group,
+  GroupLabel,
+  Row,
+  SaveButton,
+  Screen,
+  Text,
+} from '../../components';
 import { useAccess, useSubscription } from '../../store';
 import { ManageSheet } from './ManageSheet';
 import { PlanChoice } from './PlanChoice';
@@ -36,11 +49,7 @@ export function SubscriptionScreen(): ReactElement {
   }
 
   const footer = (
-    <>
-      {errorNotice}
-      <Button label="Start free month" onPress={() => startTrial(plan)} />
-      <Button label="Restore subscription" variant="text" onPress={restore} />
-    </>
+    <SaveButton label="Start free month" error={error} onPress={() => startTrial(plan)} />
   );
   return (
     <Screen title="Subscription" onRefresh={refresh} footer={footer}>
@@ -55,6 +64,7 @@ export function SubscriptionScreen(): ReactElement {
         To go on after the free month, you arrange payment with {subscription.billingContact}.
         History and the Reaction Guide are never locked.
       </Text>
+      <Button label="Restore subscription" variant="text" onPress={restore} />
     </Screen>
   );
 }
@@ -78,13 +88,15 @@ function SubscriberOptions({ subscription, onRestore }: SubscriberOptionsProps):
           message={KEEP_TREATING}
         />
       )}
-      <Group label="Payment">
-        <Row icon="mail-outline" title="How to pay" subtitle="The app takes no payments. Contact:">
-          <Text selectable weight={500} color="action">
+      <Card>
+        <GroupLabel>How to pay</GroupLabel>
+        <Column gap="xs">
+          <Text>The app takes no payments. Contact:</Text>
+          <Text selectable weight={600} color="action">
             {subscription.billingContact}
           </Text>
-        </Row>
-      </Group>
+        </Column>
+      </Card>
       <Group label="Your plan">
         <Row
           icon="swap-horizontal"

@@ -17,6 +17,6 @@ export function useSubscriptionFormats({ prices }: Subscription): SubscriptionFo
 
   return {
     price: (plan) => `${money.format(prices[plan])}\u00a0a\u00a0${PERIODS[plan]}`,
-    date: (instant) => formats.date(dayOf(new Date(instant))),
+    date: (instant) => formats.date(dayOf(new Date(instant))).replaceAll(' ', '\u00a0'),
   };
 }

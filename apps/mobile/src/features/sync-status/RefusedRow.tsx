@@ -19,7 +19,7 @@ export function RefusedRow({ stored }: { stored: StoredRecord }): ReactElement {
       tone="caution"
       title={titleOf(record, formats)}
       subtitle={[name, date].filter(Boolean).join(' · ')}
-      onPress={entry && (() => router.push(`/patients/${entry.patientId}/entries/${entry.id}`))}
+      onPress={entry && (() => router.navigate(`/patients/${entry.patientId}/entries/${entry.id}`))}
     >
       <Text variant="hint" color="caution">
         {refusal}

@@ -8,7 +8,7 @@ import { DAMAGE_NOTICES, needAttentionText } from './sync-words';
 export function SyncBanner(): ReactElement | null {
   const router = useRouter();
   const { damage, needsAttention } = useSyncStatus();
-  const openSync = (): void => router.push('/settings/sync');
+  const openSync = (): void => router.navigate('/settings/sync');
 
   if (damage === 'refetching') {
     return <Banner tone="warning" {...DAMAGE_NOTICES.refetching} onPress={openSync} />;

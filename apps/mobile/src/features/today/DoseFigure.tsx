@@ -1,12 +1,14 @@
-import { fromMg, unitFor, type Plan } from '@smidgen/core';
+import { fromMg, stepName, unitFor, type Plan } from '@smidgen/core';
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Column, Inline, StepRing, Text } from '../../components';
 import { useFormats } from '../../services/use-formats';
 
-// The ring drops below where it would leave too little room for the number beside its unit.
+// Words take the ring's place where it would leave too little room for the number and its unit.
 const DIGIT_WIDTH = 28;
 const UNIT_WIDTH = 48;
+const RING_AND_MARGINS_WIDTH = 176;
+const WORD_SPACE = 5;
 
 interface DoseFigureProps {
   plan: Plan;
@@ -20,16 +22,17 @@ interface DoseFigureProps {
 /** An amount in large type, beside the ring of steps. */
 export function DoseFigure({ plan, label, mg, details }: DoseFigureProps): ReactElement {
   const formats = useFormats();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width } = useWindowDimensions();
   const unit = unitFor(mg);
   const figure = formats.number(fromMg(mg, unit));
-  const figureWidth = (Math.max(3, figure.length) * DIGIT_WIDTH + UNIT_WIDTH) * fontScale;
+  const figureWidth = (figure.length * DIGIT_WIDTH + UNIT_WIDTH) * fontScale;
+  const hasRoomForRing = figureWidth + RING_AND_MARGINS_WIDTH <= width;
 
   return (
-    <Inline gap="md" wrap>
-      <Column gap="xs" style={{ flexGrow: 1, flexShrink: 1, flexBasis: figureWidth }}>
+    <Inline gap="md">
+      <Column gap="xs" fill>
         {label}
-        <Inline gap="xs" align="baseline" wrap>
+        <Inline align="baseline" wrap style={{ columnGap: WORD_SPACE * fontScale, rowGap: 0 }}>
           <Text variant="figure">
             {figure}
             <Text variant="cardTitle">{`\u00a0${unit}`}</Text>
@@ -39,8 +42,9 @@ export function DoseFigure({ plan, label, mg, details }: DoseFigureProps): React
         <Text variant="hint" color="quiet">
           {details.filter(Boolean).join(' · ')}
         </Text>
+        {!hasRoomForRing && <Text variant="label">{stepName(plan.step.number)}</Text>}
       </Column>
-      <StepRing step={plan.step.number} total={plan.lastStepNumber} />
+      {hasRoomForRing && <StepRing step={plan.step.number} total={plan.lastStepNumber} />}
     </Inline>
   );
 }

@@ -13,7 +13,7 @@ export function ReminderInvite(): ReactElement | null {
     <Banner
       icon="alarm-outline"
       title="Set a daily reminder"
-      message="It also turns on the missed-dose alert."
+      message="It turns on missed-dose alerts."
       onPress={() => open('reminders')}
     />
   );

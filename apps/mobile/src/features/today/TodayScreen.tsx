@@ -4,8 +4,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Avatar, Button, DisclaimerLine, Inline, Screen } from '../../components';
 import { useOpenPage } from '../../hooks/use-open-page';
+import { useSyncOnPull } from '../../hooks/use-sync-on-pull';
 import { useNow } from '../../services/use-now';
-import { useActions, useChart } from '../../store';
+import { useChart } from '../../store';
 import { MedicationNotices } from '../medications/MedicationNotices';
 import { RemindersOffBanner } from '../reminders/RemindersOffBanner';
 import { AccessBanner } from '../subscription/AccessBanner';
@@ -21,7 +22,7 @@ export function TodayScreen(): ReactElement {
   const chart = useChart();
   const router = useRouter();
   const open = useOpenPage();
-  const { syncNow } = useActions();
+  const syncOnPull = useSyncOnPull();
   const now = useNow();
   const plan = currentPlan(chart);
   const gate = doseGate(chart, now);
@@ -29,10 +30,10 @@ export function TodayScreen(): ReactElement {
   return (
     <Screen
       title={chart.patient.name}
-      subtitle={plan?.clinic?.name ?? plan?.protocol.name ?? 'No plan'}
+      subtitle={plan ? (plan.clinic?.name ?? 'Standard plan') : 'No plan'}
       onBack={() => router.dismissTo('/')}
       actions={<Avatar name={chart.patient.name} />}
-      onRefresh={syncNow}
+      onRefresh={syncOnPull}
     >
       <DoseNotices gate={gate} plan={plan} now={now} />
       {plan ? (

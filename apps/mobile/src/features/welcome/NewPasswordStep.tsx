@@ -6,8 +6,8 @@ import { useForm } from 'react-hook-form';
 import {
   Banner,
   Button,
-  ErrorNotice,
   FormTextField,
+  SaveButton,
   Screen,
   showRefusal,
   useToast,
@@ -71,8 +71,12 @@ export function NewPasswordStep({ email, onBack }: NewPasswordStepProps): ReactE
         returnKeyType="go"
         onSubmitEditing={() => !isSubmitting && void submit()}
       />
-      <ErrorNotice message={errors.root?.message} />
-      <Button label="Save and sign in" busy={isSubmitting} onPress={submit} />
+      <SaveButton
+        label="Save and sign in"
+        error={errors.root?.message}
+        busy={isSubmitting}
+        onPress={submit}
+      />
       <Button label="Send a new code" variant="text" size="small" onPress={sendAgain} />
     </Screen>
   );

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { resetRequestSchema } from '@smidgen/core';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { Button, ErrorNotice, FormTextField, Screen, Text, showRefusal } from '../../components';
+import { FormTextField, SaveButton, Screen, Text, showRefusal } from '../../components';
 import { useActions } from '../../store';
 import { EMAIL_INPUT } from './input-hints';
 
@@ -35,8 +35,12 @@ export function RequestCodeStep({ email, onSent }: RequestCodeStepProps): ReactE
         returnKeyType="send"
         onSubmitEditing={() => !isSubmitting && void submit()}
       />
-      <ErrorNotice message={errors.root?.message} />
-      <Button label="Send code" busy={isSubmitting} onPress={submit} />
+      <SaveButton
+        label="Send code"
+        error={errors.root?.message}
+        busy={isSubmitting}
+        onPress={submit}
+      />
     </Screen>
   );
 }

@@ -1,12 +1,27 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { currentPlan, deletePatientFormSchema, firstName } from '@smidgen/core';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { ConfirmSheet, FormTextField, showRefusal, useToast } from '../../components';
+import { Button, ConfirmSheet, FormTextField, showRefusal, useToast } from '../../components';
 import { useActions, useChart } from '../../store';
 
+export function DeletePatientButton(): ReactElement {
+  const [isAsking, setIsAsking] = useState(false);
+  return (
+    <>
+      <Button
+        label="Delete patient"
+        variant="dangerText"
+        icon="trash-outline"
+        onPress={() => setIsAsking(true)}
+      />
+      {isAsking && <DeletePatientSheet onClose={() => setIsAsking(false)} />}
+    </>
+  );
+}
+
 /** Once the patient is gone, the patient layout returns to the list. */
-export function DeletePatientSheet({ onClose }: { onClose: () => void }): ReactElement {
+function DeletePatientSheet({ onClose }: { onClose: () => void }): ReactElement {
   const toast = useToast();
   const { deletePatient } = useActions();
   const chart = useChart();
@@ -42,7 +57,6 @@ export function DeletePatientSheet({ onClose }: { onClose: () => void }): ReactE
         autoCapitalize="words"
         autoCorrect={false}
         autoComplete="off"
-        returnKeyType="done"
       />
     </ConfirmSheet>
   );

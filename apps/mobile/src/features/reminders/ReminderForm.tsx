@@ -2,7 +2,7 @@ import { removeReminder, saveReminder, type Refusal, type Reminder } from '@smid
 import { lightFormat } from 'date-fns/lightFormat';
 import { useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { Button, DateTimeField, ErrorNotice, Sheet } from '../../components';
+import { Button, DateTimeField, SaveButton } from '../../components';
 import { useSaveOnce } from '../../hooks/use-save-once';
 import type { Outcome } from '../../store';
 
@@ -10,19 +10,19 @@ const SUGGESTED_TIME = '18:00';
 // The picker needs a whole date. On this one no zone moves its clocks, so every time exists.
 const PICKER_DAY = '2026-01-10';
 
-interface ReminderSheetProps {
+interface ReminderFormProps {
   /** Left out for a new reminder. */
   reminder?: Reminder;
-  onClose: () => void;
+  onDone?: () => void;
 }
 
-export function ReminderSheet({ reminder, onClose }: ReminderSheetProps): ReactElement {
+export function ReminderForm({ reminder, onDone }: ReminderFormProps): ReactElement {
   const { save } = useSaveOnce();
   const [timeOfDay, setTimeOfDay] = useState(reminder?.timeOfDay ?? SUGGESTED_TIME);
   const [refusal, setRefusal] = useState<Refusal | null>(null);
 
   function finish(outcome: Outcome): void {
-    if (outcome.ok) onClose();
+    if (outcome.ok) onDone?.();
     else setRefusal(outcome);
   }
 
@@ -41,22 +41,25 @@ export function ReminderSheet({ reminder, onClose }: ReminderSheetProps): ReactE
   }
 
   return (
-    <Sheet visible title={reminder ? 'Edit reminder' : 'New reminder'} onClose={onClose}>
+    <>
       <DateTimeField
         mode="time"
         label="Time"
         hint="A mealtime works well, a few hours before bed."
         value={new Date(`${PICKER_DAY}T${timeOfDay}`)}
         onChange={pick}
-        // Android's dialog would race the sheet to the top, so there it waits for a tap.
+        // Android's picker is a dialog that would cover the form, so there it waits for a tap.
         startOpen={Platform.OS === 'ios'}
         error={refusal?.field && refusal.message}
       />
-      {!refusal?.field && <ErrorNotice message={refusal?.message} />}
-      <Button label="Save reminder" onPress={saveTime} />
+      <SaveButton
+        label="Save reminder"
+        error={refusal?.field ? null : refusal?.message}
+        onPress={saveTime}
+      />
       {reminder && (
         <Button variant="dangerText" label="Delete reminder" onPress={() => remove(reminder.id)} />
       )}
-    </Sheet>
+    </>
   );
 }
