@@ -1,9 +1,8 @@
 import { createApp } from '@smidgen/api/src/app';
 import { createPortalRouter } from '@smidgen/api/src/portal/router';
-import { MAYA_ID } from '@smidgen/dev/samples';
 import { expect, test } from 'vitest';
 import { newPhone, setUpApi } from '../harness';
-import { newAdmin, newColleague } from './portal';
+import { newAdmin, newColleague, unlink } from './portal';
 import { asBrowser, asPhone, clinicWithEverything, ROUTES, type Route } from './routes';
 
 const api = setUpApi('PostgreSQL');
@@ -86,7 +85,7 @@ test('a staff member who is no admin is refused on every admin route', async () 
 test('after an unlink, the patient is missing on every route of the former clinic', async () => {
   const { admin, phone, call } = await clinicWithEverything(api);
 
-  await phone.post(`/patients/${MAYA_ID}/unlink`).expect(200);
+  await unlink(phone);
 
   for (const route of ROUTES.filter(({ name }) => name.includes('/portal-api/patients/:id'))) {
     expect((await call(route, asBrowser(admin))).status, route.name).toBe(404);

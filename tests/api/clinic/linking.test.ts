@@ -6,7 +6,7 @@ import { aChart, MAYA_ID, recordsOf, takenAt, THEO } from '@smidgen/dev/samples'
 import { addHours } from 'date-fns';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { newPhone, setUpApi, STORAGES } from '../harness';
-import { aCodeRequest, daysAgo, newAdmin, pulled, redeem } from './portal';
+import { aCodeRequest, daysAgo, newAdmin, pulled, redeem, unlink } from './portal';
 
 const NOT_VALID = { message: 'Code not valid — ask your clinic for a new one.' };
 
@@ -191,7 +191,7 @@ describe.each(STORAGES)('entering a link code, on %s', (storage) => {
   test('an unlinked patient can link again with a new code', async () => {
     const phone = await newPhone(api);
     await redeem(phone, await newCode());
-    await phone.post(`/patients/${MAYA_ID}/unlink`).expect(200);
+    await unlink(phone);
 
     await redeem(phone, await newCode({ stepId: 'step-2' })).expect(200);
 
@@ -203,7 +203,7 @@ describe.each(STORAGES)('entering a link code, on %s', (storage) => {
   test('the old code does not undo an unlink', async () => {
     const [phone, code] = [await newPhone(api), await newCode()];
     await redeem(phone, code);
-    await phone.post(`/patients/${MAYA_ID}/unlink`);
+    await unlink(phone);
 
     await redeem(phone, code).expect(410);
   });

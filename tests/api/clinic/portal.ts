@@ -4,7 +4,7 @@ import type { PullReport } from '@smidgen/api/src/repositories';
 import { shiftDay, timeOnDay, type LinkedPatient, type NewLinkCode } from '@smidgen/core';
 import { SEEDED_PASSWORD } from '@smidgen/dev/local-api/seed';
 import { addClinic, addLinkedFamily, addStaff } from '@smidgen/dev/local-api/seed-clinic';
-import { aChart, aClinicPlan, aProtocol, type ChartFacts } from '@smidgen/dev/samples';
+import { aChart, aClinicPlan, aProtocol, MAYA_ID, type ChartFacts } from '@smidgen/dev/samples';
 import request from 'supertest';
 import { dataIn, phoneOf, post, START, type Phone, type TestApi } from '../harness';
 
@@ -83,6 +83,14 @@ export function redeem(phone: Phone, code: string, facts: ChartFacts['patient'] 
 
 export async function pulled(phone: Phone, type: string) {
   return dataIn(await phone.pull(), type);
+}
+
+/** Ends the link that the patient has now. */
+export async function unlink(phone: Phone, patientId = MAYA_ID) {
+  const { linkId } = (await pulled(phone, 'clinicPlan')).find(
+    (plan) => plan.patientId === patientId,
+  );
+  return phone.post(`/patients/${patientId}/unlink`, { linkId }).expect(200);
 }
 
 export function needLabels({ needs }: Pick<LinkedPatient, 'needs'>): string[] {

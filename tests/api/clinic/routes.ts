@@ -2,6 +2,7 @@ import { STANDARD_ACTION_PLAN } from '@smidgen/core';
 import { SEEDED_PASSWORD } from '@smidgen/dev/local-api/seed';
 import {
   aChart,
+  aClinicPlan,
   aMedication,
   aProtocol,
   ILLNESS_HALVES,
@@ -26,6 +27,7 @@ export interface Route {
 }
 
 const protocol = aProtocol({ steps: aProtocol().steps.slice(3, 4), rules: [ILLNESS_HALVES] });
+const clinicPlan = aClinicPlan();
 const stranger = { email: 'nobody@example.com', password: SEEDED_PASSWORD };
 const unknownCode = { code: 'ACDE3467' };
 const note = 'Seen today';
@@ -60,7 +62,7 @@ export const ROUTES = [
     ['GET /sync', 200],
     ['POST /sync', 200, { records: [] }],
     ['DELETE /patients/:id', 204, undefined, 204],
-    ['POST /patients/:id/unlink', 200],
+    ['POST /patients/:id/unlink', 200, { linkId: clinicPlan.linkId }],
     ['POST /link-codes/preview', 410, unknownCode],
     [
       'POST /link-codes/redeem',
@@ -131,7 +133,7 @@ export async function clinicWithEverything(api: TestApi) {
     staff: admin,
     phone,
     chart,
-  } = await newPatient(api, { patient: { name: 'Private' }, entries });
+  } = await newPatient(api, { patient: { name: 'Private' }, clinicPlan, entries });
   const nurse = await newColleague(api, admin, {
     name: 'Private nurse',
     email: 'nurse@example.com',

@@ -15,13 +15,14 @@ import {
   MAYA_ID,
   pausedAt,
   recordsOf,
+  sampleId,
   takenAt,
   THEO,
   THEO_ID,
 } from '@smidgen/dev/samples';
 import { describe, expect, test } from 'vitest';
 import { newPhone, setUpApi, STORAGES, type Phone } from '../harness';
-import { daysAgo, newPatient, pulled } from './portal';
+import { daysAgo, newPatient, pulled, unlink } from './portal';
 
 const prescribed = (facts) => medicationSchema.parse(aMedication(facts));
 
@@ -37,7 +38,7 @@ describe.each(STORAGES)('a family that unlinks, on %s', (storage) => {
   async function unlinked(plan = {}, entries = []) {
     const chart = aChart({ clinicPlan: aClinicPlan(plan), entries });
     const phone = await newPhone(api, { records: recordsOf(chart) });
-    await phone.post(`/patients/${MAYA_ID}/unlink`).expect(200);
+    await unlink(phone);
     return phone;
   }
 
@@ -81,8 +82,8 @@ describe.each(STORAGES)('a family that unlinks, on %s', (storage) => {
     ];
     const phone = await newPhone(api, { records: charts.flatMap(recordsOf) });
 
-    await phone.post(`/patients/${MAYA_ID}/unlink`);
-    await phone.post(`/patients/${THEO_ID}/unlink`);
+    await unlink(phone);
+    await unlink(phone, THEO_ID);
 
     expect(await pulled(phone, 'medication')).toMatchObject([
       { patientId: MAYA_ID, dose: 0.3 },
@@ -100,17 +101,29 @@ describe.each(STORAGES)('a family that unlinks, on %s', (storage) => {
     const phone = await unlinked({ medications: [prescribed({})] });
     const { cursor } = await phone.pull();
 
-    const response = await phone.post(`/patients/${MAYA_ID}/unlink`).expect(200);
+    const response = await unlink(phone);
 
     const types = unlinkedSchema.parse(response.body).records.map(({ record }) => record.type);
     expect(types).toEqual(expect.arrayContaining(['clinicPlan', 'entry', 'medication']));
     expect((await phone.pull(cursor)).records).toEqual([]);
   });
 
+  test('does not end a newer link than the one that it names', async () => {
+    const phone = await newPhone(api, {
+      records: recordsOf(aChart({ clinicPlan: aClinicPlan() })),
+    });
+
+    await phone.post(`/patients/${MAYA_ID}/unlink`, { linkId: sampleId() }).expect(409);
+
+    expect(await pulled(phone, 'clinicPlan')).toMatchObject([{ unlinkedAt: null }]);
+  });
+
   test('is told so if the patient was never linked', async () => {
     const phone = await newPhone(api, { records: recordsOf(aChart()) });
 
-    const response = await phone.post(`/patients/${MAYA_ID}/unlink`).expect(404);
+    const response = await phone
+      .post(`/patients/${MAYA_ID}/unlink`, { linkId: sampleId() })
+      .expect(404);
 
     expect(response.body.message).toBe('This patient is not linked to a clinic.');
   });
@@ -122,7 +135,7 @@ describe('a clinic', () => {
   test('no longer lists a patient whose family unlinked', async () => {
     const { staff, phone } = await newPatient(api);
 
-    await phone.post(`/patients/${MAYA_ID}/unlink`);
+    await unlink(phone);
 
     expect(await staff.read('/patients')).toMatchObject({ rows: [], total: 0 });
   });

@@ -1,4 +1,9 @@
-import { linkPreviewRequestSchema, patientSchema, redeemRequestSchema } from '@smidgen/core';
+import {
+  linkPreviewRequestSchema,
+  patientSchema,
+  redeemRequestSchema,
+  unlinkRequestSchema,
+} from '@smidgen/core';
 import { Router } from 'express';
 import { parseInput } from '../input';
 import { createAuthenticator } from '../middleware/authenticate';
@@ -30,7 +35,8 @@ export function createLinkRouter(services: Services): Router {
   router.post('/patients/:id/unlink', async (request, response) => {
     const caller = await authenticate(request);
     const patientId = parseInput(patientSchema.shape.id, request.params.id);
-    response.json(await unlinkAsFamily(services, caller, patientId));
+    const { linkId } = parseInput(unlinkRequestSchema, request.body);
+    response.json(await unlinkAsFamily(services, caller, { patientId, linkId }));
   });
 
   return router;

@@ -54,7 +54,7 @@ export interface AccountApi {
   pull: (cursor: string | null, timeZone: string) => Promise<PullResponse>;
   push: (records: SyncRecord[]) => Promise<PushResponse>;
   deletePatient: (patientId: string) => Promise<void>;
-  unlink: (patientId: string) => Promise<Unlinked>;
+  unlink: (patientId: string, linkId: string) => Promise<Unlinked>;
   previewLinkCode: (code: string) => Promise<LinkPreview>;
   redeemLinkCode: (request: RedeemRequest) => Promise<Redeemed>;
 }
@@ -115,7 +115,8 @@ function accountRoutes({ send }: ApiSession): AccountApi {
     push: (records) => send(post('/sync', pushResponseSchema, { records })),
 
     deletePatient: (patientId) => send(remove(`/patients/${patientId}`)),
-    unlink: (patientId) => send(post(`/patients/${patientId}/unlink`, unlinkedSchema)),
+    unlink: (patientId, linkId) =>
+      send(post(`/patients/${patientId}/unlink`, unlinkedSchema, { linkId })),
     previewLinkCode: (code) => send(post('/link-codes/preview', linkPreviewSchema, { code })),
     redeemLinkCode: (request) => send(post('/link-codes/redeem', redeemedSchema, request)),
   };

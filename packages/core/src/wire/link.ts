@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { clinicContactSchema, patientSchema } from '../model';
+import { clinicContactSchema, clinicPlanSchema, patientSchema } from '../model';
 import { serverRecordSchema } from './sync';
 
 export const LINK_CODE_LENGTH = 8;
@@ -26,6 +26,9 @@ export type RedeemRequest = z.infer<typeof redeemRequestSchema>;
 /** `records` holds the patient, the clinic's plan and the log entry for the link. */
 export const redeemedSchema = linkPreviewSchema.extend({ records: z.array(serverRecordSchema) });
 export type Redeemed = z.infer<typeof redeemedSchema>;
+
+/** The link that the user saw, so that a late or stale request cannot end a newer one. */
+export const unlinkRequestSchema = clinicPlanSchema.pick({ linkId: true });
 
 /** `records` holds the ended plan, its log entry and the medicines handed over to the family. */
 export const unlinkedSchema = z.object({ records: z.array(serverRecordSchema) });

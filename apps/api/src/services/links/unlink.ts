@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { TZDate } from '@date-fns/tz';
 import {
   activePause,
+  firstName,
   instantOf,
   TIER_LEVELS,
   type ClinicPlan,
@@ -10,7 +11,7 @@ import {
   type Unlinked,
 } from '@smidgen/core';
 import { subMilliseconds } from 'date-fns';
-import { notFound } from '../../errors';
+import { ApiError, notFound } from '../../errors';
 import type { Caller } from '../../middleware/authenticate';
 import type { AccountLinks } from '../../repositories';
 import type { Services } from '../services';
@@ -66,10 +67,15 @@ export async function endLink(
   return writeAsServer(account, changes, now);
 }
 
+function linkedAgain({ patient, clinicPlan }: ClinicChart): ApiError {
+  const message = `${firstName(patient.name)} has a newer link, to ${clinicPlan.clinic.name}, so nothing was unlinked. Look at the plan first.`;
+  return new ApiError(409, 'linked_again', message);
+}
+
 export function unlinkAsFamily(
   { repositories, clock }: Services,
-  { accountId, syncState }: Caller,
-  patientId: string,
+  { accountId, timeZone }: Caller,
+  { patientId, linkId }: Pick<ClinicPlan, 'patientId' | 'linkId'>,
 ): Promise<Unlinked> {
   return repositories.links.withLock(accountId, async (account) => {
     const chart = await findLinkChart(account, patientId);
@@ -77,7 +83,8 @@ export function unlinkAsFamily(
 
     const plan = chart.clinicPlan;
     if (plan.unlinkedAt === null) {
-      const now = new TZDate(clock.now(), syncState.timeZone);
+      if (plan.linkId !== linkId) throw linkedAgain(chart);
+      const now = new TZDate(clock.now(), timeZone);
       return { records: await endLink(account, chart, 'family', now) };
     }
 

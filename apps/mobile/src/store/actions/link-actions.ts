@@ -4,13 +4,14 @@ import { DONE, type Outcome } from '../outcome';
 import type { Session } from '../session';
 import { whileSignedIn } from '../sign-in';
 import type { StoreContext } from '../store-context';
-import { LOCKED } from './record-actions';
+import { LOCKED, NO_SUCH_PATIENT } from './record-actions';
 
 /** These need the server, which alone can start or end a link with a clinic. */
 export interface LinkActions {
   previewLinkCode: (code: string) => Promise<Outcome<LinkPreview>>;
   /** Adds the patient too, if they are new. */
   redeemLinkCode: (code: string, patient: Patient) => Promise<Outcome<LinkPreview>>;
+  /** Ends the link that the screens show now, and never a newer one. */
   unlink: (patientId: string) => Promise<Outcome>;
 }
 
@@ -33,9 +34,18 @@ export function createLinkActions(context: StoreContext): LinkActions {
 
     unlink: (patientId) =>
       whileSignedIn(context, async (session) => {
-        const { records } = await session.server.unlink(patientId);
-        await receive(session, patientId, records);
-        return DONE;
+        const { patients } = context.state.getState();
+        const plan = patients.find(({ chart }) => chart.patient.id === patientId)?.chart.clinicPlan;
+        if (!plan) return NO_SUCH_PATIENT;
+        try {
+          const { records } = await session.server.unlink(patientId, plan.linkId);
+          await receive(session, patientId, records);
+          return DONE;
+        } catch (error) {
+          // The link may not be what this phone shows, and a sync finds out.
+          session.announceChange();
+          throw error;
+        }
       }),
   };
 }

@@ -1,0 +1,34 @@
+import { addLinkCode } from '@smidgen/dev/memory-server/links';
+import { MAYA_ID, aChart, aClinicPlan } from '@smidgen/dev/samples';
+import { describe, expect, test } from 'vitest';
+import { aFamily } from './harness';
+
+describe('a phone that unlinks without having heard of a newer link', () => {
+  async function relinkedOnOtherPhone() {
+    const family = await aFamily({ charts: [aChart({ clinicPlan: aClinicPlan() })] });
+    const other = await family.syncedPhone();
+    addLinkCode(family.server.memory, 'ACDE3467');
+    await other.actions.unlink(MAYA_ID);
+    await other.actions.redeemLinkCode('ACDE3467', other.chart.patient);
+    return { phone: family.phone, other };
+  }
+
+  test('leaves that link standing, and says why', async () => {
+    const { phone, other } = await relinkedOnOtherPhone();
+
+    const outcome = await phone.actions.unlink(MAYA_ID);
+
+    await other.sync();
+    expect(other.chart.clinicPlan.unlinkedAt).toBeNull();
+    expect(outcome.message).toContain('Maya has a newer link');
+  });
+
+  test('asks for a sync, to show the newer link', async () => {
+    const { phone } = await relinkedOnOtherPhone();
+    const { changeCount } = phone.state;
+
+    await phone.actions.unlink(MAYA_ID);
+
+    expect(phone.state.changeCount).toBeGreaterThan(changeCount);
+  });
+});
