@@ -11,7 +11,7 @@ export function replyOf(status: number, text = ''): Response {
   return { status, ok: status < 300, json: async () => JSON.parse(text) };
 }
 
-/** Hands requests straight to the API's routers. Over HTTP, a schedule takes twice as long. */
+/** Hands requests straight to the API's routers, since HTTP would make a long run much slower. */
 export function fetchFromRouters(services: Services): Fetch {
   const routes = Router().use(
     createSyncRouter(services),

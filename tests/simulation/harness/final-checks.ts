@@ -13,7 +13,11 @@ function saySame(a: { data: object }, b: { data: object } | undefined): boolean 
   return isDeepStrictEqual({ ...a.data, holdCause: null }, { ...b?.data, holdCause: null });
 }
 
-/** `history` is every save of the same record. */
+/** Two phones can come to the same words separately, and then either of them may win. */
+function timesMade(version: { data: object }, history: Save[]): number {
+  return history.filter(({ change }) => saySame(version, change)).length;
+}
+
 function* checkSave(save: Save, history: Save[], tables: RecordTables): Generator<string> {
   const { by, key, change, replaces } = save;
   const current = tables.records.get(key)?.stored.record;
@@ -22,9 +26,7 @@ function* checkSave(save: Save, history: Save[], tables: RecordTables): Generato
     return;
   }
 
-  // Two phones can come to the same words separately, and then either of them may win.
-  const timesMade = (version) => history.filter((it) => saySame(version, it.change)).length;
-  if (saySame(current, replaces) && timesMade(current) <= 1) {
+  if (saySame(current, replaces) && timesMade(current, history) <= 1) {
     yield `an edit of ${key} by ${by} lost to the version that it edited`;
   }
   if (change.type !== 'entry') return;
@@ -34,24 +36,29 @@ function* checkSave(save: Save, history: Save[], tables: RecordTables): Generato
   // A phone holds one version of an entry, so its own next edit may overtake an unsent one.
   const editedAgain = history.some((it) => it.by === by && saySame(change, it.replaces));
   if (copies === 0 && !editedAgain) yield `the server lacks a version of ${key} that ${by} saved`;
-  if (copies > timesMade(change)) yield `the server holds one version of ${key} ${copies} times`;
+  if (copies > timesMade(change, history)) yield `the server holds a version of ${key} twice`;
 
   if (change.data.kind === 'reaction' && !holdsAtLeast(current.data, change.data.holdCause)) {
     yield `the server has lowered the hold of ${key}`;
   }
 }
 
-function* checkSaves({ saves }: Ledger, tables: RecordTables): Generator<string> {
-  for (const save of saves) {
-    if (!save.confirmed || tables.deletedPatients.has(patientIdOf(save.change))) continue;
-    const history = saves.filter(({ key }) => key === save.key);
-    yield* checkSave(save, history, tables);
+function* checkSaves(ledger: Ledger, tables: RecordTables): Generator<string> {
+  function leftItsMark({ key, change }: Save): boolean {
+    const current = tables.records.get(key)?.stored.record;
+    return saySame(change, current) && timesMade(change, ledger.historyOf(key)) === 1;
+  }
+
+  for (const saves of ledger.presses) {
+    // A press that a kill cut short is stored whole or not at all.
+    if (!saves.some((save) => save.confirmed || leftItsMark(save))) continue;
+    if (tables.deletedPatients.has(patientIdOf(saves[0].change))) continue;
+    for (const save of saves) yield* checkSave(save, ledger.historyOf(save.key), tables);
   }
 }
 
 /** An entry that was stored a second time under a new id shows up here. */
 function* checkNothingIsMadeUp(ledger: Ledger, records: Records): Generator<string> {
-  const savedKeys = new Set(ledger.saves.map(({ key }) => key));
   const missedDays = new Set<string>();
 
   for (const [key, { record }] of records) {
@@ -63,7 +70,7 @@ function* checkNothingIsMadeUp(ledger: Ledger, records: Records): Generator<stri
     } else if (kind === 'unlink') {
       const linkId = id.replace('unlink-', '');
       if (!ledger.linksAskedToEnd.has(linkId)) yield `nobody asked to end link ${linkId}`;
-    } else if (kind !== 'link' && !savedKeys.has(key)) {
+    } else if (kind !== 'link' && ledger.historyOf(key).length === 0) {
       yield `the server holds ${key}, which nobody saved`;
     }
   }

@@ -16,11 +16,19 @@ export interface Save {
 
 /** What people asked for and were told. It is kept apart from the product, to judge it by. */
 export class Ledger {
-  readonly saves: Save[] = [];
+  /** Each holds the saves of one press of a button. */
+  readonly presses: Save[][] = [];
   readonly patientsAskedToDelete = new Set<string>();
   /** By patient id: the phone that said "deleted". */
   readonly patientsDeleted = new Map<string, string>();
   readonly linksAskedToEnd = new Set<string>();
+
+  private savesByKey = new Map<string, Save[]>();
+
+  /** Every save of one record. */
+  historyOf(key: string): Save[] {
+    return this.savesByKey.get(key) ?? [];
+  }
 
   begin(by: string, changes: ServerChange[], seen?: Chart): Save[] {
     const seenRecords = seen ? recordsOf(seen) : [];
@@ -29,7 +37,8 @@ export class Ledger {
       const replaces = seenRecords.find((record) => keyOf(record) === key);
       return { by, key, change, replaces, confirmed: false };
     });
-    this.saves.push(...saves);
+    this.presses.push(saves);
+    for (const save of saves) this.savesByKey.set(save.key, [...this.historyOf(save.key), save]);
     return saves;
   }
 

@@ -1,4 +1,11 @@
-import { dayOf, newPatient, newStandardChart, shiftDay, type Patient } from '@smidgen/core';
+import {
+  dayOf,
+  newPatient,
+  newStandardChart,
+  shiftDay,
+  type Chart,
+  type Patient,
+} from '@smidgen/core';
 import { refusalOf, type Outcome } from '@smidgen/mobile/src/store/outcome';
 import type { Clinic } from './clinic';
 import type { Form } from './forms';
@@ -31,9 +38,8 @@ export class Parent {
 
   async fillIn(form: Form): Promise<void> {
     const { ledger, random } = this.world;
-    const { charts, name, store } = this.phone;
-    // Mostly the first patient, so that the two phones get in each other's way.
-    const { patient } = random.chance(0.7) ? charts[0] : random.pick(charts);
+    const { name, store } = this.phone;
+    const { patient } = this.pickChart();
 
     let saves: Save[] = [];
     const saving = store.actions.record(patient.id, (chart, moment) => {
@@ -51,7 +57,7 @@ export class Parent {
   }
 
   async linkOrUnlink(): Promise<void> {
-    const { patient, clinicPlan } = this.world.random.pick(this.phone.charts);
+    const { patient, clinicPlan } = this.pickChart();
     if (!clinicPlan || clinicPlan.unlinkedAt) return this.link(patient);
 
     this.world.ledger.linksAskedToEnd.add(clinicPlan.linkId);
@@ -82,6 +88,12 @@ export class Parent {
     this.phone.signal.setOnline(true);
     const { ok } = await this.sync();
     if (ok && this.phone.charts.length === 0) await this.addPatient();
+  }
+
+  /** Mostly the first patient's, so that the two phones get in each other's way. */
+  private pickChart(): Chart {
+    const { charts } = this.phone;
+    return this.world.random.chance(0.7) ? charts[0] : this.world.random.pick(charts);
   }
 
   private async addPatient(): Promise<void> {
