@@ -145,6 +145,16 @@ describe('an invitation', () => {
     });
   });
 
+  test('that has expired no longer keeps the person from another clinic', async () => {
+    await invited();
+    api.advance({ days: 7 });
+    const otherAdmin = await newAdmin(api, 'Hillside Allergy');
+
+    await otherAdmin.post('/staff', IVY).expect(204);
+
+    expect((await accept(mailedToken())).body.clinic.name).toBe('Hillside Allergy');
+  });
+
   test('whose email fails says so, and stays listed to be sent again', async () => {
     const admin = await newAdmin(api);
     api.services.mailer.send = () => Promise.reject(new Error('The mail server is down.'));

@@ -5,7 +5,7 @@ import type {
   StaffSession,
 } from '@smidgen/core';
 import { addDays } from 'date-fns';
-import { and, eq, gt, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNull, lte, or, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import { staff } from '../../db/schema';
 import { ApiError } from '../../errors';
@@ -27,7 +27,10 @@ function invitationMail({ name, email }: StaffInvitation, clinicName: string, li
   return { to: email, subject: 'Your invitation to Smidgen', text: paragraphs.join('\n\n') };
 }
 
-/** Takes the place of this clinic's earlier invitation to the same email. Answers the mail to send. */
+/**
+ * Answers the mail to send. It takes the place of an earlier invitation to the same email, if
+ * that was this clinic's or has expired.
+ */
 export async function saveInvitation(
   transaction: Queryable,
   { clock, settings }: PortalServices,
@@ -37,16 +40,18 @@ export async function saveInvitation(
   const token = randomToken();
   const invitation = {
     ...invitee,
+    clinicId: clinic.id,
     invitationHash: hashToken(token),
     invitationExpiresAt: addDays(clock.now(), INVITATION_DAYS).toISOString(),
   };
+  const hasExpired = lte(staff.invitationExpiresAt, clock.now().toISOString());
   const { rowCount } = await transaction
     .insert(staff)
-    .values({ ...invitation, clinicId: clinic.id })
+    .values(invitation)
     .onConflictDoUpdate({
       target: staff.email,
       set: invitation,
-      setWhere: and(eq(staff.clinicId, clinic.id), isNull(staff.passwordHash)),
+      setWhere: and(isNull(staff.passwordHash), or(eq(staff.clinicId, clinic.id), hasExpired)),
     });
   if (!rowCount) {
     throw new ApiError(409, 'email_taken', 'This email already has a portal login.', 'email');
