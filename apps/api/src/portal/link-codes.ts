@@ -17,6 +17,7 @@ import { inTransaction, type Queryable } from '../db/database';
 import { clinicLinks, linkCodes } from '../db/schema';
 import { ApiError, notFound } from '../errors';
 import { audit } from './audit';
+import { withLockedClinic } from './clinic/lock-clinic';
 import type { StaffContext } from './context';
 import { rowsBefore } from './paging';
 import { stepOf } from './steps';
@@ -68,20 +69,17 @@ export async function listLinkCodes(
 }
 
 async function checkPatient(
-  { database, clinic, clock }: StaffContext,
+  transaction: Queryable,
+  { clinic, clock }: StaffContext,
   { patientName, birthDate }: NewLinkCode,
 ): Promise<void> {
   if (birthDate > dayAtOffset(clock.now(), EASTMOST_OFFSET_MINUTES)) {
-    throw new ApiError(
-      400,
-      'invalid_input',
-      'The date of birth can’t be in the future.',
-      'birthDate',
-    );
+    const message = 'The date of birth can’t be in the future.';
+    throw new ApiError(400, 'invalid_input', message, 'birthDate');
   }
 
   // Of two valid codes, the family could enter the one with the older plan.
-  const bornThatDay = await database
+  const bornThatDay = await transaction
     .select()
     .from(linkCodes)
     .where(and(eq(linkCodes.clinicId, clinic.id), eq(linkCodes.birthDate, birthDate)));
@@ -114,14 +112,11 @@ async function insertWithFreeCode(transaction: Queryable, row: NewCodeRow): Prom
   return inserted ?? insertWithFreeCode(transaction, { ...row, code: randomCode() });
 }
 
-export async function issueLinkCode(
-  context: StaffContext,
-  input: NewLinkCode,
-): Promise<IssuedLinkCode> {
-  await checkPatient(context, input);
+export function issueLinkCode(context: StaffContext, input: NewLinkCode): Promise<IssuedLinkCode> {
   const now = context.clock.now();
 
-  return inTransaction(context.database, async (transaction) => {
+  return withLockedClinic(context, async (transaction) => {
+    await checkPatient(transaction, context, input);
     const row = await insertWithFreeCode(transaction, newCodeRow(context.clinic.id, input, now));
     await audit(transaction, context, { action: 'created_link_code', linkId: row.id });
     return issued(row, null, now);

@@ -5,6 +5,7 @@ import { inTransaction } from '../db/database';
 import { templates } from '../db/schema';
 import { ApiError, notFound } from '../errors';
 import { audit } from './audit';
+import { withLockedClinic } from './clinic/lock-clinic';
 import type { StaffContext } from './context';
 import { staleSave } from './refusals';
 
@@ -54,23 +55,23 @@ export async function readTemplate(context: StaffContext, key: TemplateKey): Pro
   return found;
 }
 
-export async function addTemplate(
+export function addTemplate(
   context: StaffContext,
   kind: TemplateKind,
   content: TemplateContent,
 ): Promise<AnyTemplate> {
-  const { database, clinic, clock } = context;
-  if ((await database.$count(templates, ofKind(context, kind))) >= TEMPLATES_PER_KIND) {
-    const message = `A clinic keeps at most ${TEMPLATES_PER_KIND} of these. Delete one first.`;
-    throw new ApiError(409, 'too_many_templates', message);
-  }
-
+  const { clinic, clock } = context;
   const template = { id: randomUUID(), version: 1, updatedAt: clock.now().toISOString(), content };
-  await inTransaction(database, async (transaction) => {
+
+  return withLockedClinic(context, async (transaction) => {
+    if ((await transaction.$count(templates, ofKind(context, kind))) >= TEMPLATES_PER_KIND) {
+      const message = `A clinic keeps at most ${TEMPLATES_PER_KIND} of these. Delete one first.`;
+      throw new ApiError(409, 'too_many_templates', message);
+    }
     await transaction.insert(templates).values({ ...template, kind, clinicId: clinic.id });
     await audit(transaction, context, { action: 'created_template', subject: content.name });
+    return template;
   });
-  return template;
 }
 
 export async function saveTemplate(

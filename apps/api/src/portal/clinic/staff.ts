@@ -1,11 +1,12 @@
 import type { StaffInvitation, StaffRole } from '@smidgen/core';
 import { and, eq, isNotNull, type SQL } from 'drizzle-orm';
 import { inTransaction, type Queryable } from '../../db/database';
-import { clinics, staff } from '../../db/schema';
+import { staff } from '../../db/schema';
 import { ApiError, notFound } from '../../errors';
 import { saveInvitation, sendInvitation } from '../access/invitations';
 import { audit } from '../audit';
 import type { StaffContext } from '../context';
+import { withLockedClinic } from './lock-clinic';
 
 const NO_SUCH_MEMBER = 'This person is no longer on your staff.';
 
@@ -32,11 +33,11 @@ export async function inviteAgain(context: StaffContext, id: string): Promise<vo
 
 /** Undoes a change that leaves no admin. The lock stops two admins from removing each other. */
 function keepingAnAdmin(
-  { database, clinic }: StaffContext,
+  context: StaffContext,
   change: (transaction: Queryable) => Promise<void>,
 ): Promise<void> {
-  return inTransaction(database, async (transaction) => {
-    await transaction.select().from(clinics).where(eq(clinics.id, clinic.id)).for('no key update');
+  const { clinic } = context;
+  return withLockedClinic(context, async (transaction) => {
     await change(transaction);
 
     const admins = await transaction.$count(
