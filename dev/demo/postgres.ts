@@ -1,6 +1,6 @@
 import { TZDate } from '@date-fns/tz';
 import type { Database } from '@smidgen/api/src/db/database';
-import { clinics, linkCodes } from '@smidgen/api/src/db/schema';
+import { clinicContact, clinics, linkCodes } from '@smidgen/api/src/db/schema';
 import type { StaffContext } from '@smidgen/api/src/portal/context';
 import { newCodeRow, randomCode } from '@smidgen/api/src/portal/link-codes';
 import { markReviewed } from '@smidgen/api/src/portal/patients/mark-reviewed';
@@ -26,7 +26,7 @@ const NURSE = { name: 'Nina Park', email: DEMO_LOGINS.nurse.email };
 /** The clinic is kept from start to start, with the templates and links that a developer made. */
 async function findOrAddClinic(services: Services, database: Database): Promise<StaffContext> {
   const [clinic] = await database
-    .select({ id: clinics.id, name: clinics.name, phone: clinics.phone })
+    .select(clinicContact)
     .from(clinics)
     .where(eq(clinics.npi, DEMO_NPI));
   if (clinic) return addStaff({ ...services, database, clinic }, ADMIN);

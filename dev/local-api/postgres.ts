@@ -55,7 +55,11 @@ export async function createEmptyDatabase(): Promise<ScratchDatabase> {
     database,
     async drop() {
       await database.$client.end();
-      await administer(sql`drop database ${sql.identifier(name)} with (force)`);
+      // Not `with (force)`, which fails for an ordinary user while autovacuum is at work there.
+      await administer(sql`
+        select pg_terminate_backend(pid) from pg_stat_activity
+        where datname = ${name} and usename = current_user`);
+      await administer(sql`drop database ${sql.identifier(name)}`);
     },
   };
 }
@@ -63,7 +67,12 @@ export async function createEmptyDatabase(): Promise<ScratchDatabase> {
 /** A migrated database of its own, for a test, a benchmark or screenshots. */
 export async function createScratchDatabase(): Promise<ScratchDatabase> {
   const scratch = await createEmptyDatabase();
-  await migrateDatabase(scratch.database);
+  try {
+    await migrateDatabase(scratch.database);
+  } catch (error) {
+    await scratch.drop();
+    throw error;
+  }
   return scratch;
 }
 

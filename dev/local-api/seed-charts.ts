@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import type { PullReport } from '@smidgen/api/src/repositories';
 import type { Services } from '@smidgen/api/src/services/services';
+import { cursorAt } from '@smidgen/api/src/services/sync/cursor';
 import type { Chart, ServerRecord } from '@smidgen/core';
 import { recordsOf } from '../samples';
 
@@ -12,7 +14,7 @@ function asReceived(chart: Chart): ServerRecord[] {
 
 /** Stores the charts as if a phone had sent each entry when it was made, and has pulled since. */
 export async function storeAsSynced(
-  { repositories: { accounts, records }, clock }: Services,
+  { repositories: { records, sessions }, clock }: Services,
   accountId: string,
   charts: Chart[],
   report: Partial<PullReport> = {},
@@ -21,12 +23,12 @@ export async function storeAsSynced(
     await records.withLock(accountId, (account) => account.write(asReceived(chart)));
   }
 
-  const { lastCounter } = await records.changesAfter(accountId, 0, Number.MAX_SAFE_INTEGER);
-  const lastSyncAt = clock.now().toISOString();
-  await accounts.reportPull(accountId, {
-    pulledCounter: lastCounter,
-    lastSyncAt,
-    timeZone: 'UTC',
-    ...report,
-  });
+  const now = clock.now().toISOString();
+  const phone = { accountId, sessionId: randomUUID() };
+  await sessions.add(phone, { usedTokenHash: null, successorHashes: [] }, now);
+
+  const firstPull = { cursor: null, lastSyncAt: now, timeZone: 'UTC', ...report };
+  const state = await sessions.reportPull(phone, firstPull);
+  if (!state) throw new Error('The seeded phone has no session.');
+  await sessions.reportPull(phone, { ...firstPull, cursor: cursorAt(state, state.syncCounter) });
 }

@@ -12,9 +12,16 @@ export function memorySessions(memory: Memory): SessionRepository {
       return Promise.resolve();
     },
 
-    findSyncState({ accountId, sessionId }) {
+    find({ accountId, sessionId }) {
       const held = memory.accounts.get(accountId);
-      return Promise.resolve(held?.sessions.has(sessionId) ? held.sync : undefined);
+      return Promise.resolve(held?.sessions.has(sessionId) ? held : undefined);
+    },
+
+    reportPull({ accountId, sessionId }, report) {
+      const held = memory.accounts.get(accountId);
+      if (!held?.sessions.has(sessionId)) return Promise.resolve(undefined);
+      held.timeZone = report.timeZone ?? held.timeZone;
+      return Promise.resolve(held.sync);
     },
 
     rotate({ accountId, sessionId }, decide) {

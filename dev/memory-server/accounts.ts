@@ -9,13 +9,8 @@ import { accountIn, type AccountMemory, type Memory } from './memory';
 function newAccountMemory(account: StoredAccount): AccountMemory {
   return {
     account,
-    sync: {
-      syncEpoch: randomUUID(),
-      syncCounter: 0,
-      pulledCounter: 0,
-      lastSyncAt: null,
-      timeZone: 'UTC',
-    },
+    sync: { syncEpoch: randomUUID(), syncCounter: 0 },
+    timeZone: 'UTC',
     sessions: new Map(),
     tables: { records: new Map(), deletedPatients: new Map(), versions: new Map() },
     lock: Promise.resolve(),
@@ -45,19 +40,14 @@ export function memoryAccounts(memory: Memory): AccountRepository {
 
     setPassword(id, passwordHash, keptSessionId) {
       const held = accountIn(memory, id);
+      if (keptSessionId && !held.sessions.has(keptSessionId)) return Promise.resolve(false);
+
       held.account = { ...held.account, passwordHash };
       held.resetCode = undefined;
       held.sessions = new Map(
         [...held.sessions].filter(([sessionId]) => sessionId === keptSessionId),
       );
-      return Promise.resolve();
-    },
-
-    reportPull(id, report) {
-      const held = accountIn(memory, id);
-      const pulledCounter = Math.max(held.sync.pulledCounter, report.pulledCounter);
-      held.sync = { ...held.sync, ...report, pulledCounter };
-      return Promise.resolve();
+      return Promise.resolve(true);
     },
 
     delete(id) {

@@ -17,9 +17,9 @@ function accountLinks({ linkCodes }: Memory, account: AccountRecords): AccountLi
 
     startLink({ codeId, usedAt }) {
       const code = [...linkCodes.values()].find(({ id }) => id === codeId);
-      if (!code || code.usedAt || code.revokedAt) return Promise.resolve(false);
+      if (!code || code.usedAt || code.revokedAt) return Promise.resolve(undefined);
       code.usedAt = usedAt;
-      return Promise.resolve(true);
+      return Promise.resolve(code.clinic);
     },
 
     // Only the portal reads links, and it does not run in memory.

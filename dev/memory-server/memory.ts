@@ -22,6 +22,8 @@ export interface RecordTables {
 export interface AccountMemory {
   account: StoredAccount;
   sync: SyncState;
+  /** The rest of a pull's report is for the portal, which does not run in memory. */
+  timeZone: string;
   subscription?: StoredSubscription;
   resetCode?: ResetCode;
   sessions: Map<string, RefreshHashes>;

@@ -38,7 +38,10 @@ describe.each(STORAGES)('passwords, on %s', (storage) => {
     await post(api, '/auth/refresh', { refreshToken: phone.refreshToken }).expect(401);
   });
 
-  test('a sign-in with the old password that a reset overtakes is refused', async () => {
+  test.each([
+    ['a sign-in', signIn],
+    ['a change', change],
+  ])('%s with the old password that a reset overtakes is refused', async (_name, send) => {
     const code = await mailedCode();
     const { matches } = api.services.passwords;
     api.services.passwords.matches = async (password, storedHash) => {
@@ -46,7 +49,7 @@ describe.each(STORAGES)('passwords, on %s', (storage) => {
       return matches(password, storedHash);
     };
 
-    await signIn(SEEDED_PASSWORD).expect(401);
+    await send(SEEDED_PASSWORD).expect(401);
   });
 
   test('a code may be typed with a space in it', async () => {

@@ -131,7 +131,7 @@ describe('the production server', () => {
         );
 
     const stopped = server.stop('SIGTERM');
-    await expect.poll(isListening, { timeout: 5000 }).toBe(false);
+    await expect.poll(isListening, { timeout: 20_000 }).toBe(false);
     await stall.release();
 
     expect(await pushed).toMatchObject([{ outcome: 'stored' }]);

@@ -93,7 +93,6 @@ describe('two server processes on one database', () => {
 
   test('a write that commits late is not overtaken by a cursor', async () => {
     const [slow, quick] = [aDose(), aDose()];
-    await viaSecond.pull();
     const stall = await stallWritesTo('log_entry_versions', api.database);
     const slowPush = viaFirst.push(slow, edited(slow, { note: 'With yoghurt' }));
     await stall.untilStalled(1);

@@ -27,15 +27,19 @@ CREATE TABLE "accounts" (
 	"disclaimer_accepted_at" timestamp with time zone,
 	"sync_counter" bigint DEFAULT 0 NOT NULL,
 	"sync_epoch" uuid DEFAULT gen_random_uuid() NOT NULL,
-	"pulled_counter" bigint DEFAULT 0 NOT NULL,
-	"last_sync_at" timestamp with time zone,
-	"time_zone" text DEFAULT 'UTC' NOT NULL,
 	CONSTRAINT "accounts_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
 CREATE TABLE "deleted_accounts" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"deleted_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "pull_reports" (
+	"account_id" uuid PRIMARY KEY NOT NULL,
+	"cursor" text,
+	"last_sync_at" timestamp with time zone,
+	"time_zone" text DEFAULT 'UTC' NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "subscriptions" (
@@ -135,6 +139,7 @@ CREATE TABLE "clinic_plans" (
 	"revision" bigint NOT NULL,
 	"counter" bigint NOT NULL,
 	"server_time" timestamp with time zone NOT NULL,
+	"step_complete_on" date,
 	"data" jsonb NOT NULL,
 	CONSTRAINT "clinic_plans_account_id_id_pk" PRIMARY KEY("account_id","id")
 );
@@ -158,6 +163,9 @@ CREATE TABLE "log_entries" (
 	"day" date NOT NULL,
 	"device_time" timestamp with time zone NOT NULL,
 	"removed_at" timestamp with time zone,
+	"hold_key" text,
+	"reaction_grade" text,
+	"is_routine" boolean NOT NULL,
 	"data" jsonb NOT NULL,
 	CONSTRAINT "log_entries_account_id_id_pk" PRIMARY KEY("account_id","id")
 );
@@ -217,6 +225,7 @@ CREATE TABLE "standard_plans" (
 --> statement-breakpoint
 ALTER TABLE "device_sessions" ADD CONSTRAINT "device_sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reset_codes" ADD CONSTRAINT "reset_codes_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pull_reports" ADD CONSTRAINT "pull_reports_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_clinic_id_clinics_id_fk" FOREIGN KEY ("clinic_id") REFERENCES "public"."clinics"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff" ADD CONSTRAINT "staff_clinic_id_clinics_id_fk" FOREIGN KEY ("clinic_id") REFERENCES "public"."clinics"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -249,8 +258,8 @@ CREATE INDEX "deleted_patients_counter" ON "deleted_patients" USING btree ("acco
 CREATE INDEX "log_entries_counter" ON "log_entries" USING btree ("account_id","counter");--> statement-breakpoint
 CREATE INDEX "log_entries_time" ON "log_entries" USING btree ("patient_id","account_id","device_time");--> statement-breakpoint
 CREATE INDEX "log_entries_kind" ON "log_entries" USING btree ("patient_id","account_id","kind","device_time");--> statement-breakpoint
-CREATE INDEX "log_entries_reactions" ON "log_entries" USING btree ("patient_id","account_id","counter") WHERE kind = 'reaction';--> statement-breakpoint
-CREATE INDEX "log_entries_holds" ON "log_entries" USING btree ("patient_id","account_id") WHERE (data ->> 'holdCause' is not null or data ->> 'wasPaused' = 'true');--> statement-breakpoint
+CREATE INDEX "log_entries_reactions" ON "log_entries" USING btree ("patient_id","account_id","counter","device_time","reaction_grade") WHERE reaction_grade is not null;--> statement-breakpoint
+CREATE INDEX "log_entries_holds" ON "log_entries" USING btree ("patient_id","account_id") WHERE hold_key is not null;--> statement-breakpoint
 CREATE INDEX "medications_counter" ON "medications" USING btree ("account_id","counter");--> statement-breakpoint
 CREATE INDEX "patients_counter" ON "patients" USING btree ("account_id","counter");--> statement-breakpoint
 CREATE INDEX "reminders_counter" ON "reminders" USING btree ("account_id","counter");--> statement-breakpoint

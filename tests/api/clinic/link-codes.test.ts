@@ -4,7 +4,7 @@ import { CANADIAN_LADDER, SUBLINGUAL_PEANUT } from '@smidgen/dev/demo/protocols'
 import { MAYA_ID, reactionAt } from '@smidgen/dev/samples';
 import { SEEDED_PASSWORD } from '@smidgen/dev/local-api/seed';
 import { expect, test } from 'vitest';
-import { newPhone, record, setUpApi, tablesHolding } from '../harness';
+import { newPhone, record, setUpApi, stallWritesTo, tablesHolding, times } from '../harness';
 import { aCodeRequest, daysAgo, newAdmin, pulled, redeem } from './portal';
 
 const api = setUpApi('PostgreSQL');
@@ -100,6 +100,34 @@ test('a patient has one valid code at a time', async () => {
     .expect(409);
 
   expect(response.body.message).toContain('already has a valid code');
+});
+
+test('of two codes made for one patient at once, one is refused', async () => {
+  const admin = await newAdmin(api);
+  const stall = await stallWritesTo('link_codes', api.database);
+
+  const [responses] = await Promise.all([
+    Promise.all(times(2, () => admin.post('/link-codes', aCodeRequest()))),
+    stall.untilStalled(2).then(stall.release),
+  ]);
+
+  expect(responses.map(({ status }) => status).sort()).toEqual([201, 409]);
+});
+
+test('a family that links while the clinic changes its number gets the new number', async () => {
+  const { admin, issued, phone } = await issue();
+  const clinic = { name: 'Riverside Allergy', phone: '(202) 555-0199' };
+  const stall = await stallWritesTo('patients', api.database);
+
+  await Promise.all([
+    redeem(phone, issued.code).expect(200),
+    stall
+      .untilStalled()
+      .then(() => admin.put('/clinic', clinic).expect(204))
+      .then(stall.release),
+  ]);
+
+  expect(await pulled(phone, 'clinicPlan')).toMatchObject([{ clinic }]);
 });
 
 test.each([

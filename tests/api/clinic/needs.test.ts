@@ -2,6 +2,7 @@ import { instantOf } from '@smidgen/core';
 import {
   aClinicPlan,
   dailyDoses,
+  deferredAt,
   entryBaseAt,
   missedAt,
   pausedAt,
@@ -74,6 +75,8 @@ test.each([
   ],
   ['two missed days', [missed(1), missed(2)], ['2 days missed']],
   ['a Missed day that was dosed after all', [missed(1), takenAt(daysAgo(1))], []],
+  ['a Missed day 16 days ago that was dosed', [takenAt(daysAgo(16)), missed(16)], []],
+  ['a Missed day under an old deferral', [deferredAt(daysAgo(20), 336), missed(10)], []],
   ['a dose on each of two phones', [takenAt(daysAgo(0, '08:00'))], ['Two doses logged in one day']],
   ['an extra dose', [extraDose('second_dose')], ['Two doses logged in one day']],
   ['too large a dose', [takenAt(daysAgo(1), { takenMg: 40 })], ['More than the advised dose']],
@@ -120,6 +123,35 @@ test.each([
   const patient = await newPatient(api, { clinicPlan: aClinicPlan(plan) });
 
   expect(needLabels(await patient.read())).toEqual(labels);
+});
+
+test('a mild reaction that the family removes is no longer a need', async () => {
+  const reaction = reactionAt(daysAgo(0));
+  const patient = await newPatient(api);
+  await patient.phone.push(record('entry', reaction));
+
+  await patient.phone.push(record('entry', removed(reaction), 2));
+
+  expect(needLabels(await patient.read())).toEqual([]);
+});
+
+test('a dose that is edited to too much puts the patient among those to review', async () => {
+  const [dose, ...later] = dailyDoses(3, daysAgo(0));
+  const { staff, phone } = await newPatient(api, { entries: [dose, ...later] });
+
+  await phone.push(record('entry', { ...dose, takenMg: 40 }, 2));
+
+  expect((await staff.read('/patients')).counts.needs_review).toBe(1);
+});
+
+test('a change of step starts the interval again', async () => {
+  const clinicPlan = aClinicPlan({ stepSince: '2027-02-15' });
+  const { staff, path } = await newPatient(api, { clinicPlan });
+
+  const change = { version: 1, stepId: 'step-5', fromMg: 20, toMg: 40 };
+  const response = await staff.post(`${path}/step`, change).expect(200);
+
+  expect(needLabels(response.body)).toEqual([]);
 });
 
 describe('a phone that has not synced', () => {

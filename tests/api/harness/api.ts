@@ -6,7 +6,7 @@ import type { LocalApi, LocalApiOptions } from '@smidgen/dev/local-api/start';
 import { startMemoryServer } from '@smidgen/dev/memory-server';
 import type { Memory } from '@smidgen/dev/memory-server/memory';
 import { add, type Duration } from 'date-fns';
-import { afterAll, afterEach, beforeAll, beforeEach, onTestFailed } from 'vitest';
+import { afterEach, beforeAll, beforeEach, onTestFailed } from 'vitest';
 import { tableNames } from './tables';
 
 export const STORAGES = ['PostgreSQL', 'memory'] as const;
@@ -25,11 +25,11 @@ export interface TestApi extends LocalApi {
 }
 
 function setUpDatabase(api: TestApi) {
-  let scratch;
   beforeAll(async () => {
-    scratch = await createScratchDatabase();
+    const scratch = await createScratchDatabase();
     api.database = scratch.database;
     api.databaseUrl = scratch.url;
+    return () => scratch.drop();
   });
   afterEach(async () => {
     // One statement needs no order among the tables, and is far quicker than TRUNCATE.
@@ -37,7 +37,6 @@ function setUpDatabase(api: TestApi) {
     const deletions = names.map((name) => `emptied_${name} as (delete from ${name})`);
     await api.database.execute(`with ${deletions.join(', ')} select`);
   });
-  afterAll(() => scratch.drop());
 }
 
 /** Gives each test of the file or `describe` block a running API with nothing stored. */

@@ -2,5 +2,6 @@ export * from './api';
 export * from './locks';
 export * from './phone';
 export * from './processes';
+export * from './queries';
 export * from './samples';
 export * from './tables';

@@ -8,7 +8,7 @@ import { accounts, deviceSessions, resetCodes, staffResetCodes, staffSessions } 
  */
 export function afterRestore(database: Database): Promise<string> {
   return inTransaction(database, async (transaction) => {
-    await transaction.update(accounts).set({ syncEpoch: sql`gen_random_uuid()`, pulledCounter: 0 });
+    await transaction.update(accounts).set({ syncEpoch: sql`gen_random_uuid()` });
     await transaction.delete(deviceSessions);
     await transaction.delete(resetCodes);
     await transaction.delete(staffSessions);

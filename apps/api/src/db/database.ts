@@ -17,6 +17,8 @@ const POOL_OPTIONS: PoolConfig = {
   idle_in_transaction_session_timeout: 30_000,
   keepAlive: true,
   keepAliveInitialDelayMillis: 10_000,
+  // Compiling a query, or searching for a better order of its joins, costs more than ours take.
+  options: '-c jit=off -c join_collapse_limit=1',
 };
 
 /** A refusal at each of a host's addresses comes with a code and no message. */

@@ -1,27 +1,38 @@
 import type { Request } from 'express';
 import { signedOut } from '../errors';
-import type { SessionKey, SyncState } from '../repositories';
+import type { SessionKey } from '../repositories';
 import { createAccessTokens } from '../services/access-tokens';
 import type { Services } from '../services/services';
 import { whySessionEnded } from '../services/sessions';
 
 export interface Caller extends SessionKey {
-  syncState: SyncState;
+  timeZone: string;
 }
 
-export type Authenticate = (request: Pick<Request, 'headers'>) => Promise<Caller>;
+type WithHeaders = Pick<Request, 'headers'>;
 
-/** Looks the session up on every request, so that a sign-out takes effect at once. */
-export function createAuthenticator(services: Services): Authenticate {
+/** Checks the token alone. Its session may have ended since. */
+export function createTokenCheck(
+  services: Services,
+): (request: WithHeaders) => Promise<SessionKey> {
   const accessTokens = createAccessTokens(services);
 
   return async (request) => {
     const token = request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1];
     const session = token && (await accessTokens.read(token));
     if (!session) throw signedOut();
+    return session;
+  };
+}
 
-    const syncState = await services.repositories.sessions.findSyncState(session);
-    if (!syncState) throw await whySessionEnded(services, session);
-    return { ...session, syncState };
+/** Looks the session up on every request, so that a sign-out takes effect at once. */
+export function createAuthenticator(services: Services): (request: WithHeaders) => Promise<Caller> {
+  const checkToken = createTokenCheck(services);
+
+  return async (request) => {
+    const session = await checkToken(request);
+    const found = await services.repositories.sessions.find(session);
+    if (!found) throw await whySessionEnded(services, session);
+    return { timeZone: found.timeZone, ...session };
   };
 }

@@ -10,6 +10,6 @@ export function idInPath(text: string): string {
 }
 
 export function staleSave(subject: string): ApiError {
-  const message = `Someone else changed ${subject} after you opened it, so your change was not saved. Load their version, then make your change again.`;
+  const message = `Someone else changed ${subject} after you opened it, so your change was not saved. Check what it says now, then try again.`;
   return new ApiError(409, STALE_SAVE, message);
 }

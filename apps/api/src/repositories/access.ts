@@ -1,5 +1,4 @@
 import type { Instant } from '@smidgen/core';
-import type { SyncState } from './accounts';
 
 export interface SessionKey {
   accountId: string;
@@ -11,10 +10,25 @@ export interface RefreshHashes {
   successorHashes: string[];
 }
 
+export interface PullReport {
+  /** The phone holds every record up to here. */
+  cursor: string | null;
+  lastSyncAt: Instant;
+  /** Null keeps the zone of an earlier report. */
+  timeZone: string | null;
+}
+
+export interface SyncState {
+  syncEpoch: string;
+  syncCounter: number;
+}
+
 export interface SessionRepository {
   add(key: SessionKey, hashes: RefreshHashes, createdAt: Instant): Promise<void>;
-  /** Undefined once the session has ended. One read both admits a pull and finds nothing new. */
-  findSyncState(key: SessionKey): Promise<SyncState | undefined>;
+  /** With the zone that the account last reported. Undefined once the session has ended. */
+  find(key: SessionKey): Promise<{ timeZone: string } | undefined>;
+  /** Undefined once the session has ended. A pull with nothing new needs only this one step. */
+  reportPull(key: SessionKey, report: PullReport): Promise<SyncState | undefined>;
   /** Ends the session if `decide` returns null. False if there is no session afterwards. */
   rotate(
     key: SessionKey,

@@ -4,28 +4,17 @@ export interface StoredAccount extends Account {
   passwordHash: string;
 }
 
-/** What the account's phones last reported. */
-export interface PullReport {
-  pulledCounter: number;
-  lastSyncAt: Instant | null;
-  timeZone: string;
-}
-
-export interface SyncState extends PullReport {
-  syncEpoch: string;
-  syncCounter: number;
-}
-
 export interface AccountRepository {
   /** False if the email is taken. */
   add(account: StoredAccount): Promise<boolean>;
   findById(id: string): Promise<StoredAccount | undefined>;
   findByEmail(email: string): Promise<StoredAccount | undefined>;
   setDisclaimerAccepted(id: string, acceptedAt: Instant): Promise<void>;
-  /** In the same step, ends any reset code and every session but the one to keep. */
-  setPassword(id: string, passwordHash: string, keptSessionId?: string): Promise<void>;
-  /** Never lowers `pulledCounter`. */
-  reportPull(id: string, report: PullReport): Promise<void>;
+  /**
+   * In the same step, ends any reset code and every session but the one to keep.
+   * False, with nothing changed, if that one has ended.
+   */
+  setPassword(id: string, passwordHash: string, keptSessionId?: string): Promise<boolean>;
   /** Deletes all that belongs to the account, and leaves a mark for `wasDeleted`. */
   delete(id: string, deletedAt: Instant): Promise<void>;
   wasDeleted(id: string): Promise<boolean>;

@@ -22,8 +22,11 @@ export interface NewLink {
 
 /** One account's records and links, while its lock is held. */
 export interface AccountLinks extends AccountRecords {
-  /** False if the code was used or revoked meanwhile. Of two calls at once, one gets true. */
-  startLink(link: NewLink): Promise<boolean>;
+  /**
+   * Answers with the clinic's details as they are now. Undefined if the code was used or revoked
+   * meanwhile: of two calls at once, one succeeds.
+   */
+  startLink(link: NewLink): Promise<ClinicContact | undefined>;
   endLink(linkId: string): Promise<void>;
   /** Oldest first. */
   listEntries(patientId: string, kinds: EntryKind[]): Promise<Entry[]>;

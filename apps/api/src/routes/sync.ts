@@ -2,7 +2,7 @@ import { patientSchema, pushRequestSchema, type PushResponse } from '@smidgen/co
 import { Router } from 'express';
 import { z } from 'zod';
 import { parseInput } from '../input';
-import { createAuthenticator } from '../middleware/authenticate';
+import { createAuthenticator, createTokenCheck } from '../middleware/authenticate';
 import type { Services } from '../services/services';
 import { pull } from '../services/sync/pull';
 import { push } from '../services/sync/push';
@@ -12,11 +12,12 @@ const patientPathSchema = patientSchema.pick({ id: true });
 
 export function createSyncRouter(services: Services): Router {
   const authenticate = createAuthenticator(services);
+  const checkToken = createTokenCheck(services);
   const router = Router();
 
   router.get('/sync', async (request, response) => {
-    const caller = await authenticate(request);
-    response.json(await pull(services, caller, parseInput(pullQuerySchema, request.query)));
+    const session = await checkToken(request);
+    response.json(await pull(services, session, parseInput(pullQuerySchema, request.query)));
   });
 
   router.post('/sync', async (request, response) => {

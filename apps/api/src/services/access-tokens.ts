@@ -1,17 +1,15 @@
 import { subtle, type webcrypto } from 'node:crypto';
-import { addMinutes, fromUnixTime } from 'date-fns';
+import { addMinutes } from 'date-fns';
 import { errors, jwtVerify, SignJWT } from 'jose';
 import type { SessionKey } from '../repositories';
 import type { Services } from './services';
 
 const ALGORITHM = 'HS256';
 const TOKEN_MINUTES = 15;
-const REMEMBERED_TOKENS = 10_000;
 
 interface Claims {
   sub: string;
   sid: string;
-  exp: number;
 }
 
 export interface AccessTokens {
@@ -27,21 +25,6 @@ function importKey(secret: string): Promise<webcrypto.CryptoKey> {
 
 export function createAccessTokens({ settings, clock }: Services): AccessTokens {
   const key = importKey(settings.tokenSecret);
-  // A phone sends one token many times, and checking its signature is a sixth of an idle pull.
-  const verified = new Map<string, Claims>();
-
-  async function verify(token: string): Promise<Claims | null> {
-    try {
-      const options = { algorithms: [ALGORITHM], currentDate: clock.now() };
-      const { payload } = await jwtVerify<Claims>(token, await key, options);
-      if (verified.size >= REMEMBERED_TOKENS) verified.clear();
-      verified.set(token, payload);
-      return payload;
-    } catch (error) {
-      if (error instanceof errors.JOSEError) return null;
-      throw error;
-    }
-  }
 
   return {
     issue: async ({ accountId, sessionId }) =>
@@ -52,9 +35,14 @@ export function createAccessTokens({ settings, clock }: Services): AccessTokens 
         .sign(await key),
 
     async read(token) {
-      const claims = verified.get(token) ?? (await verify(token));
-      if (!claims || fromUnixTime(claims.exp) <= clock.now()) return null;
-      return { accountId: claims.sub, sessionId: claims.sid };
+      try {
+        const options = { algorithms: [ALGORITHM], currentDate: clock.now() };
+        const { payload } = await jwtVerify<Claims>(token, await key, options);
+        return { accountId: payload.sub, sessionId: payload.sid };
+      } catch (error) {
+        if (error instanceof errors.JOSEError) return null;
+        throw error;
+      }
     },
   };
 }

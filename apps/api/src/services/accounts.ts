@@ -6,7 +6,7 @@ import type {
   ResetConfirmation,
   SignedIn,
 } from '@smidgen/core';
-import { accountDeleted, ApiError, wrongCredentials } from '../errors';
+import { accountDeleted, ApiError, signedOut, wrongCredentials } from '../errors';
 import type { SessionKey, StoredAccount } from '../repositories';
 import { resetCodeNotValid, sendResetCode, spendResetCode } from './reset-codes';
 import type { Services } from './services';
@@ -87,7 +87,10 @@ export async function changePassword(
     throw wrongPassword('currentPassword');
   }
   const passwordHash = await services.passwords.hash(newPassword);
-  await services.repositories.accounts.setPassword(accountId, passwordHash, sessionId);
+  // A reset may have signed this phone out while the old password was being checked.
+  if (!(await services.repositories.accounts.setPassword(accountId, passwordHash, sessionId))) {
+    throw signedOut();
+  }
 }
 
 export async function requestReset(services: Services, email: string): Promise<void> {

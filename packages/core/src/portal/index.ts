@@ -1,5 +1,6 @@
 export * from './audit';
 export * from './clinic';
+export { entryTags, type EntryTags, type ReactionGrade } from './entry-tags';
 export * from './link-codes';
 export * from './linked-patient';
 export * from './names';
@@ -10,4 +11,5 @@ export * from './patient-log';
 export * from './patient-standing';
 export * from './reviews';
 export * from './staff';
+export * from './step-complete';
 export * from './templates';

@@ -1,29 +1,21 @@
-import {
-  HOLD_AFTER_DAYS,
-  dayOnStep,
-  doubleDoseDays,
-  standingMissed,
-  type Hold,
-  type Plan,
-} from '../dosing';
-import type { DoseFlag, Entry, HoldCause, TierLevel } from '../model';
-import { countOf } from '../time';
-import { NEED_KINDS, type Need, type PatientFilter, type PatientRow } from './patient-list';
+import { daysInWeek } from 'date-fns/constants';
+import { HOLD_AFTER_DAYS, doubleDoseDays, standingMissed, type Hold } from '../dosing';
+import type { Day, DoseFlag, Entry } from '../model';
+import { countOf, dayOf, daysBetween } from '../time';
+import { isExcessive, type ReactionGrade } from './entry-tags';
+import type { Need } from './patient-list';
 import type { PatientStanding } from './patient-standing';
 import { reviewKey, type ReviewableKind, type ReviewMarks } from './reviews';
-
-type ReactionGrade = TierLevel | HoldCause;
 
 /** Summed up, since unlike the other needs they wait however old they are. */
 export interface UnreviewedReactions {
   count: number;
   lastCounter: number;
-  /** Each one's cause of a hold, or else its tier. */
   grades: ReactionGrade[];
 }
 
 interface NeedFacts {
-  plan: Plan;
+  stepCompleteOn: Day | null;
   standing: PatientStanding;
   /** At least the last `RECENT_DAYS` days. */
   entries: Entry[];
@@ -34,8 +26,7 @@ interface NeedFacts {
 }
 
 const WORST_GRADE_FIRST: ReactionGrade[] = ['epinephrine', 'severe', 'moderate', 'mild'];
-const WORST_TONE_FIRST: Need['tone'][] = ['severe', 'moderate', 'mild', 'quiet'];
-const AGAINST_ADVICE: DoseFlag[] = ['during_pause', 'during_hold', 'too_soon'];
+const AGAINST_ADVICE: DoseFlag[] = ['told_to_defer', 'during_pause', 'during_hold', 'too_soon'];
 
 const CAUSES: Record<ReactionGrade | Hold['cause'], Pick<Need, 'label' | 'tone'>> = {
   epinephrine: { label: 'Epinephrine used', tone: 'severe' },
@@ -43,6 +34,7 @@ const CAUSES: Record<ReactionGrade | Hold['cause'], Pick<Need, 'label' | 'tone'>
   moderate: { label: 'Moderate reaction', tone: 'moderate' },
   mild: { label: 'Mild reaction', tone: 'mild' },
   no_dose: { label: `No dose for ${HOLD_AFTER_DAYS} days or more`, tone: 'moderate' },
+  dosed_after_break: { label: 'Dosed after a break', tone: 'moderate' },
   unlinked_while_paused: { label: 'Left a clinic while paused', tone: 'moderate' },
 };
 
@@ -90,9 +82,9 @@ function unlessReviewed(
 
 function missedNeed(facts: NeedFacts, now: Date): Need | null {
   // Reviewed days of this week count too, so that a second missed day does not read as a first.
-  const thisWeek = facts.standing.lastSevenDays.map(({ day }) => day);
+  const isThisWeek = ({ day }: Entry): boolean => daysBetween(day, dayOf(now)) < daysInWeek;
   const missed = standingMissed(facts.entries, now).filter(
-    (entry) => thisWeek.includes(entry.day) || isUnreviewed(facts, 'missed', entry),
+    (entry) => isThisWeek(entry) || isUnreviewed(facts, 'missed', entry),
   );
   const label = `${countOf(missed.length, 'day')} missed`;
   return unlessReviewed(facts, missed, { kind: 'missed', label, tone: 'severe' });
@@ -108,7 +100,7 @@ function doseNeeds(facts: NeedFacts): (Need | null)[] {
     ...doses.filter(({ day }) => doubleDays.has(day)),
     ...extras.filter(({ circumstance }) => circumstance === 'second_dose'),
   ];
-  const excessive = doses.filter(({ takenMg, advisedMg }) => takenMg > advisedMg);
+  const excessive = doses.filter(isExcessive);
   const againstAdvice = [
     ...doses.filter(({ flags }) => flags.some((flag) => AGAINST_ADVICE.includes(flag))),
     ...extras.filter(({ circumstance }) => circumstance === 'during_deferral'),
@@ -128,12 +120,11 @@ function silenceNeed({ standing: { silentDays } }: NeedFacts): Need | null {
   return { kind: 'no_sync', label: `No sync for ${silentDays} days`, tone: 'mild', reviewKeys: [] };
 }
 
-function planNeed({ plan, standing }: NeedFacts, now: Date): Need | null {
-  if (standing.pause)
+function planNeed({ stepCompleteOn, standing }: NeedFacts, now: Date): Need | null {
+  if (standing.pause) {
     return { kind: 'paused', label: 'Dosing paused', tone: 'quiet', reviewKeys: [] };
-
-  const hasNextStep = plan.step.number !== plan.lastStepNumber;
-  if (standing.hold || !hasNextStep || dayOnStep(plan, now) <= plan.step.minDays) return null;
+  }
+  if (standing.hold || stepCompleteOn === null || dayOf(now) < stepCompleteOn) return null;
   return { kind: 'step_complete', label: 'Step interval complete', tone: 'quiet', reviewKeys: [] };
 }
 
@@ -147,19 +138,4 @@ export function patientNeeds(facts: NeedFacts, now: Date): Need[] {
     silenceNeed(facts),
     planNeed(facts, now),
   ].filter((need) => need !== null);
-}
-
-export function matchesPatientFilter({ needs }: PatientRow, filter: PatientFilter): boolean {
-  if (filter === 'all') return true;
-  if (filter !== 'needs_review') return needs.some(({ kind }) => kind === filter);
-  return needs.some(({ kind, reviewKeys }) => kind === 'hold' || reviewKeys.length > 0);
-}
-
-/** Puts first the patient whom the clinic should call first. */
-export function byUrgency({ needs: [a] }: PatientRow, { needs: [b] }: PatientRow): number {
-  if (!a || !b) return Number(!a) - Number(!b);
-  return (
-    NEED_KINDS.indexOf(a.kind) - NEED_KINDS.indexOf(b.kind) ||
-    WORST_TONE_FIRST.indexOf(a.tone) - WORST_TONE_FIRST.indexOf(b.tone)
-  );
 }

@@ -13,7 +13,7 @@ export const patientListQuerySchema = pageQuerySchema.extend({
 export type PatientListQuery = z.infer<typeof patientListQuerySchema>;
 
 /** From most to least urgent. */
-export const NEED_KINDS = [
+const NEED_KINDS = [
   'hold',
   'reaction',
   'missed',
@@ -57,4 +57,21 @@ export interface PatientRow {
 export interface PatientList extends Paged<PatientRow> {
   /** Among the patients that match the search. */
   counts: Record<PatientFilter, number>;
+}
+
+const WORST_TONE_FIRST: Need['tone'][] = ['severe', 'moderate', 'mild', 'quiet'];
+
+export function matchesPatientFilter(needs: Need[], filter: PatientFilter): boolean {
+  if (filter === 'all') return true;
+  if (filter !== 'needs_review') return needs.some(({ kind }) => kind === filter);
+  return needs.some(({ kind, reviewKeys }) => kind === 'hold' || reviewKeys.length > 0);
+}
+
+/** Of two patients' needs, puts first those of the one whom the clinic should call first. */
+export function byUrgency([a]: Need[], [b]: Need[]): number {
+  if (!a || !b) return Number(!a) - Number(!b);
+  return (
+    NEED_KINDS.indexOf(a.kind) - NEED_KINDS.indexOf(b.kind) ||
+    WORST_TONE_FIRST.indexOf(a.tone) - WORST_TONE_FIRST.indexOf(b.tone)
+  );
 }

@@ -14,9 +14,10 @@ import type { PatientRow, PortalDayStatus } from './patient-list';
 const SILENT_AFTER_DAYS = 2;
 
 /** Where a patient stands, as far as a clinic can know from what has synced. */
-export interface PatientStanding extends Pick<PatientRow, 'today' | 'lastSevenDays'> {
+export interface PatientStanding {
   hold: Hold | null;
   pause: EntryOf<'pause'> | null;
+  lastHeardDay: Day;
   /** Null unless the phone has gone silent. */
   silentDays: number | null;
 }
@@ -24,7 +25,6 @@ export interface PatientStanding extends Pick<PatientRow, 'today' | 'lastSevenDa
 export function patientStanding(chart: Chart, lastHeardAt: Instant, now: Date): PatientStanding {
   const lastHeardDay = dayOf(inZoneOf(lastHeardAt, now));
   const daysUnheard = daysBetween(lastHeardDay, dayOf(now));
-  const isSilent = daysUnheard >= SILENT_AFTER_DAYS;
   const pause = activePause(chart, now);
 
   function knownHold(): Hold | null {
@@ -33,19 +33,29 @@ export function patientStanding(chart: Chart, lastHeardAt: Instant, now: Date): 
     // A pause explains empty days, and a phone that has not synced may hold doses for them.
     return !pause && daysBetween(hold.since, lastHeardDay) >= HOLD_AFTER_DAYS ? hold : null;
   }
-  const hold = knownHold();
+
+  const silentDays = daysUnheard >= SILENT_AFTER_DAYS ? daysUnheard : null;
+  return { hold: knownHold(), pause, lastHeardDay, silentDays };
+}
+
+/** The week as the phone shows it, but for the days on which it may hold entries yet to sync. */
+export function knownWeek(
+  chart: Chart,
+  { hold, pause, lastHeardDay, silentDays }: PatientStanding,
+  now: Date,
+): Pick<PatientRow, 'today' | 'lastSevenDays'> {
+  const wasHeardToday = lastHeardDay >= dayOf(now);
 
   function knownStatus(day: Day, status: DayStatus): PortalDayStatus {
-    if (day < lastHeardDay || daysUnheard <= 0) return status;
-    if (status === 'due') return isSilent ? 'unknown' : status;
+    if (day < lastHeardDay || wasHeardToday) return status;
+    if (status === 'due') return silentDays === null ? status : 'unknown';
     if (status === 'held') return hold || pause ? status : 'unknown';
     return status === 'none' ? 'unknown' : status;
   }
+
   const lastSevenDays = weekStatuses(chart, now).map(({ day, status }) => ({
     day,
     status: knownStatus(day, status),
   }));
-
-  const today = lastSevenDays.at(-1)?.status ?? 'unknown';
-  return { today, lastSevenDays, hold, pause, silentDays: isSilent ? daysUnheard : null };
+  return { today: lastSevenDays.at(-1)?.status ?? 'unknown', lastSevenDays };
 }

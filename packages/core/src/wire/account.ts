@@ -15,7 +15,7 @@ export const newPasswordSchema = z
   .min(12, 'Use at least 12 characters. A few words work well.')
   .max(128, 'Use at most 128 characters.');
 
-export const passwordSchema = z
+const passwordSchema = z
   .string('Enter your password.')
   .min(1, 'Enter your password.')
   .max(128, 'A password has at most 128 characters.');

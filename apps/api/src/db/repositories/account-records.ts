@@ -1,4 +1,10 @@
-import { patientIdOf, recordIdOf, type RecordType, type ServerRecord } from '@smidgen/core';
+import {
+  patientIdOf,
+  recordIdOf,
+  stepCompleteOn,
+  type RecordType,
+  type ServerRecord,
+} from '@smidgen/core';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { accountDeleted } from '../../errors';
 import type { AccountRecords } from '../../repositories';
@@ -15,6 +21,7 @@ import {
   standardPlans,
   syncRecords,
 } from '../schema';
+import { entryColumns } from './entry-columns';
 import { sortOutRows, syncRowFields } from './sync-rows';
 
 /** Patients come first, since the rest refer to them. */
@@ -32,9 +39,14 @@ const REPLACE_CONTENT = {
   revision: sql`excluded.revision`,
   counter: sql`excluded.counter`,
   data: sql`excluded.data`,
+  kind: sql`excluded.kind`,
   day: sql`excluded.day`,
   deviceTime: sql`excluded.device_time`,
   removedAt: sql`excluded.removed_at`,
+  holdKey: sql`excluded.hold_key`,
+  reactionGrade: sql`excluded.reaction_grade`,
+  isRoutine: sql`excluded.is_routine`,
+  stepCompleteOn: sql`excluded.step_complete_on`,
 };
 
 /** Answers the first of `count` new counters. */
@@ -72,9 +84,9 @@ async function write(
         serverTime,
         data: record.data,
       };
-      if (record.type !== 'entry') return row;
-      const { kind, day, deviceTime, removedAt } = record.data;
-      return { ...row, kind, day, deviceTime, removedAt };
+      if (record.type === 'entry') return { ...row, ...entryColumns(record.data) };
+      if (record.type !== 'clinicPlan') return row;
+      return { ...row, stepCompleteOn: stepCompleteOn(record.data) };
     });
     await transaction
       .insert(table)

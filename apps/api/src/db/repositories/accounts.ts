@@ -1,7 +1,7 @@
-import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
+import { and, eq, not, type SQL } from 'drizzle-orm';
 import type { AccountRepository, StoredAccount } from '../../repositories';
 import { inTransaction, type Database } from '../database';
-import { accounts, deletedAccounts, deviceSessions, resetCodes } from '../schema';
+import { accounts, deletedAccounts, deviceSessions, pullReports, resetCodes } from '../schema';
 
 export function createAccountRepository(database: Database): AccountRepository {
   async function findWhere(condition: SQL): Promise<StoredAccount | undefined> {
@@ -14,10 +14,16 @@ export function createAccountRepository(database: Database): AccountRepository {
   }
 
   return {
-    async add(account) {
-      const { rowCount } = await database.insert(accounts).values(account).onConflictDoNothing();
-      return rowCount === 1;
-    },
+    add: (account) =>
+      inTransaction(database, async (transaction) => {
+        const { rowCount } = await transaction
+          .insert(accounts)
+          .values(account)
+          .onConflictDoNothing();
+        if (!rowCount) return false;
+        await transaction.insert(pullReports).values({ accountId: account.id });
+        return true;
+      }),
 
     findById: (id) => findWhere(eq(accounts.id, id)),
 
@@ -29,23 +35,18 @@ export function createAccountRepository(database: Database): AccountRepository {
 
     setPassword: (id, passwordHash, keptSessionId) =>
       inTransaction(database, async (transaction) => {
-        const notKept = keptSessionId ? ne(deviceSessions.id, keptSessionId) : undefined;
         // Unlike the update's own lock, this one makes a new session wait for the commit.
         await transaction.select().from(accounts).where(eq(accounts.id, id)).for('update');
+        const isKept = keptSessionId ? eq(deviceSessions.id, keptSessionId) : undefined;
+        if (isKept && (await transaction.$count(deviceSessions, isKept)) === 0) return false;
+
         await transaction.update(accounts).set({ passwordHash }).where(eq(accounts.id, id));
         await transaction.delete(resetCodes).where(eq(resetCodes.accountId, id));
         await transaction
           .delete(deviceSessions)
-          .where(and(eq(deviceSessions.accountId, id), notKept));
+          .where(and(eq(deviceSessions.accountId, id), isKept && not(isKept)));
+        return true;
       }),
-
-    async reportPull(id, report) {
-      const pulledCounter = sql`greatest(${accounts.pulledCounter}, ${report.pulledCounter})`;
-      await database
-        .update(accounts)
-        .set({ ...report, pulledCounter })
-        .where(eq(accounts.id, id));
-    },
 
     delete: (id, deletedAt) =>
       inTransaction(database, async (transaction) => {

@@ -1,7 +1,7 @@
 import { and, eq, inArray, isNull } from 'drizzle-orm';
 import type { AccountLinks, LinkRepository } from '../../repositories';
 import { inTransaction, type Database, type Queryable } from '../database';
-import { clinicLinks, clinics, linkCodes, logEntries } from '../schema';
+import { clinicContact, clinicLinks, clinics, linkCodes, logEntries } from '../schema';
 import { lockAccountRecords } from './account-records';
 
 export async function lockAccountLinks(
@@ -17,14 +17,21 @@ export async function lockAccountLinks(
         .set({ usedAt, accountId, patientId })
         .where(and(eq(linkCodes.id, codeId), isNull(linkCodes.usedAt), isNull(linkCodes.revokedAt)))
         .returning({ id: linkCodes.id, clinicId: linkCodes.clinicId });
-      if (!spent) return false;
+      if (!spent) return undefined;
 
       await transaction.insert(clinicLinks).values({ ...spent, accountId, patientId });
       await transaction
         .update(linkCodes)
         .set({ accountId, patientId })
         .where(and(inArray(linkCodes.id, ownCodeIds), isNull(linkCodes.accountId)));
-      return true;
+
+      // The lock makes a change of the clinic's details wait, and then find this link.
+      const [clinic] = await transaction
+        .select(clinicContact)
+        .from(clinics)
+        .where(eq(clinics.id, spent.clinicId))
+        .for('share');
+      return clinic;
     },
 
     async endLink(linkId) {
@@ -53,9 +60,8 @@ export async function lockAccountLinks(
 export function createLinkRepository(database: Database): LinkRepository {
   return {
     async findCode(code) {
-      const clinic = { id: clinics.id, name: clinics.name, phone: clinics.phone };
       const [found] = await database
-        .select({ stored: linkCodes, clinic })
+        .select({ stored: linkCodes, clinic: clinicContact })
         .from(linkCodes)
         .innerJoin(clinics, eq(clinics.id, linkCodes.clinicId))
         .where(eq(linkCodes.code, code));

@@ -3,6 +3,7 @@ import type { RecordRepository } from '../../repositories';
 import { inTransaction, type Database } from '../database';
 import { syncRecords } from '../schema';
 import { lockAccountRecords } from './account-records';
+import { entryColumns } from './entry-columns';
 import { sortOutRows, syncRowFields } from './sync-rows';
 
 /**
@@ -17,20 +18,21 @@ const ADD_NEW_ENTRIES = `
   )
   insert into log_entries (
     account_id, id, patient_id, revision, counter, server_time,
-    kind, day, device_time, removed_at, data
+    kind, day, device_time, removed_at, hold_key, reaction_grade, is_routine, data
   )
   select
-    account.id, entry.id, patient.id, pushed.revision, counter_before + pushed.ordinality, $3,
-    entry.kind, entry.day, entry."deviceTime", entry."removedAt", pushed.data
+    account.id, data ->> 'id', patient.id, revision, counter_before + ordinality, $3,
+    kind, day, "deviceTime", "removedAt", "holdKey", "reactionGrade", "isRoutine", data
   from account,
-    rows from (jsonb_to_recordset($2) as (revision bigint, data jsonb)) with ordinality as pushed,
-    jsonb_to_record(pushed.data) as entry (
-      id text, "patientId" text, kind text, day date,
-      "deviceTime" timestamptz, "removedAt" timestamptz
-    ),
+    rows from (
+      jsonb_to_recordset($2) as (
+        revision bigint, kind text, day date, "deviceTime" timestamptz, "removedAt" timestamptz,
+        "holdKey" text, "reactionGrade" text, "isRoutine" boolean, data jsonb
+      )
+    ) with ordinality as pushed,
     lateral (
       select id from patients
-      where account_id = account.id and id = entry."patientId"
+      where account_id = account.id and id = pushed.data ->> 'patientId'
       for key share
     ) as patient
   on conflict do nothing`;
@@ -56,10 +58,11 @@ export function createRecordRepository(database: Database): RecordRepository {
       ),
 
     async addNewEntries(accountId, entries, serverTime) {
+      const rows = entries.map(({ revision, data }) => ({ revision, data, ...entryColumns(data) }));
       const { rowCount } = await database.$client.query({
         name: 'add_new_entries',
         text: ADD_NEW_ENTRIES,
-        values: [accountId, JSON.stringify(entries), serverTime],
+        values: [accountId, JSON.stringify(rows), serverTime],
       });
       return rowCount ?? 0;
     },

@@ -1,21 +1,36 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { SessionRepository } from '../../repositories';
 import { inTransaction, type Database } from '../database';
-import { accounts, deviceSessions } from '../schema';
+import { accounts, deviceSessions, pullReports } from '../schema';
+
+const isTheSession = and(
+  eq(deviceSessions.id, sql.placeholder('sessionId')),
+  eq(deviceSessions.accountId, sql.placeholder('accountId')),
+);
+
+/** The next pull makes up for a report that a crash lost, so the commit need not wait for the disk. */
+const skipDiskWait = sql`set_config('synchronous_commit', 'off', true)`;
 
 export function createSessionRepository(database: Database): SessionRepository {
-  const { syncEpoch, syncCounter, pulledCounter, lastSyncAt, timeZone } = accounts;
-  const findSyncState = database
-    .select({ syncEpoch, syncCounter, pulledCounter, lastSyncAt, timeZone })
+  const findSession = database
+    .select({ timeZone: pullReports.timeZone })
+    .from(deviceSessions)
+    .innerJoin(pullReports, eq(pullReports.accountId, deviceSessions.accountId))
+    .where(isTheSession)
+    .prepare('find_session');
+
+  const reportPull = database
+    .update(pullReports)
+    .set({
+      cursor: sql`${sql.placeholder('cursor')}`,
+      lastSyncAt: sql`${sql.placeholder('lastSyncAt')}`,
+      timeZone: sql`coalesce(${sql.placeholder('timeZone')}, ${pullReports.timeZone})`,
+    })
     .from(deviceSessions)
     .innerJoin(accounts, eq(accounts.id, deviceSessions.accountId))
-    .where(
-      and(
-        eq(deviceSessions.id, sql.placeholder('sessionId')),
-        eq(deviceSessions.accountId, sql.placeholder('accountId')),
-      ),
-    )
-    .prepare('find_sync_state');
+    .where(and(isTheSession, eq(pullReports.accountId, accounts.id)))
+    .returning({ syncEpoch: accounts.syncEpoch, syncCounter: accounts.syncCounter, skipDiskWait })
+    .prepare('report_pull');
 
   return {
     async add({ accountId, sessionId }, hashes, createdAt) {
@@ -24,8 +39,13 @@ export function createSessionRepository(database: Database): SessionRepository {
         .values({ id: sessionId, accountId, createdAt, ...hashes });
     },
 
-    async findSyncState({ accountId, sessionId }) {
-      const [state] = await findSyncState.execute({ accountId, sessionId });
+    async find({ accountId, sessionId }) {
+      const [session] = await findSession.execute({ accountId, sessionId });
+      return session;
+    },
+
+    async reportPull({ accountId, sessionId }, report) {
+      const [state] = await reportPull.execute({ accountId, sessionId, ...report });
       return state;
     },
 

@@ -12,8 +12,14 @@ export const accounts = pgTable('accounts', {
   syncCounter: bigint({ mode: 'number' }).notNull().default(0),
   /** Part of every cursor. A new one voids them all, as a restore from backup must. */
   syncEpoch: uuid().notNull().defaultRandom(),
-  /** The highest counter up to which a phone has confirmed that it holds the records. */
-  pulledCounter: bigint({ mode: 'number' }).notNull().default(0),
+});
+
+/** What the account's latest pull said. It is a row of its own, so that no pull waits for a push. */
+export const pullReports = pgTable('pull_reports', {
+  accountId: uuid()
+    .primaryKey()
+    .references(() => accounts.id, { onDelete: 'cascade' }),
+  cursor: text(),
   lastSyncAt: instant(),
   timeZone: text().notNull().default('UTC'),
 });

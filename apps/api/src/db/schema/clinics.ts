@@ -10,6 +10,9 @@ export const clinics = pgTable('clinics', {
   createdAt: instant().notNull(),
 });
 
+/** Selects a `ClinicContact`. */
+export const clinicContact = { id: clinics.id, name: clinics.name, phone: clinics.phone };
+
 export const staff = pgTable(
   'staff',
   {

@@ -4,12 +4,14 @@ import {
   type EntryKind,
   type OwnMedication,
   type Patient,
+  type ReactionGrade,
   type Reminder,
   type StandardPlan,
 } from '@smidgen/core';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
+  boolean,
   date,
   foreignKey,
   index,
@@ -96,7 +98,7 @@ export const standardPlans = pgTable(
 
 export const clinicPlans = pgTable(
   'clinic_plans',
-  { ...patientRecordColumns, data: jsonb().$type<ClinicPlan>().notNull() },
+  { ...patientRecordColumns, stepCompleteOn: date(), data: jsonb().$type<ClinicPlan>().notNull() },
   (table) => patientRecordKeys('clinic_plans', table),
 );
 
@@ -112,8 +114,6 @@ export const reminders = pgTable(
   (table) => patientRecordKeys('reminders', table),
 );
 
-export const startsAHold = sql`(data ->> 'holdCause' is not null or data ->> 'wasPaused' = 'true')`;
-
 export const logEntries = pgTable(
   'log_entries',
   {
@@ -122,6 +122,9 @@ export const logEntries = pgTable(
     day: date().notNull(),
     deviceTime: instant().notNull(),
     removedAt: instant(),
+    holdKey: text(),
+    reactionGrade: text().$type<ReactionGrade>(),
+    isRoutine: boolean().notNull(),
     data: jsonb().$type<Entry>().notNull(),
   },
   (table) => [
@@ -130,9 +133,11 @@ export const logEntries = pgTable(
     index('log_entries_kind').on(table.patientId, table.accountId, table.kind, table.deviceTime),
     // These two let the portal's Patients page pass over years of settled history.
     index('log_entries_reactions')
-      .on(table.patientId, table.accountId, table.counter)
-      .where(sql`kind = 'reaction'`),
-    index('log_entries_holds').on(table.patientId, table.accountId).where(startsAHold),
+      .on(table.patientId, table.accountId, table.counter, table.deviceTime, table.reactionGrade)
+      .where(sql`reaction_grade is not null`),
+    index('log_entries_holds')
+      .on(table.patientId, table.accountId)
+      .where(sql`hold_key is not null`),
   ],
 );
 

@@ -7,7 +7,7 @@ import {
 import { subMinutes } from 'date-fns';
 import { and, eq, gt, lte, type SQL } from 'drizzle-orm';
 import { inTransaction } from '../../db/database';
-import { clinics, staff, staffSessions } from '../../db/schema';
+import { clinicContact, clinics, staff, staffSessions } from '../../db/schema';
 import { wrongCredentials } from '../../errors';
 import { hashToken, randomToken } from '../../services/secrets';
 import { audit } from '../audit';
@@ -25,7 +25,7 @@ export interface StartedSession {
 
 const sessionFields = {
   staff: { id: staff.id, name: staff.name, email: staff.email, role: staff.role },
-  clinic: { id: clinics.id, name: clinics.name, phone: clinics.phone },
+  clinic: clinicContact,
 };
 
 function idleSince({ clock }: PortalServices): string {

@@ -7,7 +7,7 @@ import {
   type Protocol,
 } from '@smidgen/core';
 import type { Queryable } from '../../db/database';
-import { clinics, templates } from '../../db/schema';
+import { clinicContact, clinics, templates } from '../../db/schema';
 import { ApiError } from '../../errors';
 
 /** A clinic's steps count from 1. Without step 0, each keeps the number that is on its pack. */
@@ -26,9 +26,10 @@ export async function createClinic(
     .insert(clinics)
     .values({ ...details, createdAt: now.toISOString() })
     .onConflictDoNothing()
-    .returning({ id: clinics.id, name: clinics.name, phone: clinics.phone });
-  if (!clinic)
+    .returning(clinicContact);
+  if (!clinic) {
     throw new ApiError(409, 'npi_taken', 'A clinic with this NPI already exists.', 'npi');
+  }
 
   const template = { clinicId: clinic.id, updatedAt: now.toISOString() };
   await transaction.insert(templates).values([

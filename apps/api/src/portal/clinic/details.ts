@@ -1,8 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { ClinicAndStaff, ClinicContact, ClinicDetails } from '@smidgen/core';
+import type { ClinicAndStaff, ClinicDetails } from '@smidgen/core';
 import { eq } from 'drizzle-orm';
-import { inTransaction } from '../../db/database';
-import { clinicLinks, clinics, staff } from '../../db/schema';
+import { inTransaction, type Queryable } from '../../db/database';
+import { lockAccountLinks } from '../../db/repositories/links';
+import { clinicContact, clinicLinks, clinics, staff } from '../../db/schema';
 import { notFound } from '../../errors';
 import { findLinkChart } from '../../services/links/server-chart';
 import { writeAsServer } from '../../services/sync/write-as-server';
@@ -25,33 +26,39 @@ export async function readClinic({ database, clinic }: StaffContext): Promise<Cl
   return { clinic: details, staff: members };
 }
 
-/** A plan keeps its version, since nothing about dosing changed that a phone should announce. */
-async function putContactInPlans(context: StaffContext, clinic: ClinicContact): Promise<void> {
-  const { database, repositories, clock } = context;
+/** The plan keeps its version, since nothing about dosing changed that a phone should announce. */
+async function putContactInPlan(
+  transaction: Queryable,
+  link: typeof clinicLinks.$inferSelect,
+  now: Date,
+): Promise<void> {
+  const account = await lockAccountLinks(transaction, link.accountId);
+  const plan = (await findLinkChart(account, link.patientId))?.clinicPlan;
+  if (plan?.linkId !== link.id || plan.unlinkedAt !== null) return;
+
+  // Read under the lock, so that of two changes at once every plan ends with the later.
+  const [clinic] = await transaction
+    .select(clinicContact)
+    .from(clinics)
+    .where(eq(clinics.id, link.clinicId));
+  if (!clinic || isDeepStrictEqual(plan.clinic, clinic)) return;
+  await writeAsServer(account, [{ type: 'clinicPlan', data: { ...plan, clinic } }], now);
+}
+
+export async function changeClinic(context: StaffContext, details: ClinicDetails): Promise<void> {
+  const { database, clinic, clock } = context;
+  await inTransaction(database, async (transaction) => {
+    await transaction.update(clinics).set(details).where(eq(clinics.id, clinic.id));
+    await audit(transaction, context, { action: 'changed_clinic' });
+  });
+
   const links = await database
     .select()
     .from(clinicLinks)
     .where(eq(clinicLinks.clinicId, clinic.id));
-
   for (const link of links) {
-    await repositories.links.withLock(link.accountId, async (account) => {
-      const plan = (await findLinkChart(account, link.patientId))?.clinicPlan;
-      const isStillLinked = plan?.linkId === link.id && plan.unlinkedAt === null;
-      if (!isStillLinked || isDeepStrictEqual(plan.clinic, clinic)) return;
-      await writeAsServer(
-        account,
-        [{ type: 'clinicPlan', data: { ...plan, clinic } }],
-        clock.now(),
-      );
-    });
+    await inTransaction(database, (transaction) =>
+      putContactInPlan(transaction, link, clock.now()),
+    );
   }
-}
-
-export async function changeClinic(context: StaffContext, details: ClinicDetails): Promise<void> {
-  const { id } = context.clinic;
-  await inTransaction(context.database, async (transaction) => {
-    await transaction.update(clinics).set(details).where(eq(clinics.id, id));
-    await audit(transaction, context, { action: 'changed_clinic' });
-  });
-  await putContactInPlans(context, { id, ...details });
 }

@@ -7,7 +7,7 @@ import {
   type ReviewMarks,
   type UnreviewedReactions,
 } from '@smidgen/core';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import {
   accounts,
@@ -16,74 +16,107 @@ import {
   linkCodes,
   logEntries,
   patients,
+  pullReports,
 } from '../../db/schema';
 import { notFound } from '../../errors';
+import type { SyncState } from '../../repositories';
 
-/** A live link. Every read or change of a patient's records by a clinic starts from one. */
-export interface Link {
+/** As much of a link as the patient's needs rest on. */
+export interface LinkSummary {
   id: string;
-  accountId: string;
-  /** The name and the date of birth that the clinic entered. */
+  /** The name that the clinic entered. */
   name: string;
-  birthDate: Day;
   patient: Patient;
-  plan: ClinicPlan;
-  planCounter: number;
+  stepCompleteOn: Day | null;
   reviewMarks: ReviewMarks;
   unreviewedReactions: UnreviewedReactions | null;
   timeZone: string;
-  lastSyncAt: Instant | null;
-  syncCounter: number;
-  pulledCounter: number;
+  lastHeardAt: Instant;
 }
 
-/** Those from long before the link are history. A removed one counts if it began a hold. */
+/** A live link. Every read or change of a patient's records by a clinic starts from one. */
+export interface Link extends LinkSummary, SyncState {
+  accountId: string;
+  /** The date of birth that the clinic entered. */
+  birthDate: Day;
+  plan: ClinicPlan;
+  planCounter: number;
+  lastSyncAt: Instant | null;
+  /** The cursor of the phone that synced last. */
+  lastCursor: string | null;
+}
+
+/** Those from long before the link are history. */
 const unreviewedReactions = sql<UnreviewedReactions | null>`(
   select json_build_object(
     'count', count(*),
     'lastCounter', max(reaction.counter),
-    'grades', array_agg(distinct coalesce(reaction.data ->> 'holdCause', reaction.data ->> 'tier'))
+    'grades', array_agg(distinct reaction.reaction_grade)
   )
   from log_entries as reaction
-  where reaction.kind = 'reaction'
+  where reaction.reaction_grade is not null
     and reaction.patient_id = clinic_links.patient_id
     and reaction.account_id = clinic_links.account_id
     and reaction.counter > coalesce((clinic_links.review_marks ->> 'reaction')::bigint, 0)
     and reaction.device_time > link_codes.used_at - make_interval(days => ${RECENT_DAYS})
-    and (reaction.removed_at is null or reaction.data ->> 'holdCause' is not null)
   having count(*) > 0
 )`;
 
-function findLinks(database: Queryable, clinicId: string, narrowing?: SQL): Promise<Link[]> {
-  const isOfLink = (table: typeof patients | typeof clinicPlans): SQL | undefined =>
-    and(eq(table.accountId, clinicLinks.accountId), eq(table.id, clinicLinks.patientId));
+/** Entering the link code is a sign of life too. */
+const lastHeardAt = sql`greatest(${pullReports.lastSyncAt}, ${linkCodes.usedAt})`;
 
+const summaryFields = {
+  id: clinicLinks.id,
+  name: linkCodes.patientName,
+  patient: patients.data,
+  stepCompleteOn: clinicPlans.stepCompleteOn,
+  reviewMarks: clinicLinks.reviewMarks,
+  unreviewedReactions,
+  timeZone: pullReports.timeZone,
+  lastHeardAt: lastHeardAt.mapWith(pullReports.lastSyncAt),
+};
+
+function isOfLink(table: typeof patients | typeof clinicPlans): SQL | undefined {
+  return and(eq(table.accountId, clinicLinks.accountId), eq(table.id, clinicLinks.patientId));
+}
+
+export function listLinkSummaries(database: Queryable, clinicId: string): Promise<LinkSummary[]> {
   return database
+    .select(summaryFields)
+    .from(clinicLinks)
+    .innerJoin(linkCodes, eq(linkCodes.id, clinicLinks.id))
+    .innerJoin(pullReports, eq(pullReports.accountId, clinicLinks.accountId))
+    .innerJoin(patients, isOfLink(patients))
+    .innerJoin(clinicPlans, isOfLink(clinicPlans))
+    .where(eq(clinicLinks.clinicId, clinicId));
+}
+
+/** In the order of `linkIds`, without those that are not this clinic's live links. */
+export async function findLinks(
+  database: Queryable,
+  clinicId: string,
+  linkIds: string[],
+): Promise<Link[]> {
+  const links = await database
     .select({
-      id: clinicLinks.id,
+      ...summaryFields,
       accountId: clinicLinks.accountId,
-      name: linkCodes.patientName,
       birthDate: linkCodes.birthDate,
-      patient: patients.data,
       plan: clinicPlans.data,
       planCounter: clinicPlans.counter,
-      reviewMarks: clinicLinks.reviewMarks,
-      unreviewedReactions,
-      timeZone: accounts.timeZone,
-      lastSyncAt: accounts.lastSyncAt,
+      syncEpoch: accounts.syncEpoch,
       syncCounter: accounts.syncCounter,
-      pulledCounter: accounts.pulledCounter,
+      lastSyncAt: pullReports.lastSyncAt,
+      lastCursor: pullReports.cursor,
     })
     .from(clinicLinks)
     .innerJoin(linkCodes, eq(linkCodes.id, clinicLinks.id))
     .innerJoin(accounts, eq(accounts.id, clinicLinks.accountId))
+    .innerJoin(pullReports, eq(pullReports.accountId, clinicLinks.accountId))
     .innerJoin(patients, isOfLink(patients))
     .innerJoin(clinicPlans, isOfLink(clinicPlans))
-    .where(and(eq(clinicLinks.clinicId, clinicId), narrowing));
-}
-
-export function listLinks(database: Queryable, clinicId: string): Promise<Link[]> {
-  return findLinks(database, clinicId);
+    .where(and(eq(clinicLinks.clinicId, clinicId), inArray(clinicLinks.id, linkIds)));
+  return links.sort((a, b) => linkIds.indexOf(a.id) - linkIds.indexOf(b.id));
 }
 
 export async function getLink(
@@ -91,7 +124,7 @@ export async function getLink(
   clinicId: string,
   linkId: string,
 ): Promise<Link> {
-  const [link] = await findLinks(database, clinicId, eq(clinicLinks.id, linkId));
+  const [link] = await findLinks(database, clinicId, [linkId]);
   if (!link) throw notFound('This patient is not linked to your clinic.');
   return link;
 }

@@ -1,12 +1,21 @@
-import { clinicHoldLabel, dayOf, dayOnStep, daysBetween, type LinkedPatient } from '@smidgen/core';
+import {
+  clinicHoldLabel,
+  currentPlan,
+  dayOf,
+  dayOnStep,
+  daysBetween,
+  type LinkedPatient,
+} from '@smidgen/core';
 import { and, countDistinct, eq, isNull, lte, max, min } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import { logEntries } from '../../db/schema';
+import { counterOf } from '../../services/sync/cursor';
 import { auditView } from '../audit';
 import type { StaffContext } from '../context';
 import { assessPatient } from './assess-patient';
 import { readCurrentChart, type CurrentChart } from './current-charts';
 import { getLink, isEntryOf } from './find-links';
+import { patientRow } from './patient-row';
 
 async function readAdherence(
   database: Queryable,
@@ -29,7 +38,7 @@ async function readAdherence(
 function phoneHasCurrentPlan({ link, chart, counters }: CurrentChart): boolean {
   const clinicEntries = chart.entries.filter(({ author }) => author === 'clinic');
   const written = [link.planCounter, ...clinicEntries.map(({ id }) => counters.get(id) ?? 0)];
-  return written.every((counter) => counter <= link.pulledCounter);
+  return Math.max(...written) <= (counterOf(link.lastCursor, link) ?? 0);
 }
 
 export async function readPatient(
@@ -38,14 +47,14 @@ export async function readPatient(
 ): Promise<LinkedPatient> {
   const link = await getLink(database, clinic.id, linkId);
   const current = await readCurrentChart(database, link, clock.now());
-  const {
-    row,
-    plan,
-    standing: { hold, pause },
-  } = assessPatient(current);
+  const plan = currentPlan(current.chart);
+  if (!plan) throw new Error('A live link has no plan.');
+
+  const assessment = assessPatient(current);
+  const { hold, pause } = assessment.standing;
 
   return {
-    ...row,
+    ...patientRow(current, assessment),
     weightKg: link.patient.weightKg,
     plan: link.plan,
     lastSyncAt: link.lastSyncAt,

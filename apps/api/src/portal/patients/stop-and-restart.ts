@@ -8,8 +8,9 @@ export function pauseDosing(
   { chart, now }: CurrentChart,
   { note }: { note: string },
 ): ServerChange[] {
-  if (activePause(chart, now))
+  if (activePause(chart, now)) {
     throw new ApiError(409, 'already_paused', 'Dosing is already paused.');
+  }
   return [
     { type: 'entry', data: { ...serverEntryBase(chart, 'clinic', now), kind: 'pause', note } },
   ];

@@ -6,6 +6,7 @@ import {
   instantOf,
   LINK_CODE_NOT_VALID,
   linkCodeState,
+  type ClinicContact,
   type ClinicPlan,
   type Entry,
   type LinkPreview,
@@ -57,13 +58,13 @@ function checkIsTheirCode({ code, holders, patient }: Redemption): void {
 /** Revision 0 never replaces a patient who is already stored. */
 async function addPatientIfNew(account: AccountLinks, { patient, now }: Redemption): Promise<void> {
   const record = { type: 'patient', revision: 0, data: patient } as const;
-  const [result] = await mergeRecords(account, [record], new Date(now.getTime()));
+  const [result] = await mergeRecords(account, [record], now);
   if (result?.outcome === 'patient_deleted') throw notFound('This patient has been deleted.');
   if (result?.outcome === 'refused') throw new ApiError(409, 'patient_refused', result.message);
 }
 
-function firstPlan({ code, patient, now }: Redemption): ClinicPlan {
-  const { clinic, protocol, stepId, actionPlan, medications } = code;
+function firstPlan({ code, patient, now }: Redemption, clinic: ClinicContact): ClinicPlan {
+  const { protocol, stepId, actionPlan, medications } = code;
   return {
     patientId: patient.id,
     linkId: code.id,
@@ -99,16 +100,17 @@ async function link(account: AccountLinks, redemption: Redemption): Promise<void
     .filter(({ patientName }) => foldName(patientName) === foldName(code.patientName))
     .map(({ id }) => id);
   const newLink = { codeId: code.id, patientId: patient.id, usedAt: instantOf(now), ownCodeIds };
-  if (!(await account.startLink(newLink))) throw codeNotValid();
+  const clinic = await account.startLink(newLink);
+  if (!clinic) throw codeNotValid();
 
   const entry: Entry = {
     ...serverEntryBase({ patient, entries: chart?.entries ?? [] }, 'family', now),
     id: linkEntryId(code),
     kind: 'link',
-    clinicName: code.clinic.name,
+    clinicName: clinic.name,
   };
   const changes = [
-    { type: 'clinicPlan', data: firstPlan(redemption) } as const,
+    { type: 'clinicPlan', data: firstPlan(redemption, clinic) } as const,
     { type: 'entry', data: entry } as const,
   ];
   await writeAsServer(account, changes, now);
@@ -122,13 +124,13 @@ export async function previewCode(services: Services, typedCode: string): Promis
 
 export async function redeemCode(
   { repositories: { links }, clock }: Services,
-  { accountId, syncState }: Caller,
+  { accountId, timeZone }: Caller,
   { code: typedCode, patient }: RedeemRequest,
 ): Promise<Redeemed> {
   const code = await links.findCode(typedCode);
   if (!code) throw codeNotValid();
   const holders = await links.listCodeHolders(code.clinic.id, code.birthDate);
-  const now = new TZDate(clock.now(), syncState.timeZone);
+  const now = new TZDate(clock.now(), timeZone);
 
   return links.withLock(accountId, async (account) => {
     await link(account, { code, holders, patient, now });

@@ -14,20 +14,17 @@ import type { AccountLinks } from '../../repositories';
 export type ClinicChart = Chart & { clinicPlan: ClinicPlan };
 
 /** Reminders and the subscription only decide which days the phone records as Missed. */
-export function clinicChart(
-  patient: Patient,
-  clinicPlan: ClinicPlan,
-  entries: Entry[],
-): ClinicChart {
+export function chartWithoutPlan(patient: Patient, entries: Entry[]): Chart {
   return {
     patient,
-    clinicPlan,
+    clinicPlan: null,
     entries,
     standardPlan: null,
     ownMedications: [],
     reminders: [],
     unlockedSince: patient.createdAt,
     reactionOpen: false,
+    logUnreadable: false,
   };
 }
 
@@ -42,7 +39,7 @@ export async function findLinkChart(
   if (!patient || !plan) return null;
 
   const entries = await account.listEntries(patientId, [...SERVER_ENTRY_KINDS]);
-  return clinicChart(patient.data, plan.data, entries);
+  return { ...chartWithoutPlan(patient.data, entries), clinicPlan: plan.data };
 }
 
 /**

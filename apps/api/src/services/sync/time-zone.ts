@@ -1,0 +1,15 @@
+/** Asking Intl about a zone costs more than the rest of a pull with nothing new. */
+const knownZones = new Set<string>();
+
+export function isTimeZone(name: string): boolean {
+  if (!/^[\w/+-]+$/.test(name)) return false;
+  const timeZone = name.toLowerCase();
+  if (knownZones.has(timeZone)) return true;
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+  } catch {
+    return false;
+  }
+  knownZones.add(timeZone);
+  return true;
+}
