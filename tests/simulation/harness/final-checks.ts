@@ -52,8 +52,10 @@ function* checkSaves(ledger: Ledger, tables: RecordTables): Generator<string> {
   for (const saves of ledger.presses) {
     // A press that a kill cut short is stored whole or not at all.
     if (!saves.some((save) => save.confirmed || leftItsMark(save))) continue;
-    if (tables.deletedPatients.has(patientIdOf(saves[0].change))) continue;
-    for (const save of saves) yield* checkSave(save, ledger.historyOf(save.key), tables);
+    for (const save of saves) {
+      if (tables.deletedPatients.has(patientIdOf(save.change))) continue;
+      yield* checkSave(save, ledger.historyOf(save.key), tables);
+    }
   }
 }
 
