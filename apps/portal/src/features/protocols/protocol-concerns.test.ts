@@ -30,6 +30,12 @@ test('a step that is more than double names both doses', () => {
   ]);
 });
 
+test('a first step left in mg on a ladder of mcg is pointed out', () => {
+  expect(concerns([], [step('a', 2), step('b', 0.004)])).toEqual([
+    'Step 2 (4 mcg) is lower than step 1 (2 mg).',
+  ]);
+});
+
 test('a steep rise that is already saved is not asked about again', () => {
   const steps = [step('a', 3), step('b', 7)];
 
@@ -52,6 +58,12 @@ test.each([
   expect(concerns([step('a', 3)], [step('a', 3, change)], 'a')).toEqual([
     `The patient’s daily dose changes from 3 mg (Peanut, oral) to ${after}.`,
   ]);
+});
+
+test('a new measure for the current step is shown beside its dose', () => {
+  const [before, after] = [step('a', 3, { measure: '0.3 mL' }), step('a', 3, { measure: '3 mL' })];
+
+  expect(concerns([before], [after], 'a')).toEqual(['The family will measure 3 mg as “3 mL”.']);
 });
 
 test('a duplicated step whose dose changed but whose measure did not is pointed out', () => {

@@ -5,38 +5,51 @@ export function isMoreThanDouble(fromMg: number, toMg: number): boolean {
   return toMg > 2 * fromMg;
 }
 
-interface Rise {
+interface Jump {
   number: number;
   fromMg: number;
   toMg: number;
 }
 
-function steepRises(steps: Step[]): Rise[] {
+/** A fall counts too: it is the only sign of a first step that was left in mg in place of mcg. */
+function jumpsIn(steps: Step[]): Jump[] {
   return steps
     .map(({ doseMg }, index) => ({
       number: index + 1,
       fromMg: steps[index - 1]?.doseMg ?? doseMg,
       toMg: doseMg,
     }))
-    .filter(({ fromMg, toMg }) => isMoreThanDouble(fromMg, toMg));
+    .filter(({ fromMg, toMg }) => toMg < fromMg || isMoreThanDouble(fromMg, toMg));
 }
 
-/** A rise that is already saved was confirmed then. Asking again would teach staff to click past. */
-function newSteepRises(saved: Step[], edited: Step[]): string[] {
-  const confirmed = steepRises(saved);
-  return steepRises(edited)
-    .filter((rise) => !confirmed.some((it) => it.fromMg === rise.fromMg && it.toMg === rise.toMg))
-    .map(
-      ({ number, fromMg, toMg }) =>
-        `Step ${number} (${formats.amount(toMg)}) is more than double step ${number - 1} (${formats.amount(fromMg)}).`,
-    );
+function describeJump({ number, fromMg, toMg }: Jump): string {
+  const comparison = toMg < fromMg ? 'lower than' : 'more than double';
+  return `Step ${number} (${formats.amount(toMg)}) is ${comparison} step ${number - 1} (${formats.amount(fromMg)}).`;
 }
 
-function changeOfDailyDose(saved: Step[], edited: Step[], currentStepId?: string): string[] {
+/** A jump that is already saved was confirmed then. Asking again would teach staff to click past. */
+function newJumps(saved: Step[], edited: Step[]): string[] {
+  const confirmed = jumpsIn(saved);
+  return jumpsIn(edited)
+    .filter((jump) => !confirmed.some((it) => it.fromMg === jump.fromMg && it.toMg === jump.toMg))
+    .map(describeJump);
+}
+
+function changesToCurrentStep(saved: Step[], edited: Step[], currentStepId?: string): string[] {
   const before = saved.find(({ id }) => id === currentStepId);
   const after = edited.find(({ id }) => id === currentStepId);
-  if (!before || !after || doseText(before) === doseText(after)) return [];
-  return [`The patient’s daily dose changes from ${doseText(before)} to ${doseText(after)}.`];
+  if (!before || !after) return [];
+
+  const changes = [];
+  if (doseText(after) !== doseText(before)) {
+    changes.push(
+      `The patient’s daily dose changes from ${doseText(before)} to ${doseText(after)}.`,
+    );
+  }
+  if (after.measure && after.measure !== before.measure) {
+    changes.push(`The family will measure ${formats.amount(after.doseMg)} as “${after.measure}”.`);
+  }
+  return changes;
 }
 
 /** Families go by the household measure, so a new dose under an old measure would not be given. */
@@ -52,8 +65,8 @@ function leftOverMeasures(saved: Step[], edited: Step[]): string[] {
 /** What staff must confirm before edited steps are saved. */
 export function protocolConcerns(saved: Step[], edited: Step[], currentStepId?: string): string[] {
   return [
-    ...changeOfDailyDose(saved, edited, currentStepId),
-    ...newSteepRises(saved, edited),
+    ...changesToCurrentStep(saved, edited, currentStepId),
+    ...newJumps(saved, edited),
     ...leftOverMeasures(saved, edited),
   ];
 }
