@@ -8,14 +8,17 @@ import {
   isLiquid,
   medicationFormSchema,
   medicationFormValues,
+  medicationText,
   type Medication,
   type MedicationFormValues,
   type MedicationKind,
 } from '@smidgen/core';
+import isEqual from 'fast-deep-equal';
 import { nanoid } from 'nanoid';
 import { useState, type ReactElement } from 'react';
 import { useForm, useFormContext, useWatch } from 'react-hook-form';
 import { Columns } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
 import { formats } from '../../formats';
 import { DayField } from '../../forms/DayField';
 import { FormDialog } from '../../forms/FormDialog';
@@ -61,8 +64,9 @@ export function MedicationDialog({
   onSave,
   onClose,
 }: Props): ReactElement {
-  // It saves over the list as it stood on opening, so a colleague's newer save is never undone.
-  const [save] = useState(() => onSave);
+  const [opened] = useState(medication);
+  // One id for every try, so that a save whose answer was lost is not added twice.
+  const [id] = useState(() => medication?.id ?? nanoid());
   const form = useForm({
     defaultValues: medication
       ? medicationFormValues(medication, formats.decimalMark)
@@ -77,7 +81,7 @@ export function MedicationDialog({
       description="Enter the prescribed dose. Smidgen never works one out from weight."
       submitLabel="Save medication"
       form={form}
-      onSubmit={async (details) => save({ ...details, id: medication?.id ?? nanoid() })}
+      onSubmit={async (details) => onSave({ ...details, id })}
       onClose={onClose}
     >
       <Columns shares={[1, 1]}>
@@ -101,6 +105,11 @@ export function MedicationDialog({
         )}
         <DayField name="expiresOn" label="Use by (optional)" />
       </Columns>
+      {medication && !isEqual(medication, opened) && (
+        <Notice tone="caution" role="status">
+          Since you opened it, this was saved as {medicationText(medication)}. Saving replaces that.
+        </Notice>
+      )}
     </FormDialog>
   );
 }
@@ -121,7 +130,7 @@ function DeviceField(): ReactElement {
       label="Device"
       options={DEVICES}
       value={matching?.value}
-      onPick={({ fields }) => reset({ ...fields, expiresOn })}
+      onPick={({ fields }) => reset({ ...fields, expiresOn }, { keepDefaultValues: true })}
     />
   );
 }

@@ -1,28 +1,13 @@
-import {
-  LIMITS,
-  MEDICATION_KIND_LABELS,
-  MEDICATION_ROUTE_LABELS,
-  expiryWarning,
-  medicationText,
-  type Medication,
-} from '@smidgen/core';
-import type { ReactElement, ReactNode } from 'react';
-import {
-  IoAdd,
-  IoCreateOutline,
-  IoMedicalOutline,
-  IoMedkitOutline,
-  IoTrashOutline,
-} from 'react-icons/io5';
-import { Badge } from '../../components/Badge';
+import { LIMITS, medicationText, type Medication } from '@smidgen/core';
+import type { ReactElement } from 'react';
+import { IoAdd, IoCreateOutline, IoMedkitOutline, IoTrashOutline } from 'react-icons/io5';
 import { Card } from '../../components/Card';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { DialogButton } from '../../components/DialogButton';
 import { Notice } from '../../components/Notice';
-import { Hint } from '../../components/Text';
-import { formats } from '../../formats';
+import { isSuperseded, withMedicationAdded } from './medication-list';
 import { MedicationDialog } from './MedicationDialog';
-import styles from './MedicationsCard.module.css';
+import { MedicationRow } from './MedicationRow';
 
 interface Props {
   medications: Medication[];
@@ -45,7 +30,7 @@ export function MedicationsCard({ medications, onChange }: Props): ReactElement 
           {(close) => (
             <MedicationDialog
               newKind={hasEpinephrine ? 'antihistamine' : 'epinephrine'}
-              onSave={(added) => onChange([...medications, added])}
+              onSave={(added) => onChange(withMedicationAdded(medications, added))}
               onClose={close}
             />
           )}
@@ -60,7 +45,11 @@ export function MedicationsCard({ medications, onChange }: Props): ReactElement 
       {medications.length > 0 && (
         <ul>
           {medications.map((medication, index) => (
-            <MedicationRow key={medication.id} medication={medication}>
+            <MedicationRow
+              key={medication.id}
+              medication={medication}
+              isSuperseded={isSuperseded(medication, medications)}
+            >
               <DialogButton
                 label={`Edit ${medication.name}`}
                 variant="iconOnly"
@@ -95,34 +84,5 @@ export function MedicationsCard({ medications, onChange }: Props): ReactElement 
         </ul>
       )}
     </Card>
-  );
-}
-
-function MedicationRow({
-  medication,
-  children,
-}: {
-  medication: Medication;
-  children: ReactNode;
-}): ReactElement {
-  const { kind, route, expiresOn } = medication;
-  const expiry = expiryWarning(medication, new Date())?.state;
-
-  return (
-    <li className={styles.medication}>
-      <span className={styles.tile} aria-hidden>
-        {kind === 'epinephrine' ? <IoMedkitOutline /> : <IoMedicalOutline />}
-      </span>
-      <div className={styles.words}>
-        <strong>{medicationText(medication)}</strong>
-        <Hint>
-          {MEDICATION_KIND_LABELS[kind]} · {MEDICATION_ROUTE_LABELS[route]}
-          {expiresOn && ` · Use by ${formats.date(expiresOn)}`}
-        </Hint>
-      </div>
-      {expiry === 'expired' && <Badge tone="warning">Expired</Badge>}
-      {expiry === 'expiring' && <Badge tone="caution">Expires soon</Badge>}
-      <div>{children}</div>
-    </li>
   );
 }
