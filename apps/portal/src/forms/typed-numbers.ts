@@ -29,8 +29,13 @@ export function typedDose(decimalMark: DecimalMark): z.ZodType<number, TypedDose
   });
 }
 
-/** Anything but digits becomes NaN, which the rule that follows refuses in its own words. */
-export const typedWholeNumber = z
-  .string()
-  .trim()
-  .transform((text) => (/^\d+$/.test(text) ? Number(text) : NaN));
+/** Reads "14", "14 d" or "14 days". All else becomes NaN, which the field's own rule refuses. */
+export function typedWholeNumber(unit: string): z.ZodType<number, string> {
+  return z.string().transform((text, context) => {
+    const [, digits, typedUnit = ''] = /^(\d+)\s*([a-z%]*)$/i.exec(text.trim()) ?? [];
+    if (unit.startsWith(typedUnit.toLowerCase())) return Number(digits);
+
+    context.addIssue(`Enter only the number, in ${unit}.`);
+    return z.NEVER;
+  });
+}

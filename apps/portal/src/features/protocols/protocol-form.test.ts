@@ -40,6 +40,16 @@ test.each(['', '0', '1.5', '1e2', '14-28'])('an interval of "%s" is refused', (m
   );
 });
 
+test.each([' 14 ', '14d', '14 Days'])('an interval typed as "%s" is 14 days', (minDays) => {
+  expect(readStep({ minDays }).data.minDays).toBe(14);
+});
+
+test('an interval in weeks is refused, not read as days', () => {
+  expect(readStep({ minDays: '2 weeks' }).error.issues[0].message).toBe(
+    'Enter only the number, in days.',
+  );
+});
+
 test('a deferral’s hours never become a reduction’s percentage', () => {
   const switched = { ...newRule(), question: 'Ill?', deferHours: '24', outcome: 'reduce' };
 

@@ -18,13 +18,13 @@ import {
   type TypedDose,
 } from '../../forms/typed-numbers';
 
-export interface StepValues extends Omit<Step, 'doseMg' | 'minDays'> {
+interface StepValues extends Omit<Step, 'doseMg' | 'minDays'> {
   doseMg: TypedDose;
   minDays: string;
 }
 
 /** It holds both amounts, so that switching the outcome never turns hours into a percentage. */
-export interface RuleValues extends Pick<DosingRule, 'id' | 'trigger' | 'question' | 'outcome'> {
+interface RuleValues extends Pick<DosingRule, 'id' | 'trigger' | 'question' | 'outcome'> {
   deferHours?: string;
   reducePercent?: string;
 }
@@ -38,16 +38,18 @@ export interface ProtocolValues {
 }
 
 export const ruleFormSchema = z.discriminatedUnion('outcome', [
-  deferRuleSchema.extend({ deferHours: typedWholeNumber.pipe(deferRuleSchema.shape.deferHours) }),
+  deferRuleSchema.extend({
+    deferHours: typedWholeNumber('hours').pipe(deferRuleSchema.shape.deferHours),
+  }),
   reduceRuleSchema.extend({
-    reducePercent: typedWholeNumber.pipe(reduceRuleSchema.shape.reducePercent),
+    reducePercent: typedWholeNumber('%').pipe(reduceRuleSchema.shape.reducePercent),
   }),
 ]);
 
 export function stepFormSchema(decimalMark: DecimalMark): z.ZodType<Step, StepValues> {
   return stepSchema.extend({
     doseMg: typedDose(decimalMark).pipe(stepSchema.shape.doseMg),
-    minDays: typedWholeNumber.pipe(stepSchema.shape.minDays),
+    minDays: typedWholeNumber('days').pipe(stepSchema.shape.minDays),
   });
 }
 
@@ -55,8 +57,8 @@ export function protocolFormSchema(decimalMark: DecimalMark): z.ZodType<Protocol
   return protocolSchema.extend({
     steps: z.array(stepFormSchema(decimalMark)),
     rules: z.array(ruleFormSchema),
-    watchMinutes: typedWholeNumber.pipe(protocolSchema.shape.watchMinutes),
-    restMinutes: typedWholeNumber.pipe(protocolSchema.shape.restMinutes),
+    watchMinutes: typedWholeNumber('minutes').pipe(protocolSchema.shape.watchMinutes),
+    restMinutes: typedWholeNumber('minutes').pipe(protocolSchema.shape.restMinutes),
   });
 }
 
