@@ -16,7 +16,7 @@ import type {
 } from '@smidgen/core';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { queryClient, thenReload } from './query-client';
-import { request, send, withQuery } from './request';
+import { request, requestFile, send, withQuery } from './request';
 
 const PATIENTS = 'patients';
 
@@ -50,9 +50,8 @@ export function useDoseChart(
   return usePatientsQuery(withQuery(`/patients/${linkId}/chart`, { from, to }));
 }
 
-export async function fetchLogCsv(linkId: string, query: PatientLogQuery): Promise<Blob> {
-  const response = await send('GET', withQuery(`/patients/${linkId}/log.csv`, query));
-  return response.blob();
+export function fetchLogCsv(linkId: string, query: PatientLogQuery): Promise<Blob> {
+  return requestFile(withQuery(`/patients/${linkId}/log.csv`, query));
 }
 
 /** The parts of a plan, by the path that saves each. */

@@ -28,6 +28,10 @@ function restartIdleTimer(): void {
   idleTimer = window.setTimeout(endSession, minutesToMilliseconds(STAFF_IDLE_MINUTES));
 }
 
+function failAsUnreachable(): never {
+  throw new PortalError(UNREACHABLE);
+}
+
 async function refusalIn(response: Response): Promise<PortalError> {
   const body: unknown = await response.json().catch(() => null);
   return new PortalError(apiErrorSchema.safeParse(body).data ?? UNREACHABLE);
@@ -39,9 +43,7 @@ export async function send(method: Method, path: string, body?: object): Promise
     headers: { 'Content-Type': 'application/json' },
     body: JSON.stringify(body),
     signal: AbortSignal.timeout(TIMEOUT_MS),
-  }).catch(() => {
-    throw new PortalError(UNREACHABLE);
-  });
+  }).catch(failAsUnreachable);
   restartIdleTimer();
   if (response.ok) return response;
 
@@ -52,7 +54,12 @@ export async function send(method: Method, path: string, body?: object): Promise
 
 export async function request<Body>(method: Method, path: string, body?: object): Promise<Body> {
   const answer: Answer<Body> = await send(method, path, body);
-  return answer.json();
+  return answer.json().catch(failAsUnreachable);
+}
+
+export async function requestFile(path: string): Promise<Blob> {
+  const answer = await send('GET', path);
+  return answer.blob().catch(failAsUnreachable);
 }
 
 export function withQuery(

@@ -10,8 +10,14 @@ export interface DialogProps {
   children?: ReactNode;
 }
 
-/** Open while it is mounted. A stray click outside does not close it, so nothing typed is lost. */
-export function Dialog({ title, description, onClose, children }: DialogProps): ReactElement {
+/** Open while it is mounted. A click outside never closes it, nor does Escape over typed work. */
+export function Dialog({
+  title,
+  description,
+  hasTypedWork,
+  onClose,
+  children,
+}: DialogProps & { hasTypedWork?: boolean }): ReactElement {
   const [opener] = useState(document.activeElement);
 
   function focusOpener(): void {
@@ -19,7 +25,7 @@ export function Dialog({ title, description, onClose, children }: DialogProps): 
   }
 
   return (
-    <Root open onOpenChange={onClose}>
+    <Root open onOpenChange={hasTypedWork ? undefined : onClose}>
       <Portal>
         <Overlay className={styles.scrim}>
           <Content

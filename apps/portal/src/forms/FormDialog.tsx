@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { FieldValues } from 'react-hook-form';
+import { useFormState, type FieldValues } from 'react-hook-form';
 import { Button } from '../components/Button';
 import { Dialog, type DialogProps } from '../components/Dialog';
 import { Row } from '../components/Layout';
@@ -13,8 +13,10 @@ export function FormDialog<Values extends FieldValues, Parsed>({
   children,
   ...dialog
 }: DialogProps & FormProps<Values, Parsed> & { submitLabel: string }): ReactElement {
+  const { isDirty } = useFormState({ control: form.control });
+
   return (
-    <Dialog {...dialog}>
+    <Dialog {...dialog} hasTypedWork={isDirty}>
       <Form form={form} onSubmit={(parsed) => onSubmit(parsed).then(dialog.onClose)}>
         {children}
         <FormError />

@@ -43,10 +43,13 @@ export function useEditor<Values extends FieldValues, Content>({
   const form = useForm({ values: base.values, resolver: zodResolver(schema) });
   const saving = useMutation({ mutationFn: (content: Content) => onSave(content, base.version) });
 
-  // Overtaken work stays on the version that it began from, so that the server refuses it.
   const { isDirty } = form.formState;
   const isBehind = latest.version > base.version;
-  const isOvertaken = isBehind && isDirty && !isEqual(latest.values, base.values);
+  // The server holds just what is typed when a save arrived but its answer was lost.
+  const isOthersWork =
+    !isEqual(latest.values, base.values) && !isEqual(latest.values, form.getValues());
+  const isOvertaken = isBehind && isDirty && isOthersWork;
+  // Overtaken work stays on the version that it began from, so that the server refuses it.
   if (isBehind && !isOvertaken) setBase(latest);
 
   function startFrom(next: Versioned<Values>): void {
