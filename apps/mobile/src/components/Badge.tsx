@@ -19,7 +19,7 @@ export function Badge({ label, tone = 'tint', icon }: BadgeProps): ReactElement 
 
   // The outer row keeps the badge as wide as its label inside a column.
   return (
-    <Inline>
+    <Inline style={styles.row}>
       <Inline gap="xs" style={[styles.badge, { backgroundColor: colors[fill] }]}>
         {icon && <Icon name={icon} size={14} color={ink} />}
         <Text variant="fine" weight={600} color={ink}>
@@ -31,6 +31,7 @@ export function Badge({ label, tone = 'tint', icon }: BadgeProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
+  row: { flexShrink: 1 },
   badge: {
     flexShrink: 1,
     paddingHorizontal: SPACE.sm,
