@@ -1,3 +1,4 @@
+const os = require('node:os');
 const path = require('node:path');
 
 const rootDir = path.resolve(__dirname, '../..');
@@ -25,4 +26,11 @@ function project(platform) {
   };
 }
 
-module.exports = { rootDir, projects: [project('ios'), project('android')], testTimeout: 60_000 };
+module.exports = {
+  rootDir,
+  projects: [project('ios'), project('android')],
+  // Jest's default leaves one of two cores idle, and on many cores it runs short of memory.
+  maxWorkers: Math.min(os.availableParallelism(), 4),
+  // With an empty cache, the first test compiles the whole app.
+  testTimeout: 5 * 60_000,
+};

@@ -9,6 +9,7 @@ import { router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 import { findControl } from './controls';
 import { chooseInPicker } from './native-picker';
+import { stopTimers } from './timers';
 import { watchTraffic } from './traffic';
 
 export { TEST_LOGIN } from '@smidgen/dev/situation/situation';
@@ -35,8 +36,8 @@ export async function openApp(situation: Situation = {}) {
       initialUrl: path,
       wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
     });
-    // renderRouter turns fake timers on, under which no request would end.
-    jest.useRealTimers();
+    // After it, since renderRouter fakes every timer, and then no request would end.
+    stopTimers();
     await settle();
   }
 
@@ -48,8 +49,8 @@ export async function openApp(situation: Situation = {}) {
   async function press(name: string | RegExp) {
     const control = await findControl(name);
     const isNativeSwitch = control.props.onChange !== undefined;
-    if (isNativeSwitch)
-      fireEvent(control, 'valueChange', !(control.props.value ?? control.props.on));
+    const isOn = control.props.value ?? control.props.on;
+    if (isNativeSwitch) fireEvent(control, 'valueChange', !isOn);
     else fireEvent.press(control);
     await settle();
   }

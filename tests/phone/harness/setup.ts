@@ -1,15 +1,21 @@
 import { format } from 'node:util';
-import { configure } from '@testing-library/react-native';
+import { printElementsBriefly } from './brief-elements';
 import { installAndroidDialogs } from './native-picker';
 
-configure({ asyncUtilTimeout: 5000 });
+// React takes a stack trace for each element that it draws, and Jest's are 100 frames deep.
+Error.stackTraceLimit = 10;
+
 installAndroidDialogs();
+printElementsBriefly();
 
 let complaints: string[] = [];
 
 beforeEach(() => {
-  // As on a phone, real requests and timers draw whenever they end, and not inside act().
+  // As on a phone, real requests draw whenever they end, and not inside act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+
+  // Compiling a screen for the first time can take longer than a request is given.
+  jest.spyOn(AbortSignal, 'timeout').mockImplementation(() => new AbortController().signal);
 
   complaints = [];
   for (const level of ['error', 'warn']) {

@@ -23,6 +23,7 @@ export function watchTraffic() {
       const started = requests.splice(0);
       await act(async () => {
         await Promise.allSettled(started);
+        jest.advanceTimersByTime(0);
         await setImmediate();
       });
       quietRounds = started.length + requests.length === 0 ? quietRounds + 1 : 0;
