@@ -5,7 +5,7 @@
   justify-content: center;
   gap: var(--space-sm);
   min-height: var(--target-least);
-  padding: 0 var(--space-lg);
+  padding: var(--space-sm) var(--space-lg);
   border-radius: var(--radius-control);
   font-weight: 600;
   text-decoration: none;

@@ -12,8 +12,11 @@
 .header {
   display: flex;
   align-items: center;
-  justify-content: space-between;
   gap: var(--space-lg);
+}
+
+.header > :first-child {
+  flex: 1;
 }
 
 .title {

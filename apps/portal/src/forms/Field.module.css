@@ -60,6 +60,10 @@
   color: var(--quiet);
 }
 
+.box ::-webkit-search-cancel-button {
+  filter: grayscale(1);
+}
+
 .box > svg {
   margin: 0 calc(-1 * var(--space-xs)) 0 var(--space-md);
   color: var(--quiet);

@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
-import { IoArrowDown, IoArrowUp } from 'react-icons/io5';
+import { IoArrowDown, IoArrowUp, IoTrashOutline } from 'react-icons/io5';
 import { IconButton } from '../components/Button';
 import { Stack } from '../components/Layout';
 import styles from './ListItem.module.css';
@@ -9,13 +9,27 @@ interface Props {
   /** The "Step" of "Step 3". */
   noun: string;
   index: number;
+  count: number;
   highlighted?: boolean;
-  buttons: ReactNode;
+  canRemove?: boolean;
+  extraButton?: ReactNode;
+  onMove: (from: number, to: number) => void;
+  onRemove: (index: number) => void;
   children: ReactNode;
 }
 
 /** One numbered group of fields in an editable list. */
-export function ListItem({ noun, index, highlighted, buttons, children }: Props): ReactElement {
+export function ListItem({
+  noun,
+  index,
+  count,
+  highlighted,
+  canRemove = true,
+  extraButton,
+  onMove,
+  onRemove,
+  children,
+}: Props): ReactElement {
   return (
     <div
       role="group"
@@ -26,32 +40,27 @@ export function ListItem({ noun, index, highlighted, buttons, children }: Props)
         {index + 1}
       </span>
       <Stack gap="sm">{children}</Stack>
-      <div className={styles.buttons}>{buttons}</div>
+      <div className={styles.buttons}>
+        <IconButton
+          icon={IoArrowUp}
+          label="Move up"
+          disabled={index === 0}
+          onClick={() => onMove(index, index - 1)}
+        />
+        <IconButton
+          icon={IoArrowDown}
+          label="Move down"
+          disabled={index === count - 1}
+          onClick={() => onMove(index, index + 1)}
+        />
+        {extraButton}
+        <IconButton
+          icon={IoTrashOutline}
+          label="Remove"
+          disabled={!canRemove}
+          onClick={() => onRemove(index)}
+        />
+      </div>
     </div>
-  );
-}
-
-interface MoveProps {
-  index: number;
-  count: number;
-  onMove: (from: number, to: number) => void;
-}
-
-export function MoveButtons({ index, count, onMove }: MoveProps): ReactElement {
-  return (
-    <>
-      <IconButton
-        icon={IoArrowUp}
-        label="Move up"
-        disabled={index === 0}
-        onClick={() => onMove(index, index - 1)}
-      />
-      <IconButton
-        icon={IoArrowDown}
-        label="Move down"
-        disabled={index === count - 1}
-        onClick={() => onMove(index, index + 1)}
-      />
-    </>
   );
 }

@@ -41,16 +41,6 @@ button {
   cursor: pointer;
 }
 
-fieldset {
-  min-width: 0;
-  padding: 0;
-  border: 0;
-}
-
-legend {
-  padding: 0;
-}
-
 ol,
 ul {
   padding: 0;
@@ -77,6 +67,13 @@ svg {
 
 .one-line {
   white-space: nowrap;
+}
+
+/* A table cell whose longest word must not push the other columns out of view. */
+.long-text {
+  min-width: 9rem;
+  max-width: 18rem;
+  overflow-wrap: anywhere;
 }
 
 .visually-hidden {

@@ -10,15 +10,14 @@ import {
 import { nanoid } from 'nanoid';
 import type { ReactElement } from 'react';
 import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
-import { IoAdd, IoTrashOutline } from 'react-icons/io5';
 import { Badge } from '../../components/Badge';
-import { Button, IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Columns, Row, WithAside } from '../../components/Layout';
+import { Columns, WithAside } from '../../components/Layout';
 import { Preview } from '../../components/Preview';
 import { Hint } from '../../components/Text';
-import { ListItem, MoveButtons } from '../../forms/ListItem';
-import { TextField } from '../../forms/TextField';
+import { AddItemButton } from '../../forms/AddItemButton';
+import { ListItem } from '../../forms/ListItem';
+import { LongTextField, TextField } from '../../forms/TextField';
 import { actionPlanOf, type ActionPlanValues } from './action-plan-form';
 import { ActionTypeField } from './ActionTypeField';
 
@@ -47,7 +46,6 @@ interface Props {
 export function TierCard({ tier, medications }: Props): ReactElement {
   const { control } = useFormContext<ActionPlanValues>();
   const { fields, append, move, remove } = useFieldArray({ control, name: `actions.${tier}` });
-  const isFull = fields.length >= LIMITS.actionsPerTier;
 
   return (
     <WithAside aside={<TierPreview tier={tier} medications={medications} />}>
@@ -62,32 +60,25 @@ export function TierCard({ tier, medications }: Props): ReactElement {
               key={id}
               noun="Action"
               index={index}
-              buttons={
-                <>
-                  <MoveButtons index={index} count={fields.length} onMove={move} />
-                  <IconButton
-                    icon={IoTrashOutline}
-                    label="Remove"
-                    disabled={fields.length === 1}
-                    onClick={() => remove(index)}
-                  />
-                </>
-              }
+              count={fields.length}
+              canRemove={fields.length > 1}
+              onMove={move}
+              onRemove={remove}
             >
               <TextField name={`actions.${tier}.${index}.text`} label="What to do" />
               <Columns shares={[2, 3]}>
                 <ActionTypeField name={`actions.${tier}.${index}`} medications={medications} />
-                <TextField name={`actions.${tier}.${index}.detail`} label="Detail (optional)" />
+                <LongTextField name={`actions.${tier}.${index}.detail`} label="Detail (optional)" />
               </Columns>
             </ListItem>
           ))}
         </div>
-        <Row>
-          <Button icon={IoAdd} disabled={isFull} onClick={() => append(newAction())}>
-            Add action
-          </Button>
-          {isFull && <Hint>A tier holds at most {LIMITS.actionsPerTier} actions.</Hint>}
-        </Row>
+        <AddItemButton
+          noun="action"
+          count={fields.length}
+          limit={LIMITS.actionsPerTier}
+          onAdd={() => append(newAction())}
+        />
       </Card>
     </WithAside>
   );

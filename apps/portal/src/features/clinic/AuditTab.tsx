@@ -18,10 +18,14 @@ export function AuditTab(): ReactElement {
           <Table label="Audit list" columns={['When', 'Who', 'What', 'Concerning']}>
             {rows.map(({ id, at, staffName, action, subject, linkId }) => (
               <tr key={id}>
-                <th scope="row">{clinicTime(at)}</th>
-                <td>{staffName}</td>
+                <th scope="row" className="one-line">
+                  {clinicTime(at)}
+                </th>
+                <td className="long-text">{staffName}</td>
                 <td>{AUDIT_LABELS[action]}</td>
-                <td>{linkId ? <Link to={`/patients/${linkId}`}>{subject}</Link> : subject}</td>
+                <td className="long-text">
+                  {linkId ? <Link to={`/patients/${linkId}`}>{subject}</Link> : subject}
+                </td>
               </tr>
             ))}
           </Table>

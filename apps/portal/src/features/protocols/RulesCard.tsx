@@ -1,13 +1,11 @@
 import { LIMITS, TRIGGER_LABELS } from '@smidgen/core';
 import type { ReactElement } from 'react';
 import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
-import { IoAdd, IoTrashOutline } from 'react-icons/io5';
-import { Button, IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Columns, Row, WithAside } from '../../components/Layout';
+import { Columns, WithAside } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
-import { Hint } from '../../components/Text';
-import { ListItem, MoveButtons } from '../../forms/ListItem';
+import { AddItemButton } from '../../forms/AddItemButton';
+import { ListItem } from '../../forms/ListItem';
 import { SelectField, optionsOf } from '../../forms/SelectField';
 import { TextField } from '../../forms/TextField';
 import { newRule, type ProtocolValues } from './protocol-form';
@@ -18,7 +16,6 @@ const OUTCOMES = optionsOf({ defer: 'Defer', reduce: 'Reduce' });
 export function RulesCard({ currentStepId }: { currentStepId?: string }): ReactElement {
   const { control } = useFormContext<ProtocolValues>();
   const { fields, append, move, remove } = useFieldArray({ control, name: 'rules' });
-  const isFull = fields.length >= LIMITS.rulesPerProtocol;
 
   return (
     <WithAside aside={<RulesPreview currentStepId={currentStepId} />}>
@@ -35,23 +32,20 @@ export function RulesCard({ currentStepId }: { currentStepId?: string }): ReactE
               key={id}
               noun="Rule"
               index={index}
-              buttons={
-                <>
-                  <MoveButtons index={index} count={fields.length} onMove={move} />
-                  <IconButton icon={IoTrashOutline} label="Remove" onClick={() => remove(index)} />
-                </>
-              }
+              count={fields.length}
+              onMove={move}
+              onRemove={remove}
             >
               <RuleFields name={`rules.${index}`} />
             </ListItem>
           ))}
         </div>
-        <Row>
-          <Button icon={IoAdd} disabled={isFull} onClick={() => append(newRule())}>
-            Add rule
-          </Button>
-          {isFull && <Hint>A protocol holds at most {LIMITS.rulesPerProtocol} rules.</Hint>}
-        </Row>
+        <AddItemButton
+          noun="rule"
+          count={fields.length}
+          limit={LIMITS.rulesPerProtocol}
+          onAdd={() => append(newRule())}
+        />
       </Card>
     </WithAside>
   );

@@ -4,26 +4,15 @@
 
 .fields {
   display: grid;
-  grid-template-columns: minmax(0, 1fr) 9.75rem 6.125rem 7.75rem;
+  grid-template-columns: repeat(3, minmax(0, 1fr));
   align-items: start;
   gap: var(--space-sm);
-}
-
-.fields > :nth-child(n + 5) {
-  grid-column: span 2;
 }
 
 /* With room for a step on one line, the first step's labels head the columns. */
 @container (width >= 62rem) {
   .fields {
-    grid-template-columns: minmax(0, 4fr) 9.75rem 6.125rem 7.75rem minmax(8.5rem, 7fr) minmax(
-        0,
-        5fr
-      );
-  }
-
-  .fields > :nth-child(n + 5) {
-    grid-column: auto;
+    grid-template-columns: 5fr 9.75rem 6.625rem 7.75rem 7fr 6fr;
   }
 
   .steps > :not(:first-child) {

@@ -2,14 +2,14 @@ import { LIMITS } from '@smidgen/core';
 import { nanoid } from 'nanoid';
 import type { ReactElement } from 'react';
 import { useFieldArray, useFormContext } from 'react-hook-form';
-import { IoAdd, IoCopyOutline, IoTrashOutline } from 'react-icons/io5';
-import { Button, IconButton } from '../../components/Button';
+import { IoCopyOutline } from 'react-icons/io5';
+import { IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Row } from '../../components/Layout';
 import { Hint } from '../../components/Text';
 import { DOSE_ROUTE_LABELS } from '../../formats';
+import { AddItemButton } from '../../forms/AddItemButton';
 import { DoseField } from '../../forms/DoseField';
-import { ListItem, MoveButtons } from '../../forms/ListItem';
+import { ListItem } from '../../forms/ListItem';
 import { SelectField, optionsOf } from '../../forms/SelectField';
 import { LongTextField, TextField } from '../../forms/TextField';
 import { newStep, type ProtocolValues } from './protocol-form';
@@ -22,7 +22,6 @@ export function StepsCard({ currentStepId }: { currentStepId?: string }): ReactE
     name: 'steps',
     keyName: 'key',
   });
-  const isFull = fields.length >= LIMITS.stepsPerProtocol;
 
   function duplicate(index: number): void {
     insert(index + 1, { ...getValues(`steps.${index}`), id: nanoid() });
@@ -44,23 +43,18 @@ export function StepsCard({ currentStepId }: { currentStepId?: string }): ReactE
             noun="Step"
             index={index}
             highlighted={id === currentStepId}
-            buttons={
-              <>
-                <MoveButtons index={index} count={fields.length} onMove={move} />
-                <IconButton
-                  icon={IoCopyOutline}
-                  label="Duplicate"
-                  disabled={isFull}
-                  onClick={() => duplicate(index)}
-                />
-                <IconButton
-                  icon={IoTrashOutline}
-                  label="Remove"
-                  disabled={id === currentStepId || fields.length === 1}
-                  onClick={() => remove(index)}
-                />
-              </>
+            count={fields.length}
+            canRemove={id !== currentStepId && fields.length > 1}
+            extraButton={
+              <IconButton
+                icon={IoCopyOutline}
+                label="Duplicate"
+                disabled={fields.length >= LIMITS.stepsPerProtocol}
+                onClick={() => duplicate(index)}
+              />
             }
+            onMove={move}
+            onRemove={remove}
           >
             <StepFields name={`steps.${index}`} />
             {id === currentStepId && (
@@ -71,12 +65,12 @@ export function StepsCard({ currentStepId }: { currentStepId?: string }): ReactE
           </ListItem>
         ))}
       </div>
-      <Row>
-        <Button icon={IoAdd} disabled={isFull} onClick={add}>
-          Add step
-        </Button>
-        {isFull && <Hint>A protocol holds at most {LIMITS.stepsPerProtocol} steps.</Hint>}
-      </Row>
+      <AddItemButton
+        noun="step"
+        count={fields.length}
+        limit={LIMITS.stepsPerProtocol}
+        onAdd={add}
+      />
     </Card>
   );
 }

@@ -32,7 +32,7 @@ export function TemplateTable<Content extends { name: string }>({
             <RowLink to={id}>{content.name}</RowLink>
           </th>
           {cellsOf(content)}
-          <td>{clinicTime(updatedAt)}</td>
+          <td className="one-line">{clinicTime(updatedAt)}</td>
           <ActionsCell>
             <LinkButton
               to={`new?from=${id}`}
