@@ -9,6 +9,12 @@ export interface Scene extends Situation {
   steps?: (phone: BrowserPhone) => Promise<void>;
 }
 
+export function tapping(...names: string[]): Scene['steps'] {
+  return async (phone) => {
+    for (const name of names) await phone.press(name);
+  };
+}
+
 const SCENES_FOLDER = new URL('scenes/', import.meta.url);
 const sceneFileSchema = z.object({ scenes: z.array(z.custom<Scene>()) });
 

@@ -15,7 +15,7 @@ import {
   takenAt,
   type ChartFacts,
 } from '../../samples';
-import type { Scene } from '../scene';
+import { tapping, type Scene } from '../scene';
 
 const path = `/patients/${MAYA_ID}`;
 const dosedUntil = (weekday: string): Chart['entries'] => dailyDoses(23, local(`${weekday} 19:00`));
@@ -46,14 +46,7 @@ const sublingual = aProtocol({
 });
 
 function scene(name: string, charts: Chart[], ...buttons: string[]): Scene {
-  return {
-    name,
-    path,
-    charts,
-    async steps(phone) {
-      for (const button of buttons) await phone.press(button);
-    },
-  };
+  return { name, path, charts, steps: tapping(...buttons) };
 }
 
 const NO_TO_THE_REST = ['No: A vaccination', 'No: Dental', 'No: An asthma'];

@@ -1,7 +1,6 @@
 import type { Chart } from '@smidgen/core';
 import { MAYA_ID, aChart, aClinicPlan, aMedication, dailyDoses } from '../../samples';
-import type { BrowserPhone } from '../browser-phone';
-import type { Scene } from '../scene';
+import { tapping, type Scene } from '../scene';
 
 const now = new Date(2027, 0, 7, 19, 22);
 const entries = dailyDoses(5, new Date(2027, 0, 7, 19, 4));
@@ -40,12 +39,6 @@ const longNames = aChart({
 
 function at(screen: string, chart: Chart = maya): Omit<Scene, 'name'> {
   return { now, charts: [chart], path: `/patients/${MAYA_ID}/${screen}` };
-}
-
-function tapping(...names: string[]): (phone: BrowserPhone) => Promise<void> {
-  return async (phone) => {
-    for (const name of names) await phone.press(name);
-  };
 }
 
 const GIVE_EPINEPHRINE = ['Throat tightness', 'Done: Use epinephrine'];

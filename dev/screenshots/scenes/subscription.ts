@@ -2,7 +2,7 @@ import { addDays, addHours, subDays } from 'date-fns';
 import { setSubscription } from '../../local-api/seed';
 import { MAYA_ID, aChart, aClinicPlan, dailyDoses, pausedAt } from '../../samples';
 import { DEFAULT_NOW } from '../../situation/situation';
-import type { Scene } from '../scene';
+import { tapping, type Scene } from '../scene';
 
 const path = '/subscription';
 const mayaHome = `/patients/${MAYA_ID}`;
@@ -16,18 +16,12 @@ export const scenes: Scene[] = [
   {
     name: 'subscription-manage',
     path,
-    async steps(phone) {
-      await phone.press('Manage subscription');
-      await phone.press('Monthly');
-    },
+    steps: tapping('Manage subscription', 'Monthly'),
   },
   {
     name: 'subscription-cancelling',
     path,
-    async steps(phone) {
-      await phone.press('Manage subscription');
-      await phone.press('Cancel subscription');
-    },
+    steps: tapping('Manage subscription', 'Cancel subscription'),
   },
   { name: 'lock-patient', path: mayaHome, charts, subscription: 'cancelled' },
   {

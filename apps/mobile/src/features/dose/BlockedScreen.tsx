@@ -1,12 +1,12 @@
-import { BLOCK_TITLES, dayOf, doseOn, shiftDay, type DoseBlock } from '@smidgen/core';
-import { useRouter } from 'expo-router';
+import { BLOCK_TITLES, type DoseBlock } from '@smidgen/core';
 import type { ReactElement } from 'react';
-import { Button, DisclaimerLine, Group, Row, Screen, useGoBack } from '../../components';
+import { Button, DisclaimerLine, Screen, useGoBack } from '../../components';
 import { useFormats } from '../../services/use-formats';
 import { useNow } from '../../services/use-now';
 import { useChart } from '../../store';
-import { BLOCK_LOOKS, EXTRA_DOSE_OFFERS, blockMessage } from './block-words';
+import { BLOCK_LOOKS, blockMessage } from './block-words';
 import { WaysOn } from './BlockBanner';
+import { Corrections } from './Corrections';
 import { Verdict } from './Verdict';
 
 /** What Log dose answers while no dose may be logged. */
@@ -28,57 +28,4 @@ export function BlockedScreen({ block }: { block: DoseBlock }): ReactElement {
       <DisclaimerLine />
     </Screen>
   );
-}
-
-/** Ways to make the log match what really happened. */
-function Corrections({ block }: { block: DoseBlock }): ReactElement | null {
-  const router = useRouter();
-  const { patient, entries } = useChart();
-  const yesterday = shiftDay(dayOf(useNow()), -1);
-
-  function row(title: string, subtitle: string, page: string): ReactElement {
-    return (
-      <Row
-        icon={page.startsWith('entries') ? 'create-outline' : 'add-circle-outline'}
-        title={title}
-        subtitle={subtitle}
-        onPress={() => router.replace(`/patients/${patient.id}/${page}`)}
-      />
-    );
-  }
-
-  switch (block.kind) {
-    case 'already_taken':
-      return (
-        <Group label="Not what happened?">
-          {row('See today’s entry', 'Edit it, or delete it', `entries/${block.dose.id}`)}
-          {row(EXTRA_DOSE_OFFERS.second_dose, 'Record it, and see what to do', 'extra-dose')}
-          {!doseOn(entries, yesterday) &&
-            row(
-              'Record a dose already given',
-              'For yesterday',
-              `log-dose?given=1&day=${yesterday}`,
-            )}
-        </Group>
-      );
-    case 'deferred':
-      return (
-        <Group label="Not what happened?">
-          {row('See the deferral', 'Delete it if it was a mistake', `entries/${block.deferral.id}`)}
-          {row(EXTRA_DOSE_OFFERS.during_deferral, 'Record it, and see what to do', 'extra-dose')}
-          {row('Record a dose already given', 'From before the deferral', 'log-dose?given=1')}
-        </Group>
-      );
-    case 'log_unreadable':
-    case 'paused':
-    case 'on_hold':
-    case 'too_soon':
-      return (
-        <Group label="Not what happened?">
-          {row('Record a dose already given', 'From the past 24 hours', 'log-dose?given=1')}
-        </Group>
-      );
-    default:
-      return null;
-  }
 }

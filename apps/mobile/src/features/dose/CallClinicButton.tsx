@@ -4,8 +4,13 @@ import { Button } from '../../components';
 import { useCall } from '../../hooks/use-call';
 import { useChart } from '../../store';
 
+interface CallClinicButtonProps {
+  variant?: 'card';
+  size?: 'guide';
+}
+
 /** Draws nothing in standard mode, where the app knows no allergist. */
-export function CallClinicButton({ variant }: { variant?: 'card' }): ReactElement | null {
+export function CallClinicButton(look: CallClinicButtonProps): ReactElement | null {
   const clinic = currentPlan(useChart())?.clinic;
   const call = useCall();
   if (!clinic) return null;
@@ -13,7 +18,7 @@ export function CallClinicButton({ variant }: { variant?: 'card' }): ReactElemen
     <Button
       label={`Call ${clinic.name}`}
       icon="call"
-      variant={variant}
+      {...look}
       onPress={() => call(clinic.phone)}
     />
   );

@@ -8,7 +8,7 @@ import {
 } from '@smidgen/core';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { Button, DisclaimerLine, ErrorNotice, Group, Row } from '../../components';
+import { Button, DisclaimerLine, Group, Row, SaveButton } from '../../components';
 import { useSaveAndLeave } from '../../hooks/use-save-and-leave';
 import { useFormats } from '../../services/use-formats';
 import { useNow } from '../../services/use-now';
@@ -42,8 +42,7 @@ export function DeferResult({
 
   const footer = (
     <>
-      <ErrorNotice message={error} />
-      <Button label="Record deferral" onPress={() => saveAndLeave(onRecord)} />
+      <SaveButton label="Record deferral" error={error} onPress={() => saveAndLeave(onRecord)} />
       <Button label="Change my answers" variant="text" onPress={onChangeAnswers} />
     </>
   );

@@ -11,7 +11,7 @@ import {
 } from '@smidgen/core';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { Button, ConfirmSheet, ErrorNotice, FormTextField, Screen } from '../../components';
+import { ConfirmSheet, FormTextField, SaveButton, Screen } from '../../components';
 import { useSaveAndLeave } from '../../hooks/use-save-and-leave';
 import { useServices } from '../../services/context';
 import { useFormats } from '../../services/use-formats';
@@ -80,13 +80,11 @@ export function DoseForm(props: DoseFormProps): ReactElement {
 
   const what = typedMg === undefined ? 'dose' : formats.amount(typedMg);
   const footer = (
-    <>
-      <ErrorNotice message={error} />
-      <Button
-        label={`Save ${what} for ${firstName(patient.name)}`}
-        onPress={form.handleSubmit(submit)}
-      />
-    </>
+    <SaveButton
+      label={`Save ${what} for ${firstName(patient.name)}`}
+      error={error}
+      onPress={form.handleSubmit(submit)}
+    />
   );
 
   return (
@@ -103,7 +101,6 @@ export function DoseForm(props: DoseFormProps): ReactElement {
         unit={unit}
         hint={typedMg === step.plannedMg ? props.measure : undefined}
         inputMode="decimal"
-        returnKeyType="done"
         selectTextOnFocus
       />
       <GivenAtField

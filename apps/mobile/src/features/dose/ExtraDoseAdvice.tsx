@@ -16,12 +16,7 @@ export function ExtraDoseAdvice({ title }: { title: string }): ReactElement {
       message={`Call your allergist for advice. Watch ${name} closely, and keep epinephrine within reach.`}
     >
       <CallClinicButton variant="card" />
-      <Button
-        label="Open the Reaction Guide"
-        variant="card"
-        icon="medkit"
-        onPress={() => open('reaction')}
-      />
+      <Button label="Open the Reaction Guide" variant="card" onPress={() => open('reaction')} />
     </Banner>
   );
 }

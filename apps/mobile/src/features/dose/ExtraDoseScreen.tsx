@@ -3,7 +3,7 @@ import { extraDoseCircumstance, noteSchema, recordExtraDose } from '@smidgen/cor
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { Button, ErrorNotice, FormTextField, Screen } from '../../components';
+import { FormTextField, SaveButton, Screen } from '../../components';
 import { useSaveAndLeave } from '../../hooks/use-save-and-leave';
 import { useSaveOnce } from '../../hooks/use-save-once';
 import { useNow } from '../../services/use-now';
@@ -32,10 +32,7 @@ export function ExtraDoseScreen({ initial }: { initial?: FormValues }): ReactEle
   }
 
   const footer = (
-    <>
-      <ErrorNotice message={error} />
-      <Button label="Add to the log" onPress={form.handleSubmit(submit)} />
-    </>
+    <SaveButton label="Add to the log" error={error} onPress={form.handleSubmit(submit)} />
   );
 
   return (

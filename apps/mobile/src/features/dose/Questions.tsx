@@ -1,7 +1,7 @@
 import { completeCheck, type Plan, type SafetyAnswers, type SafetyCheck } from '@smidgen/core';
 import { SPACE } from '@smidgen/theme';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button, Chip, Column, ErrorNotice, Group, Inline, Text } from '../../components';
 import { useServices } from '../../services/context';
 import { useChart } from '../../store';
@@ -82,15 +82,19 @@ interface QuestionProps {
   onAnswer: (isYes: boolean) => void;
 }
 
+// With less room than this beside them, the answers drop below the question.
+const NARROWEST_QUESTION = 160;
+
 const CHOICES = [
   { label: 'Yes', value: true },
   { label: 'No', value: false },
 ];
 
 function Question({ question, isYes, needsAnswer, onAnswer }: QuestionProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <Inline gap="md" wrap style={styles.row}>
-      <Column style={styles.question}>
+      <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: NARROWEST_QUESTION * fontScale }}>
         <Text>{question}</Text>
         {needsAnswer && (
           <Text variant="hint" weight={600} color="caution">
@@ -116,6 +120,4 @@ function Question({ question, isYes, needsAnswer, onAnswer }: QuestionProps): Re
 
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACE.md },
-  // On a narrow phone, or with large text, the answers drop below the question.
-  question: { flexGrow: 1, flexBasis: 160 },
 });

@@ -3,7 +3,7 @@ import { emergencyNumberFor, emergencyNumberSchema } from '@smidgen/core';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { Button, FormTextField, Row, SaveButton, Sheet } from '../../components';
+import { Button, FormTextField, Row, SaveButton, Sheet, showRefusal } from '../../components';
 import { useEmergencyNumber } from '../../hooks/use-emergency-number';
 import { useServices } from '../../services/context';
 import { useActions } from '../../store';
@@ -37,7 +37,7 @@ function EmergencyNumberSheet({ onClose }: { onClose: () => void }): ReactElemen
 
   async function save(emergencyNumber: string | null): Promise<void> {
     const outcome = await setPreferences({ emergencyNumber });
-    if (!outcome.ok) return form.setError('root', { message: outcome.message });
+    if (!outcome.ok) return showRefusal(form, outcome);
     haptics.success();
     onClose();
   }

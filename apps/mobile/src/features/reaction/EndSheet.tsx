@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { reactionEndingSchema, type ReactionEnding } from '@smidgen/core';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { Button, FormTextField, SaveButton, Sheet } from '../../components';
+import { Button, FormTextField, SaveButton, Sheet, showRefusal } from '../../components';
 import type { Outcome } from '../../store';
 import { OutcomeChoice } from './OutcomeChoice';
 import type { EndingProps } from './ReactionGuide';
@@ -28,7 +28,7 @@ export function EndSheet({
 
   async function save(ending: ReactionEnding): Promise<void> {
     const saved = await onSave(ending);
-    if (!saved.ok) setError('root', { message: saved.message });
+    if (!saved.ok) showRefusal({ setError }, saved);
   }
 
   function discard(): void {

@@ -1,9 +1,11 @@
 import { SPACE } from '@smidgen/theme';
 import type { ReactElement } from 'react';
 import { Button, Card, Text, themedStyles, useAnnouncement } from '../../components';
+import { useIsTallPhone } from '../../hooks/use-is-tall-phone';
 
-// This type is large already, and the emergency call must stay in view below it.
-const LARGEST_SCALE = 1.2;
+// Large text grows only as far as leaves the emergency call in view below it.
+const TALL_PHONE_SCALES = { title: 1.3, advice: 1.4 };
+const SHORT_PHONE_SCALES = { title: 1, advice: 1.2 };
 
 interface EpinephrineCardProps {
   title: string;
@@ -20,14 +22,15 @@ export function EpinephrineCard({
   onDone,
 }: EpinephrineCardProps): ReactElement {
   const styles = useStyles();
+  const largestScale = useIsTallPhone() ? TALL_PHONE_SCALES : SHORT_PHONE_SCALES;
   useAnnouncement(title);
 
   return (
     <Card tone="danger" style={styles.card}>
-      <Text role="heading" variant="pageTitle" maxFontSizeMultiplier={1}>
+      <Text role="heading" variant="pageTitle" maxFontSizeMultiplier={largestScale.title}>
         {title}
       </Text>
-      <Text variant="large" maxFontSizeMultiplier={LARGEST_SCALE}>
+      <Text variant="large" maxFontSizeMultiplier={largestScale.advice}>
         {medicine ? `${medicine}. ${advice}` : advice}
       </Text>
       <Button

@@ -1,6 +1,6 @@
 import { latestDose } from '@smidgen/core';
 import { SPACE } from '@smidgen/theme';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Button, DisclaimerLine, Inline, Screen } from '../../components';
 import { useCall } from '../../hooks/use-call';
@@ -10,6 +10,7 @@ import { useNow } from '../../services/use-now';
 import { guideSubtitle } from './guide-words';
 import { SymptomPicker } from './SymptomPicker';
 import type { Guide } from './use-guide';
+import { useScrollTarget } from './use-scroll-target';
 
 const LARGE_TEXT_SCALE = 1.3;
 
@@ -34,9 +35,7 @@ export function SymptomsView({
   const hasRoomForIcons = useWindowDimensions().fontScale < LARGE_TEXT_SCALE;
   const dose = latestDose(chart?.entries ?? [], now);
   const picker = { plan, picked: open?.symptoms ?? [], onToggle: guide.toggleSymptom };
-  const list = useRef<ScrollView>(null);
-  const milderTop = useRef(0);
-  const [isNearMilder, setIsNearMilder] = useState(false);
+  const milder = useScrollTarget();
 
   // Whoever comes back from this call should find the epinephrine step waiting.
   function callAndShowSevereSteps(): void {
@@ -45,13 +44,13 @@ export function SymptomsView({
   }
 
   // The severe symptoms come first and fill the screen, so until a pick the footer points past them.
-  const milderButton = !isNearMilder && (
+  const milderButton = !milder.isNear && (
     <Button
       label="Milder symptoms"
       variant="tint"
       size="guide"
       icon="arrow-down"
-      onPress={() => list.current?.scrollTo({ y: milderTop.current })}
+      onPress={milder.scrollThere}
     />
   );
   const stepsButton = <Button label="Show what to do" size="guide" onPress={guide.showSteps} />;
@@ -83,17 +82,10 @@ export function SymptomsView({
           style={styles.call}
         />
       </Inline>
-      <ScrollView
-        ref={list}
-        contentContainerStyle={styles.list}
-        scrollEventThrottle={100}
-        onScroll={({ nativeEvent }) =>
-          setIsNearMilder(nativeEvent.contentOffset.y > milderTop.current / 3)
-        }
-      >
+      <ScrollView {...milder.listProps} contentContainerStyle={styles.list}>
         {notice}
         <SymptomPicker {...picker} tiers={['severe']} />
-        <View onLayout={({ nativeEvent }) => (milderTop.current = nativeEvent.layout.y)}>
+        <View {...milder.targetProps}>
           <SymptomPicker {...picker} tiers={['moderate', 'mild']} />
         </View>
         {!open && onAlreadyOver && (

@@ -1,12 +1,14 @@
-import { enabledReminders, type Chart } from '@smidgen/core';
-import { useRouter } from 'expo-router';
+import { enabledReminders } from '@smidgen/core';
 import type { ReactElement } from 'react';
 import { Banner } from '../../components';
+import { useOpenPage } from '../../hooks/use-open-page';
+import { useChart } from '../../store';
 import { useNotificationPermission } from './use-notification-permission';
 
 /** Reminders sync between phones, but each phone has to allow its own notifications. */
-export function RemindersOffBanner({ chart }: { chart: Chart }): ReactElement | null {
-  const router = useRouter();
+export function RemindersOffBanner(): ReactElement | null {
+  const chart = useChart();
+  const open = useOpenPage();
   const permission = useNotificationPermission({ ask: false });
   if (permission !== 'denied' || enabledReminders(chart).length === 0) return null;
 
@@ -16,7 +18,7 @@ export function RemindersOffBanner({ chart }: { chart: Chart }): ReactElement | 
       icon="notifications-off"
       title="Reminders can’t reach this phone"
       message="Allow notifications to get them, and the missed-dose alert."
-      onPress={() => router.navigate(`/patients/${chart.patient.id}/reminders`)}
+      onPress={() => open('reminders')}
     />
   );
 }

@@ -92,7 +92,7 @@ function SubscriberOptions({ subscription, onRestore }: SubscriberOptionsProps):
         <GroupLabel>How to pay</GroupLabel>
         <Column gap="xs">
           <Text>The app takes no payments. Contact:</Text>
-          <Text selectable weight={600} color="action">
+          <Text selectable weight={600} color="action" maxFontSizeMultiplier={1.5}>
             {subscription.billingContact}
           </Text>
         </Column>

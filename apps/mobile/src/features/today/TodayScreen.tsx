@@ -64,7 +64,7 @@ export function TodayScreen(): ReactElement {
       <SyncBanner />
       <AccessBanner />
       <MedicationNotices />
-      <RemindersOffBanner chart={chart} />
+      <RemindersOffBanner />
       <ReminderInvite />
       <Progress plan={plan} now={now} />
       <Shortcuts />

@@ -1,13 +1,12 @@
 import { SPACE, TARGET } from '@smidgen/theme';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Column, Inline, Logo, Text } from '../../components';
-
-const TALL_PHONE_HEIGHT = 780;
+import { useIsTallPhone } from '../../hooks/use-is-tall-phone';
 
 /** On a short phone it shrinks to one line, so that the form's button stays in sight. */
 export function Brand(): ReactElement {
-  const isTall = useWindowDimensions().height >= TALL_PHONE_HEIGHT;
+  const isTall = useIsTallPhone();
   const name = (
     <Text role="heading" variant="pageTitle">
       Smidgen

@@ -14,5 +14,5 @@ export const EMAIL_INPUT = {
 export const NEW_PASSWORD_INPUT = {
   autoComplete: 'new-password',
   passwordRules: 'minlength: 12; maxlength: 128;',
-  placeholder: 'At least 12 characters',
+  placeholder: '12+ characters',
 } satisfies TextInputProps;
