@@ -20,7 +20,6 @@ import {
   newPhone,
   post,
   queriesDuring,
-  record,
   secondPhone,
   setUpApi,
   START,

@@ -1,4 +1,4 @@
-import { SignJWT, decodeJwt, UnsecuredJWT } from 'jose';
+import jwt from 'jsonwebtoken';
 import request from 'supertest';
 import { describe, expect, test } from 'vitest';
 import { maya, newPhone, phoneOf, post, secondPhone, setUpApi, STORAGES } from './harness';
@@ -36,13 +36,12 @@ describe.each(STORAGES)('sessions, on %s', (storage) => {
 
   test('a token that this server did not sign is refused', async () => {
     const phone = await newPhone(api);
-    const claims = decodeJwt(phone.accessToken);
-    const unsigned = new UnsecuredJWT(claims).encode();
-    const foreign = await new SignJWT(claims)
-      .setProtectedHeader({ alg: 'HS256' })
-      .sign(Buffer.from('the secret of some other installation'));
+    const claims = jwt.decode(phone.accessToken);
+    const unsigned = jwt.sign(claims, null, { algorithm: 'none' });
+    const foreign = jwt.sign(claims, 'the secret of some other installation');
+    const damaged = phone.accessToken.replace('.', '.x');
 
-    for (const accessToken of [unsigned, foreign, phone.refreshToken]) {
+    for (const accessToken of [unsigned, foreign, damaged, phone.refreshToken]) {
       await phoneOf(api, { ...phone, accessToken })
         .get('/sync')
         .expect(401);

@@ -12,14 +12,12 @@ export interface Caller extends SessionKey {
 type WithHeaders = Pick<Request, 'headers'>;
 
 /** Checks the token alone. Its session may have ended since. */
-export function createTokenCheck(
-  services: Services,
-): (request: WithHeaders) => Promise<SessionKey> {
+export function createTokenCheck(services: Services): (request: WithHeaders) => SessionKey {
   const accessTokens = createAccessTokens(services);
 
-  return async (request) => {
+  return (request) => {
     const token = request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1];
-    const session = token && (await accessTokens.read(token));
+    const session = token && accessTokens.read(token);
     if (!session) throw signedOut();
     return session;
   };
@@ -30,7 +28,7 @@ export function createAuthenticator(services: Services): (request: WithHeaders) 
   const checkToken = createTokenCheck(services);
 
   return async (request) => {
-    const session = await checkToken(request);
+    const session = checkToken(request);
     const found = await services.repositories.sessions.find(session);
     if (!found) throw await whySessionEnded(services, session);
     return { timeZone: found.timeZone, ...session };

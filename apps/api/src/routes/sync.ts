@@ -16,7 +16,7 @@ export function createSyncRouter(services: Services): Router {
   const router = Router();
 
   router.get('/sync', async (request, response) => {
-    const session = await checkToken(request);
+    const session = checkToken(request);
     response.json(await pull(services, session, parseInput(pullQuerySchema, request.query)));
   });
 

@@ -1,47 +1,39 @@
-import { subtle, type webcrypto } from 'node:crypto';
-import { addMinutes } from 'date-fns';
-import { errors, jwtVerify, SignJWT } from 'jose';
+import { createSecretKey } from 'node:crypto';
+import { addMinutes, getUnixTime } from 'date-fns';
+import jwt from 'jsonwebtoken';
+import { z } from 'zod';
 import type { SessionKey } from '../repositories';
 import type { Services } from './services';
 
 const ALGORITHM = 'HS256';
 const TOKEN_MINUTES = 15;
 
-interface Claims {
-  sub: string;
-  sid: string;
-}
+const claimsSchema = z.object({ sub: z.string(), sid: z.string() });
 
-export interface AccessTokens {
-  issue(session: SessionKey): Promise<string>;
+interface AccessTokens {
+  issue(session: SessionKey): string;
   /** Null unless this server issued the token and it has not expired. */
-  read(token: string): Promise<SessionKey | null>;
-}
-
-function importKey(secret: string): Promise<webcrypto.CryptoKey> {
-  const hmac = { name: 'HMAC', hash: 'SHA-256' };
-  return subtle.importKey('raw', Buffer.from(secret), hmac, false, ['sign', 'verify']);
+  read(token: string): SessionKey | null;
 }
 
 export function createAccessTokens({ settings, clock }: Services): AccessTokens {
-  const key = importKey(settings.tokenSecret);
+  const key = createSecretKey(settings.tokenSecret, 'utf8');
 
   return {
-    issue: async ({ accountId, sessionId }) =>
-      new SignJWT({ sub: accountId, sid: sessionId })
-        .setProtectedHeader({ alg: ALGORITHM })
-        .setIssuedAt(clock.now())
-        .setExpirationTime(addMinutes(clock.now(), TOKEN_MINUTES))
-        .sign(await key),
+    issue({ accountId, sessionId }) {
+      const iat = getUnixTime(clock.now());
+      const exp = getUnixTime(addMinutes(clock.now(), TOKEN_MINUTES));
+      return jwt.sign({ sub: accountId, sid: sessionId, iat, exp }, key, { algorithm: ALGORITHM });
+    },
 
-    async read(token) {
+    read(token) {
+      const clockTimestamp = getUnixTime(clock.now());
       try {
-        const options = { algorithms: [ALGORITHM], currentDate: clock.now() };
-        const { payload } = await jwtVerify<Claims>(token, await key, options);
-        return { accountId: payload.sub, sessionId: payload.sid };
-      } catch (error) {
-        if (error instanceof errors.JOSEError) return null;
-        throw error;
+        const payload = jwt.verify(token, key, { algorithms: [ALGORITHM], clockTimestamp });
+        const { sub, sid } = claimsSchema.parse(payload);
+        return { accountId: sub, sessionId: sid };
+      } catch {
+        return null;
       }
     },
   };

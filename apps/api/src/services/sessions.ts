@@ -47,7 +47,7 @@ export async function startSession(services: Services, accountId: string): Promi
   const refreshToken = newRefreshToken(session);
   const hashes = { usedTokenHash: null, successorHashes: [hashToken(refreshToken)] };
   await services.repositories.sessions.add(session, hashes, services.clock.now().toISOString());
-  return { accessToken: await createAccessTokens(services).issue(session), refreshToken };
+  return { accessToken: createAccessTokens(services).issue(session), refreshToken };
 }
 
 export async function refreshSession(services: Services, usedToken: string): Promise<Tokens> {
@@ -59,7 +59,7 @@ export async function refreshSession(services: Services, usedToken: string): Pro
     rotated(stored, hashToken(usedToken), hashToken(refreshToken)),
   );
   if (!isSignedIn) throw await whySessionEnded(services, session);
-  return { accessToken: await createAccessTokens(services).issue(session), refreshToken };
+  return { accessToken: createAccessTokens(services).issue(session), refreshToken };
 }
 
 export async function endSession(services: Services, refreshToken: string): Promise<void> {
