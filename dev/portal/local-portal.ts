@@ -1,18 +1,13 @@
 import { fileURLToPath } from 'node:url';
 import type { Page } from '@playwright/test';
 import type { Database } from '@smidgen/api/src/db/database';
-import { build } from 'vite';
 import { createScratchDatabase, startPostgresApi } from '../local-api/postgres';
 import { SEEDED_PASSWORD } from '../local-api/seed';
 import type { LocalApi } from '../local-api/start';
 import { DEFAULT_NOW } from '../situation/situation';
 import { createMovableClock, type MovableClock } from '../stand-ins/movable-clock';
 
-const PORTAL_FOLDER = fileURLToPath(new URL('../../apps/portal', import.meta.url));
-
-export async function buildPortal(): Promise<void> {
-  await build({ root: PORTAL_FOLDER, logLevel: 'warn' });
-}
+export const PORTAL_FOLDER = fileURLToPath(new URL('../../apps/portal', import.meta.url));
 
 export interface LocalPortal extends LocalApi {
   database: Database;

@@ -4,7 +4,7 @@ import type { LocalPortal } from './local-portal';
 import { press } from './press';
 
 /** One view of the portal on the demo data, for a picture and for the accessibility test. */
-export interface PortalScene {
+interface PortalScene {
   name: string;
   path: string;
   signedOut?: boolean;
@@ -104,12 +104,12 @@ export const PORTAL_SCENES: PortalScene[] = [
   { name: 'audit', path: '/clinic/audit', shows: 'Signed in' },
 ];
 
+/** The page needs Playwright's clock, set to the portal's time. */
 export async function openPortalScene(
   scene: PortalScene,
   page: Page,
   portal: LocalPortal,
 ): Promise<void> {
-  await page.clock.install({ time: portal.clock.now() });
   if (!scene.signedOut) await portal.signIn(page, DEMO_LOGINS.admin.email);
 
   await page.goto(portal.url + scene.path);

@@ -1,7 +1,8 @@
 import { join } from 'node:path';
 import type { Page } from '@playwright/test';
 import { seedDemo } from '../demo/postgres';
-import { buildPortal, startLocalPortal } from '../portal/local-portal';
+import { buildPortal } from '../portal/build-portal';
+import { startLocalPortal } from '../portal/local-portal';
 import { PORTAL_SCENES, openPortalScene } from '../portal/scenes';
 import type { Studio } from './capture-scene';
 
@@ -26,6 +27,7 @@ export async function capturePortal(wanted: RegExp, studio: PortalStudio): Promi
     for (const scene of scenes) {
       console.log(`portal-${scene.name}`);
       const page = await studio.browser.newPage({ reducedMotion: 'reduce' });
+      await page.clock.install({ time: portal.clock.now() });
       await openPortalScene(scene, page, portal);
       await captureEachLook(scene.name, page, studio);
       await page.close();

@@ -1,3 +1,5 @@
+import { addTemplate } from '@smidgen/api/src/portal/templates';
+import { SUBLINGUAL_PEANUT } from '@smidgen/dev/demo/protocols';
 import { expect, makeLinkCode, press, test } from './harness';
 
 test('an empty form says what is missing', async ({ page }) => {
@@ -33,8 +35,21 @@ test('a code can be made by keyboard alone', async ({ page }) => {
   );
 });
 
-test('a code is copied to the clipboard', async ({ page, context }) => {
-  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+test('a code starts on the first step of the protocol that is picked', async ({ page, admin }) => {
+  await addTemplate(admin, 'protocol', SUBLINGUAL_PEANUT);
+  await page.goto('/');
+  await press(page, 'New link code');
+  await page.getByLabel('Full name').fill('Maya Ellis');
+  await page.getByLabel('Date of birth').fill('2019-09-14');
+
+  await page.getByLabel('Protocol').selectOption('Sublingual peanut');
+  await press(page, 'Make link code');
+  await press(page, 'Done');
+
+  await expect(page.getByRole('row', { name: 'Maya' })).toContainText('Step 1, Peanut 0.1 mcg');
+});
+
+test('a code is copied to the clipboard', async ({ page }) => {
   const code = await makeLinkCode(page);
 
   await press(page, 'Copy');

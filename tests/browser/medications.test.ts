@@ -1,5 +1,14 @@
-import { aMedication } from '@smidgen/dev/samples';
-import { addEpinephrine, addPatient, expect, press, save, stored, test } from './harness';
+import { aMedication, aProtocol } from '@smidgen/dev/samples';
+import {
+  addEpinephrine,
+  addPatient,
+  expect,
+  press,
+  save,
+  saveMeanwhile,
+  stored,
+  test,
+} from './harness';
 
 async function openMedications(page, admin, medications = [aMedication()]) {
   const maya = await addPatient(admin, { plan: { medications } });
@@ -60,4 +69,39 @@ test('a removed medication leaves the list', async ({ page, admin }) => {
   await save(page, 'Remove');
 
   await expect(page.getByText('No epinephrine listed')).toBeVisible();
+});
+
+test('an injector that a newer one replaces says so', async ({ page, admin }) => {
+  await openMedications(page, admin, [aMedication({ dose: 0.1 })]);
+
+  await addEpinephrine(page);
+
+  await expect(page.getByRole('listitem').last()).toHaveText(/0.1\smg.*shows the newer one/);
+});
+
+test('a medication that a colleague’s save got ahead of can be saved again', async ({
+  page,
+  admin,
+}) => {
+  const maya = await openMedications(page, admin);
+  await press(page, 'Edit Epinephrine');
+  await page.getByLabel('Dose').fill('0.3');
+  await saveMeanwhile(page, `${maya}/protocol`, { protocol: aProtocol({ name: 'Theirs' }) });
+  await press(page, 'Save medication');
+  await expect(page.getByRole('alert')).toContainText('Someone else changed');
+
+  await save(page, 'Save medication');
+
+  expect((await stored(page, maya)).plan.medications).toMatchObject([{ dose: 0.3 }]);
+});
+
+test('a colleague’s new dose is shown before an edit can replace it', async ({ page, admin }) => {
+  const injector = aMedication();
+  const maya = await openMedications(page, admin, [injector]);
+  await press(page, 'Edit Epinephrine');
+  await saveMeanwhile(page, `${maya}/medications`, { medications: [{ ...injector, dose: 0.3 }] });
+
+  await press(page, 'Save medication');
+
+  await expect(page.getByRole('status')).toContainText('saved as Epinephrine 0.3 mg');
 });

@@ -51,6 +51,16 @@ test('a pause is logged with its note', async ({ page, admin }) => {
   await expect(logRows(page)).toHaveText([/Dosing paused.*Until the lung test/]);
 });
 
+test('Escape does not throw a typed note away', async ({ page, admin }) => {
+  await page.goto(await addPatient(admin));
+  await press(page, 'Pause dosing');
+  await page.getByLabel('Note for the family').fill('Until the lung test');
+
+  await page.keyboard.press('Escape');
+
+  await expect(page.getByLabel('Note for the family')).toHaveValue('Until the lung test');
+});
+
 test('paused dosing can be resumed', async ({ page, admin }) => {
   await page.goto(await addPatient(admin, { entries: [pausedAt(at('07T09:00'))] }));
 

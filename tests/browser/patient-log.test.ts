@@ -28,11 +28,11 @@ test('a reduced dose shows both amounts and the reason', async ({ page, admin })
 });
 
 test('an entry keeps the time of the place where it was made', async ({ page, admin }) => {
-  const inLosAngeles = new TZDate(2027, 0, 6, 22, 0, 'America/Los_Angeles');
+  const inLosAngeles = new TZDate(2027, 0, 5, 22, 0, 'America/Los_Angeles');
 
   await page.goto(await addPatient(admin, { entries: [takenAt(inLosAngeles)] }));
 
-  await expect(logRows(page).getByRole('rowheader')).toHaveText('Wed Jan 6, 10:00 PM');
+  await expect(logRows(page).getByRole('rowheader')).toHaveText('Tue Jan 5, 10:00 PM');
 });
 
 test('the chart is described in words', async ({ page, admin }) => {

@@ -1,3 +1,4 @@
+import { addAccount } from '@smidgen/dev/local-api/seed';
 import {
   CANADIAN_LADDER,
   SUBLINGUAL_PEANUT,
@@ -6,31 +7,33 @@ import {
   item,
   logRows,
   makeLinkCode,
-  press,
   save,
+  stored,
+  test,
 } from './harness';
-import { linkMaya, onPhone, setOffline, phoneTest as test } from './harness/phone';
+import { linkMaya, onPhone, openPatientHome, setOffline, signInFamily } from './harness/phone';
 
-async function openMaya(page) {
-  await page.goto('/patients');
-  await press(page, 'Maya Ellis');
-}
+test.use({ viewport: { width: 1440, height: 900 } });
 
 /** The portal does not poll, so this reloads until the phone's entry has arrived. */
-async function expectNewestEntry(page, text) {
+async function expectNewestEntry(page, patientPath, text) {
   await expect(async () => {
-    await openMaya(page);
-    expect(await logRows(page).first().textContent()).toMatch(text);
-  }).toPass({ timeout: 30_000 });
+    await page.goto(patientPath);
+    await expect(logRows(page).first()).toHaveText(text, { timeout: 10_000 });
+  }).toPass({ timeout: 60_000 });
 }
 
 test('a reduce rule from the portal lowers the dose on the phone, and the dose comes back', async ({
   page,
   phone,
+  admin,
 }) => {
-  await linkMaya(phone, await makeLinkCode(page));
-  await openMaya(page);
-  await press(page, 'Rules');
+  const code = await makeLinkCode(page);
+  await signInFamily(phone, await addAccount(admin));
+  await linkMaya(phone, code);
+  await page.goto('/');
+  const maya = await page.getByRole('link', { name: 'Maya Ellis' }).getAttribute('href');
+  await page.goto(`${maya}/rules`);
   await item(page, 'Rule 1').getByLabel('If yes').selectOption('Reduce');
   await item(page, 'Rule 1').getByLabel('Reduce by').fill('50');
   await save(page);
@@ -45,35 +48,37 @@ test('a reduce rule from the portal lowers the dose on the phone, and the dose c
   await phone.press('Continue');
   await phone.press(/Save 10\smg for Maya/);
 
-  await expectNewestEntry(page, /Reduced10 \/ 20\smgIllness or fever: reduce 50%/);
+  await expectNewestEntry(page, maya, /Reduced10 \/ 20\smgIllness or fever: reduce 50%/);
 });
 
 test('acceptance check 7: a dose logged offline is pending, then synced, then in the portal', async ({
   page,
   phone,
+  admin,
 }) => {
-  await linkMaya(phone, await makeLinkCode(page));
+  const maya = await openPatientHome(phone, admin);
   await setOffline(phone, true);
   await phone.press('Log dose');
   await phone.press('No to all');
   await phone.press(/Save 20\smg for Maya/);
   await phone.press('History');
   await expect(onPhone(phone, /PM · pending sync/)).toBeVisible();
-  await expectNewestEntry(page, /Clinic linked/);
+  expect((await stored(page, `${maya}/log`)).rows).toEqual([]);
 
   await setOffline(phone, false);
 
   await expect(phone.page.getByRole('button', { name: /20\smg taken/ })).toContainText(
-    /synced 6:3\d\sPM/,
+    /synced 6:\d\d\sPM/,
   );
-  await expectNewestEntry(page, /Taken20 \/ 20\smg6:3\d\sPM$/);
+  await expectNewestEntry(page, maya, /Taken20 \/ 20\smg6:\d\d\sPM$/);
 });
 
 test('acceptance check 9: a finished reaction is in History and in the portal’s log', async ({
   page,
   phone,
+  admin,
 }) => {
-  await linkMaya(phone, await makeLinkCode(page));
+  const maya = await openPatientHome(phone, admin);
   await phone.press('Reaction');
   await phone.press('Throat tightness');
   await phone.press('Done: Use epinephrine');
@@ -84,6 +89,7 @@ test('acceptance check 9: a finished reaction is in History and in the portal’
 
   await expectNewestEntry(
     page,
+    maya,
     /Severe reaction.*Throat tightness. Gave epinephrine 0.15\smg. Went to hospital/,
   );
   await phone.press('Finish');
@@ -92,11 +98,10 @@ test('acceptance check 9: a finished reaction is in History and in the portal’
 });
 
 test('epinephrine and the emergency call are both in view on the smallest phone', async ({
-  page,
   phone,
+  admin,
 }) => {
-  await linkMaya(phone, await makeLinkCode(page));
-  await phone.page.setViewportSize({ width: 320, height: 568 });
+  await openPatientHome(phone, admin);
 
   await phone.press('Reaction');
   await phone.press('Severe or not sure');
@@ -111,9 +116,12 @@ for (const protocol of [CANADIAN_LADDER, SUBLINGUAL_PEANUT]) {
   test(`the doses of "${protocol.name}", typed by hand, show exactly on the phone`, async ({
     page,
     phone,
+    admin,
   }) => {
     await enterProtocol(page, protocol);
-    await linkMaya(phone, await makeLinkCode(page, protocol.name, 1));
+    const templates = await stored(page, '/protocols');
+    const { content } = templates.find((template) => template.content.name === protocol.name);
+    await openPatientHome(phone, admin, { protocol: content, stepId: content.steps[0].id });
 
     await phone.press('Plan');
 

@@ -16,7 +16,7 @@ test('a duplicated protocol is kept beside its original', async ({ page }) => {
 });
 
 test('editing a protocol does not change a patient who is already set up', async ({ page }) => {
-  await makeLinkCode(page, STANDARD, 4);
+  await makeLinkCode(page);
   await page.goto('/protocols');
   await press(page, STANDARD);
 

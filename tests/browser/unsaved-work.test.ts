@@ -1,5 +1,5 @@
 import { aMedication, aProtocol } from '@smidgen/dev/samples';
-import { addPatient, expect, press, save, stored, test } from './harness';
+import { addPatient, expect, press, save, saveMeanwhile, stored, test } from './harness';
 
 let maya;
 
@@ -9,13 +9,8 @@ test.beforeEach(async ({ page, admin }) => {
   await page.getByLabel('Name').fill('Mine');
 });
 
-function saveMeanwhile(page, part, content) {
-  const data = { version: 1, ...content };
-  return page.request.put(`/portal-api${maya}/${part}`, { data, failOnStatusCode: true });
-}
-
 test('a save over a colleague’s is refused, and neither version is lost', async ({ page }) => {
-  await saveMeanwhile(page, 'protocol', { protocol: aProtocol({ name: 'Theirs' }) });
+  await saveMeanwhile(page, `${maya}/protocol`, { protocol: aProtocol({ name: 'Theirs' }) });
 
   await press(page, 'Save');
 
@@ -27,7 +22,7 @@ test('a save over a colleague’s is refused, and neither version is lost', asyn
 });
 
 test('a stale save is refused the second time too', async ({ page }) => {
-  await saveMeanwhile(page, 'protocol', { protocol: aProtocol({ name: 'Theirs' }) });
+  await saveMeanwhile(page, `${maya}/protocol`, { protocol: aProtocol({ name: 'Theirs' }) });
   await press(page, 'Save');
   await expect(page.getByRole('alert')).toBeVisible();
   const answer = page.waitForResponse('**/protocol');
@@ -38,7 +33,7 @@ test('a stale save is refused the second time too', async ({ page }) => {
 });
 
 test('after a stale save, the colleague’s version can be loaded', async ({ page }) => {
-  await saveMeanwhile(page, 'protocol', { protocol: aProtocol({ name: 'Theirs' }) });
+  await saveMeanwhile(page, `${maya}/protocol`, { protocol: aProtocol({ name: 'Theirs' }) });
   await press(page, 'Save');
 
   await press(page, 'Load their version');
@@ -48,7 +43,7 @@ test('after a stale save, the colleague’s version can be loaded', async ({ pag
 });
 
 test('a colleague’s change to another part of the plan costs no typed work', async ({ page }) => {
-  await saveMeanwhile(page, 'medications', { medications: [aMedication()] });
+  await saveMeanwhile(page, `${maya}/medications`, { medications: [aMedication()] });
   await press(page, 'Save');
   await expect(page.getByRole('alert')).toContainText('Save again');
 
@@ -64,6 +59,18 @@ test('a save with no connection says so and keeps the work', async ({ page }) =>
   await press(page, 'Save');
 
   await expect(page.getByRole('alert')).toHaveText('Can’t reach the server, try again.');
+  await expect(page.getByLabel('Name')).toHaveValue('Mine');
+});
+
+test('a save whose answer was lost is not taken for a colleague’s', async ({ page }) => {
+  await page.route('**/portal-api/**/protocol', async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
+
+  await press(page, 'Save');
+
+  await expect(page.getByRole('button', { name: 'Save' })).toBeHidden();
   await expect(page.getByLabel('Name')).toHaveValue('Mine');
 });
 

@@ -1,6 +1,6 @@
-import { expect, test } from '@playwright/test';
 import { SYMPTOMS, createFormats, visitSummaryHtml } from '@smidgen/core';
 import { aChart, aMedication, reactionAt, treatmentLog } from '@smidgen/dev/samples';
+import { expect, signedOutTest as test } from './harness';
 
 const NOW = new Date('2027-01-07T20:00');
 const NAME = '<b>Maximiliana</b> Wolfeschlegelstein-Hausenbergerdorff Marie';
@@ -27,6 +27,8 @@ function fullestSummary() {
   });
   return visitSummaryHtml(chart, NOW, createFormats({ locale: 'en-US', decimalMark: '.' }));
 }
+
+test.beforeEach(({ page }) => page.goto('about:blank'));
 
 const PAPERS = {
   Letter: { format: 'Letter' },

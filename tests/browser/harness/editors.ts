@@ -21,6 +21,11 @@ export async function save(page, button = 'Save') {
   await expect(page.getByText('Saved', { exact: true })).toBeVisible();
 }
 
+export async function saveAndConfirm(page) {
+  await press(page, 'Save');
+  await save(page, 'Confirm and save');
+}
+
 /** Both real protocols have a step that is more than double, which this confirms. */
 export async function enterProtocol(page, { name, route, doses }) {
   await page.goto('/protocols');
@@ -37,24 +42,22 @@ export async function enterProtocol(page, { name, route, doses }) {
     await step.getByLabel('Unit').selectOption(unit);
   }
 
-  await press(page, 'Save');
-  await save(page, 'Confirm and save');
+  await saveAndConfirm(page);
 }
 
 export async function addEpinephrine(page) {
   await press(page, 'Add medication');
+  await page.getByLabel('Kind').selectOption('epinephrine');
   await page.getByLabel('Device').selectOption('injector-150');
   await press(page, 'Save medication');
 }
 
-/** Makes a code for Maya with a 0.15 mg injector, and answers with the code as shown. */
-export async function makeLinkCode(page, protocol = 'Standard peanut protocol', stepNumber = 4) {
-  await page.goto('/');
-  await press(page, 'New link code');
+/** Makes a code for Maya on step 4 with a 0.15 mg injector, and answers with the code as shown. */
+export async function makeLinkCode(page) {
+  await page.goto('/link-codes/new');
   await page.getByLabel('Full name').fill('Maya Ellis');
   await page.getByLabel('Date of birth').fill('2019-09-14');
-  await page.getByLabel('Protocol').selectOption(protocol);
-  await page.getByLabel('Starting step').selectOption({ index: stepNumber - 1 });
+  await page.getByLabel('Starting step').selectOption({ index: 3 });
   await addEpinephrine(page);
   await press(page, 'Make link code');
   return page

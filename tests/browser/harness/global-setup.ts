@@ -1,1 +1,1 @@
-export { buildPortal as default } from '@smidgen/dev/portal/local-portal';
+export { buildPortal as default } from '@smidgen/dev/portal/build-portal';

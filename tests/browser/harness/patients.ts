@@ -19,6 +19,12 @@ export async function stored(page, path) {
   return response.json();
 }
 
+/** A colleague's save, which the open page knows nothing of. */
+export function saveMeanwhile(page, path, content) {
+  const data = { version: 1, ...content };
+  return page.request.put(`/portal-api${path}`, { data, failOnStatusCode: true });
+}
+
 export function logRows(page) {
   return page
     .getByRole('table', { name: 'Log' })

@@ -1,40 +1,23 @@
-import { SEEDED_PASSWORD, addAccount } from '@smidgen/dev/local-api/seed';
-import { startStaticPreview } from '@smidgen/dev/preview/static-preview';
-import { browserPhone } from '@smidgen/dev/screenshots/browser-phone';
-import { test } from './fixtures';
+import { SEEDED_PASSWORD } from '@smidgen/dev/local-api/seed';
+import { addLinkedFamily } from '@smidgen/dev/local-api/seed-clinic';
+import { aChart, aClinicPlan, aMedication } from '@smidgen/dev/samples';
 
-const EXPORT_TIMEOUT_MS = 300_000;
+export async function signInFamily(phone, { account }) {
+  await phone.press('I have an account');
+  await phone.type('Email', account.email);
+  await phone.type('Password', SEEDED_PASSWORD);
+  await phone.press('I understand');
+  await phone.press('Sign in');
+}
 
-/** Adds `phone`: the app's browser preview on the same API, signed in as a family with no patient. */
-export const phoneTest = test.extend({
-  preview: [
-    async ({ browserName: _browserName }, provide) => {
-      const preview = await startStaticPreview();
-      await provide(preview);
-      await preview.close();
-    },
-    { scope: 'worker', timeout: EXPORT_TIMEOUT_MS },
-  ],
-
-  async phone({ browser, preview, portal, admin }, provide) {
-    const { account } = await addAccount(admin);
-    const clockOffsetMs = portal.clock.now() - Date.now();
-    const page = await browser.newPage({
-      storageState: preview.storageState({ apiUrl: portal.url, clockOffsetMs }),
-    });
-    const phone = browserPhone(page);
-
-    await page.goto(preview.url);
-    await phone.press('I have an account');
-    await phone.type('Email', account.email);
-    await phone.type('Password', SEEDED_PASSWORD);
-    await phone.press('I understand');
-    await phone.press('Sign in');
-
-    await provide(phone);
-    await page.close();
-  },
-});
+/** Opens a linked Maya, who has a 0.15 mg injector, and answers with her path in the portal. */
+export async function openPatientHome(phone, admin, plan) {
+  const clinicPlan = aClinicPlan({ medications: [aMedication()], ...plan });
+  await signInFamily(phone, await addLinkedFamily(admin, [aChart({ clinicPlan })]));
+  await phone.press('Maya');
+  await phone.see('Log dose');
+  return `/patients/${clinicPlan.linkId}`;
+}
 
 export async function linkMaya(phone, code) {
   await phone.press('Add patient');
