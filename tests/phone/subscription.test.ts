@@ -229,7 +229,9 @@ describe('the Subscription screen', () => {
 
     await app.press('Restore subscription');
 
-    expect(screen.getByText('There’s no current subscription to restore.')).toBeVisible();
+    expect(
+      screen.getByText('No payment has arrived yet, and there is no cancellation to undo.'),
+    ).toBeVisible();
   });
 
   test('past due, it gives the billing contact', async () => {

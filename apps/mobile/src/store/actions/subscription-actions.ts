@@ -18,7 +18,9 @@ export interface SubscriptionActions {
   restoreSubscription: () => Promise<Outcome>;
 }
 
-const NOTHING_TO_RESTORE = refuse('There’s no current subscription to restore.');
+const NOTHING_TO_RESTORE = refuse(
+  'No payment has arrived yet, and there is no cancellation to undo.',
+);
 
 export function createSubscriptionActions(context: StoreContext): SubscriptionActions {
   const { billing, clock } = context.services;
