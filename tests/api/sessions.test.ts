@@ -100,6 +100,15 @@ describe.each(STORAGES)('sessions, on %s', (storage) => {
     await other.get('/sync').expect(200);
   });
 
+  test('the ids in an access token are not enough to sign the phone out', async () => {
+    const phone = await newPhone(api);
+    const { sub, sid } = jwt.decode(phone.accessToken);
+
+    await post(api, '/auth/sign-out', { refreshToken: `${sub}.${sid}.made-up` });
+
+    await phone.get('/sync').expect(200);
+  });
+
   test('an unknown refresh token is refused', async () => {
     await refresh({ refreshToken: 'never issued' }).expect(401);
   });

@@ -1,5 +1,5 @@
 CREATE TABLE "device_sessions" (
-	"id" uuid PRIMARY KEY NOT NULL,
+	"id" text PRIMARY KEY NOT NULL,
 	"account_id" uuid NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
 	"used_token_hash" text,

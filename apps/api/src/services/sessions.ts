@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type { Tokens } from '@smidgen/core';
 import { z } from 'zod';
 import { accountDeleted, signedOut, type ApiError } from '../errors';
@@ -10,18 +9,31 @@ import type { Services } from './services';
 /** A phone that retries gets a new successor each time, and any one reply may be the one it got. */
 const KEPT_SUCCESSORS = 10;
 
-const refreshTokenParts = z.tuple([z.uuid(), z.uuid(), z.string()]);
-
-/** It names its session, so that reuse is noticed without keeping every token ever issued. */
-function newRefreshToken({ accountId, sessionId }: SessionKey): string {
-  return [accountId, sessionId, randomToken()].join('.');
+/**
+ * Every refresh token of one sign-in begins with the same account and secret, so that reuse is
+ * noticed without keeping every token ever issued.
+ */
+interface TokenSeries {
+  accountId: string;
+  secret: string;
 }
 
-function sessionOf(refreshToken: string): SessionKey | null {
+const refreshTokenParts = z.tuple([z.uuid(), z.string(), z.string()]);
+
+function newRefreshToken({ accountId, secret }: TokenSeries): string {
+  return [accountId, secret, randomToken()].join('.');
+}
+
+function seriesOf(refreshToken: string): TokenSeries | null {
   const parts = refreshTokenParts.safeParse(refreshToken.split('.'));
   if (!parts.success) return null;
-  const [accountId, sessionId] = parts.data;
-  return { accountId, sessionId };
+  const [accountId, secret] = parts.data;
+  return { accountId, secret };
+}
+
+/** An access token shows only the hash, which is not enough to sign the phone out. */
+function sessionOf({ accountId, secret }: TokenSeries): SessionKey {
+  return { accountId, sessionId: hashToken(secret) };
 }
 
 /** Null for a token that was replaced for good, which means that someone kept a copy of it. */
@@ -43,18 +55,20 @@ export async function whySessionEnded(services: Services, session: SessionKey): 
 }
 
 export async function startSession(services: Services, accountId: string): Promise<Tokens> {
-  const session = { accountId, sessionId: randomUUID() };
-  const refreshToken = newRefreshToken(session);
+  const series = { accountId, secret: randomToken() };
+  const session = sessionOf(series);
+  const refreshToken = newRefreshToken(series);
   const hashes = { usedTokenHash: null, successorHashes: [hashToken(refreshToken)] };
   await services.repositories.sessions.add(session, hashes, services.clock.now().toISOString());
   return { accessToken: createAccessTokens(services).issue(session), refreshToken };
 }
 
 export async function refreshSession(services: Services, usedToken: string): Promise<Tokens> {
-  const session = sessionOf(usedToken);
-  if (!session) throw signedOut();
+  const series = seriesOf(usedToken);
+  if (!series) throw signedOut();
 
-  const refreshToken = newRefreshToken(session);
+  const session = sessionOf(series);
+  const refreshToken = newRefreshToken(series);
   const isSignedIn = await services.repositories.sessions.rotate(session, (stored) =>
     rotated(stored, hashToken(usedToken), hashToken(refreshToken)),
   );
@@ -63,6 +77,6 @@ export async function refreshSession(services: Services, usedToken: string): Pro
 }
 
 export async function endSession(services: Services, refreshToken: string): Promise<void> {
-  const session = sessionOf(refreshToken);
-  if (session) await services.repositories.sessions.rotate(session, () => null);
+  const series = seriesOf(refreshToken);
+  if (series) await services.repositories.sessions.rotate(sessionOf(series), () => null);
 }

@@ -6,7 +6,7 @@ import { instant } from './columns';
 export const deviceSessions = pgTable(
   'device_sessions',
   {
-    id: uuid().primaryKey(),
+    id: text().primaryKey(),
     accountId: uuid()
       .notNull()
       .references(() => accounts.id, { onDelete: 'cascade' }),
