@@ -31,6 +31,8 @@ module.exports = {
   projects: [project('ios'), project('android')],
   // Jest's default leaves one of two cores idle, and on many cores it runs short of memory.
   maxWorkers: Math.min(os.availableParallelism(), 4),
+  // Without a limit a worker grows to 2 GB, and Jest gives it only half a second to exit.
+  workerIdleMemoryLimit: '600MB',
   // With an empty cache, the first test compiles the whole app.
   testTimeout: 5 * 60_000,
 };
