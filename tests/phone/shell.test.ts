@@ -1,5 +1,5 @@
 import { MAYA_ID, THEO, THEO_ID, aChart, aMedication } from '@smidgen/dev/samples';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { TEST_LOGIN, openApp } from './harness';
 
@@ -113,6 +113,16 @@ test('the unit inside the dose figure has no line height to squeeze the digits w
   await openApp({ charts, path: MAYA });
 
   expect(StyleSheet.flatten(screen.getByText('mg').props.style).lineHeight).toBeUndefined();
+});
+
+test('a toast that confirms a save goes at the next touch', async () => {
+  const app = await openApp({ charts, path: MAYA + '/edit' });
+  await app.press('Save changes');
+  expect(screen.getByText('Changes saved')).toBeVisible();
+
+  fireEvent(screen.getByText('Maya'), 'startShouldSetResponderCapture');
+
+  expect(screen.queryByText('Changes saved')).not.toBeOnTheScreen();
 });
 
 describe('an exported file', () => {

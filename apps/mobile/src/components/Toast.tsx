@@ -3,7 +3,7 @@ import { createContext, useCallback, useContext, useEffect, useState } from 'rea
 import type { ReactElement, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from './Icon';
-import { Inline } from './Layout';
+import { Column, Inline } from './Layout';
 import { Text } from './Text';
 import { themedStyles } from './theme';
 import { useAnnouncement } from './use-announcement';
@@ -36,9 +36,18 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     return () => clearTimeout(timer);
   }, [toast]);
 
+  /** One patient's "dose is logged" must not follow the user to another's screen. */
+  function onTouch(): boolean {
+    if (toast?.kind === 'done') setToast(null);
+    // The touch goes on to whatever it was meant for.
+    return false;
+  }
+
   return (
     <ToastContext value={show}>
-      {children}
+      <Column fill onStartShouldSetResponderCapture={onTouch}>
+        {children}
+      </Column>
       {toast && <Toast {...toast} />}
     </ToastContext>
   );
