@@ -11,7 +11,7 @@ export function NotificationBanner({ notifier }: Props): ReactElement | null {
   const newest = notifier.fired.at(-1);
   if (!newest) return null;
   return (
-    <div key={notifier.fired.length} className="dev-banner">
+    <div key={newest.id} className="dev-banner">
       <NotificationCard notification={newest} onTap={notifier.tap} />
     </div>
   );

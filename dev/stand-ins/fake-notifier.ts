@@ -23,7 +23,7 @@ export interface FakeNotifier extends Notifier {
   calls: NotifierCall[];
   /** Soonest first. */
   pending: () => FakeNotification[];
-  /** The ones that the user was shown, oldest first. */
+  /** The ones in the tray, oldest first. */
   fired: FakeNotification[];
   /** Fires those whose time has come. It runs by itself whenever the clock is moved. */
   fireDue: () => void;
@@ -77,6 +77,10 @@ export function createFakeNotifier(clock: Clock): FakeNotifier {
       return record({ name: 'cancel', id });
     },
     pendingIds: () => Promise.resolve([...pending.keys()]),
+    dismissAllBut(patientIds) {
+      notifier.fired = notifier.fired.filter(({ patientId }) => patientIds.includes(patientId));
+      return Promise.resolve();
+    },
     onMissed: missedAlerts.add,
     onTap(listener) {
       waitingTaps.splice(0).forEach((patientId) => listener(patientId));

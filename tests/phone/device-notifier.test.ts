@@ -10,10 +10,12 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(),
   cancelScheduledNotificationAsync: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
   getAllScheduledNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
+  getPresentedNotificationsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
@@ -62,6 +64,17 @@ test('a pending notification is cancelled by the id that the phone lists', async
   await notifier.cancel(id);
 
   expect(expo.cancelScheduledNotificationAsync).toHaveBeenCalledWith('alert-1');
+});
+
+test('the tray is cleared of all but the named patients’ notifications', async () => {
+  const shownFor = (patientId) => ({
+    request: { identifier: `for-${patientId}`, content: { data: { patientId, kind: 'reminder' } } },
+  });
+  expo.getPresentedNotificationsAsync.mockResolvedValue([shownFor('maya'), shownFor('theo')]);
+
+  await createDeviceNotifier().dismissAllBut(['theo']);
+
+  expect(expo.dismissNotificationAsync.mock.calls).toEqual([['for-maya']]);
 });
 
 test('a notification shows and sounds while the app is open', async () => {

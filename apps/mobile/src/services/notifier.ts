@@ -19,6 +19,8 @@ export interface Notifier {
   schedule: (patientId: string, time: Date, message: NotificationMessage) => Promise<void>;
   cancel: (id: string) => Promise<void>;
   pendingIds: () => Promise<string[]>;
+  /** Takes the notifications that have fired out of the phone's tray, but for these patients'. */
+  dismissAllBut: (patientIds: string[]) => Promise<void>;
   /** Calls back when a missed-dose alert fires while the app is open. */
   onMissed: (listener: PatientListener) => Unsubscribe;
   /** Calls back once for each tap on a notification, the one that started the app included. */
@@ -68,6 +70,7 @@ export function createDeviceNotifier(): Notifier {
       const pending = await Notifications.getAllScheduledNotificationsAsync();
       return pending.map((request) => request.identifier);
     },
+    dismissAllBut,
     onMissed,
     onTap,
     openSettings,
@@ -97,6 +100,15 @@ async function isChannelSwitchedOff(): Promise<boolean> {
   if (Platform.OS !== 'android') return false;
   const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
   return channel?.importance === Notifications.AndroidImportance.NONE;
+}
+
+async function dismissAllBut(patientIds: string[]): Promise<void> {
+  for (const { request } of await Notifications.getPresentedNotificationsAsync()) {
+    const { data } = dataSchema.safeParse(request.content.data);
+    if (data && !patientIds.includes(data.patientId)) {
+      await Notifications.dismissNotificationAsync(request.identifier);
+    }
+  }
 }
 
 function onMissed(listener: PatientListener): Unsubscribe {

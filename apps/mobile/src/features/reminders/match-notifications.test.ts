@@ -62,3 +62,16 @@ test('one notification that the phone refuses does not stop the others', async (
 
   expect(timesOf(notifier)).toContainEqual(today('23:00'));
 });
+
+test.each([
+  ['stays in the tray while the dose is due', [], 1],
+  ['leaves the tray once the dose is logged', [takenAt(today('19:05'))], 0],
+])('a reminder that has fired %s', async (_, entries, count) => {
+  const notifier = createFakeNotifier(createMovableClock(today('19:00'), { frozen: true }));
+  await matchNotifications(notifier, [chart], today('12:00'));
+  notifier.fireDue();
+
+  await matchNotifications(notifier, [{ ...chart, entries }], today('19:06'));
+
+  expect(notifier.fired).toHaveLength(count);
+});

@@ -1,4 +1,4 @@
-import { plannedNotifications, type Chart } from '@smidgen/core';
+import { doseGate, plannedNotifications, type Chart } from '@smidgen/core';
 import { subHours } from 'date-fns/subHours';
 import type { Notifier } from '../../services/notifier';
 
@@ -23,6 +23,12 @@ export async function matchNotifications(
   await Promise.allSettled(
     planned.map(({ patientId, at, ...message }) => notifier.schedule(patientId, at, message)),
   );
+
+  // A reminder left in the tray must not prompt a dose that was given, or must not be.
+  const stillTrue = charts.filter((chart) =>
+    ['open', 'contact_allergist'].includes(doseGate(chart, now).kind),
+  );
+  await notifier.dismissAllBut(stillTrue.map(({ patient }) => patient.id));
 }
 
 /** One whose time has just come may not have been shown yet. It stays if it is still true. */
