@@ -61,7 +61,7 @@ describe('Patient Home', () => {
 describe('a block', () => {
   test.each([
     ['two missed days', lastDoseMonday, 'Thu 09:00', /No dose was logged on Tuesday or Wednesday/],
-    ['three empty days', lastDoseMonday, 'Fri 09:00', /from Tuesday, January 5 on.* on hold/],
+    ['three empty days', lastDoseMonday, 'Fri 09:00', /Tuesday, January 5, or since.* on hold/],
     [
       'a pause',
       { clinicPlan, entries: [pausedAt(local('Thu 09:00'), 'Call us')] },

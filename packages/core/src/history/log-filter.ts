@@ -12,7 +12,7 @@ export const LOG_FILTER_LABELS: Record<LogFilter, string> = {
   plan: 'Plan changes',
 };
 
-export const LOG_FILTER_KINDS: Record<Exclude<LogFilter, 'all'>, EntryKind[]> = {
+const LOG_FILTER_KINDS: Record<Exclude<LogFilter, 'all'>, EntryKind[]> = {
   doses: ['dose', 'extra_dose'],
   deferrals: ['deferral'],
   reactions: ['reaction'],

@@ -35,7 +35,7 @@ function holdReason({ cause, since }: Hold, formats: Formats): string {
   const day = formats.longDate(since);
   switch (cause) {
     case 'no_dose':
-      return `No dose was logged from ${day} on. After a break, the usual dose may be too much.`;
+      return `No dose was logged on ${day}, or since. After a break, the usual dose may be too much.`;
     case 'dosed_after_break':
       return `The dose on ${day} followed a break, when the usual dose may be too much.`;
     case 'epinephrine':
