@@ -22,9 +22,13 @@ export interface Refusal {
 export type Decision = { ok: true; changes: Change[] } | Refusal;
 
 /** What a decision needs from the world outside. */
-export interface Moment {
+export interface RuleContext {
   now: Date;
   newId: () => string;
+  /** Who uses this phone, or which staff member is acting. Left out while nobody has said. */
+  authorName?: string;
+  /** The IANA name of the zone that `now` is in. */
+  timeZone?: string;
 }
 
 export function saveEntries(...entries: Entry[]): Decision {

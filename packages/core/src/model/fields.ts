@@ -44,3 +44,11 @@ export const amountMgSchema = z
   .number('Enter an amount.')
   .positive('The amount must be more than zero.')
   .max(LIMITS.maxDoseMg, `The amount can be at most ${LIMITS.maxDoseMg} mg.`);
+
+export const timeOfDaySchema = z
+  .string()
+  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Choose a time of day.');
+
+export function hasDistinctIds(items: { id: string }[]): boolean {
+  return new Set(items.map((item) => item.id)).size === items.length;
+}

@@ -35,8 +35,21 @@ export const clinicPlanSchema = z.object({
   protocol: protocolSchema,
   stepId: idSchema,
   stepSince: daySchema,
+  /** By food id: when the clinic added it. Its days with no dose count from then. */
+  foodAddedOn: z.record(idSchema, daySchema).default({}),
+  /** Each `holdAfterDays` that the clinic replaced, oldest first. Past days are judged by these. */
+  earlierHoldLimits: z
+    .array(z.object({ days: z.int().positive(), until: instantSchema }))
+    .default([]),
+  /** When the clinic last changed the restart rules. A phone may have dosed since without them. */
+  restartRulesChangedAt: instantSchema.nullable().default(null),
   /** Null until the clinic gives one: the standard action plan applies meanwhile. */
   actionPlan: actionPlanSchema.nullable(),
   medications: z.array(medicationSchema).max(LIMITS.medicationsPerPatient),
 });
 export type ClinicPlan = z.infer<typeof clinicPlanSchema>;
+
+/** The clinic's plan while the link lasts. An ended one stays in the chart. */
+export function linkedPlan({ clinicPlan }: { clinicPlan: ClinicPlan | null }): ClinicPlan | null {
+  return clinicPlan?.unlinkedAt === null ? clinicPlan : null;
+}

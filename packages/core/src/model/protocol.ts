@@ -1,26 +1,24 @@
 import { z } from 'zod';
 import {
   amountMgSchema,
+  hasDistinctIds,
   idSchema,
   noteSchema,
-  optionalText,
   requiredText,
   wholeNumber,
 } from './fields';
+import { foodList, stepFoodSchema } from './food';
 import { LIMITS } from './limits';
 
-export const DOSE_ROUTES = ['oral', 'sublingual'] as const;
-export type DoseRoute = (typeof DOSE_ROUTES)[number];
+export const plannedFoodSchema = stepFoodSchema.extend({
+  plannedMg: amountMgSchema.min(LIMITS.minDoseMg, 'The smallest dose is 0.1 mcg (0.0001 mg).'),
+});
 
 export const stepSchema = z.object({
   /** Stays the same when steps are reordered, so a patient keeps their dose. */
   id: idSchema,
-  food: requiredText(LIMITS.nameCharacters, 'Enter the food.'),
-  doseMg: amountMgSchema.min(LIMITS.minDoseMg, 'The smallest dose is 0.1 mcg (0.0001 mg).'),
+  foods: foodList(plannedFoodSchema),
   minDays: wholeNumber(1, 3650),
-  route: z.enum(DOSE_ROUTES),
-  /** The household measure, such as "2 mL of mix B". It is text and is never converted. */
-  measure: optionalText(LIMITS.sentenceCharacters),
   notes: noteSchema,
 });
 export type Step = z.infer<typeof stepSchema>;
@@ -52,9 +50,28 @@ export const dosingRuleSchema = z.discriminatedUnion('outcome', [
 ]);
 export type DosingRule = z.infer<typeof dosingRuleSchema>;
 
-function hasDistinctIds(items: { id: string }[]): boolean {
-  return new Set(items.map((item) => item.id)).size === items.length;
-}
+/** As in "50% for 2 doses". */
+export const lowerDoseStageSchema = z.object({
+  percentOfDose: wholeNumber(1, 99),
+  doseCount: wholeNumber(1, LIMITS.dosesPerStage),
+});
+export type LowerDoseStage = z.infer<typeof lowerDoseStageSchema>;
+
+/** The lower dose that follows that many whole days with no dose. */
+export const restartRuleSchema = lowerDoseStageSchema.extend({
+  afterDays: wholeNumber(1, LIMITS.maxHoldAfterDays - 1),
+});
+export type RestartRule = z.infer<typeof restartRuleSchema>;
+
+export const restartRulesSchema = z.array(restartRuleSchema).superRefine((rules, context) => {
+  const days = rules.map(({ afterDays }) => afterDays);
+  const repeated = days.findIndex((count, index) => days.indexOf(count) < index);
+  if (repeated < 0) return;
+  const message = 'Another rule is for this many days.';
+  context.addIssue({ code: 'custom', message, path: [repeated, 'afterDays'] });
+});
+
+export const DEFAULT_HOLD_AFTER_DAYS = 3;
 
 export const protocolSchema = z.object({
   name: requiredText(LIMITS.nameCharacters, 'Enter a name for the protocol.'),
@@ -67,6 +84,11 @@ export const protocolSchema = z.object({
     .array(dosingRuleSchema)
     .max(LIMITS.rulesPerProtocol, `A protocol holds at most ${LIMITS.rulesPerProtocol} rules.`)
     .refine(hasDistinctIds, 'Two rules have the same id.'),
+  restartRules: restartRulesSchema.default([]),
+  /** This many whole days with no dose put dosing on hold. */
+  holdAfterDays: wholeNumber(LIMITS.minHoldAfterDays, LIMITS.maxHoldAfterDays).default(
+    DEFAULT_HOLD_AFTER_DAYS,
+  ),
   watchMinutes: wholeNumber(1, 720),
   restMinutes: wholeNumber(1, 720),
 });

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { asciiDigits } from '../amounts';
 import { instantSchema } from '../model';
 
 const EMAIL_MESSAGE = 'Enter an email address, like name@example.com.';
@@ -20,12 +21,12 @@ const passwordSchema = z
   .min(1, 'Enter your password.')
   .max(128, 'A password has at most 128 characters.');
 
-const RESET_CODE_MESSAGE = 'Enter the 8 digits from the email.';
+const MAILED_CODE_MESSAGE = 'Enter the 8 digits from the email.';
 
-const resetCodeSchema = z
-  .string(RESET_CODE_MESSAGE)
-  .overwrite((code) => code.replace(/[\s-]/g, ''))
-  .regex(/^\d{8}$/, RESET_CODE_MESSAGE);
+const mailedCodeSchema = z
+  .string(MAILED_CODE_MESSAGE)
+  .overwrite((code) => asciiDigits(code).replace(/[\s-]/g, ''))
+  .regex(/^\d{8}$/, MAILED_CODE_MESSAGE);
 
 export const signUpSchema = z.object({ email: emailSchema, password: newPasswordSchema });
 export const signInSchema = z.object({ email: emailSchema, password: passwordSchema });
@@ -36,10 +37,22 @@ export const resetRequestSchema = z.object({ email: emailSchema });
 
 export const resetConfirmSchema = z.object({
   email: emailSchema,
-  code: resetCodeSchema,
+  code: mailedCodeSchema,
   password: newPasswordSchema,
 });
 export type ResetConfirmation = z.infer<typeof resetConfirmSchema>;
+
+/** The server asks for a patient's date of birth while the account's email is unconfirmed. */
+export const familyResetSchema = resetConfirmSchema.extend({
+  birthDate: z.iso.date('Choose the date of birth.').optional(),
+});
+export type FamilyReset = z.infer<typeof familyResetSchema>;
+
+export const changeEmailSchema = z.object({ email: emailSchema, password: passwordSchema });
+export type EmailChange = z.infer<typeof changeEmailSchema>;
+
+export const confirmEmailSchema = z.object({ email: emailSchema, code: mailedCodeSchema });
+export type EmailConfirmation = z.infer<typeof confirmEmailSchema>;
 
 export const changePasswordSchema = z.object({
   currentPassword: passwordSchema,
@@ -52,6 +65,7 @@ export const deleteAccountSchema = z.object({ password: passwordSchema });
 export const accountSchema = z.object({
   id: z.uuid(),
   email: z.string(),
+  emailConfirmedAt: instantSchema.nullable().default(null),
   createdAt: instantSchema,
   disclaimerAcceptedAt: instantSchema.nullable(),
 });

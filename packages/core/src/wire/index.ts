@@ -1,4 +1,6 @@
 export * from './account';
 export * from './link';
+export * from './phones';
+export * from './record';
 export * from './subscription';
 export * from './sync';

@@ -10,10 +10,12 @@ export type BillingPlan = (typeof BILLING_PLANS)[number];
 export const subscriptionSchema = z.object({
   state: z.enum(SUBSCRIPTION_STATES),
   plan: z.enum(BILLING_PLANS).nullable(),
-  /** When the current period ends, or the last one ended. */
+  /** When the current period ends, or the last one ended. Nothing renews by itself. */
   renewsAt: instantSchema.nullable(),
   /** When it last became trial or active after being neither. Null while it is neither. */
   unlockedSince: instantSchema.nullable(),
+  /** When the latest lock began, whether or not it has ended. Null if there has been none. */
+  lockedSince: instantSchema.nullable().default(null),
   trialAvailable: z.boolean(),
   /** In whole units of the currency, such as 4.99. */
   prices: z.object({ currency: z.string(), monthly: z.number(), yearly: z.number() }),
