@@ -45,3 +45,36 @@ test('"1.000" is ambiguous where the decimal mark is the comma', () => {
 test.each(['25 mcg', '25µg', '25 ug'])('a mcg field accepts "%s"', (text) => {
   expect(parseAmount(text, { unit: 'mcg' })).toEqual({ ok: true, value: 25 });
 });
+
+test.each([
+  ['١٠', 10],
+  ['١٢٫٥', 12.5],
+  ['١٫٣٨٦', 1.386],
+  ['۲۰', 20],
+  ['१०', 10],
+  ['๙', 9],
+  ['１０', 10],
+  ['１．５', 1.5],
+  ['𝟡𝟢', 90],
+])('a keyboard’s own "%s" reads as %d', (text, value) => {
+  expect(parseAmount(text)).toEqual({ ok: true, value });
+});
+
+const IN_PIECES = { unit: 'pieces', allowFractions: true };
+
+test.each([
+  ['1½', 1.5],
+  ['1 ½', 1.5],
+  ['1 1/2', 1.5],
+  ['1-1/2 pieces', 1.5],
+  ['¾ piece', 0.75],
+  ['1/64', 0.015625],
+  ['１／２', 0.5],
+  ['1,5', 1.5],
+])('"%s" is %d pieces', (text, value) => {
+  expect(parseAmount(text, IN_PIECES)).toEqual({ ok: true, value });
+});
+
+test.each(['11/2', '1/0', '1.5/2', '½½'])('the fraction "%s" is refused', (text) => {
+  expect(parseAmount(text, IN_PIECES).message).toContain('like 1 1/2');
+});

@@ -1,23 +1,45 @@
-export * from './aftercare';
-export * from './clearances';
-export * from './current-plan';
-export * from './day-status';
-export { MISSED_AFTER_HOURS, recordMissedDays } from './deadlines';
-export { checkedDoseAdvice, givenDoseAdvice } from './dose-advice';
-export { doseFormSchema, type DoseFormResult, type DoseInput } from './dose-input';
-export { BACKDATE_HOURS, likelyDoseTime } from './dose-time';
-export * from './editing';
-export * from './extra-dose';
-export * from './gate';
-export { HOLD_AFTER_DAYS, activeHold, activePause, type Hold } from './holds';
-export { doseOn, doubleDoseDays, latestDose, newEntryBase } from './log';
-export { logDose, recordDeferral, recordGivenDose } from './log-dose';
-export * from './missed-days';
-export * from './next-dose';
-export * from './notifications';
-export * from './plan-change';
-export * from './reminders';
-export * from './safety-check';
-export * from './standard-steps';
-export * from './streak';
-export { MIN_HOURS_BETWEEN_DOSES, allergenEaten, deferralEnd } from './waits';
+export * from './advice';
+export * from './clock-ahead';
+export * from './intake';
+export {
+  countedDoses,
+  doseAnswers,
+  doseOn,
+  doubleDoseDays,
+  earliestBelievableDay,
+  entriesInForce,
+  firstDayOfLog,
+  latestDose,
+  newEntryBase,
+  repeatedOfficeDoses,
+  unfinishedDoseIds,
+} from './log';
+export * from './logging';
+export { MISSED_AFTER_HOURS } from './missed/delays';
+export { mayEndBlock } from './missed/late-orders';
+export { unacknowledgedMissedDays, unexcusedMissedEntries } from './missed/missed-days';
+export { recordMissedDays } from './missed/record-missed';
+export * from './notifications/notifications';
+export * from './notifications/reminders';
+export * from './outdated-entries';
+export * from './status/aftercare';
+export * from './blocks/clearances';
+export * from './status/day-counts';
+export * from './status/day-status';
+export * from './blocks/dose-blocks';
+export * from './status/dose-concern';
+export { gapBefore, type Gap } from './blocks/gaps';
+export { activeHold, holdAfterDays, type Hold } from './blocks/holds';
+export * from './status/next-dose';
+export { noDosePeriods, type NoDosePeriod } from './blocks/no-dose-periods';
+export { activePause } from './blocks/pauses';
+export * from './status/today';
+export { cancelVisit, nextVisit, setNextVisit, visitToday } from './blocks/visits';
+export { MIN_HOURS_BETWEEN_DOSES } from './blocks/waits';
+export * from './treatment/active-treatment';
+export * from './treatment/plan-change';
+export * from './treatment/progress';
+export * from './treatment/standard-steps';
+export { latestStepChange, withoutUndoneSteps } from './treatment/step-changes';
+export * from './treatment/undo-step-change';
+export { restoreUpDose } from './treatment/up-dose-entry';

@@ -36,6 +36,11 @@ export function dayAtOffset(time: Instant | Date, utcOffsetMinutes: number): Day
   return wallClock(time, utcOffsetMinutes).toISOString().slice(0, 10);
 }
 
+/** Midnight at the start of the day, in a place with that offset. */
+export function startOfDayAt(day: Day, utcOffsetMinutes: number): Instant {
+  return new Date(Date.parse(day) - utcOffsetMinutes * millisecondsInMinute).toISOString();
+}
+
 // A day on its own parses as UTC, where every day has 24 hours.
 export function shiftDay(day: Day, days: number): Day {
   return new Date(Date.parse(day) + days * millisecondsInDay).toISOString().slice(0, 10);

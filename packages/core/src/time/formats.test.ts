@@ -29,6 +29,27 @@ test.each([
   ['Thu 10:30', '90 minutes ago'],
   ['Thu 09:00', '3 hours ago'],
   ['Mon 12:00', '3 days ago'],
+  ['Mon 19:00', '3 days ago'],
 ])('at noon on Thursday, %s is %s', (time, words) => {
   expect(plain(formats.ago(at(time), at('Thu 12:00')))).toBe(words);
+});
+
+test.each([
+  ['th-TH', '14 Mar 2019'],
+  ['ar-EG', '14 Mar 2019'],
+  ['fa-IR', '14 Mar 2019'],
+  ['en-AU', '14 Mar 2019'],
+  ['es-US', 'Mar 14, 2019'],
+  ['en-US-u-ca-buddhist', 'Mar 14, 2019'],
+])('a phone set to %s writes a date as %s', (locale, words) => {
+  expect(createFormats({ locale, decimalMark: '.' }).date('2019-03-14')).toBe(words);
+});
+
+test.each([
+  [true, '19:04'],
+  [false, '7:04 pm'],
+])('an Arabic phone whose 24-hour setting is %s writes %s', (uses24HourClock, words) => {
+  const arabic = createFormats({ locale: 'ar-EG', uses24HourClock, decimalMark: '.' });
+
+  expect(plain(arabic.timeOfDay('19:04'))).toBe(words);
 });

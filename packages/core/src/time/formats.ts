@@ -1,16 +1,23 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import { formatAmount, formatNumber, type DecimalMark } from '../amounts';
+import {
+  createFoodFormats,
+  formatAmount,
+  formatNumber,
+  type DecimalMark,
+  type FoodFormats,
+} from '../amounts';
 import type { Day, Instant } from '../model';
 import { dayOf, daysBetween, inZoneOf, utcOffsetOf, wallClock } from './days';
 
-export interface FormatSettings {
+interface FormatSettings {
+  /** Any language tag. */
   locale: string;
   /** Left out, the locale decides. */
   uses24HourClock?: boolean | null;
   decimalMark: DecimalMark;
 }
 
-export interface Formats {
+export interface Formats extends FoodFormats {
   decimalMark: DecimalMark;
   /** 20 mg, 25 mcg */
   amount: (mg: number) => string;
@@ -34,6 +41,8 @@ export interface Formats {
   longDate: (day: Day) => string;
   /** Jan 2027 */
   month: (day: Day) => string;
+  /** January */
+  monthName: (day: Day) => string;
   /** Today, Yesterday, Tomorrow, a weekday within six days, or else the date */
   relativeDay: (day: Day, now: Date) => string;
   /** For the middle of a sentence: 7:04 PM if it is today, or else "tomorrow at 7:04 PM" */
@@ -58,7 +67,9 @@ function ago(time: Instant | Date, now: Date): string {
   if (minutes < 1) return 'just now';
   if (hours < 2) return `${formatMinutes(minutes)} ago`;
   if (hours < 48) return `${countOf(hours, 'hour')} ago`;
-  return `${countOf(Math.floor(hours / 24), 'day')} ago`;
+  // By the calendar, as people count: on Thursday, all of Monday is 3 days ago.
+  const days = daysBetween(dayOf(inZoneOf(time, now)), dayOf(now));
+  return `${countOf(days, 'day')} ago`;
 }
 
 const NEAR_DAYS = new Map([
@@ -67,10 +78,20 @@ const NEAR_DAYS = new Map([
   [1, 'Tomorrow'],
 ]);
 
+const MONTH_FIRST = /^en$|-(US|CA|PH|PR)\b/;
+
+/**
+ * The app is in English, so its dates and digits are too, in the order usual for that language
+ * tag. Hermes is unreliable with other tags and with the `calendar` option.
+ */
+export function englishLocale(languageTag: string): 'en-US' | 'en-GB' {
+  return MONTH_FIRST.test(languageTag) ? 'en-US' : 'en-GB';
+}
+
 export function createFormats({ locale, uses24HourClock, decimalMark }: FormatSettings): Formats {
   // Every formatter runs in UTC on wall-clock fields, so none needs to know a zone's rules.
   function formatter(options: Intl.DateTimeFormatOptions): (wall: Date | string) => string {
-    const format = new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
+    const format = new Intl.DateTimeFormat(englishLocale(locale), { ...options, timeZone: 'UTC' });
     return (wall) => format.format(new Date(wall));
   }
 
@@ -98,6 +119,7 @@ export function createFormats({ locale, uses24HourClock, decimalMark }: FormatSe
   }
 
   return {
+    ...createFoodFormats(decimalMark),
     decimalMark,
     amount: (mg) => formatAmount(mg, decimalMark),
     number: (value) => formatNumber(value, decimalMark),
@@ -110,6 +132,7 @@ export function createFormats({ locale, uses24HourClock, decimalMark }: FormatSe
     date,
     longDate: formatter({ weekday: 'long', month: 'long', day: 'numeric' }),
     month: formatter({ month: 'short', year: 'numeric' }),
+    monthName: formatter({ month: 'long' }),
     relativeDay,
     when,
     ago,

@@ -1,0 +1,39 @@
+import { startOfMinute } from 'date-fns/startOfMinute';
+import type { PatientChart } from '../../model';
+import { dayOf, timeOnDay } from '../../time';
+import { doseBlocks } from '../blocks/dose-blocks';
+import { isLateForDose, isSmallHours, startOfNextDay, usualTimeOfDay } from './time-of-day';
+
+/** What a deferral or a skipped day will mean for the next dose. */
+export interface AfterWait {
+  until: Date;
+  /** The usual dose time on the wait's last day, where the wait outlasts it. */
+  outlastedDoseTime: Date | null;
+  /** It ends so late in the evening that a dose would keep the patient up. */
+  endsLate: boolean;
+  /** When the days with no dose will bring a hold: by the wait's end, or unless its last day is dosed. */
+  hold: 'by_its_end' | 'unless_dosed_that_day' | null;
+}
+
+function isHeldAt(chart: PatientChart, time: Date): boolean {
+  return doseBlocks(chart, time).some(({ kind }) => kind === 'on_hold');
+}
+
+function comingHold(chart: PatientChart, until: Date, now: Date): AfterWait['hold'] {
+  if (isHeldAt(chart, now)) return null;
+  if (isHeldAt(chart, until)) return 'by_its_end';
+  return isHeldAt(chart, startOfNextDay(until)) ? 'unless_dosed_that_day' : null;
+}
+
+/** `until` is in the zone of `now`. */
+export function afterWait(chart: PatientChart, until: Date, now: Date): AfterWait {
+  const usualTime = usualTimeOfDay(chart, now);
+  const doseTime = usualTime === null ? null : timeOnDay(dayOf(until), usualTime, now);
+  const isOutlasted = doseTime !== null && now < doseTime && doseTime < startOfMinute(until);
+  return {
+    until,
+    outlastedDoseTime: isOutlasted ? doseTime : null,
+    endsLate: isLateForDose(until) && !isSmallHours(until),
+    hold: comingHold(chart, until, now),
+  };
+}

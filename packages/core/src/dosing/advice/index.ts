@@ -1,0 +1,10 @@
+export * from './advice-words';
+export * from './after-wait';
+export type { LowerDose, LowerDoseCause } from './courses';
+export * from './dose-advice';
+export * from './lower-dose';
+export { restartRuleAfter } from './restarts';
+export * from './safety-check';
+export * from './safety-result';
+export * from './since-last-dose';
+export * from './time-of-day';

@@ -1,0 +1,56 @@
+import { millisecondsInHour } from 'date-fns/constants';
+import {
+  RECENT_DAYS,
+  type Deferral,
+  type Entry,
+  type PatientChart,
+  type Reaction,
+} from '../../model';
+import { dayOf, shiftDay } from '../../time';
+import { saysKeptDosing } from '../blocks/gaps';
+import { lastIntake, visitDoseIds, type Intake } from '../intake';
+import { entriesInForce } from '../log';
+
+/** What clinics commonly ask for between two doses. */
+export const COMMON_SPACING_HOURS = { least: 21, most: 27 } as const;
+
+/** Outside these, the check gives a caution. */
+export const CAUTION_SPACING_HOURS = { least: 18, most: 48 } as const;
+
+/** It is `not_logged` where the family has said "We kept dosing" since the last logged dose. */
+export type DoseSpacing = 'short' | 'ordinary' | 'long' | 'not_logged';
+
+/** What the safety check tells from the log, before it asks anything. */
+export interface SinceLastDose {
+  lastDose: Intake | undefined;
+  spacing: DoseSpacing;
+  /** Staff recorded a reaction to it, which has no entry among the `events`. */
+  reactedAtClinic: boolean;
+  /** Oldest first. */
+  events: (Deferral | Reaction)[];
+}
+
+function spacingAfter({ deviceTime }: Intake, entries: Entry[], now: Date): DoseSpacing {
+  const hours = (now.getTime() - Date.parse(deviceTime)) / millisecondsInHour;
+  if (hours < CAUTION_SPACING_HOURS.least) return 'short';
+  if (hours <= CAUTION_SPACING_HOURS.most) return 'ordinary';
+
+  const keptDosing = entries.filter(saysKeptDosing).some((it) => it.deviceTime > deviceTime);
+  return keptDosing ? 'not_logged' : 'long';
+}
+
+export function sinceLastDose(chart: PatientChart, now: Date): SinceLastDose {
+  const lastDose = lastIntake(chart, now);
+  const firstDay = shiftDay(dayOf(now), -RECENT_DAYS);
+  const entries = entriesInForce(chart.entries, now);
+  const events = entries
+    .filter((entry) => entry.kind === 'deferral' || entry.kind === 'reaction')
+    .filter(({ removedAt }) => removedAt === null)
+    .filter((event) => (lastDose ? event.deviceTime >= lastDose.deviceTime : event.day > firstDay));
+  return {
+    lastDose,
+    spacing: lastDose ? spacingAfter(lastDose, entries, now) : 'ordinary',
+    reactedAtClinic: visitDoseIds(entries, 'reacted').some((id) => id === lastDose?.id),
+    events,
+  };
+}

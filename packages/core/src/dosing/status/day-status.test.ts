@@ -1,0 +1,92 @@
+import { TZDate } from '@date-fns/tz';
+import {
+  aChart,
+  at,
+  byMonth,
+  dailyDoses,
+  deferredAt,
+  missedAt,
+  pausedAt,
+  reactionAt,
+  resumedAt,
+  takenAt,
+} from '@smidgen/dev/samples';
+import { expect, test } from 'vitest';
+import { currentStreak } from '../../history/current-streak';
+import { dayStatuses } from './day-status';
+import { todayStatus } from './today';
+
+const MONDAY = '2027-01-04';
+const missed = missedAt(at('Tue 12:00'));
+const weekToMonday = dailyDoses(7, at('Mon 08:00'));
+
+test.each([
+  ['nothing', [], 'due'],
+  ['a Missed entry', [missed], 'missed'],
+  ['a deferral after Missed', [missed, deferredAt(at('Tue 13:00'))], 'deferred'],
+  ['a deferral that has ended', [deferredAt(at('Tue 13:00'), 3)], 'due'],
+  ['a dose after Missed', [missed, takenAt(at('Tue 18:00'))], 'taken'],
+  ['a dose after a deferral', [deferredAt(at('Tue 16:00'), 3), takenAt(at('Tue 19:00'))], 'taken'],
+  ['a reduced dose', [takenAt(at('Tue 18:00'), { status: 'reduced' })], 'reduced'],
+  ['yesterday’s deferral still running', [deferredAt(at('Mon 21:00'))], 'deferred'],
+  ['a hold', [reactionAt(at('Mon 09:00'), { tier: 'moderate' })], 'held'],
+  ['a pause', [pausedAt(at('Tue 09:00'))], 'paused'],
+])('a day with %s has the status that outranks the rest', (_, entries, status) => {
+  const chart = aChart({ entries: [...weekToMonday, ...entries] });
+
+  expect(todayStatus(chart, at('Tue 20:00'))).toBe(status);
+});
+
+test('a deadline in the small hours makes the day before Missed and leaves today Due', () => {
+  const entries = [missedAt(at('Tue 01:30'), { day: MONDAY })];
+
+  const statusOn = dayStatuses(aChart({ addedAt: at('Mon 08:00'), entries }), at('Tue 01:30'));
+
+  expect([statusOn(MONDAY), statusOn('2027-01-05')]).toEqual(['missed', 'due']);
+});
+
+test('a dose on Monday night in Los Angeles is still Monday’s in New York', () => {
+  const chart = aChart({ entries: [takenAt(at('Mon 22:00', 'America/Los_Angeles'))] });
+
+  const statusOn = dayStatuses(chart, at('Tue 19:00'));
+
+  expect([statusOn(MONDAY), statusOn('2027-01-05')]).toEqual(['taken', 'due']);
+});
+
+test('a day is not Missed once the phone learns that the clinic had paused it', () => {
+  const chart = aChart({ entries: [...weekToMonday, pausedAt(at('Tue 09:00')), missed] });
+
+  expect(dayStatuses(chart, at('Wed 09:00'))('2027-01-05')).toBe('held');
+});
+
+test('today is not Due while part of the log can’t be read', () => {
+  const chart = aChart({ entries: weekToMonday, phone: { logUnreadable: true } });
+
+  expect(todayStatus(chart, at('Tue 09:00'))).toBe('log_unreadable');
+});
+
+test('a day before the patient was added has no status', () => {
+  expect(dayStatuses(aChart({ addedAt: at('Tue 09:00') }), at('Tue 10:00'))(MONDAY)).toBe('none');
+});
+
+const illDays = ['Tue 08:00', 'Wed 08:00', 'Thu 08:00'].map((time) => deferredAt(at(time)));
+const longPause = [pausedAt(at('Mon 12:00')), resumedAt(at('Sat 12:00')), takenAt(at('Sat 18:00'))];
+
+test.each([
+  ['waits for today’s dose', [], 'Tue 09:00', 7],
+  ['ends at a Missed day', [missed], 'Tue 13:00', 0],
+  ['holds when a late dose outranks Missed', [missed, takenAt(at('Tue 18:00'))], 'Tue 19:00', 8],
+  ['is kept through deferred days and the hold after them', illDays, 'Sun 09:00', 7],
+  ['is kept through a deferral of several days', [deferredAt(at('Tue 08:00'), 48)], 'Thu 09:00', 7],
+  ['goes on after a pause', longPause, 'Sat 19:00', 8],
+])('the streak %s', (_, entries, time, days) => {
+  expect(currentStreak(byMonth(aChart({ entries: [...weekToMonday, ...entries] })), at(time))).toBe(
+    days,
+  );
+});
+
+test('the streak holds over a clock change', () => {
+  const sunday = new TZDate(2027, 2, 14, 19, 0, 'America/New_York');
+
+  expect(currentStreak(byMonth(aChart({ entries: dailyDoses(2, sunday) })), sunday)).toBe(2);
+});

@@ -1,0 +1,99 @@
+import type { Day, Dose, Entry, PatientChart } from '../../model';
+import { dayOf, daysFromTo, shiftDay, timeOnDay } from '../../time';
+import { dayAdded, entriesInForce } from '../log';
+import { unexcusedMissedEntries } from '../missed/missed-days';
+import { recentChart } from '../outdated-entries';
+import { visibleBlocks, type BlockKind } from '../blocks/dose-blocks';
+import { gaveFood } from '../blocks/gaps';
+import { holdAfterDaysAt } from '../blocks/hold-limits';
+import { clearedDays } from '../blocks/holds';
+import { daysInPeriods, keptDosingDays, noDosePeriods } from '../blocks/no-dose-periods';
+
+const DOSED_STATUSES = ['taken', 'reduced', 'partial', 'clinic'] as const;
+export type DosedStatus = (typeof DOSED_STATUSES)[number];
+
+/**
+ * A day is `kept_dosing` where the family said afterwards that it was dosed, and `none` where it
+ * has no dose and nothing more can be said, as before the patient was added.
+ */
+export type DayStatus =
+  DosedStatus | 'kept_dosing' | 'deferred' | 'missed' | 'held' | 'due' | 'none';
+
+export function isDosed(status: string): status is DosedStatus {
+  return DOSED_STATUSES.some((dosed) => dosed === status);
+}
+
+/** The status that a dose gives its day. */
+export function dosedStatus({ place, status }: Dose): DosedStatus {
+  return place === 'clinic' ? 'clinic' : status;
+}
+
+/** The blocks that only the allergist can end. */
+const HOLDING: BlockKind[] = ['paused', 'on_hold', 'contact_allergist', 'server_restored'];
+
+/** While today is neither dosed, deferred nor Missed. Nobody who must not dose reads Due. */
+function emptyTodayStatus(chart: PatientChart, now: Date): DayStatus {
+  const blocks = visibleBlocks(recentChart(chart, now), now).map(({ kind }) => kind);
+  if (blocks.some((kind) => HOLDING.includes(kind))) return 'held';
+  if (blocks.includes('deferred')) return 'deferred';
+  return blocks.length > 0 ? 'none' : 'due';
+}
+
+/** Returns a test for whether a day was on hold for too many days without one of the foods. */
+function daysAfterBreak(chart: PatientChart, entries: Entry[], now: Date): (day: Day) => boolean {
+  const added = dayAdded(chart, now) ?? dayOf(now);
+  const cleared = new Set([added, ...clearedDays(entries, dayOf(now))]);
+  const dosesByDay = latestDoseByDay(entries);
+
+  return (day) => {
+    const limit = holdAfterDaysAt(chart, timeOnDay(day, '00:00', now));
+    const daysBefore = daysFromTo(shiftDay(day, -limit), shiftDay(day, -1));
+    if (day <= added || daysBefore.some((before) => cleared.has(before))) return false;
+    const doses = daysBefore.flatMap((before) => dosesByDay.get(before) ?? []);
+    const foods = doses[0]?.foods;
+    return !foods || foods.some(({ id }) => !doses.some((dose) => gaveFood(dose, id)));
+  };
+}
+
+function latestDoseByDay(entries: Entry[]): Map<Day, Dose> {
+  const doses = entries.filter((entry) => entry.kind === 'dose');
+  return new Map(doses.map((dose) => [dose.day, dose]));
+}
+
+/** Reads the log once, and then gives the status of any day. */
+export function dayStatuses(chart: PatientChart, now: Date): (day: Day) => DayStatus {
+  const today = dayOf(now);
+  const added = dayAdded(chart, now) ?? today;
+  const entries = entriesInForce(chart.entries, now);
+  const dosesByDay = latestDoseByDay(entries);
+  const deferrals = entries.filter(({ kind }) => kind === 'deferral');
+  const deferralDays = new Set(deferrals.map(({ day }) => day));
+  const missedDays = new Set(unexcusedMissedEntries(entries, now).map(({ day }) => day));
+
+  const periods = noDosePeriods(entries);
+  const wasHeld = daysInPeriods(periods, ['paused', 'on_hold']);
+  const wasPutOff = daysInPeriods(periods, ['deferred', 'reaction_open']);
+  const keptDosingOn = keptDosingDays(entries);
+  const followedBreak = daysAfterBreak(chart, entries, now);
+  let statusToday: DayStatus | undefined;
+
+  return (day) => {
+    if (day > today) return 'none';
+    const dose = dosesByDay.get(day);
+    if (dose) return dosedStatus(dose);
+    if (deferralDays.has(day)) return 'deferred';
+    if (missedDays.has(day)) return 'missed';
+    if (day === today) return (statusToday ??= emptyTodayStatus(chart, now));
+    if (wasHeld(day)) return 'held';
+    if (day > added && keptDosingOn(day)) return 'kept_dosing';
+    if (followedBreak(day)) return 'held';
+    return wasPutOff(day) ? 'deferred' : 'none';
+  };
+}
+
+/** The last seven days, today last. */
+export function weekStatuses(chart: PatientChart, now: Date): { day: Day; status: DayStatus }[] {
+  const statusOn = dayStatuses(chart, now);
+  const today = dayOf(now);
+  return daysFromTo(shiftDay(today, -6), today).map((day) => ({ day, status: statusOn(day) }));
+}
