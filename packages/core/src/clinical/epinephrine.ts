@@ -1,5 +1,8 @@
 export const SECOND_DOSE_MINUTES = 5;
 
+/** Symptoms that come back this soon after epinephrine are severe. */
+export const SYMPTOMS_RETURN_HOURS = 24;
+
 export interface EpinephrineDevice {
   id: string;
   name: string;

@@ -2,19 +2,20 @@ import { expect, test } from 'vitest';
 import { STANDARD_PROTOCOL } from './standard-protocol';
 
 const { steps, rules } = STANDARD_PROTOCOL;
+const foods = steps.flatMap((step) => step.foods);
 
 test('the ladder runs from step 0 to maintenance', () => {
-  expect(steps.map(({ doseMg }) => doseMg)).toEqual([
+  expect(foods.map(({ plannedMg }) => plannedMg)).toEqual([
     1, 3, 6, 12, 20, 40, 80, 120, 160, 200, 240, 300, 300,
   ]);
 });
 
-test.each(steps.filter(({ measure }) => measure.includes('capsule')))(
-  '$measure add up to $doseMg mg',
-  ({ measure, doseMg }) => {
-    const capsules = [...measure.matchAll(/(\d+) × (\d+) mg/g)];
+test.each(foods.filter(({ measure }) => measure?.text.includes('capsule')))(
+  '$measure.text add up to $plannedMg mg',
+  ({ measure, plannedMg }) => {
+    const capsules = [...measure.text.matchAll(/(\d+) × (\d+) mg/g)];
 
-    expect(capsules.reduce((sum, [, count, mg]) => sum + count * mg, 0)).toBe(doseMg);
+    expect(capsules.reduce((sum, [, count, mg]) => sum + count * mg, 0)).toBe(plannedMg);
   },
 );
 

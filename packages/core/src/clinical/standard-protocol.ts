@@ -1,9 +1,26 @@
-import type { DeferRule, Protocol, Step, Trigger } from '../model';
+import {
+  DEFAULT_FOOD_ID,
+  DEFAULT_HOLD_AFTER_DAYS,
+  type DeferRule,
+  type Measure,
+  type Protocol,
+  type Step,
+  type StepFood,
+  type Trigger,
+} from '../model';
 
 // No clinician has reviewed this folder. docs/clinical-content.md gives the source of each figure.
 
-function step(id: string, doseMg: number, measure: string, notes = ''): Step {
-  return { id, food: 'Peanut', doseMg, minDays: 14, route: 'oral', measure, notes };
+function step(id: string, plannedMg: number, packs: string, notes = ''): Step {
+  const measure: Measure | null = packs === '' ? null : { kind: 'text', text: packs };
+  const peanut: StepFood = {
+    id: DEFAULT_FOOD_ID,
+    name: 'Peanut',
+    plannedMg,
+    route: 'oral',
+    measure,
+  };
+  return { id, foods: [peanut], minDays: 14, notes };
 }
 
 function deferRule(trigger: Trigger, deferHours: number, question: string): DeferRule {
@@ -35,6 +52,8 @@ export const STANDARD_PROTOCOL: Protocol = {
     deferRule('exercise', 3, 'Still hot from exercise, or exercise planned in the next 3 hours?'),
     deferRule('asthma', 24, 'An asthma flare today?'),
   ],
+  restartRules: [],
+  holdAfterDays: DEFAULT_HOLD_AFTER_DAYS,
   watchMinutes: 60,
   restMinutes: 120,
 };

@@ -16,7 +16,7 @@ export const TIER_LABELS: Record<TierLevel, string> = {
 /** Each tier's colour, by its name in the theme. */
 export const TIER_TONES = { mild: 'caution', moderate: 'warning', severe: 'danger' } as const;
 
-export const OUTCOME_LABELS: Record<ReactionOutcome, string> = {
+export const REACTION_OUTCOME_LABELS: Record<ReactionOutcome, string> = {
   settled: 'Settled at home',
   called_clinic: 'Called the allergist',
   urgent_care: 'Went to urgent care',
@@ -46,6 +46,11 @@ export const MEDICATION_ROUTE_LABELS: Record<MedicationRoute, string> = {
   inhaled: 'Inhaled',
   skin: 'On the skin',
 };
+
+/** For the middle of a sentence. */
+export function routeText(route: MedicationRoute): string {
+  return MEDICATION_ROUTE_LABELS[route].toLowerCase();
+}
 
 export function symptomLabel(symptomId: string): string {
   return SYMPTOMS.find(({ id }) => id === symptomId)?.label ?? 'Another symptom';

@@ -1,0 +1,120 @@
+import {
+  aChart,
+  at,
+  epinephrineAt,
+  openReactionAt,
+  reactionAt,
+  releasedAt,
+  removed,
+} from '@smidgen/dev/samples';
+import { expect, test } from 'vitest';
+import { activeHold } from '../../dosing';
+import { instantOf } from '../../time';
+import { joinOpenReactions } from './join-reactions';
+
+function join(...entries) {
+  const { changes } = joinOpenReactions(aChart({ entries }), at('Thu 19:30'));
+  const [kept, duplicate] = changes.map(({ data }) => data);
+  return { kept, duplicate };
+}
+
+const injectedAt = (time) =>
+  openReactionAt(at(time), { tier: 'severe', actionsDone: [epinephrineAt(at(time))] });
+
+test.each([
+  ['Thu 19:24', ['Thu 19:20']],
+  ['Thu 19:25', ['Thu 19:20', 'Thu 19:25']],
+])(
+  'epinephrine ticked at 19:20 on one phone and %s on the other was given at %j',
+  (time, doses) => {
+    const { kept } = join(injectedAt(time), injectedAt('Thu 19:20'));
+
+    expect(kept.actionsDone.map(({ doneAt }) => doneAt)).toEqual(
+      doses.map((it) => instantOf(at(it))),
+    );
+  },
+);
+
+test('the reaction began when the first parent saw it', () => {
+  const { kept } = join(
+    { ...injectedAt('Thu 19:22'), id: 'a' },
+    { ...injectedAt('Thu 19:20'), id: 'b' },
+  );
+
+  expect(kept).toMatchObject({ id: 'a', deviceTime: instantOf(at('Thu 19:20')) });
+});
+
+test('its hold is on the entry that is kept', () => {
+  const { kept, duplicate } = join(injectedAt('Thu 19:20'), openReactionAt(at('Thu 19:21')));
+
+  expect([kept.holdCause, duplicate.holdCause]).toEqual(['epinephrine', null]);
+});
+
+test('a duplicate that had once ended keeps the hold that it ended with', () => {
+  const { duplicate } = join(
+    { ...injectedAt('Thu 19:22'), id: 'a' },
+    { ...injectedAt('Thu 19:20'), id: 'b', minimumHoldCause: 'severe' },
+  );
+
+  expect(duplicate.holdCause).toBe('severe');
+});
+
+test('a milder entry that joins a cleared one brings no hold', () => {
+  const cleared = { ...injectedAt('Wed 19:20'), id: 'a', holdCause: 'epinephrine' };
+  const milder = reactionAt(at('Wed 19:21'), { id: 'b', tier: 'severe', holdCause: 'severe' });
+
+  const { kept, duplicate } = join(cleared, milder);
+
+  const entries = [kept, duplicate, releasedAt(at('Thu 09:00'), cleared)];
+  expect(activeHold(aChart({ entries }), at('Thu 19:30'))).toBeNull();
+});
+
+test('two parents who each saw another body system are in a severe reaction', () => {
+  const seeing = (symptomId) => openReactionAt(at('Thu 19:20'), { symptoms: [symptomId] });
+
+  expect(join(seeing('itchy_mouth'), seeing('mild_nausea')).kept.tier).toBe('severe');
+});
+
+test('a reaction that was ended stays apart from the next', () => {
+  expect(join(reactionAt(at('Thu 19:10')), injectedAt('Thu 19:20')).kept).toBeUndefined();
+});
+
+test('an entry that syncs late joins the reaction of its own time, and not a new one', () => {
+  const late = injectedAt('Thu 16:00');
+  const ended = reactionAt(at('Thu 16:01'));
+
+  const { kept, duplicate } = join(late, ended, openReactionAt(at('Thu 19:28')));
+
+  expect(new Set([kept.id, duplicate.id])).toEqual(new Set([late.id, ended.id]));
+});
+
+test('an entry that was put down an hour before the other began is ended, and not joined', () => {
+  const putDown = injectedAt('Thu 16:00');
+
+  expect(join(putDown, openReactionAt(at('Thu 19:28')))).toEqual({
+    kept: { ...putDown, openUntil: null },
+  });
+});
+
+test('two old entries are joined with each other, and not with a new emergency', () => {
+  const old = ['b', 'c'].map((id) => ({ ...injectedAt('Thu 16:00'), id }));
+
+  const { kept, duplicate } = join(...old, openReactionAt(at('Thu 19:28'), { id: 'a' }));
+
+  expect([kept.id, duplicate.id]).toEqual(['b', 'c']);
+});
+
+test('two entries that both ran out before the phones synced are joined', () => {
+  expect(join(injectedAt('Wed 19:20'), injectedAt('Wed 19:21')).kept.actionsDone).toHaveLength(1);
+});
+
+test('a reaction that ran out stays apart from the next', () => {
+  expect(join(injectedAt('Thu 12:00'), injectedAt('Thu 19:20')).kept).toBeUndefined();
+});
+
+test('a step that reaches the duplicate after the join is moved too', () => {
+  const original = openReactionAt(at('Thu 19:20'));
+  const late = removed({ ...injectedAt('Thu 19:22'), duplicateOf: original.id });
+
+  expect(join(original, late).kept).toMatchObject({ id: original.id, holdCause: 'epinephrine' });
+});

@@ -1,0 +1,36 @@
+import { aStepCopy, at, entryBaseAt, reactionAt, takenAt } from '@smidgen/dev/samples';
+import { expect, test } from 'vitest';
+import { intakeBefore, intakesIn } from '../../dosing';
+import { createFormats } from '../../time';
+import { onsetText } from './onset';
+
+const formats = createFormats({ locale: 'en-US', decimalMark: '.' });
+const dose = takenAt(at('Mon 08:00'));
+
+function onsetAt(time, ...entries) {
+  const reaction = reactionAt(at(time));
+  const intake = intakeBefore(intakesIn([dose, ...entries]), reaction.deviceTime);
+  return onsetText(reaction, intake, formats).replaceAll('\u00A0', ' ');
+}
+
+test.each([
+  ['Mon 08:00', 'under a minute after 20 mg'],
+  ['Mon 08:22', '22 minutes after 20 mg'],
+  ['Mon 15:10', '7 hours after 20 mg'],
+  ['Thu 09:00', '3 days after 20 mg, the last dose logged'],
+])('after a dose on Monday at 08:00, a reaction on %s began %s', (time, words) => {
+  expect(onsetAt(time)).toBe(words);
+});
+
+test('a reaction is timed from an up-dose given after the day’s dose', () => {
+  const steps = { from: aStepCopy(4), to: aStepCopy(5, { plannedMg: 40 }) };
+  const upDose = { ...entryBaseAt(at('Mon 15:00')), kind: 'step_change', ...steps };
+
+  expect(onsetAt('Mon 16:00', upDose)).toBe('1 hour after 40 mg');
+});
+
+test('a reaction is timed from an extra dose', () => {
+  const extra = { ...entryBaseAt(at('Mon 15:45')), kind: 'extra_dose' };
+
+  expect(onsetAt('Mon 16:00', extra)).toBe('15 minutes after an extra dose');
+});
