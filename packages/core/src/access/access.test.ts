@@ -1,7 +1,7 @@
 import { addHours, addMinutes } from 'date-fns';
 import { expect, test } from 'vitest';
 import { accessAt } from './access';
-import { confirmSubscription } from './known-subscription';
+import { confirmSubscription, knownSubscriptionSchema, withFailedCall } from './known-subscription';
 
 const CONFIRMED = new Date('2027-01-07T12:00:00Z');
 const LAPSE = addHours(CONFIRMED, 72);
@@ -12,12 +12,15 @@ function known(facts = {}) {
     plan: 'monthly',
     renewsAt: '2027-02-01T12:00:00.000Z',
     unlockedSince: '2027-01-01T12:00:00.000Z',
+    trialAvailable: false,
+    prices: { currency: 'USD', monthly: 4.99, yearly: 49.99 },
+    billingContact: 'billing@example.com',
     ...facts,
   };
   return confirmSubscription(null, subscription, CONFIRMED);
 }
 
-const failing = { ...known(), lastCallFailed: true };
+const failing = withFailedCall(known(), CONFIRMED);
 
 test.each([
   ['trial', null],
@@ -45,6 +48,32 @@ test('an old state holds until a call has really failed', () => {
   });
 });
 
+test('the 3 days count from the first failed call, however long the app was closed', () => {
+  const opened = addHours(CONFIRMED, 240);
+  const failed = withFailedCall(known(), opened);
+
+  expect(accessAt(failed, addHours(opened, 72)).locked).toBe(false);
+  expect(accessAt(failed, addHours(opened, 73)).locked).toBe(true);
+});
+
+test('later failures do not start the 3 days again', () => {
+  const failedAgain = withFailedCall(failing, addHours(CONFIRMED, 48));
+
+  expect(accessAt(failedAgain, addMinutes(LAPSE, 1)).locked).toBe(true);
+});
+
+test('a call that failed under a clock set ahead gives no extra days once it is set back', () => {
+  const ahead = withFailedCall(known(), addHours(CONFIRMED, 1000));
+
+  expect(accessAt(withFailedCall(ahead, CONFIRMED), addMinutes(LAPSE, 1)).locked).toBe(true);
+});
+
+test('a lapse that release 1.0 stored still holds', () => {
+  const stored = { ...known(), firstFailedAt: undefined, lastCallFailed: true };
+
+  expect(accessAt(knownSubscriptionSchema.parse(stored), addMinutes(LAPSE, 1)).locked).toBe(true);
+});
+
 test('failing calls bring a warning two days before the lapse', () => {
   expect(accessAt(failing, addHours(CONFIRMED, 23)).warning).toBeNull();
   expect(accessAt(failing, addHours(CONFIRMED, 24)).warning).toEqual({
@@ -55,8 +84,9 @@ test('failing calls bring a warning two days before the lapse', () => {
 
 test.each([
   ['trial', 121, undefined],
-  ['trial', 120, 'trial_ending'],
-  ['active', 1, undefined],
+  ['trial', 120, 'period_ending'],
+  ['active', 121, undefined],
+  ['active', 120, 'period_ending'],
 ])('a period of %s with %i hours left gives the warning %s', (state, hours, kind) => {
   const renewsAt = addHours(CONFIRMED, hours).toISOString();
 
@@ -76,4 +106,19 @@ test('a lapse under a clock set ahead does not end in the future once it is set 
   const back = confirmSubscription(ahead, failing.subscription, CONFIRMED);
 
   expect(accessAt(back, CONFIRMED).unlockedSince).toBe(CONFIRMED.toISOString());
+});
+
+const OLD_LOCK = { lockedSince: '2026-12-20T12:00:00.000Z' };
+
+test('the start of the last lock is known after it has ended', () => {
+  expect(accessAt(known(OLD_LOCK), CONFIRMED)).toMatchObject(OLD_LOCK);
+});
+
+test('a lapse is not taken to have begun with an old lock', () => {
+  const lapsed = withFailedCall(known(OLD_LOCK), CONFIRMED);
+  const answered = addHours(LAPSE, 1);
+  const confirmed = confirmSubscription(lapsed, lapsed.subscription, answered);
+
+  expect(accessAt(lapsed, answered).lockedSince).toBeNull();
+  expect(accessAt(confirmed, answered).lockedSince).toBeNull();
 });

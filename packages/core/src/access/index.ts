@@ -2,6 +2,7 @@ export * from './access';
 export {
   confirmSubscription,
   knownSubscriptionSchema,
+  withFailedCall,
   type KnownSubscription,
 } from './known-subscription';
-export * from './while-locked';
+export { periodEndNotice, periodName, type PeriodEndNotice } from './period-end';

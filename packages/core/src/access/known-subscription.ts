@@ -1,28 +1,45 @@
 import { addHours } from 'date-fns/addHours';
 import { z } from 'zod';
-import { instantSchema } from '../model';
+import { instantSchema, type Instant } from '../model';
 import { instantOf } from '../time';
 import { subscriptionSchema, type Subscription } from '../wire';
 
-const HOLDS_FOR_HOURS = 3 * 24;
+const GRACE_HOURS = 3 * 24;
 
 /** What a phone last heard from Billing. */
-export const knownSubscriptionSchema = z.object({
-  subscription: subscriptionSchema,
-  confirmedAt: instantSchema,
-  lastCallFailed: z.boolean(),
-  /** The server knows nothing of a lapse, and the days that it locked must not count as missed. */
-  lapseEndedAt: instantSchema.nullable(),
-});
+export const knownSubscriptionSchema = z
+  .object({
+    subscription: subscriptionSchema,
+    confirmedAt: instantSchema,
+    /** The first call that failed since Billing last answered. */
+    firstFailedAt: instantSchema.nullable().default(null),
+    /** Release 1.0 stored this in place of `firstFailedAt`. */
+    lastCallFailed: z.boolean().optional(),
+    /** The server knows nothing of a lapse, and the days that it locked must not count as missed. */
+    lapseEndedAt: instantSchema.nullable(),
+  })
+  .transform(({ lastCallFailed, ...known }) =>
+    lastCallFailed ? { ...known, firstFailedAt: known.confirmedAt } : known,
+  );
 export type KnownSubscription = z.infer<typeof knownSubscriptionSchema>;
 
-export function lapsesAt(known: KnownSubscription): Date {
-  return addHours(known.confirmedAt, HOLDS_FOR_HOURS);
+/** Null until a call fails: an app that was closed for a week has not yet tried to ask. */
+export function lapsesAt({ firstFailedAt }: KnownSubscription): Date | null {
+  return firstFailedAt === null ? null : addHours(firstFailedAt, GRACE_HOURS);
 }
 
-/** Age alone is no lapse: an app that was closed for a week has not yet failed to ask. */
 export function hasLapsed(known: KnownSubscription, now: Date): boolean {
-  return known.lastCallFailed && now > lapsesAt(known);
+  const lapse = lapsesAt(known);
+  return lapse !== null && now > lapse;
+}
+
+/** A time in the future was stored while the phone's clock was ahead. */
+function notAfter(time: Instant | null, now: Date): Instant | null {
+  return time !== null && new Date(time) > now ? instantOf(now) : time;
+}
+
+export function withFailedCall(known: KnownSubscription, now: Date): KnownSubscription {
+  return { ...known, firstFailedAt: notAfter(known.firstFailedAt, now) ?? instantOf(now) };
 }
 
 export function confirmSubscription(
@@ -31,10 +48,7 @@ export function confirmSubscription(
   now: Date,
 ): KnownSubscription {
   const confirmedAt = instantOf(now);
-  const confirmed = { subscription, confirmedAt, lastCallFailed: false };
+  const confirmed = { subscription, confirmedAt, firstFailedAt: null };
   if (previous && hasLapsed(previous, now)) return { ...confirmed, lapseEndedAt: confirmedAt };
-
-  const lapseEndedAt = previous?.lapseEndedAt ?? null;
-  const clockWasAhead = lapseEndedAt !== null && lapseEndedAt > confirmedAt;
-  return { ...confirmed, lapseEndedAt: clockWasAhead ? confirmedAt : lapseEndedAt };
+  return { ...confirmed, lapseEndedAt: notAfter(previous?.lapseEndedAt ?? null, now) };
 }

@@ -1,5 +1,15 @@
 import { TZDate } from '@date-fns/tz';
-import { entryBaseAt, reactionAt, removed, takenAt } from '@smidgen/dev/samples';
+import {
+  THREE_FOOD_STEP,
+  aChart,
+  doseOutcomeAt,
+  entryBaseAt,
+  missedAt,
+  reactionAt,
+  removed,
+  stepChangedAt,
+  takenAt,
+} from '@smidgen/dev/samples';
 import { parse } from 'csv-parse/sync';
 import { expect, test } from 'vitest';
 import { logCsv } from './log-csv';
@@ -9,7 +19,7 @@ const evening = (zone = 'America/New_York') => new TZDate(2027, 0, 7, 19, 4, zon
 const LATER = '2027-01-08T00:31:00.000Z';
 
 function csvOf(entries, { name = 'Maya', serverTime = null } = {}) {
-  const items = logItems(entries, new Date('2027-02-01'), 'clinic');
+  const items = logItems(aChart({ entries }), new Date('2027-02-01'), 'clinic');
   return logCsv({
     patient: { name, birthDate: '2019-09-14' },
     items,
@@ -99,4 +109,60 @@ test.each(['=1+1', '+1', '-1', '@SUM(A1)', '=1+1\nsecond line', '＝1+1'])(
 
 test('an empty log still has its byte order mark and headings', () => {
   expect(csvOf([])).toMatch(/^\uFEFF"Patient","Date of birth",/);
+});
+
+test('the columns of release 1.0 come first, in their order', () => {
+  const [headings] = parse(csvOf([]), { bom: true });
+
+  expect(headings.slice(0, 18).join()).toBe(
+    'Patient,Date of birth,Day,Time,Entry,Step,Food,Planned mg,Taken mg,Details,Steps done,Flags,Note,Added notes,Recorded by,Edited at,Removed at,Server time',
+  );
+});
+
+test('a dose of several foods has a row for each', () => {
+  expect(
+    rowsOf([takenAt(evening(), { step: THREE_FOOD_STEP, takenMg: { egg: 0 } })]),
+  ).toMatchObject([
+    { Entry: 'Partly given', Food: 'Peanut', 'Planned mg': '240', 'Taken mg': '240' },
+    { Entry: 'Partly given', Food: 'Cashew', 'Planned mg': '25', 'Taken mg': '25' },
+    { Entry: 'Partly given', Food: 'Egg', 'Planned mg': '400', 'Taken mg': '0' },
+  ]);
+});
+
+test('a measured dose has its quantity beside its mg', () => {
+  const [, cashew] = rowsOf([
+    takenAt(evening(), { step: THREE_FOOD_STEP, takenMg: { cashew: 12.5 } }),
+  ]);
+
+  expect(cashew).toMatchObject({
+    'Taken mg': '12.5',
+    'Planned measure': '1.5\u00a0mL of cashew milk',
+    'Taken quantity': '0.75',
+    Unit: 'mL',
+  });
+});
+
+test('how a dose went is in its row', () => {
+  const dose = takenAt(evening());
+
+  expect(rowsOf([dose, doseOutcomeAt(evening(), dose, 'ate_half')])).toMatchObject([
+    { Entry: 'Taken', 'How it went': 'Ate about half' },
+  ]);
+});
+
+test('an up-dose on a dosed day has its amount', () => {
+  const upDose = stepChangedAt(evening(), { author: 'family' });
+
+  expect(rowsOf([takenAt(evening()), upDose])[0]).toMatchObject({
+    Entry: 'Up-dose',
+    'Taken mg': '40',
+  });
+});
+
+test.each([
+  ['Dad', 'Family', takenAt(evening(), { authorName: 'Dad' })],
+  ['Family', 'Family', takenAt(evening())],
+  ['Smidgen', 'Smidgen', missedAt(evening())],
+])('an entry recorded by %s has the source %s', (name, source, entry) => {
+  expect(rowsOf([entry])).toMatchObject([{ 'Recorded by': name, Source: source }]);
 });

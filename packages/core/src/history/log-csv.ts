@@ -1,8 +1,12 @@
 import Papa from 'papaparse';
-import type { Entry, Instant, Patient, StepCopy } from '../model';
+import { MEASURE_UNIT_LABELS, plannedAmount, quantityMeasureOf } from '../amounts';
+import { stepOfEntry } from '../dosing';
+import type { Entry, Instant, Patient } from '../model';
 import { createFormats, wallClock, type Formats } from '../time';
-import { describeEntry } from './describe-entry';
-import { entryFlags } from './entry-flags';
+import { stepsDone } from './words/describe-entry';
+import { describeItem, givenAmounts, howItWent, notedEntries } from './words/describe-item';
+import { entryFlags } from './words/entry-flags';
+import { authorOf, sourceOf } from './words/entry-words';
 import type { LogItem } from './log-items';
 
 export interface LogCsvInput {
@@ -12,6 +16,7 @@ export interface LogCsvInput {
   serverTimeOf: (entry: Entry) => Instant | null;
 }
 
+/** Spreadsheets rely on this order, so a new column goes at the end. */
 const COLUMNS = [
   'Patient',
   'Date of birth',
@@ -31,8 +36,14 @@ const COLUMNS = [
   'Edited at',
   'Removed at',
   'Server time',
+  'Planned measure',
+  'Taken measure',
+  'Taken quantity',
+  'Unit',
+  'How it went',
+  'Source',
 ] as const;
-type CsvRow = Record<(typeof COLUMNS)[number], string | number | null>;
+type CsvRow = Partial<Record<(typeof COLUMNS)[number], string | number | null>>;
 
 /** Without it, Excel reads UTF-8 as the local code page. */
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -40,20 +51,43 @@ const BYTE_ORDER_MARK = '\uFEFF';
 /** Papa Parse's own pattern lets a formula through when it has a second line. */
 const STARTS_LIKE_FORMULA = /^[=+\-@\t\r＝＋－＠]/;
 
-/** One row an entry. The file is the same whoever exports it, so it follows no locale. */
-export function logCsv(input: LogCsvInput): string {
-  const formats = createFormats({ locale: 'en-US', decimalMark: '.' });
-  const data = input.items.map((item) => csvRow(item, input, formats));
-  // Quoted text stays in one cell also where a spreadsheet splits at semicolons.
-  const options = { escapeFormulae: STARTS_LIKE_FORMULA, quotes: true };
-  return BYTE_ORDER_MARK + Papa.unparse({ fields: [...COLUMNS], data }, options);
+// Quoted text stays in one cell also where a spreadsheet splits at semicolons.
+const OPTIONS = { escapeFormulae: STARTS_LIKE_FORMULA, quotes: true };
+
+/** For a file that is the same whoever exports it. */
+export function createExportFormats(): Formats {
+  return createFormats({ locale: 'en-US', decimalMark: '.' });
 }
 
-function csvRow(item: LogItem, { patient, serverTimeOf }: LogCsvInput, formats: Formats): CsvRow {
+export function logCsv(input: LogCsvInput): string {
+  return logCsvHeader() + logCsvRows(input, createExportFormats());
+}
+
+export function logCsvHeader(): string {
+  return BYTE_ORDER_MARK + Papa.unparse([[...COLUMNS]], OPTIONS);
+}
+
+/** A row for each food of an entry, or just one where it names none. Each begins a new line. */
+export function logCsvRows(input: LogCsvInput, formats: Formats): string {
+  function linesOf(item: LogItem): string {
+    const shared = entryCells(item, input, formats);
+    const rows = foodCells(item, formats).map((food) =>
+      COLUMNS.map((column) => food[column] ?? shared[column]),
+    );
+    return `\r\n${Papa.unparse(rows, OPTIONS)}`;
+  }
+  return input.items.map(linesOf).join('');
+}
+
+function entryCells(
+  item: LogItem,
+  { patient, serverTimeOf }: LogCsvInput,
+  formats: Formats,
+): CsvRow {
   const { entry, addedNotes } = item;
-  const { label, details } = describeEntry(entry, formats);
-  const step = stepOf(entry);
-  const actionsDone = entry.kind === 'reaction' ? entry.actionsDone : [];
+  const { label, details } = describeItem(item, formats);
+  const step = stepOfEntry(entry);
+  const actionsDone = entry.kind === 'reaction' ? stepsDone(entry) : [];
   const time = (instant: Instant | null): string | null =>
     instant && withOffset(instant, entry.utcOffsetMinutes);
 
@@ -65,26 +99,47 @@ function csvRow(item: LogItem, { patient, serverTimeOf }: LogCsvInput, formats: 
     // Someone who counts the "Taken" rows must not count a removed dose.
     Entry: entry.removedAt ? `Removed (${label})` : label,
     Step: step && (step.number ?? 'Maintenance'),
-    Food: step && step.food,
-    'Planned mg': step && step.plannedMg,
-    'Taken mg': entry.kind === 'dose' ? entry.takenMg : null,
     Details: details.join('. '),
     'Steps done': actionsDone.map(({ doneAt, text }) => `${time(doneAt)} ${text}`).join('\n'),
     Flags: entryFlags(item)
       .map((flag) => flag.label)
       .join('. '),
-    Note: entry.note,
-    'Added notes': addedNotes.map(({ createdAt, note }) => `${time(createdAt)} ${note}`).join('\n'),
-    'Recorded by': entry.author === 'clinic' ? 'Clinic' : 'Family',
+    Note: notedEntries(item)
+      .map(({ note }) => note)
+      .join('\n'),
+    'Added notes': addedNotes
+      .map(
+        ({ createdAt, authorName, note }) =>
+          `${time(createdAt)} ${authorName ? `${authorName}: ` : ''}${note}`,
+      )
+      .join('\n'),
+    'Recorded by': authorOf(entry),
     'Edited at': time(entry.editedAt),
     'Removed at': time(entry.removedAt),
     'Server time': time(serverTimeOf(entry)),
+    'How it went': howItWent(item),
+    Source: sourceOf(entry),
   };
 }
 
-function stepOf(entry: Entry): StepCopy | null {
-  if (entry.kind === 'step_change') return entry.to;
-  return 'step' in entry ? entry.step : null;
+function foodCells(item: LogItem, formats: Formats): CsvRow[] {
+  const step = stepOfEntry(item.entry);
+  if (!step) return [{}];
+
+  const given = givenAmounts(item);
+  return step.foods.map((food) => {
+    const taken = given.find((amount) => amount.food.id === food.id);
+    const unit = quantityMeasureOf(food)?.unit;
+    return {
+      Food: food.name,
+      'Planned mg': food.plannedMg,
+      'Taken mg': taken?.mg,
+      'Planned measure': formats.measure(plannedAmount(food)),
+      'Taken measure': taken && formats.measure(taken),
+      'Taken quantity': taken?.quantity,
+      Unit: unit && MEASURE_UNIT_LABELS[unit],
+    };
+  });
 }
 
 /** As 2027-01-07T19:04:00-05:00. */

@@ -1,4 +1,5 @@
-import type { Entry, EntryKind } from '../model';
+import type { EntryKind } from '../model';
+import { reactedAtVisit, type LogItem } from './log-items';
 
 export const LOG_FILTERS = ['all', 'doses', 'deferrals', 'reactions', 'missed', 'plan'] as const;
 export type LogFilter = (typeof LOG_FILTERS)[number];
@@ -12,14 +13,31 @@ export const LOG_FILTER_LABELS: Record<LogFilter, string> = {
   plan: 'Plan changes',
 };
 
-const LOG_FILTER_KINDS: Record<Exclude<LogFilter, 'all'>, EntryKind[]> = {
-  doses: ['dose', 'extra_dose'],
-  deferrals: ['deferral'],
-  reactions: ['reaction'],
-  missed: ['missed', 'acknowledgement'],
-  plan: ['step_change', 'clearance', 'pause', 'resume', 'link', 'unlink'],
+const FILTER_OF_KIND: Record<EntryKind, LogFilter> = {
+  dose: 'doses',
+  dose_outcome: 'doses',
+  extra_dose: 'doses',
+  deferral: 'deferrals',
+  reaction: 'reactions',
+  missed: 'missed',
+  acknowledgement: 'missed',
+  step_change: 'plan',
+  lower_dose: 'plan',
+  visit: 'plan',
+  next_visit: 'plan',
+  visit_cancelled: 'plan',
+  clearance: 'plan',
+  pause: 'plan',
+  resume: 'plan',
+  link: 'plan',
+  unlink: 'plan',
+  added_note: 'all',
 };
 
-export function matchesFilter(entry: Entry, filter: LogFilter): boolean {
-  return filter === 'all' || LOG_FILTER_KINDS[filter].includes(entry.kind);
+/** A dose that came with a visit or a change of step is found as a dose and as a plan change. */
+export function matchesFilter(item: LogItem, filter: LogFilter): boolean {
+  const filters = [item.entry, ...item.related].map(({ kind }) => FILTER_OF_KIND[kind]);
+  if (item.isUpDose) filters.push('doses');
+  if (reactedAtVisit(item)) filters.push('reactions');
+  return filter === 'all' || filters.includes(filter);
 }

@@ -1,5 +1,7 @@
 import {
+  aChart,
   deferredAt,
+  doseOutcomeAt,
   entryBaseAt,
   missedAt,
   reactionAt,
@@ -7,13 +9,14 @@ import {
   takenAt,
 } from '@smidgen/dev/samples';
 import { expect, test } from 'vitest';
-import { doseOfReaction, logItems } from './log-items';
+import { logItems } from './log-items';
 
 const at = (time) => new Date(`2027-01-${time}`);
 const NOW = at('07T20:00');
 const noteOn = (entry, time) => ({ ...entryBaseAt(time), kind: 'added_note', entryId: entry.id });
-const shown = (entries, reader = 'family') =>
-  logItems(entries, NOW, reader).map(({ entry }) => entry);
+const itemsOf = (entries, reader = 'family') => logItems(aChart({ entries }), NOW, reader);
+const shown = (entries, reader = 'family') => itemsOf(entries, reader).map(({ entry }) => entry);
+const itemOf = (entry, entries) => itemsOf(entries).find((item) => item.entry.id === entry.id);
 
 test('the newest entry comes first', () => {
   const [monday, tuesday] = [takenAt(at('04T19:00')), takenAt(at('05T19:00'))];
@@ -56,7 +59,7 @@ test('added notes go with their entry, oldest first', () => {
   const dose = takenAt(at('02T19:00'));
   const [first, second] = [noteOn(dose, at('05T09:00')), noteOn(dose, at('06T09:00'))];
 
-  expect(logItems([second, dose, first], NOW, 'family')).toMatchObject([
+  expect(itemsOf([second, dose, first])).toMatchObject([
     { entry: dose, addedNotes: [first, second] },
   ]);
 });
@@ -68,20 +71,65 @@ test('a note on an entry that is not shown stands alone', () => {
   expect(shown([dose, note])).toEqual([note]);
 });
 
+test('a note on a note goes with the entry too', () => {
+  const dose = takenAt(at('02T19:00'));
+  const first = noteOn(dose, at('05T09:00'));
+  const second = noteOn(first, at('07T09:00'));
+
+  expect(itemOf(dose, [dose, first, second]).addedNotes).toEqual([first, second]);
+});
+
+test('a chain of 20,000 notes stays with its entry', () => {
+  const entries = [takenAt(at('02T19:00'))];
+  while (entries.length <= 20_000) entries.push(noteOn(entries.at(-1), at('05T09:00')));
+
+  expect(itemOf(entries[0], entries).addedNotes).toHaveLength(20_000);
+});
+
+test('two notes that are on each other both show', () => {
+  const first = noteOn({ id: 'second' }, at('05T09:00'));
+  const second = { ...noteOn(first, at('06T09:00')), id: 'second' };
+
+  expect(itemsOf([first, second])).toMatchObject([{ entry: first, addedNotes: [second] }]);
+});
+
+test('how a dose went is no row of its own', () => {
+  const dose = takenAt(at('05T19:00'));
+
+  expect(shown([dose, doseOutcomeAt(at('05T20:00'), dose)])).toEqual([dose]);
+});
+
+test('how a deleted dose went goes with it', () => {
+  const dose = removed(takenAt(at('05T19:00')));
+
+  expect(shown([dose, doseOutcomeAt(at('05T20:00'), dose)])).toEqual([]);
+});
+
+test('a note on the second entry of one dose moves to the entry that stays', () => {
+  const kept = takenAt(at('05T19:00'));
+  const duplicate = removed(takenAt(at('05T19:02'), { duplicateOf: kept.id }));
+  const note = noteOn(duplicate, at('05T20:00'));
+
+  expect(itemsOf([kept, duplicate, note])).toMatchObject([{ entry: kept, addedNotes: [note] }]);
+});
+
+test('the family’s and the clinic’s record of an office dose are one row', () => {
+  const families = takenAt(at('05T10:00'), { place: 'clinic' });
+  const clinics = takenAt(at('05T10:05'), { place: 'clinic', author: 'clinic' });
+
+  expect(shown([families, clinics], 'clinic')).toEqual([clinics]);
+});
+
 test('both doses of one day are flagged', () => {
   const doses = ['04T19:00', '05T18:00', '05T19:00'].map((time) => takenAt(at(time)));
 
-  const items = logItems(doses, NOW, 'family');
+  const items = itemsOf(doses);
 
   expect(items.map((item) => item.sharesDayWithDose)).toEqual([true, true, false]);
 });
 
 test('removing one of two doses clears the flag', () => {
-  const items = logItems(
-    [removed(takenAt(at('05T18:00'))), takenAt(at('05T19:00'))],
-    NOW,
-    'clinic',
-  );
+  const items = itemsOf([removed(takenAt(at('05T18:00'))), takenAt(at('05T19:00'))], 'clinic');
 
   expect(items.map((item) => item.sharesDayWithDose)).toEqual([false, false]);
 });
@@ -92,7 +140,7 @@ test.each([
 ])('a reaction has no dose once that dose is %s', (_, dose) => {
   const reaction = reactionAt(at('05T19:20'), { doseEventId: dose.id });
 
-  expect(doseOfReaction(reaction, [dose, reaction])).toBeUndefined();
+  expect(itemOf(reaction, [dose, reaction]).intake).toBeNull();
 });
 
 test('a reaction follows a dose that was recorded after it', () => {
@@ -100,5 +148,5 @@ test('a reaction follows a dose that was recorded after it', () => {
   const reaction = reactionAt(at('05T19:20'), { doseEventId: yesterday.id });
   const recordedLater = takenAt(at('05T19:00'));
 
-  expect(doseOfReaction(reaction, [yesterday, recordedLater, reaction])).toBe(recordedLater);
+  expect(itemOf(reaction, [yesterday, recordedLater, reaction]).intake).toEqual(recordedLater);
 });

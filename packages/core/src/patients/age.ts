@@ -2,7 +2,7 @@ import { STANDARD_STEPS } from '../dosing';
 import type { Day } from '../model';
 
 /** The standard product starts at age 1, and has a lower first step until age 4. */
-export type AgeGroup = 'under_one' | 'one_to_three' | 'four_and_up';
+type AgeGroup = 'under_one' | 'one_to_three' | 'four_and_up';
 
 // Days are compared as text, since a `Date` would bring a time zone into a birthday.
 function ageInYears(birthDate: Day, today: Day): number {

@@ -1,8 +1,8 @@
 import { addHours } from 'date-fns/addHours';
 import type { EpinephrineDevice } from '../clinical';
-import { currentPlan } from '../dosing';
+import { activeTreatment } from '../dosing';
 import { refuse } from '../model';
-import type { Change, Chart, Decision, Moment, Patient } from '../model';
+import type { Change, PatientChart, Decision, RuleContext, Patient } from '../model';
 import { deviceMedication, newOwnMedication } from '../reaction';
 import { inZoneOf, instantOf } from '../time';
 import type { PatientDetails } from './patient-form';
@@ -12,7 +12,7 @@ const STEP_CORRECTION_HOURS = 24;
 
 export function newPatient(id: string, details: PatientDetails, now: Date): Patient {
   const { name, birthDate, weightKg } = details;
-  return { id, name, birthDate, weightKg, createdAt: instantOf(now) };
+  return { id, name, birthDate, weightKg, allergist: null, createdAt: instantOf(now) };
 }
 
 /** All that a patient in standard mode starts with. */
@@ -20,9 +20,9 @@ export function newStandardChart(
   patient: Patient,
   { stepId, stepSince }: StepPick,
   epinephrine: EpinephrineDevice | null,
-  moment: Moment,
+  context: RuleContext,
 ): Change[] {
-  const pickedAt = instantOf(moment.now);
+  const pickedAt = instantOf(context.now);
   const changes: Change[] = [
     { type: 'patient', data: patient },
     {
@@ -32,28 +32,33 @@ export function newStandardChart(
   ];
   if (!epinephrine) return changes;
 
-  const medication = newOwnMedication(patient.id, deviceMedication(epinephrine), moment);
+  const medication = newOwnMedication(patient.id, deviceMedication(epinephrine), context);
   return [...changes, { type: 'medication', data: medication }];
 }
 
-export function editPatient(chart: Chart, details: PatientDetails): Decision {
+/** Pass only what was changed, so that another phone's change to the rest is kept. */
+export function editPatient(chart: PatientChart, details: Partial<PatientDetails>): Decision {
   return { ok: true, changes: [{ type: 'patient', data: { ...chart.patient, ...details } }] };
 }
 
 /** Null once the time is up, once the step has moved, and outside standard mode. */
-export function stepCorrectableUntil(chart: Chart, now: Date): Date | null {
+export function stepCorrectableUntil(chart: PatientChart, now: Date): Date | null {
   const pickedAt = chart.standardPlan?.pickedAt;
-  if (!pickedAt || currentPlan(chart)?.mode !== 'standard') return null;
+  if (!pickedAt || activeTreatment(chart)?.mode !== 'standard') return null;
 
   const until = addHours(inZoneOf(pickedAt, now), STEP_CORRECTION_HOURS);
   return now < until ? until : null;
 }
 
 /** Gives a step to a patient with no plan, or corrects one that was just picked. */
-export function pickStandardStep(chart: Chart, pick: StepPick, { now }: Moment): Decision {
+export function pickStandardStep(
+  chart: PatientChart,
+  pick: StepPick,
+  { now }: RuleContext,
+): Decision {
   const { stepId, stepSince } = pick;
 
-  if (currentPlan(chart) === null) {
+  if (activeTreatment(chart) === null) {
     const data = {
       patientId: chart.patient.id,
       stepId,
@@ -65,7 +70,7 @@ export function pickStandardStep(chart: Chart, pick: StepPick, { now }: Moment):
   }
 
   if (chart.standardPlan && stepCorrectableUntil(chart, now)) {
-    // `pickedAt` stays, or each correction would buy another day.
+    // Keep `pickedAt`, or each correction would start the 24 hours again.
     const data = { ...chart.standardPlan, stepId, stepSince };
     return { ok: true, changes: [{ type: 'standardPlan', data }] };
   }

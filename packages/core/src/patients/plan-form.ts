@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { PlanMode } from '../dosing';
+import type { TreatmentMode } from '../dosing';
 import { daySchema, type Day } from '../model';
 import { linkCodeSchema } from '../wire';
 import { ageGroup, preselectedStepId } from './age';
@@ -9,11 +9,11 @@ export interface StepPick {
   stepSince: Day;
 }
 
-export type PlanChoice = { mode: 'clinic'; code: string } | ({ mode: 'standard' } & StepPick);
+type PlanChoice = { mode: 'clinic'; code: string } | ({ mode: 'standard' } & StepPick);
 
 /** As typed. Only the fields of the chosen mode are checked. */
 export interface PlanFormValues {
-  mode: PlanMode | null;
+  mode: TreatmentMode | null;
   code?: string;
   /** Empty until the user picks one. The preselected step applies meanwhile, if there is one. */
   stepId?: string;

@@ -1,13 +1,16 @@
 import { z } from 'zod';
-import { LIMITS, requiredText } from '../model';
+import { asciiDigits } from '../amounts';
+import { LIMITS, requiredText, type Instant } from '../model';
+import { emailSchema } from '../wire';
 import type { StaffMember } from './staff';
 
-const PHONE_MESSAGE = 'Enter a phone number that can be dialed, like (555) 010-0142.';
+export const PHONE_MESSAGE = 'Enter a phone number that can be dialed, like (555) 010-0142.';
 
-/** Families tap it to call, so it holds nothing but one number. */
-const phoneSchema = z
+/** People tap it to call, so it holds nothing but one number. */
+export const phoneSchema = z
   .string(PHONE_MESSAGE)
   .trim()
+  .overwrite(asciiDigits)
   .regex(/^\+?[\d ().-]{7,30}$/, PHONE_MESSAGE)
   .refine((phone) => /^\d{7,15}$/.test(phone.replace(/\D/g, '')), PHONE_MESSAGE);
 
@@ -21,13 +24,22 @@ function hasValidCheckDigit(npi: string): boolean {
 
 export const npiSchema = z
   .string('Enter the clinic’s NPI.')
-  .overwrite((npi) => npi.replace(/[\s-]/g, ''))
+  .overwrite((npi) => asciiDigits(npi).replace(/[\s-]/g, ''))
   .regex(/^\d{10}$/, { error: 'An NPI has 10 digits.', abort: true })
   .refine(hasValidCheckDigit, 'This NPI fails its check digit. Look for a typing mistake.');
+
+/** Empty or null means that no alert is mailed. */
+const alertEmailSchema = z
+  .string()
+  .nullable()
+  .transform((text) => text?.trim() || null)
+  .pipe(emailSchema.nullable());
 
 export const clinicDetailsSchema = z.object({
   name: requiredText(LIMITS.nameCharacters, 'Enter the clinic’s name.'),
   phone: phoneSchema,
+  /** Left out, it stays as it is. */
+  alertEmail: alertEmailSchema.optional(),
 });
 export type ClinicDetails = z.infer<typeof clinicDetailsSchema>;
 
@@ -37,4 +49,9 @@ export type NewClinic = z.infer<typeof newClinicSchema>;
 export interface ClinicAndStaff {
   clinic: NewClinic;
   staff: StaffMember[];
+}
+
+export interface RestoreCheck {
+  /** When the server was restored from a backup. Null once an admin has checked the clinic. */
+  restoredAt: Instant | null;
 }

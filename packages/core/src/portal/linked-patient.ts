@@ -2,37 +2,54 @@ import { z } from 'zod';
 import {
   LIMITS,
   actionPlanSchema,
-  amountMgSchema,
-  idSchema,
+  hasDistinctIds,
   medicationSchema,
-  noteSchema,
   protocolSchema,
   type ClinicPlan,
+  type EntryOf,
   type Instant,
 } from '../model';
-import type { PatientRow } from './patient-list';
+import type { ClinicChart } from './linked-chart';
+import type { ReadablePatientRow } from './patient-list';
+import type { StepReadiness } from './readiness';
+import type { FollowUp } from './staff-notes';
 import { versionedSchema } from './templates';
 
-export interface LinkedPatient extends PatientRow {
+export interface FamilyPhone {
+  /** Empty until its user has said who they are. */
+  name: string;
+  lastSyncAt: Instant | null;
+  hasCurrentPlan: boolean;
+}
+
+export interface LinkedPatient extends ReadablePatientRow {
+  parentName: string;
+  parentPhone: string;
+  /** The colours of the patient's initial, as on the family's phones. */
+  color: Record<'light' | 'dark', { text: string; fill: string }>;
   weightKg: number | null;
   plan: ClinicPlan;
+  /** With the recent entries, so that the portal can run the rules on an order before saving it. */
+  chart: ClinicChart;
   lastSyncAt: Instant | null;
+  /** The signed-in phones that are still in use. */
+  phones: FamilyPhone[];
+  /** There is such a phone, and every one has it. */
   phoneHasCurrentPlan: boolean;
   /** The step's first day is day 1. */
   dayOnStep: number;
-  /** Since the first dose: "60 of 63 days dosed". */
+  readiness: StepReadiness;
+  /** Over the whole log: "60 of 63 days dosed". */
   adherence: { dosedDays: number; totalDays: number };
   hold: { label: string; holdKeys: string[] } | null;
-  pause: { since: Instant; note: string } | null;
+  pause: EntryOf<'pause'> | null;
+  followUps: FollowUp[];
 }
 
 export const clinicMedicationsSchema = z
   .array(medicationSchema)
   .max(LIMITS.medicationsPerPatient, `List at most ${LIMITS.medicationsPerPatient} medications.`)
-  .refine(
-    (medications) => new Set(medications.map(({ id }) => id)).size === medications.length,
-    'Two medications have the same id.',
-  );
+  .refine(hasDistinctIds, 'Two medications have the same id.');
 
 export const savePatientProtocolSchema = versionedSchema.extend({ protocol: protocolSchema });
 
@@ -44,21 +61,3 @@ export const savePatientActionPlanSchema = versionedSchema.extend({
 export const savePatientMedicationsSchema = versionedSchema.extend({
   medications: clinicMedicationsSchema,
 });
-
-/** The note goes into the log, where the family reads it. */
-export const clinicNoteSchema = z.object({ note: noteSchema.default('') });
-
-/** `fromMg` and `toMg` are the doses that the staff member confirmed. */
-export const changeStepSchema = versionedSchema.extend({
-  ...clinicNoteSchema.shape,
-  stepId: idSchema,
-  fromMg: amountMgSchema,
-  toMg: amountMgSchema,
-});
-export type ClinicStepChange = z.infer<typeof changeStepSchema>;
-
-/** `holdKeys` are those of the hold that was on screen. A hold for days with no dose has none. */
-export const releaseHoldSchema = clinicNoteSchema.extend({
-  holdKeys: z.array(z.string().max(100), 'Say which hold to release.').max(1000),
-});
-export type HoldRelease = z.infer<typeof releaseHoldSchema>;

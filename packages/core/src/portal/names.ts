@@ -1,17 +1,21 @@
+import deburr from 'lodash/deburr.js';
+
 /** A name without case, accents or extra spaces, for comparing and searching. */
 export function foldName(name: string): string {
-  const withoutAccents = name.normalize('NFD').replace(/[\u0300-\u036F]/g, '');
-  return withoutAccents
+  return deburr(name.normalize('NFKD'))
     .toLowerCase()
     .replace(/['’]/g, '')
-    .replace(/[\s,-]+/g, ' ')
+    .replace(/[\s,.-]+/g, ' ')
     .trim();
 }
 
-/** Every word that was typed is part of the name, in any order. */
-export function nameMatchesSearch(name: string, search: string): boolean {
-  const folded = foldName(name);
-  return foldName(search)
-    .split(' ')
-    .every((word) => folded.includes(word));
+/** A patient matches a search if each of these is part of their `searchText`, in any order. */
+export function searchWords(search: string): string[] {
+  return foldName(search).split(' ').filter(Boolean);
+}
+
+/** Case, accents and the order of the words make no difference. */
+export function isSameName(a: string, b: string): boolean {
+  const sortedWords = (name: string): string => searchWords(name).sort().join(' ');
+  return sortedWords(a) === sortedWords(b);
 }

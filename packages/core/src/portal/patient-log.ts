@@ -1,14 +1,24 @@
 import { z } from 'zod';
-import { LOG_FILTERS, type DoseChart, type LogItem } from '../history';
-import { daySchema, type Dose, type Entry, type Instant } from '../model';
+import { LOG_FILTERS, LOG_FILTER_LABELS, type DoseGraph, type LogItem } from '../history';
+import { daySchema, idSchema, type Day, type Entry, type Instant } from '../model';
 import { pageQuerySchema } from './paging';
 
-/** Both days are included. The chart and the CSV take the same query and ignore the page. */
+export const PORTAL_LOG_FILTERS = [...LOG_FILTERS, 'staff_notes'] as const;
+type PortalLogFilter = (typeof PORTAL_LOG_FILTERS)[number];
+
+export const PORTAL_LOG_FILTER_LABELS: Record<PortalLogFilter, string> = {
+  ...LOG_FILTER_LABELS,
+  staff_notes: 'Staff notes',
+};
+
+/** Both days are included. The graphs and the CSV take the same query and ignore the page. */
 export const patientLogQuerySchema = pageQuerySchema
   .extend({
-    filter: z.enum(LOG_FILTERS, 'Choose one of the filters.').default('all'),
+    filter: z.enum(PORTAL_LOG_FILTERS, 'Choose one of the filters.').default('all'),
     from: daySchema.optional(),
     to: daySchema.optional(),
+    /** The entry whose earlier versions are all wanted. */
+    allVersionsOf: idSchema.optional(),
   })
   .refine(({ from, to }) => !from || !to || from <= to, {
     path: ['to'],
@@ -17,15 +27,31 @@ export const patientLogQuerySchema = pageQuerySchema
 export type PatientLogQuery = z.infer<typeof patientLogQuerySchema>;
 
 /** Removed entries are listed too, with `removedAt` set. */
-export interface PatientLogRow extends LogItem {
+export interface EntryRow extends LogItem {
   serverTime: Instant;
-  /** Newest first. */
+  /** The newest few of `earlierVersionCount`, newest first. */
   earlierVersions: Entry[];
-  /** For a reaction, the dose that it followed. */
-  dose: Dose | null;
+  earlierVersionCount: number;
 }
 
-export interface PatientDoseChart {
-  /** Null where the period holds no dose. */
-  chart: DoseChart | null;
+/** It is dated in the patient's zone, as the entries around it are. */
+export interface StaffNoteRow {
+  staffNote: Pick<Entry, 'id' | 'day' | 'deviceTime' | 'utcOffsetMinutes'> & {
+    staffName: string;
+    text: string;
+    followUpOn: Day | null;
+    followUpDoneAt: Instant | null;
+  };
+}
+
+export type PatientLogRow = EntryRow | StaffNoteRow;
+
+export interface PatientDoseGraphs {
+  /** One for each food that was given in the period. */
+  graphs: DoseGraph[];
+}
+
+export interface PatientSummary {
+  /** A whole document, to print on one page. */
+  html: string;
 }

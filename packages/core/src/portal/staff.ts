@@ -41,3 +41,6 @@ export interface StaffSession {
   staff: Omit<StaffMember, 'invitationExpiresAt'>;
   clinic: ClinicContact;
 }
+
+/** Open invitations count too. */
+export const STAFF_PER_CLINIC = 500;

@@ -1,48 +1,83 @@
-import type { DayStatus, Plan } from '../../dosing';
-import type { Day } from '../../model';
-import { daysFromTo, shiftDay, type Formats } from '../../time';
-import { countDays, type CountedLog } from './day-counts';
+import { activeTreatment, countDays, type DayStatus } from '../../dosing';
+import type { Day, WholeLogChart } from '../../model';
+import { dayOf, daysFromTo, shiftDay, type Formats } from '../../time';
 import { html, type Html } from './html';
+
+type StatusOn = (day: Day) => DayStatus;
+type IsUnknownOn = (day: Day) => boolean;
 
 const DAYS_IN_ROW = 28;
 
 /** Each has a sign of its own, so that the page also reads in black and white. */
-const DAY_SIGNS: Partial<Record<DayStatus, { sign: string; label: string }>> = {
+const DAY_SIGNS: Record<DayStatus | 'unknown', { sign: string; label: string } | null> = {
   taken: { sign: '✓', label: 'Taken' },
   reduced: { sign: 'R', label: 'Reduced' },
+  partial: { sign: 'P', label: 'Partly given' },
+  clinic: { sign: 'C', label: 'At the clinic' },
   deferred: { sign: 'D', label: 'Deferred' },
   missed: { sign: 'M', label: 'Missed' },
   held: { sign: 'H', label: 'On hold' },
+  kept_dosing: { sign: 'K', label: 'Kept dosing' },
+  unknown: { sign: '?', label: 'Unknown' },
+  due: null,
+  none: null,
 };
 
-export function countsSection(log: CountedLog, firstDay: Day, plan: Plan | null): Html {
-  function row(label: string, from: Day): Html {
-    const counts = countDays(from, log);
+export function countsSection(
+  chart: WholeLogChart,
+  statusOn: StatusOn,
+  isUnknownOn: IsUnknownOn,
+  reactionDays: Day[],
+  now: Date,
+): Html {
+  const treatment = activeTreatment(chart);
+
+  function row(label: string, from?: Day): Html {
+    const counts = countDays(chart, now, { from, except: isUnknownOn }, statusOn);
+    const reactionCount = reactionDays.filter((day) => !from || day >= from).length;
     return html`<tr>
       <th scope="row">${label}</th>
       <td><b>${counts.dosed}</b> of ${counts.days}</td>
       <td>${counts.reduced}</td>
+      <td>${counts.partial}</td>
+      <td>${counts.keptDosing}</td>
       <td>${counts.deferred}</td>
       <td>${counts.missed}</td>
       <td>${counts.held}</td>
-      <td>${counts.reactions}</td>
+      <td>${reactionCount}</td>
     </tr>`;
   }
 
-  const columns = ['Days dosed', 'Reduced', 'Deferred', 'Missed', 'On hold', 'Reactions'];
-  return html`<table>
+  const columns = [
+    'Days dosed',
+    'Reduced',
+    'Partly given',
+    'Dosed, not logged',
+    'Deferred',
+    'Missed',
+    'On hold',
+    'Reactions',
+  ];
+  return html`<table class="counts">
     <tr class="quiet">
       <th><h2>Dosing</h2></th>
       ${columns.map((column) => html`<th scope="col">${column}</th>`)}
     </tr>
-    ${plan ? row('On this step', plan.stepSince) : []}
-    ${row('Last 30 days', shiftDay(log.today, -29))} ${row('Whole log', firstDay)}
+    ${treatment ? row('On this step', treatment.stepSince) : []}
+    ${row('Last 30 days', shiftDay(dayOf(now), -29))} ${row('Whole log')}
   </table>`;
 }
 
-export function calendarSection({ today, statusOn }: CountedLog, formats: Formats): Html {
+export function calendarSection(
+  statusOn: StatusOn,
+  isUnknownOn: IsUnknownOn,
+  now: Date,
+  formats: Formats,
+): Html {
+  const today = dayOf(now);
+
   function tile(day: Day): Html {
-    const status = statusOn(day);
+    const status = isUnknownOn(day) ? 'unknown' : statusOn(day);
     return html`<span class="day ${status}">${DAY_SIGNS[status]?.sign ?? ''}</span>`;
   }
 
@@ -54,7 +89,7 @@ export function calendarSection({ today, statusOn }: CountedLog, formats: Format
       ${daysFromTo(first, last).map(tile)}
     </div>`;
   });
-  const legend = Object.values(DAY_SIGNS).map(({ sign, label }) => `${sign} ${label}`);
+  const legend = Object.values(DAY_SIGNS).flatMap((it) => (it ? `${it.sign} ${it.label}` : []));
 
   return html`<section>
     <div class="heading">

@@ -1,117 +1,137 @@
-import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import type { Entry, Medication } from '../../model';
-import { MEDICATION_ROUTE_LABELS, medicationDoseText } from '../../reaction';
-import { countOf, formatMinutes, type Formats } from '../../time';
-import { describeEntry } from '../describe-entry';
-import { entryFlags } from '../entry-flags';
-import { doseOfReaction, type LogItem } from '../log-items';
-import { html, type Html } from './html';
+import type { EntryKind, Medication } from '../../model';
+import { MEDICATION_ROUTE_LABELS, medicationDoseText, onsetText } from '../../reaction';
+import { joinFacts } from '../../text';
+import type { Formats } from '../../time';
+import { describeEntry } from '../words/describe-entry';
+import { describeItem, givenAmounts, howItWent, wasAllEaten } from '../words/describe-item';
+import { entryFlags } from '../words/entry-flags';
+import { fullTime } from '../words/entry-times';
+import { matchesFilter } from '../log-filter';
+import type { LogItem } from '../log-items';
+import { html } from './html';
+import type { List, Row } from './lists';
 
-// With every row's height fixed by the stylesheet, these limits keep the summary to one page.
 const MOST_REACTIONS = 4;
-const MOST_EXCEPTIONS = 6;
+const MOST_EXCEPTIONS = 5;
+const MOST_VISITS = 2;
 const MOST_MEDICATIONS = 5;
 
-interface List<Item> {
-  title: string;
-  items: Item[];
-  limit: number;
-  row: (item: Item) => Html;
+// Text that names foods wraps in full. A line of it holds about this many characters, or more.
+const ITEM_LINE_CHARACTERS = 75;
+const ONSET_LINE_CHARACTERS = 33;
+
+const EXCEPTION_KINDS: EntryKind[] = [
+  'deferral',
+  'missed',
+  'extra_dose',
+  'pause',
+  'resume',
+  'lower_dose',
+];
+
+export function reactionsList(items: LogItem[], formats: Formats): List {
+  const reactions = byImportance(items.filter((item) => matchesFilter(item, 'reactions')));
+  return {
+    title: 'Reactions and their treatment',
+    rows: reactions.slice(0, MOST_REACTIONS).map((item) => reactionRow(item, formats)),
+    itemCount: reactions.length,
+  };
 }
 
-function listSection<Item>({ title, items, limit, row }: List<Item>): Html {
-  const rows = items.slice(0, limit).map(row);
-  return html`<section>
-    <div class="heading">
-      <h2>${title}</h2>
-      <span class="quiet">${items.length > limit ? `${limit} of ${items.length} shown` : ''}</span>
-    </div>
-    ${
-      rows.length > 0
-        ? html`<table>
-            ${rows}
-          </table>`
-        : html`<p class="quiet">None recorded.</p>`
-    }
-  </section>`;
+function reactionRow(item: LogItem, formats: Formats): Row {
+  const { entry } = item;
+  const { label, tone } = describeItem(item, formats);
+  const [symptoms, onset, treatment] = reactionCells(item, formats);
+  const warnings = warningsOf(item).map((warning) => html`<br />${warning}`);
+  const markup = html`<tr>
+    <td class="reaction">
+      <span class="quiet">${fullTime(entry.deviceTime, entry, formats)}</span><br />
+      <b class="${tone}">${label}</b>${warnings}
+    </td>
+    <td><p class="three-lines">${symptoms}</p></td>
+    <td><p class="whole">${onset}</p></td>
+    <td><p class="three-lines">${treatment}</p></td>
+  </tr>`;
+  const onsetLines = Math.ceil(onset.length / ONSET_LINE_CHARACTERS);
+  return { markup, lineCount: Math.max(3, 2 + warnings.length, onsetLines) };
 }
 
-export function reactionsSection(items: LogItem[], formats: Formats): Html {
-  const oldestFirst = items.map(({ entry }) => entry).reverse();
-
-  function onset(reaction: Entry): string {
-    const dose = doseOfReaction(reaction, oldestFirst);
-    if (!dose) return formats.timeAt(reaction.deviceTime, reaction.utcOffsetMinutes);
-    const minutes = differenceInMinutes(reaction.deviceTime, dose.deviceTime);
-    const hours = Math.floor(minutes / 60);
-    const delay = hours < 3 ? formatMinutes(minutes) : countOf(hours, 'hour');
-    return `${delay} after ${formats.amount(dose.takenMg)}`;
+/** What was seen, what it followed, and what was done. */
+function reactionCells(item: LogItem, formats: Formats): [string, string, string] {
+  const { entry, intake } = item;
+  if (entry.kind !== 'reaction') {
+    const visit = describeItem(item, formats).details.join('. ');
+    return [visit, `After ${formats.dose(givenAmounts(item))}`, 'See the clinic’s own record'];
   }
 
-  return listSection({
-    title: 'Reactions and their treatment',
-    items: byImportance(items.filter(({ entry }) => entry.kind === 'reaction')),
-    limit: MOST_REACTIONS,
-    row: (item) => {
-      const { label, tone, details } = describeEntry(item.entry, formats);
-      const [symptoms = '', ...treatment] = details;
-      return html`<tr>
-        <td class="first">
-          ${formats.date(item.entry.day)}<br /><span class="quiet">${onset(item.entry)}</span>
-        </td>
-        <td class="second"><b class="${tone}">${label}</b><br />${warningsOf(item).join('. ')}</td>
-        <td class="symptoms"><p class="three-lines">${symptoms}</p></td>
-        <td><p class="three-lines">${treatment.join('. ') || 'No treatment recorded'}</p></td>
-      </tr>`;
-    },
-  });
+  const [symptoms = '', ...treatment] = describeEntry(entry, formats).details;
+  const onset = intake ? `Began ${onsetText(entry, intake, formats)}` : '';
+  return [symptoms, onset, treatment.join('. ') || 'No treatment recorded'];
 }
 
-export function exceptionsSection(items: LogItem[], formats: Formats): Html {
-  return listSection({
+export function exceptionsList(items: LogItem[], formats: Formats): List {
+  const exceptions = items.filter(isException);
+  return {
     title: 'Latest deferrals, missed days and changed doses',
-    items: items.filter(isException),
-    limit: MOST_EXCEPTIONS,
-    row: (item) => {
-      const { title, tone, summary } = describeEntry(item.entry, formats);
-      return html`<tr>
-        <td class="first">${formats.date(item.entry.day)}</td>
-        <td class="second"><b class="${tone}">${title}</b></td>
-        <td>${[...warningsOf(item), summary].filter(Boolean).join('. ')}</td>
-      </tr>`;
-    },
-  });
+    rows: exceptions.slice(0, MOST_EXCEPTIONS).map((item) => itemRow(item, formats)),
+    itemCount: exceptions.length,
+  };
 }
 
-export function medicationsSection(medications: Medication[], formats: Formats): Html {
+export function visitsList(items: LogItem[], formats: Formats): List {
+  const visits = items.filter(isVisitOrStepChange);
+  return {
+    title: 'Latest visits and changes of step',
+    rows: visits.slice(0, MOST_VISITS).map((item) => itemRow(item, formats)),
+    itemCount: visits.length,
+  };
+}
+
+function itemRow(item: LogItem, formats: Formats): Row {
+  const { title, tone, summary } = describeItem(item, formats);
+  const text = joinFacts(...warningsOf(item), howItWent(item), ...summary);
+  const markup = html`<tr>
+    <td class="first">${formats.date(item.entry.day)}</td>
+    <td class="second"><b class="${tone}">${title}</b></td>
+    <td><p class="whole">${text}</p></td>
+  </tr>`;
+  return { markup, lineCount: Math.max(1, Math.ceil(text.length / ITEM_LINE_CHARACTERS)) };
+}
+
+export function medicationsList(title: string, medications: Medication[], formats: Formats): List {
   const isEpinephrine = ({ kind }: Medication): boolean => kind === 'epinephrine';
-  return listSection({
-    title: 'Medications',
-    items: [
-      ...medications.filter(isEpinephrine),
-      ...medications.filter((it) => !isEpinephrine(it)),
-    ],
-    limit: MOST_MEDICATIONS,
-    row: (medication) => {
-      const { name, route, strength, expiresOn } = medication;
-      const details = [
-        MEDICATION_ROUTE_LABELS[route],
-        strength && `Strength ${strength}`,
-        expiresOn && `Use by ${formats.date(expiresOn)}`,
-      ];
-      return html`<tr>
-        <td class="medicine">${name}</td>
-        <td><b>${medicationDoseText(medication)}</b> · ${details.filter(Boolean).join(' · ')}</td>
-      </tr>`;
-    },
-  });
+  const ordered = [
+    ...medications.filter(isEpinephrine),
+    ...medications.filter((it) => !isEpinephrine(it)),
+  ];
+  return {
+    title,
+    rows: ordered.slice(0, MOST_MEDICATIONS).map((it) => medicationRow(it, formats)),
+    itemCount: ordered.length,
+  };
 }
 
-/** The latest few, and then the serious ones, so that mild reactions never crowd those out. */
+function medicationRow(medication: Medication, formats: Formats): Row {
+  const { name, route, strength, expiresOn } = medication;
+  const details = [
+    MEDICATION_ROUTE_LABELS[route],
+    strength && `Strength ${strength}`,
+    expiresOn && `Use by ${formats.date(expiresOn)}`,
+  ];
+  const markup = html`<tr>
+    <td class="medicine">${name}</td>
+    <td>
+      <b>${medicationDoseText(medication, formats.decimalMark)}</b> · ${joinFacts(...details)}
+    </td>
+  </tr>`;
+  return { markup, lineCount: 1 };
+}
+
+/** The latest serious one leads, so that mild reactions never crowd it out. */
 function byImportance(reactions: LogItem[]): LogItem[] {
   const latest = reactions.slice(0, MOST_REACTIONS - 1);
   const serious = reactions.filter(({ entry }) => entry.kind === 'reaction' && entry.holdCause);
-  return [...new Set([...latest, ...serious, ...reactions])];
+  return [...new Set([...serious.slice(0, 1), ...latest, ...serious, ...reactions])];
 }
 
 function warningsOf(item: LogItem): string[] {
@@ -122,6 +142,10 @@ function warningsOf(item: LogItem): string[] {
 
 function isException(item: LogItem): boolean {
   const { entry } = item;
-  if (entry.kind === 'dose') return entry.status === 'reduced' || warningsOf(item).length > 0;
-  return ['deferral', 'missed', 'extra_dose', 'pause'].includes(entry.kind);
+  if (entry.kind !== 'dose') return EXCEPTION_KINDS.includes(entry.kind);
+  return entry.status !== 'taken' || !wasAllEaten(item) || warningsOf(item).length > 0;
+}
+
+function isVisitOrStepChange({ entry, related }: LogItem): boolean {
+  return [entry, ...related].some(({ kind }) => kind === 'visit' || kind === 'step_change');
 }

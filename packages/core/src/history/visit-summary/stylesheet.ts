@@ -4,7 +4,8 @@ import { html } from './html';
 const colors = COLORS.light;
 
 // iOS prints no margins from `@page`, so the body has them. Its Letter page is the smallest that
-// the summary must fit: about 765 by 990 px. No text wraps freely, so none can add a page.
+// the summary must fit: about 765 by 990 px. Only `.whole` text wraps freely, and `trimToPage`
+// makes room for it.
 export const STYLESHEET = html`<style>
   @page {
     margin: 0;
@@ -16,8 +17,8 @@ export const STYLESHEET = html`<style>
   body {
     display: grid;
     grid-template-columns: minmax(0, 1fr);
-    gap: 14px;
-    padding: 34px 40px 0;
+    gap: 9px;
+    padding: 30px 40px 0;
     font:
       11px/15px -apple-system,
       Roboto,
@@ -59,12 +60,19 @@ export const STYLESHEET = html`<style>
     text-align: left;
     vertical-align: top;
   }
+  .counts {
+    table-layout: auto;
+  }
   .heading {
     display: flex;
     justify-content: space-between;
     margin-bottom: 3px;
   }
   .plan {
+    display: grid;
+    grid-template-columns: minmax(0, 4fr) minmax(0, 5fr);
+    align-items: center;
+    gap: 14px;
     padding: 10px 14px;
     border: 1px solid ${colors.tintEdge};
     border-radius: 10px;
@@ -73,19 +81,30 @@ export const STYLESHEET = html`<style>
   .figure {
     font-size: 17px;
     line-height: 23px;
+    margin-right: 6px;
     font-weight: bold;
   }
   .first {
-    width: 145px;
+    width: 84px;
   }
   .second {
-    width: 140px;
+    width: 136px;
   }
-  .symptoms {
-    width: 160px;
+  .reaction {
+    width: 145px;
+  }
+  .reaction + td {
+    width: 150px;
+  }
+  .reaction + td + td {
+    width: 215px;
   }
   .medicine {
-    width: 270px;
+    width: 320px;
+  }
+  .whole {
+    white-space: normal;
+    overflow-wrap: anywhere;
   }
   .three-lines {
     display: -webkit-box;
@@ -113,8 +132,13 @@ export const STYLESHEET = html`<style>
     text-align: center;
   }
   .taken,
-  .reduced {
+  .reduced,
+  .partial,
+  .kept_dosing {
     background: ${colors.goodFill};
+  }
+  .day.clinic {
+    background: ${colors.clinicFill};
   }
   .deferred {
     background: ${colors.cautionFill};
@@ -130,6 +154,9 @@ export const STYLESHEET = html`<style>
   }
   .good {
     color: ${colors.good};
+  }
+  .clinic {
+    color: ${colors.clinic};
   }
   .caution {
     color: ${colors.caution};

@@ -1,14 +1,23 @@
 import {
+  THREE_FOOD_STEP,
   aChart,
+  aClinicPlan,
+  aFood,
+  aThreeFoodProtocol,
+  doseOutcomeAt,
+  visitAt,
   aMedication,
   dailyDoses,
   deferredAt,
   missedAt,
+  pausedAt,
   reactionAt,
+  reducedAt,
   removed,
+  resumedAt,
   takenAt,
 } from '@smidgen/dev/samples';
-import { subDays } from 'date-fns';
+import { addMinutes, subDays } from 'date-fns';
 import { expect, test } from 'vitest';
 import { createFormats } from '../../time';
 import { visitSummaryHtml } from './visit-summary';
@@ -16,14 +25,79 @@ import { visitSummaryHtml } from './visit-summary';
 const at = (time) => new Date(`2027-01-${time}`);
 const NOW = at('07T12:00');
 const formats = createFormats({ locale: 'en-US', decimalMark: '.' });
-const htmlOf = (facts) => visitSummaryHtml(aChart(facts), NOW, formats);
-const textOf = (facts) =>
-  htmlOf(facts)
+const htmlOf = (facts, lastSyncAt?) =>
+  visitSummaryHtml(aChart(facts), NOW, formats, lastSyncAt ? 'clinic' : 'family', lastSyncAt);
+const textOf = (facts, lastSyncAt?) =>
+  htmlOf(facts, lastSyncAt)
     .replace(/<[^>]*>/g, ' ')
     .replace(/\s+/g, ' ');
 
-test('the summary names the current step', () => {
-  expect(textOf({})).toContain('Step 4 · 20 mg protein · Peanut, oral');
+test('the summary names each food of the step, with both figures', () => {
+  const text = textOf({ clinicPlan: aClinicPlan({ protocol: aThreeFoodProtocol() }) });
+
+  expect(text).toMatch(
+    /Step 4 .*Peanut · 240 mg protein · 3 peanut puffs.*Cashew · 25 mg protein · 1.5 mL.*Egg · 400 mg/,
+  );
+});
+
+test('a partly given dose is listed with the food that was left out', () => {
+  const dose = takenAt(at('06T19:00'), { step: THREE_FOOD_STEP, takenMg: { egg: 0 } });
+
+  expect(textOf({ entries: [dose] })).toContain('Jan 6, 2027 Partly given Egg left out');
+});
+
+const FIVE_FOODS = ['Peanut', 'Cashew', 'Hazelnut', 'Cow’s milk', 'Egg white'].map((name, index) =>
+  aFood({ id: `food-${index}`, name }),
+);
+const fiveFoodDoses = () =>
+  [5, 4, 3, 2, 1].map((daysAgo) =>
+    reducedAt(subDays(NOW, daysAgo), { step: { number: 1, foods: FIVE_FOODS } }),
+  );
+
+test('rows of five foods are all listed while the page has room', () => {
+  expect(textOf({ entries: fiveFoodDoses() }).match(/5 foods, reduced/g)).toHaveLength(5);
+});
+
+test('on a full page, changed doses give way to reactions, and their list says so', () => {
+  const doses = fiveFoodDoses();
+  const reactions = doses.map(({ id, deviceTime }) =>
+    reactionAt(addMinutes(deviceTime, 22), { doseEventId: id }),
+  );
+  const ownMedications = Array.from({ length: 5 }, () => aMedication());
+
+  expect(textOf({ entries: [...doses, ...reactions], ownMedications })).toMatch(
+    /their treatment 4 of 5 shown .* changed doses [1-4] of 5 shown/,
+  );
+});
+
+test.each([
+  ['claims no hold', /Step 4 Day 10/],
+  ['does not count them', /Whole log 3 of 3 0 0 0 0 0 0 0/],
+  ['marks them as unknown', /✓ ✓ ✓ \? \? \? \? \? /],
+])('after days with no sync, the clinic’s summary %s', (_claim, expected) => {
+  const entries = dailyDoses(3, at('02T19:00'));
+
+  expect(textOf({ entries }, entries.at(-1).deviceTime)).toMatch(expected);
+});
+
+test('a pause is listed with its end', () => {
+  const entries = [pausedAt(at('04T09:00')), resumedAt(at('06T09:00'))];
+
+  expect(textOf({ entries })).toContain('Jan 6, 2027 Dosing resumed Jan 4, 2027 Dosing paused');
+});
+
+test('a dose that was spat out is listed', () => {
+  const dose = takenAt(at('06T19:00'));
+  const entries = [dose, doseOutcomeAt(at('06T19:05'), dose, 'spat_out')];
+
+  expect(textOf({ entries })).toContain('Jan 6, 2027 20 mg given Spat it out');
+});
+
+test('a visit is listed with its dose', () => {
+  const dose = takenAt(at('06T10:00'), { place: 'clinic', author: 'clinic' });
+  const entries = [dose, visitAt(at('06T10:00'), { doseId: dose.id })];
+
+  expect(textOf({ entries })).toContain('20 mg at the clinic Watched 1 hour, tolerated');
 });
 
 test('days are counted by their status, without a today that is still due', () => {
@@ -35,7 +109,20 @@ test('days are counted by their status, without a today that is still due', () =
     takenAt(at('06T19:00')),
   ];
 
-  expect(textOf({ entries })).toContain('Whole log 3 of 5 1 1 1 0 0');
+  expect(textOf({ entries })).toContain('Whole log 3 of 5 1 0 0 1 1 0 0');
+});
+
+test('a second missed day counts on that same day', () => {
+  const entries = [takenAt(at('05T07:00')), missedAt(at('06T11:00')), missedAt(at('07T11:00'))];
+
+  expect(textOf({ entries })).toContain('Whole log 1 of 3 0 0 0 0 2 0 0');
+});
+
+test('a reaction at the clinic is listed among the reactions', () => {
+  const dose = takenAt(at('06T10:00'), { place: 'clinic', author: 'clinic' });
+  const entries = [dose, visitAt(at('06T10:00'), { doseId: dose.id, outcome: 'reacted' })];
+
+  expect(textOf({ entries })).toMatch(/their treatment .* reacted to the dose After 20 mg/);
 });
 
 test('the counts reach back over the whole log', () => {
@@ -59,7 +146,7 @@ test('a reaction is given with its dose and its treatment', () => {
   });
 
   expect(textOf({ entries: [dose, reaction] })).toContain(
-    '22 minutes after 20 mg Mild reaction Itchy mouth Gave Cetirizine 5 mg. Settled at home',
+    'Mild reaction Itchy mouth Began 22 minutes after 20 mg Gave Cetirizine 5 mg. Settled at home',
   );
 });
 

@@ -1,36 +1,54 @@
-import {
-  activeHold,
-  activePause,
-  currentPlan,
-  dayOnStep,
-  dayStatuses,
-  stepName,
-} from '../../dosing';
-import type { Chart } from '../../model';
+import { dayStatuses, recentChart } from '../../dosing';
+import type { Instant, PatientChart, WholeLogChart } from '../../model';
+import { weightText } from '../../patients';
+import { patientStatus } from '../../portal/patient-status';
 import { medicationsOf } from '../../reaction';
-import { dayOf, type Formats } from '../../time';
-import { logItems } from '../log-items';
+import { joinFacts } from '../../text';
+import { dayOf, inZoneOf, instantOf, type Formats } from '../../time';
+import { matchesFilter } from '../log-filter';
+import { logItems, type LogReader } from '../log-items';
 import { calendarSection, countsSection } from './dosing-sections';
 import { html, type Html } from './html';
-import { exceptionsSection, medicationsSection, reactionsSection } from './list-sections';
+import { exceptionsList, medicationsList, reactionsList, visitsList } from './list-sections';
+import { listSection, trimToPage } from './lists';
+import { planSection } from './plan-section';
 import { STYLESHEET } from './stylesheet';
 
-/** One page to print for a clinic visit, from a chart that holds the whole log. */
-export function visitSummaryHtml(chart: Chart, now: Date, formats: Formats): string {
-  const today = dayOf(now);
-  const items = logItems(chart.entries, now, 'family');
-  const reactions = items.map(({ entry }) => entry).filter((entry) => entry.kind === 'reaction');
-  const log = { today, statusOn: dayStatuses(chart, now), reactions };
-  const firstDay = items.at(-1)?.entry.day ?? today;
+/** A clinic does not see the medications that a family added. */
+const MEDICATIONS_TITLES: Record<LogReader, string> = {
+  family: 'Medications',
+  clinic: 'Medications listed by the clinic',
+};
 
+/** One page to print for a clinic visit. */
+export function visitSummaryHtml(
+  chart: WholeLogChart,
+  now: Date,
+  formats: Formats,
+  reader: LogReader = 'family',
+  lastSyncAt: Instant = instantOf(now),
+): string {
+  const items = logItems(chart, now, 'family');
+  const reactionDays = items
+    .filter((item) => matchesFilter(item, 'reactions'))
+    .map(({ entry }) => entry.day);
+
+  const reactions = reactionsList(items, formats);
+  const exceptions = exceptionsList(items, formats);
+  const visits = visitsList(items, formats);
+  const medications = medicationsList(MEDICATIONS_TITLES[reader], medicationsOf(chart), formats);
+  trimToPage([visits, exceptions, reactions, medications]);
+
+  const statusOn = dayStatuses(chart, now);
+  const recent = recentChart(chart, now);
+  const status = patientStatus(recent, lastSyncAt, now);
+  const syncText = `Family last synced ${formats.date(dayOf(inZoneOf(lastSyncAt, now)))}`;
   const sections = [
-    patientSection(chart, now, formats),
-    planSection(chart, now, formats),
-    countsSection(log, firstDay, currentPlan(chart)),
-    calendarSection(log, formats),
-    reactionsSection(items, formats),
-    exceptionsSection(items, formats),
-    medicationsSection(medicationsOf(chart), formats),
+    patientSection(chart, reader === 'clinic' ? syncText : '', now, formats),
+    planSection(recent, status, now, formats),
+    countsSection(chart, statusOn, status.isUnknownOn, reactionDays, now),
+    calendarSection(statusOn, status.isUnknownOn, now, formats),
+    ...[reactions, exceptions, visits, medications].map(listSection),
   ];
   return html`<!doctype html>
     <html lang="en">
@@ -42,43 +60,26 @@ export function visitSummaryHtml(chart: Chart, now: Date, formats: Formats): str
       <body>
         ${sections}
         <p class="quiet">
-          As logged by the family. The CSV export lists every entry. Information only, and no
+          As logged in Smidgen. The CSV export lists every entry. Information only, and no
           substitute for medical advice.
         </p>
       </body>
     </html>`.markup;
 }
 
-function patientSection({ patient }: Chart, now: Date, formats: Formats): Html {
-  const weight = patient.weightKg === null ? '' : ` · ${formats.number(patient.weightKg)} kg`;
+function patientSection(
+  { patient }: PatientChart,
+  syncText: string,
+  now: Date,
+  formats: Formats,
+): Html {
+  const weight = patient.weightKg === null ? '' : weightText(patient.weightKg, formats.decimalMark);
   return html`<header>
     <div class="heading">
       <h2>Smidgen visit summary</h2>
       <span class="quiet">${formats.date(dayOf(now))}</span>
     </div>
     <h1>${patient.name}</h1>
-    <p class="quiet">Born ${formats.date(patient.birthDate)}${weight}</p>
+    <p class="quiet">Born ${joinFacts(formats.date(patient.birthDate), weight, syncText)}</p>
   </header>`;
-}
-
-function planSection(chart: Chart, now: Date, formats: Formats): Html {
-  const plan = currentPlan(chart);
-  if (!plan) return html`<p class="plan figure">No plan is chosen</p>`;
-
-  const { number, doseMg, food, route } = plan.step;
-  const source = plan.clinic ? `${plan.clinic.name}, ${plan.protocol.name}` : plan.protocol.name;
-  return html`<section class="plan">
-    <p class="figure">
-      ${stepName(number)} · ${formats.amount(doseMg)} protein · ${food}, ${route}
-    </p>
-    <p>
-      <b class="danger">${stoppage(chart, now)}</b>
-      Day ${dayOnStep(plan, now)} on this step, since ${formats.date(plan.stepSince)} · ${source}
-    </p>
-  </section>`;
-}
-
-function stoppage(chart: Chart, now: Date): string {
-  if (activePause(chart, now)) return 'Dosing is paused.';
-  return activeHold(chart, now) ? 'Dosing is on hold.' : '';
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { newStaffNoteSchema } from '../staff-notes';
 
 const REVIEWABLE_KINDS = [
   'reaction',
@@ -6,12 +7,17 @@ const REVIEWABLE_KINDS = [
   'double_dose',
   'excess_dose',
   'against_advice',
+  'crossed_order',
+  'late_vomiting',
+  'frequent_symptoms',
+  'deferred',
+  'hold_lifted',
 ] as const;
 export type ReviewableKind = (typeof REVIEWABLE_KINDS)[number];
 
 /**
- * For each kind of need, the account's sync counter up to which staff have reviewed it. A new
- * entry, an edit and a late sync all get a higher counter, and so bring the need back.
+ * For each kind of alert, the account's sync counter up to which staff have reviewed it. A new
+ * entry, an edit and a late sync all get a higher counter, and so bring the alert back.
  */
 export type ReviewMarks = Partial<Record<ReviewableKind, number>>;
 
@@ -43,4 +49,5 @@ export const markReviewedSchema = z.object({
     .array(reviewKeySchema, 'Choose at least one item.')
     .min(1, 'Choose at least one item.')
     .max(REVIEWABLE_KINDS.length, 'Send each item once.'),
+  staffNote: newStaffNoteSchema.nullable().default(null),
 });

@@ -1,24 +1,34 @@
 import {
   ILLNESS_HALVES,
+  THREE_FOOD_STEP,
+  aMeasure,
+  aStepCopy,
   deferredAt,
+  doseOutcomeAt,
   entryBaseAt,
+  lowerDoseAt,
   missedAt,
+  nextVisitSetAt,
   pausedAt,
   reactionAt,
   removed,
+  skippedAt,
   takenAt,
+  visitAt,
+  visitCancelledAt,
 } from '@smidgen/dev/samples';
 import { expect, test } from 'vitest';
-import { createFormats } from '../time';
+import { createFormats } from '../../time';
 import { describeEntry } from './describe-entry';
 import { entryFlags } from './entry-flags';
+import { authorOf } from './entry-words';
+import { loneItem } from '../log-items';
 
 const TIME = new Date('2027-01-07T19:00');
 const formats = createFormats({ locale: 'en-US', decimalMark: '.' });
 const words = (entry) => describeEntry(entry, formats);
 const plain = (text) => text.replaceAll('\u00a0', ' ');
-const flagsOf = (entry) =>
-  entryFlags({ entry, sharesDayWithDose: false }).map(({ label }) => label);
+const flagsOf = (entry) => entryFlags(loneItem(entry)).map(({ label }) => label);
 const done = (text, medicationKind = null) => ({
   actionId: 'step',
   text,
@@ -32,6 +42,9 @@ test.each([
   ['Deferred for 1 hour', 'caution', deferredAt(TIME, 1)],
   ['Missed', 'danger', missedAt(TIME)],
   ['Mild reaction', 'caution', reactionAt(TIME)],
+  ['Itchy mouth', 'caution', reactionAt(TIME, { symptoms: ['itchy_mouth'] })],
+  ['20 mg at the clinic', 'clinic', takenAt(TIME, { place: 'clinic' })],
+  ['3 foods taken', 'good', takenAt(TIME, { step: THREE_FOOD_STEP })],
   ['Moderate reaction', 'warning', reactionAt(TIME, { tier: 'moderate' })],
   ['Severe reaction', 'danger', reactionAt(TIME, { tier: 'severe' })],
   ['Dosing paused', 'warning', pausedAt(TIME)],
@@ -39,12 +52,63 @@ test.each([
   expect([plain(words(entry).title), words(entry).tone]).toEqual([title, tone]);
 });
 
+test.each([
+  ['Skipped for the day', 'Ran out', skippedAt(TIME, 'ran_out')],
+  ['How the dose went', 'Ate about half', doseOutcomeAt(TIME, takenAt(TIME), 'ate_half')],
+  ['Lower dose ordered', '50% for 2 doses, then the full dose', lowerDoseAt(TIME)],
+  ['Lower dose ended', '', lowerDoseAt(TIME, [])],
+  ['Clinic visit', 'No dose given', visitAt(TIME, { outcome: 'not_dosed', watchedMinutes: null })],
+  [
+    'Next visit set',
+    'Jan 12, 2027 at 10:00 AM',
+    nextVisitSetAt(TIME, { day: '2027-01-12', timeOfDay: '10:00' }),
+  ],
+  ['No visit planned', '', nextVisitSetAt(TIME, null)],
+  ['Visit did not happen', '', visitCancelledAt(TIME)],
+])('an entry reads "%s", and then "%s"', (title, summary, entry) => {
+  expect([words(entry).title, words(entry).summary.join()].map(plain)).toEqual([title, summary]);
+});
+
+test('a measured dose gives both figures', () => {
+  const step = aStepCopy(4, { measure: aMeasure(2, 'mL', 'mix B', 0.1) });
+
+  const { title, summary } = words(takenAt(TIME, { step }));
+
+  expect([title, ...summary].map(plain)).toEqual(['20 mg taken', '2 mL of mix B']);
+});
+
+test('a partly given dose says which foods fell short', () => {
+  const dose = takenAt(TIME, { step: THREE_FOOD_STEP, takenMg: { cashew: 12.5, egg: 0 } });
+
+  expect(words(dose)).toMatchObject({
+    title: 'Partly given',
+    details: ['Cashew given in part', 'Egg left out'],
+  });
+});
+
+test('a dose of several foods gives each a line, with both figures', () => {
+  expect(words(takenAt(TIME, { step: THREE_FOOD_STEP })).summary.map(plain)).toEqual([
+    'Peanut 240 mg (3 pieces)',
+    'Cashew 25 mg (1.5 mL)',
+    'Egg 400 mg (0.5 g)',
+  ]);
+});
+
+test.each([
+  ['Dad', takenAt(TIME, { authorName: 'Dad' })],
+  ['Family', takenAt(TIME)],
+  ['Clinic', pausedAt(TIME)],
+  ['Smidgen', missedAt(TIME, { authorName: 'Dad' })],
+])('an entry is by %s', (author, entry) => {
+  expect(authorOf(entry)).toBe(author);
+});
+
 test('a reduced dose gives the planned amount and its reason', () => {
   const dose = takenAt(TIME, { status: 'reduced', takenMg: 10, reasons: [ILLNESS_HALVES] });
 
   const { summary, details } = words(dose);
 
-  expect([summary, ...details].map(plain)).toEqual([
+  expect([...summary, ...details].map(plain)).toEqual([
     'Reduced from 20 mg',
     'Illness or fever: reduce 50%',
   ]);
@@ -59,7 +123,7 @@ test('a reaction gives its symptoms, its medicines and its outcome', () => {
 });
 
 test('a change of step gives both steps', () => {
-  const from = { number: 11, food: 'Peanut', plannedMg: 300, route: 'oral' };
+  const from = aStepCopy(11, { plannedMg: 300 });
   const change = { ...entryBaseAt(TIME), kind: 'step_change', from, to: { ...from, number: null } };
 
   expect(words(change).details.map(plain)).toEqual([

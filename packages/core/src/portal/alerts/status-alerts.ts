@@ -1,0 +1,58 @@
+import { lowerDoseLabel, nextVisit } from '../../dosing';
+import { countOf, dayOf } from '../../time';
+import { lastNextVisitEntry } from '../orders/visits';
+import { stepReadiness } from '../readiness';
+import type { AlertFacts, PatientAlert } from './alert';
+
+// Staff can't mark these reviewed. Each ends when its cause does.
+
+function routine(kind: PatientAlert['kind'], label: string): PatientAlert {
+  return { kind, label, tone: 'routine', reviewKeys: [] };
+}
+
+function quiet(kind: PatientAlert['kind'], label: string): PatientAlert {
+  return { ...routine(kind, label), tone: 'quiet' };
+}
+
+export function followUpAlert({ link }: AlertFacts, now: Date): PatientAlert | null {
+  const isDue = link.nextFollowUpOn !== null && link.nextFollowUpOn <= dayOf(now);
+  return isDue ? routine('follow_up', 'Follow-up due') : null;
+}
+
+/** Until a visit is recorded, the family goes on with the old step. */
+export function passedVisitAlert({ chart }: AlertFacts, now: Date): PatientAlert | null {
+  const day = lastNextVisitEntry(chart)?.appointment?.day;
+  // It is no longer to come once its day is over, or the family has logged its dose or called it off.
+  if (!day || nextVisit(chart, now)) return null;
+
+  const isOff = chart.entries.some(
+    (entry) => entry.kind === 'visit_cancelled' && entry.day === day,
+  );
+  return routine(
+    'visit_passed',
+    isOff ? 'Family says the visit did not happen' : 'Visit not recorded',
+  );
+}
+
+export function lockedAlert({ chart }: AlertFacts): PatientAlert | null {
+  return chart.unlockedSince === null
+    ? routine('locked', 'No subscription: can’t log doses')
+    : null;
+}
+
+export function noSyncAlert({ status: { daysWithoutSync } }: AlertFacts): PatientAlert | null {
+  if (daysWithoutSync === null) return null;
+  return routine('no_sync', `No sync for ${daysWithoutSync} days`);
+}
+
+export function planAlert({ chart, status }: AlertFacts): PatientAlert | null {
+  if (status.pause) return quiet('paused', 'Dosing paused');
+  if (status.hold) return null;
+  if (status.lowerDose) return quiet('lower_dose', lowerDoseLabel(status.lowerDose));
+
+  const { fullDoses, dosesNeeded, dosesWithSymptoms } = stepReadiness(chart, status);
+  if (dosesNeeded === null || fullDoses < dosesNeeded) return null;
+  if (dosesWithSymptoms === 0) return quiet('step_complete', 'Step interval complete');
+  const symptoms = `${dosesWithSymptoms} with symptoms`;
+  return quiet('step_complete', `${countOf(fullDoses, 'full dose')}, ${symptoms}`);
+}

@@ -1,0 +1,191 @@
+import { addMinutes } from 'date-fns/addMinutes';
+import { endOfMinute } from 'date-fns/endOfMinute';
+import { isAfter } from 'date-fns/isAfter';
+import { min } from 'date-fns/min';
+import { plannedAmounts } from '../../amounts';
+import type {
+  Appointment,
+  ClinicPlan,
+  Day,
+  Dose,
+  Entry,
+  EntryOf,
+  PlanBeforeVisit,
+  RuleContext,
+  StepCopy,
+} from '../../model';
+import { dayOf, daysBetween, inZoneOf } from '../../time';
+import { isEqual } from '../../wire';
+import type { ClinicChart } from '../linked-chart';
+import {
+  clinicEntryBase,
+  entryChanges,
+  INVALID_ORDER,
+  refuseOrder,
+  saveOrder,
+  type OrderDecision,
+  type OrderRefusal,
+} from './order';
+import type { VisitPlan, VisitRecord } from './order-schemas';
+import { currentStepOf, lowerDoseEnd, planChanges, planOnStep } from './plan-changes';
+
+const RECORD_WITHIN_DAYS = 14;
+
+/** The clock of the clinic's computer may run a little ahead of the server's. */
+const CLOCK_LEEWAY_MINUTES = 5;
+
+const PAST_APPOINTMENT = refuseOrder(
+  INVALID_ORDER,
+  'The next visit can’t be on a day that has passed.',
+  'nextVisit',
+);
+
+export function planVisit(
+  chart: ClinicChart,
+  { nextVisit: appointment }: VisitPlan,
+  context: RuleContext,
+): OrderDecision {
+  if (appointment && appointment.day < dayOf(context.now)) return PAST_APPOINTMENT;
+  return saveOrder({ ...clinicEntryBase(chart, context), kind: 'next_visit', appointment });
+}
+
+/** The entry that last set the next visit. One from before the link does not count. */
+export function lastNextVisitEntry({
+  entries,
+  clinicPlan,
+}: ClinicChart): EntryOf<'next_visit'> | undefined {
+  return entries
+    .filter((entry) => entry.kind === 'next_visit')
+    .findLast(
+      ({ removedAt, deviceTime }) => removedAt === null && deviceTime >= clinicPlan.linkedAt,
+    );
+}
+
+/** Recording an earlier day's visit does not cancel the one that is planned for today. */
+function changedNextVisit(
+  chart: ClinicChart,
+  visitDay: Day,
+  chosen: Appointment | null,
+  context: RuleContext,
+): EntryOf<'next_visit'>[] {
+  const planned = lastNextVisitEntry(chart)?.appointment ?? null;
+  const isStillToRecord = planned?.day === dayOf(context.now) && planned.day > visitDay;
+  const appointment = chosen ?? (isStillToRecord ? planned : null);
+  if (isEqual(appointment, planned)) return [];
+  return [{ ...clinicEntryBase(chart, context), kind: 'next_visit', appointment }];
+}
+
+/** A patient who was sent home without a dose can come back that day for one. */
+function isAlreadyRecorded({ entries }: ClinicChart, day: Day, { dose }: VisitRecord): boolean {
+  return entries
+    .filter((entry) => entry.kind === 'visit')
+    .filter((visit) => visit.day === day && visit.removedAt === null)
+    .some(({ doseId }) => doseId !== null || dose === null);
+}
+
+function visitRefusal(chart: ClinicChart, visit: VisitRecord, now: Date): OrderRefusal | null {
+  const time = inZoneOf(visit.at, now);
+  const [day, today] = [dayOf(time), dayOf(now)];
+
+  if (time > addMinutes(now, CLOCK_LEEWAY_MINUTES)) {
+    return refuseOrder(INVALID_ORDER, 'That time is still to come.', 'at');
+  }
+  if (daysBetween(day, today) > RECORD_WITHIN_DAYS) {
+    return refuseOrder(INVALID_ORDER, `Choose a day in the last ${RECORD_WITHIN_DAYS} days.`, 'at');
+  }
+  if (isAlreadyRecorded(chart, day, visit)) {
+    return refuseOrder('visit_recorded', 'A visit is already recorded for that day.', 'at');
+  }
+  if (visit.nextVisit?.day === day) {
+    return refuseOrder(INVALID_ORDER, 'Choose a day after this visit.', 'nextVisit');
+  }
+  return visit.nextVisit && visit.nextVisit.day < today ? PAST_APPOINTMENT : null;
+}
+
+function officeDose(chart: ClinicChart, step: StepCopy, time: Date, context: RuleContext): Dose {
+  return {
+    ...clinicEntryBase(chart, context, time),
+    kind: 'dose',
+    status: 'taken',
+    stepNumber: step.number,
+    foods: plannedAmounts(step).map(({ food, mg, quantity }) => ({
+      ...food,
+      advisedMg: mg,
+      takenMg: mg,
+      takenQuantity: quantity,
+    })),
+    place: 'clinic',
+    timeZone: null,
+    questionCount: null,
+    reasons: [],
+    lowerDose: null,
+    flags: [],
+    originalTime: null,
+    duplicateOf: null,
+  };
+}
+
+/** Whether staff set the step after that time, so that a visit at that time is no longer the last word. */
+export function wasStepSetAfter({ entries }: ClinicChart, time: Date): boolean {
+  // The step changes that came with a visit, or with its undoing, are dated when they were saved.
+  const visitSaves = entries
+    .filter((entry) => entry.kind === 'visit')
+    .flatMap(({ createdAt, removedAt }) => [createdAt, removedAt]);
+
+  function setsStep(entry: Entry): boolean {
+    if (entry.kind === 'visit') return entry.outcome === 'tolerated';
+    return entry.kind === 'step_change' && !visitSaves.includes(entry.createdAt);
+  }
+
+  return entries
+    .filter(({ author, removedAt }) => author === 'clinic' && removedAt === null)
+    .some((entry) => isAfter(entry.deviceTime, endOfMinute(time)) && setsStep(entry));
+}
+
+function planBeforeVisit(before: ClinicPlan, after: ClinicPlan): PlanBeforeVisit | null {
+  if (isEqual(before, after)) return null;
+  const { version, stepId, stepSince, foodAddedOn, protocol } = before;
+  const steps = isEqual(protocol.steps, after.protocol.steps) ? null : protocol.steps;
+  return { version, stepId, stepSince, foodAddedOn, steps };
+}
+
+/**
+ * The dose given there is that day's dose. Only one that was tolerated moves the step, and a visit
+ * that is recorded late never overrules a step that was set since.
+ */
+export function recordVisit(
+  chart: ClinicChart,
+  record: VisitRecord,
+  context: RuleContext,
+): OrderDecision {
+  const refusal = visitRefusal(chart, record, context.now);
+  if (refusal) return refusal;
+
+  const { outcome, note } = record;
+  const time = min([record.at, context.now]);
+  const visit = { ...clinicEntryBase(chart, context, time), kind: 'visit', outcome, note } as const;
+  const nextVisit = changedNextVisit(chart, visit.day, record.nextVisit, context);
+  if (!record.dose) {
+    const withNoDose = { ...visit, doseId: null, watchedMinutes: null, previousPlan: null };
+    return saveOrder(withNoDose, ...nextVisit);
+  }
+
+  const tried = planOnStep(chart.clinicPlan, record.dose, context);
+  if (!tried.ok) return tried;
+
+  const dose = officeDose(chart, currentStepOf(tried.plan), time, context);
+  const movesStep = outcome === 'tolerated' && !wasStepSetAfter(chart, time);
+  const plan = movesStep ? tried.plan : chart.clinicPlan;
+  const withDose = {
+    ...visit,
+    doseId: dose.id,
+    watchedMinutes: record.dose.watchedMinutes,
+    previousPlan: planBeforeVisit(chart.clinicPlan, plan),
+  };
+  const changes = [
+    ...entryChanges([dose, withDose, ...nextVisit]),
+    ...planChanges(chart, plan, { since: visit.day, note: '' }, context),
+    ...lowerDoseEnd(chart, record.dose, context),
+  ];
+  return { ok: true, changes };
+}
