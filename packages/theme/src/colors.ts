@@ -5,9 +5,11 @@ const light = {
   card: '#FFFFFF',
   tint: '#EAF2EA',
   tintEdge: '#B8CFC4',
+  /** The track of a segmented control, and whatever has no status. */
+  neutralFill: '#EEF0EE',
   action: '#44725F',
   emergency: '#C53030',
-  /** Text on `action` or `emergency`. */
+  /** Text on `action`, `caution` or `emergency`. */
   onAction: '#FFFFFF',
   text: '#2C3531',
   quiet: '#5A6C66',
@@ -15,7 +17,7 @@ const light = {
   outline: '#7F918A',
   /** Taken. */
   good: '#046C4E',
-  goodFill: '#D1FAE5',
+  goodFill: '#DDF1E5',
   /** Deferred, or a mild reaction. */
   caution: '#92400E',
   cautionFill: '#FEF3C7',
@@ -25,6 +27,9 @@ const light = {
   /** Missed, a severe reaction, or deleting. */
   danger: '#991B1B',
   dangerFill: '#FEE2E2',
+  /** The clinic's notes, its visits and doses given there. */
+  clinic: '#1F5F8B',
+  clinicFill: '#E1EFF8',
   /** Dims the page under a sheet or a dialog. */
   scrim: '#0F161380',
   shadow: '#2C353133',
@@ -38,6 +43,7 @@ const dark: Colors = {
   card: '#18211D',
   tint: '#1A2E28',
   tintEdge: '#3C5F52',
+  neutralFill: '#222C28',
   action: '#7BAF9A',
   emergency: '#F87171',
   onAction: '#0F1613',
@@ -46,13 +52,15 @@ const dark: Colors = {
   hairline: '#2C3A35',
   outline: '#6B7C75',
   good: '#6EE7B7',
-  goodFill: '#064E3B',
+  goodFill: '#12402F',
   caution: '#FDE68A',
-  cautionFill: '#451A03',
+  cautionFill: '#3D2E08',
   warning: '#FDBA74',
-  warningFill: '#431407',
+  warningFill: '#47220A',
   danger: '#FCA5A5',
   dangerFill: '#450A0A',
+  clinic: '#A5D2F0',
+  clinicFill: '#16344A',
   scrim: '#000000B3',
   shadow: '#00000066',
 };
