@@ -1,17 +1,20 @@
 import { LIMITS } from '@smidgen/core';
 import express, { type Express, type RequestHandler, type Router } from 'express';
 import { notFound } from './errors';
-import { answerErrors } from './middleware/answer-errors';
-import { logRequests } from './middleware/log-requests';
-import { allowCaching, neverCache, securityHeaders } from './middleware/security-headers';
-import { createAccountRouter } from './routes/account';
-import { createAuthRouter } from './routes/auth';
-import { createHealthRouter } from './routes/health';
-import { createLinkRouter } from './routes/links';
-import { createPortalPagesRouter } from './routes/portal-pages';
-import { createSubscriptionRouter } from './routes/subscription';
-import { createSyncRouter } from './routes/sync';
-import type { Services } from './services/services';
+import { compress } from './http/compression';
+import { errorHandler } from './http/error-handler';
+import { logRequests } from './http/log-requests';
+import { allowCaching, neverCache, securityHeaders } from './http/security-headers';
+import { createAccountRouter } from './family/routes/account';
+import { createAuthRouter } from './family/routes/auth';
+import { createEmailRouter } from './family/routes/email';
+import { createHealthRouter } from './http/health';
+import { createLinkRouter } from './family/routes/links';
+import { createPhoneRouter } from './family/routes/phones';
+import { createPortalPagesRouter } from './http/portal-pages';
+import { createSubscriptionRouter } from './family/routes/subscription';
+import { createSyncRouter } from './family/routes/sync';
+import type { Services } from './services';
 
 /** The portal runs on PostgreSQL only, so it is handed in apart from the services. */
 export interface Portal {
@@ -35,9 +38,14 @@ export function createApp(services: Services, portal: Portal = {}): Express {
   app.use(neverCache);
   app.use(express.json({ limit: LIMITS.bodyBytes }));
 
+  // Nearly every request is a sync with a short answer, so nothing else runs before it.
   app.use(createSyncRouter(services));
+
+  app.use(compress);
   app.use(createAuthRouter(services));
   app.use(createAccountRouter(services));
+  app.use(createEmailRouter(services));
+  app.use(createPhoneRouter(services));
   app.use(createSubscriptionRouter(services));
   app.use(createLinkRouter(services));
   app.use(createHealthRouter(services));
@@ -45,6 +53,6 @@ export function createApp(services: Services, portal: Portal = {}): Express {
   if (portal.pagesFolder) app.use(allowCaching, createPortalPagesRouter(portal.pagesFolder));
 
   app.use(noSuchRoute);
-  app.use(answerErrors(logger));
+  app.use(errorHandler(logger));
   return app;
 }

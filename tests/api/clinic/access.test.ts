@@ -1,8 +1,9 @@
 import { createApp } from '@smidgen/api/src/app';
-import { createPortalRouter } from '@smidgen/api/src/portal/router';
+import { createPortalRouter } from '@smidgen/api/src/clinic/router';
+import { takenAt, THEO_ID } from '@smidgen/dev/samples';
 import { expect, test } from 'vitest';
-import { newPhone, setUpApi } from '../harness';
-import { newAdmin, newColleague, unlink } from './portal';
+import { edited, newPhone, record, setUpApi, theo } from '../harness';
+import { daysAgo, newAdmin, newColleague, newPatient, TODAY, unlink } from './portal';
 import { asBrowser, asPhone, clinicWithEverything, ROUTES, type Route } from './routes';
 
 const api = setUpApi('PostgreSQL');
@@ -90,4 +91,24 @@ test('after an unlink, the patient is missing on every route of the former clini
   for (const route of ROUTES.filter(({ name }) => name.includes('/portal-api/patients/:id'))) {
     expect((await call(route, asBrowser(admin))).status, route.name).toBe(404);
   }
+});
+
+test('another clinic cannot finish a follow-up by naming it under a patient of its own', async () => {
+  const [ours, theirs] = [await newPatient(api), await newPatient(api)];
+  await ours.staff.post(`${ours.path}/staff-notes`, { followUpOn: TODAY }).expect(200);
+  const { followUps } = await ours.read();
+
+  await theirs.staff.post(`${theirs.path}/follow-up-done`, { noteId: followUps[0].id }).expect(200);
+
+  expect((await ours.read()).followUps).toEqual(followUps);
+});
+
+test('a clinic cannot read a sibling’s entry by asking for its earlier versions', async () => {
+  const { staff, phone, path } = await newPatient(api, { entries: [takenAt(daysAgo(0))] });
+  const theosDose = record('entry', takenAt(daysAgo(0), { patientId: THEO_ID, note: 'Private' }));
+  await phone.push(theo, theosDose, edited(theosDose, { note: 'Private too' }));
+
+  const response = await staff.get(`${path}/log?allVersionsOf=${theosDose.data.id}`).expect(200);
+
+  expect(response.text).not.toContain('Private');
 });

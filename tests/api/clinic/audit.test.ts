@@ -1,12 +1,12 @@
-import { MAYA_ID } from '@smidgen/dev/samples';
-import { expect, test } from 'vitest';
-import { setUpApi, START } from '../harness';
-import { newAdmin, newColleague, newPatient, type Staff } from './portal';
+import { ILLNESS_HALVES, MAYA_ID, aProtocol } from '@smidgen/dev/samples';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { setUpApi, START, tablesHolding } from '../harness';
+import { newAdmin, newColleague, newPatient, unlink, type Staff } from './portal';
 
 const api = setUpApi('PostgreSQL');
 
-async function auditOf(admin: Staff) {
-  return (await admin.read('/audit')).rows.filter(({ action }) => action !== 'signed_in');
+async function auditOf(admin: Staff, query = '') {
+  return (await admin.read(`/audit?${query}`)).rows.filter(({ action }) => action !== 'signed_in');
 }
 
 test('the audit list says who viewed, exported or changed what, and when', async () => {
@@ -82,4 +82,57 @@ test('the server’s own log holds no name that was searched for, and no cookie'
 
   expect(api.logLines.join('')).toContain('/patients');
   expect(api.logLines.join('')).not.toMatch(/Maya|smidgen_staff/);
+});
+
+test('a family’s unlink is listed', async () => {
+  const { staff, phone } = await newPatient(api);
+
+  await unlink(phone);
+
+  expect(await auditOf(staff)).toMatchObject([
+    { action: 'unlinked', staffName: 'The family', subject: 'Maya' },
+  ]);
+});
+
+describe('after a rule is changed', () => {
+  let patient;
+  beforeEach(async () => {
+    patient = await newPatient(api);
+    const rules = aProtocol().rules.with(0, { ...ILLNESS_HALVES, reducePercent: 25 });
+    await patient.staff
+      .put(`${patient.path}/protocol`, { version: 1, protocol: aProtocol({ rules }) })
+      .expect(200);
+  });
+
+  test('its row says what it was and what it is now', async () => {
+    const [{ detail }] = await auditOf(patient.staff);
+
+    expect(detail.split('\n')).toEqual([
+      `Was: “${ILLNESS_HALVES.question}” reduces 50%`,
+      `Now: “${ILLNESS_HALVES.question}” reduces 25%`,
+    ]);
+  });
+
+  test('deleting the patient erases what was set', async () => {
+    await patient.phone.delete(`/patients/${MAYA_ID}`);
+
+    expect(await tablesHolding(api.database, 'reduces 25')).toEqual([]);
+  });
+});
+
+test.each([
+  ['filter=care', ['paused']],
+  ['filter=views', ['viewed_patients']],
+  ['search=soren', ['viewed_patients']],
+  ['search=MAYA', ['paused']],
+  ['since=2027-03-01T12:05:00Z', ['viewed_patients']],
+  ['until=2027-03-01T12:05:00Z', ['paused']],
+])('%s lists %j', async (query, actions) => {
+  const { staff: admin, path } = await newPatient(api);
+  const nurse = await newColleague(api, admin, { name: 'Søren Park' });
+  await admin.post(`${path}/pause`);
+  api.advance({ minutes: 10 });
+  await nurse.get('/patients');
+
+  expect((await auditOf(admin, query)).map(({ action }) => action)).toEqual(actions);
 });

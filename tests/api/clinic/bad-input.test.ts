@@ -1,5 +1,5 @@
 import { LIMITS, pullResponseSchema, STANDARD_ACTION_PLAN } from '@smidgen/core';
-import { aMedication, aProtocol, ILLNESS_HALVES } from '@smidgen/dev/samples';
+import { ILLNESS_HALVES, aFood, aMedication, aProtocol } from '@smidgen/dev/samples';
 import { expect, test } from 'vitest';
 import { setUpApi } from '../harness';
 import { withEachFieldAs } from '../harness/odd-values';
@@ -87,7 +87,7 @@ test.each([
     { medications: oneTooMany(aMedication(), LIMITS.medicationsPerPatient) },
   ],
   ['at most 2000 characters', withStep({ notes: 'x'.repeat(2001) })],
-  ['The smallest dose', withStep({ doseMg: 0.00009 })],
+  ['The smallest dose', withStep({ foods: [aFood({ plannedMg: 0.00009 })] })],
   ['from 1 to 99', { protocol: aProtocol({ rules: [{ ...ILLNESS_HALVES, reducePercent: 100 }] }) }],
   ['Two steps have the same id', { protocol: aProtocol({ steps: [STEP, STEP] }) }],
   ['Enter a name', { actionPlan: { ...STANDARD_ACTION_PLAN, name: ' ' } }],

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { randomCode } from '@smidgen/api/src/portal/link-codes';
+import { randomCode } from '@smidgen/api/src/clinic/link-codes';
 import { LIMITS, redeemedSchema, type NewLinkCode } from '@smidgen/core';
 import { addLinkCode } from '@smidgen/dev/memory-server/links';
 import { aChart, MAYA_ID, recordsOf, takenAt, THEO } from '@smidgen/dev/samples';
@@ -135,26 +135,54 @@ describe.each(STORAGES)('entering a link code, on %s', (storage) => {
     await redeem(phone, code).expect(200);
   });
 
-  test('twins’ codes cannot be swapped', async () => {
-    await newCode({ patientName: 'Maya Ellis' });
-    const twinsCode = await newCode({ patientName: 'Zoë Ellis' });
+  test('a short form of one twin’s name, with the other’s code, is asked about', async () => {
+    const [phone, code] = [await newPhone(api), await newCode({ patientName: 'Samantha Ellis' })];
 
-    const response = await redeem(await newPhone(api), twinsCode, { name: 'maya' }).expect(409);
+    const response = await redeem(phone, code, { name: 'Sam' }).expect(409);
 
-    expect(response.body.code).toBe('name_mismatch');
+    expect(response.body.message).toBe('This code is for Samantha Ellis. Is that Sam?');
+    expect((await phone.pull()).records).toEqual([]);
   });
 
-  test('a nickname on the phone does not stop a link', async () => {
-    const code = await newCode({ patientName: 'Margaret Ellis' });
+  test('case, accents and word order are no difference in a name', async () => {
+    const code = await newCode({ patientName: 'Ellis, Zoë' });
 
-    await redeem(await newPhone(api), code, { name: 'Peggy' }).expect(200);
+    await redeem(await newPhone(api), code, { name: 'zoe ellis' }).expect(200);
+  });
+
+  describe('for a child who is already linked', () => {
+    let firstPhone, secondCode;
+    beforeEach(async () => {
+      firstPhone = await newPhone(api);
+      await redeem(firstPhone, await newCode());
+      secondCode = await newCode({ confirmedSecondLink: true });
+    });
+
+    test('a second parent is told to sign in to the same account', async () => {
+      const response = await redeem(await newPhone(api), secondCode).expect(409);
+
+      expect(response.body.message).toContain('A second parent signs in to the same account');
+    });
+
+    test('a second link is made once it is confirmed', async () => {
+      await redeem(await newPhone(api), secondCode, {}, { confirmedSecondLink: true }).expect(200);
+    });
+
+    test('a link that has ended brings no warning', async () => {
+      await unlink(firstPhone);
+
+      await redeem(await newPhone(api), secondCode).expect(200);
+    });
   });
 
   test('a linked patient must unlink before another code', async () => {
     const phone = await newPhone(api);
     await redeem(phone, await newCode());
 
-    const response = await redeem(phone, await newCode({ stepId: 'step-9' })).expect(409);
+    const response = await redeem(
+      phone,
+      await newCode({ stepId: 'step-9', confirmedSecondLink: true }),
+    ).expect(409);
 
     expect(response.body.message).toContain('already linked to Riverside Allergy');
     expect(await pulled(phone, 'clinicPlan')).toMatchObject([{ stepId: 'step-4' }]);

@@ -1,6 +1,7 @@
 import { TZDate } from '@date-fns/tz';
 import {
   aChart,
+  actionDoneAt,
   dailyDoses,
   deferredAt,
   entryBaseAt,
@@ -46,7 +47,9 @@ test('acceptance check 9: a finished reaction is in the Patient Log, with its tr
 
   await patient.phone.push(record('entry', reaction));
 
-  expect(await logOf(patient, 'filter=reactions')).toMatchObject([{ entry: reaction, dose }]);
+  expect(await logOf(patient, 'filter=reactions')).toMatchObject([
+    { entry: reaction, intake: dose },
+  ]);
 });
 
 test('a reaction follows the dose before it, even one that was recorded afterwards', async () => {
@@ -56,7 +59,7 @@ test('a reaction follows the dose before it, even one that was recorded afterwar
 
   await patient.phone.push(record('entry', dose));
 
-  expect(await logOf(patient, 'filter=reactions')).toMatchObject([{ dose }]);
+  expect(await logOf(patient, 'filter=reactions')).toMatchObject([{ intake: dose }]);
 });
 
 test('an edited entry shows what it said before, newest first', async () => {
@@ -68,6 +71,70 @@ test('an edited entry shows what it said before, newest first', async () => {
   expect(await logOf(patient)).toMatchObject([
     { entry: { note: 'With yogurt' }, earlierVersions: [{ note: 'With jam' }, { note: '' }] },
   ]);
+});
+
+describe('an entry with five earlier versions', () => {
+  async function rowWith(query) {
+    const patient = await newPatient(api, { entries: [dose] });
+    for (const revision of [2, 3, 4, 5, 6]) {
+      await patient.phone.push(record('entry', { ...dose, note: `Edit ${revision}` }, revision));
+    }
+    return (await logOf(patient, query))[0];
+  }
+
+  test('has the newest three in its row', async () => {
+    expect(await rowWith('')).toMatchObject({
+      earlierVersionCount: 5,
+      earlierVersions: [{ note: 'Edit 5' }, { note: 'Edit 4' }, { note: 'Edit 3' }],
+    });
+  });
+
+  test('has all of them when they are asked for', async () => {
+    expect((await rowWith(`allVersionsOf=${dose.id}`)).earlierVersions).toHaveLength(5);
+  });
+});
+
+describe('a staff note', () => {
+  async function patientWithNote() {
+    const patient = await newPatient(api, { entries: [takenAt(daysAgo(1))] });
+    await patient.staff.post(`${patient.path}/staff-notes`, { text: 'Reached Dana' }).expect(200);
+    return patient;
+  }
+
+  test('is a signed row among the entries', async () => {
+    expect(await logOf(await patientWithNote())).toMatchObject([
+      { staffNote: { text: 'Reached Dana', staffName: expect.any(String), deviceTime: START } },
+      { entry: { kind: 'dose' } },
+    ]);
+  });
+
+  test('has a filter of its own', async () => {
+    expect(await logOf(await patientWithNote(), 'filter=staff_notes')).toMatchObject([
+      { staffNote: {} },
+    ]);
+  });
+
+  test.each(['log.csv', 'summary'])('is left out of /%s', async (route) => {
+    const { staff, path } = await patientWithNote();
+
+    expect((await staff.get(`${path}/${route}`).expect(200)).text).not.toContain('Dana');
+  });
+});
+
+test('the summary has an old reaction with its treatment', async () => {
+  const reaction = reactionAt(daysAgo(90), { actionsDone: [actionDoneAt(daysAgo(90))] });
+  const { staff, path } = await newPatient(api, {
+    entries: [reaction, ...dailyDoses(80, daysAgo(0))],
+  });
+
+  expect((await staff.read(`${path}/summary`)).html).toContain('Gave Cetirizine 5 mg');
+});
+
+test('the summary says when the family last synced', async () => {
+  const report = { lastSyncAt: '2026-12-01T12:00:00.000Z' };
+  const { staff, path } = await newPatient(api, { entries: [] }, report);
+
+  expect((await staff.read(`${path}/summary`)).html).toContain('last synced Dec 1, 2026');
 });
 
 test('a removed entry stays in the clinic’s log, marked so', async () => {
@@ -125,9 +192,18 @@ test('the chart follows the amounts taken', async () => {
     entries: [takenAt(daysAgo(1), { takenMg: 10 }), dose],
   });
 
-  const { chart } = await staff.read(`${path}/chart`);
+  const { graphs } = await staff.read(`${path}/chart`);
 
-  expect(chart.points.map(({ amount }) => amount)).toEqual([10, 20]);
+  expect(graphs[0].points.map(({ amount }) => amount)).toEqual([10, 20]);
+});
+
+test('the chart of a period has the doses of its first and last day', async () => {
+  const doses = [4, 3, 2, 1].map((days) => takenAt(daysAgo(days), { takenMg: days }));
+  const { staff, path } = await newPatient(api, { entries: doses });
+
+  const { graphs } = await staff.read(`${path}/chart?from=${doses[1].day}&to=${doses[2].day}`);
+
+  expect(graphs[0].points.map(({ amount }) => amount)).toEqual([3, 2]);
 });
 
 test.each([

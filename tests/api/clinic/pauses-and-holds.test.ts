@@ -21,7 +21,7 @@ test('a pause reaches the phone with its note, dated in the patient’s zone', a
 
   const response = await staff.post(`${path}/pause`, { note: 'Asthma flare' });
 
-  expect(response.body).toMatchObject({ today: 'held', pause: { note: 'Asthma flare' } });
+  expect(response.body).toMatchObject({ today: 'paused', pause: { note: 'Asthma flare' } });
   expect(await pulled(phone, 'entry')).toMatchObject([
     { kind: 'pause', author: 'clinic', note: 'Asthma flare', utcOffsetMinutes: -300 },
   ]);
@@ -48,8 +48,8 @@ test('a pause follows the resume before it, even if the server’s clock has ste
 
 test.each([
   ['pause', [pausedAt(daysAgo(1))], 'Dosing is already paused.'],
-  ['resume', [takenAt(daysAgo(1))], 'Dosing is not paused.'],
-  ['release-hold', [takenAt(daysAgo(1))], 'Dosing is no longer on hold.'],
+  ['resume', [takenAt(daysAgo(1))], 'Dosing is not paused, so nothing was saved.'],
+  ['release-hold', [takenAt(daysAgo(1))], 'Dosing is no longer on hold, so nothing was saved.'],
 ])('a %s that a colleague already made is refused', async (action, entries, message) => {
   const { staff, path } = await newPatient(api, { entries });
 

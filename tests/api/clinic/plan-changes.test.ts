@@ -1,6 +1,6 @@
 import { STANDARD_ACTION_PLAN } from '@smidgen/core';
 import { prescriptions } from '@smidgen/dev/demo/medications';
-import { aClinicPlan, aProtocol, ILLNESS_DEFERS } from '@smidgen/dev/samples';
+import { ILLNESS_DEFERS, aClinicPlan, aFood, aProtocol } from '@smidgen/dev/samples';
 import { expect, test } from 'vitest';
 import { setUpApi, START } from '../harness';
 import { newColleague, newPatient, pulled, TODAY } from './portal';
@@ -64,17 +64,26 @@ test('reordering the steps keeps the patient’s dose and their days on it', asy
 
   const response = await staff.put(`${path}/protocol`, { version: 1, protocol });
 
-  expect(response.body).toMatchObject({ step: { number: 8, plannedMg: 20 }, dayOnStep: 10 });
+  expect(response.body).toMatchObject({
+    step: { number: 8, foods: [{ plannedMg: 20 }] },
+    dayOnStep: 10,
+  });
 });
 
 test('editing the current step’s dose is logged as a step change', async () => {
   const { staff, phone, path } = await newPatient(api);
-  const protocol = aProtocol({ steps: steps.with(3, { ...steps[3], doseMg: 25 }) });
+  const protocol = aProtocol({
+    steps: steps.with(3, { ...steps[3], foods: [aFood({ plannedMg: 25 })] }),
+  });
 
   await staff.put(`${path}/protocol`, { version: 1, protocol });
 
   expect(await pulled(phone, 'entry')).toMatchObject([
-    { kind: 'step_change', from: { plannedMg: 20 }, to: { plannedMg: 25 } },
+    {
+      kind: 'step_change',
+      from: { foods: [{ plannedMg: 20 }] },
+      to: { foods: [{ plannedMg: 25 }] },
+    },
   ]);
 });
 
@@ -94,7 +103,12 @@ test.each([
       { stepId, stepSince: TODAY, version: 2 },
     ]);
     expect(await pulled(phone, 'entry')).toMatchObject([
-      { author: 'clinic', from: { plannedMg: 20 }, to: { plannedMg: toMg }, note: 'Seen today' },
+      {
+        author: 'clinic',
+        from: { foods: [{ plannedMg: 20 }] },
+        to: { foods: [{ plannedMg: toMg }] },
+        note: 'Seen today',
+      },
     ]);
   },
 );
@@ -111,7 +125,7 @@ test.each([
   const response = await staff.post(`${path}/step`, { ...UP_ONE_STEP, ...fault });
 
   expect(response.body.code).toBe(code);
-  expect((await read()).step.plannedMg).toBe(20);
+  expect((await read()).step.foods[0].plannedMg).toBe(20);
 });
 
 test('the clinic’s new phone number reaches the phone, with no change of plan to announce', async () => {

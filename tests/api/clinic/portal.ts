@@ -1,6 +1,6 @@
 import { TZDate } from '@date-fns/tz';
-import type { StaffContext } from '@smidgen/api/src/portal/context';
-import type { PullReport } from '@smidgen/api/src/repositories';
+import type { StaffContext } from '@smidgen/api/src/clinic/context';
+import type { PullReport } from '@smidgen/api/src/db/repositories';
 import { shiftDay, timeOnDay, type LinkedPatient, type NewLinkCode } from '@smidgen/core';
 import { SEEDED_PASSWORD } from '@smidgen/dev/local-api/seed';
 import { addClinic, addLinkedFamily, addStaff } from '@smidgen/dev/local-api/seed-clinic';
@@ -19,7 +19,7 @@ export function signIn(api: TestApi, email: string, password = SEEDED_PASSWORD) 
   return post(api, '/portal-api/session', { email, password });
 }
 
-/** A browser that keeps the cookie from this answer. */
+/** A browser that keeps the cookie from this response. */
 export function browserAfter(api: TestApi, response: request.Response) {
   const cookie = response.get('Set-Cookie')[0].split(';')[0];
   const call = (method: string, path: string): request.Test =>
@@ -35,9 +35,12 @@ export function browserAfter(api: TestApi, response: request.Response) {
   };
 }
 
+export async function browserOf(api: TestApi, { email }: { email: string }) {
+  return browserAfter(api, await signIn(api, email).expect(200));
+}
+
 async function signedIn(api: TestApi, context: StaffContext) {
-  const response = await signIn(api, context.staff.email).expect(200);
-  return { ...context.staff, ...browserAfter(api, response), context };
+  return { ...context.staff, ...(await browserOf(api, context.staff)), context };
 }
 
 export type Staff = Awaited<ReturnType<typeof signedIn>>;
@@ -77,8 +80,14 @@ export function aCodeRequest(facts: Partial<NewLinkCode> = {}): NewLinkCode {
   return { patientName, birthDate, ...plan, ...facts };
 }
 
-export function redeem(phone: Phone, code: string, facts: ChartFacts['patient'] = {}) {
-  return phone.post('/link-codes/redeem', { code, patient: aChart({ patient: facts }).patient });
+export function redeem(
+  phone: Phone,
+  code: string,
+  facts: ChartFacts['patient'] = {},
+  answers = {},
+) {
+  const { patient } = aChart({ patient: facts });
+  return phone.post('/link-codes/redeem', { code, patient, ...answers });
 }
 
 export async function pulled(phone: Phone, type: string) {
@@ -93,6 +102,6 @@ export async function unlink(phone: Phone, patientId = MAYA_ID) {
   return phone.post(`/patients/${patientId}/unlink`, { linkId }).expect(200);
 }
 
-export function needLabels({ needs }: Pick<LinkedPatient, 'needs'>): string[] {
-  return needs.map(({ label }) => label.replaceAll('\u00a0', ' '));
+export function alertLabels({ alerts }: Pick<LinkedPatient, 'alerts'>): string[] {
+  return alerts.map(({ label }) => label.replaceAll('\u00a0', ' '));
 }

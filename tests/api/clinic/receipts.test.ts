@@ -1,5 +1,7 @@
-import { expect, test } from 'vitest';
-import { setUpApi, type Phone } from '../harness';
+import { takenAt } from '@smidgen/dev/samples';
+import { subDays } from 'date-fns';
+import { describe, expect, test } from 'vitest';
+import { post, record, secondPhone, setUpApi, type Phone } from '../harness';
 import { newPatient } from './portal';
 
 const api = setUpApi('PostgreSQL');
@@ -36,4 +38,58 @@ test.each(CHANGES)('a %s has not reached a phone that lost the reply', async (ac
   await phone.pull(cursor);
 
   expect((await read()).phoneHasCurrentPlan).toBe(false);
+});
+
+test('the phone that lacks a pause is named, though the other has it', async () => {
+  const { phone, cursor, read } = await changedSinceSync('pause', {});
+  const dads = await secondPhone(api, phone);
+  await dads.post('/phones/name', { name: 'Dad' });
+
+  await sync(phone, cursor);
+
+  const patient = await read();
+  expect(patient.phoneHasCurrentPlan).toBe(false);
+  expect(patient.phones.filter((each) => !each.hasCurrentPlan)).toMatchObject([{ name: 'Dad' }]);
+});
+
+test('a phone that is unused for 30 days is left out', async () => {
+  const lastSyncAt = subDays(api.now, 30).toISOString();
+  const { phone, read } = await newPatient(api, {}, { lastSyncAt });
+
+  await sync(await secondPhone(api, phone));
+
+  expect(await read()).toMatchObject({ phoneHasCurrentPlan: true, phones: [{}] });
+});
+
+test('a phone that needs an update does not have the current plan', async () => {
+  const { phone, read } = await newPatient(api);
+
+  await phone.get('/sync').query({ since: await sync(phone), needsUpdate: true });
+
+  expect((await read()).phoneHasCurrentPlan).toBe(false);
+});
+
+test('with every phone signed out, none has the current plan', async () => {
+  const { phone, read } = await newPatient(api);
+
+  await post(api, '/auth/sign-out', { refreshToken: phone.refreshToken });
+
+  expect(await read()).toMatchObject({ phoneHasCurrentPlan: false, phones: [] });
+});
+
+describe('the patient’s time zone', () => {
+  async function zonesAfterDoseIn(timeZone: string) {
+    const { phone, staff, read } = await newPatient(api);
+    await phone.push(record('entry', takenAt(api.now, { timeZone })));
+    await phone.get('/sync').query({ timeZone: 'Europe/London' });
+    return [(await read()).timeZone, (await staff.read('/patients')).rows[0].timeZone];
+  }
+
+  test('is that of the last dose, wherever a phone syncs from', async () => {
+    expect(await zonesAfterDoseIn('America/Denver')).toEqual(['America/Denver', 'America/Denver']);
+  });
+
+  test('is that of the phone where the dose names no real zone', async () => {
+    expect(await zonesAfterDoseIn('Mars/Olympus')).toEqual(['Europe/London', 'Europe/London']);
+  });
 });

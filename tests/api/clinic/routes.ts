@@ -12,7 +12,7 @@ import {
   THEO,
 } from '@smidgen/dev/samples';
 import request from 'supertest';
-import type { TestApi } from '../harness';
+import { START, type TestApi } from '../harness';
 import { aCodeRequest, daysAgo, newColleague, newPatient } from './portal';
 
 export interface Route {
@@ -31,6 +31,7 @@ const clinicPlan = aClinicPlan();
 const stranger = { email: 'nobody@example.com', password: SEEDED_PASSWORD };
 const unknownCode = { code: 'ACDE3467' };
 const note = 'Seen today';
+const nextVisit = { day: '2027-03-15', timeOfDay: '10:00' };
 
 function routesFor(isFor: Route['isFor'], rows: [string, number, object?, number?][]): Route[] {
   return rows.map(([name, status, body, forOthers = name.includes(':id') ? 404 : status]) => ({
@@ -69,7 +70,14 @@ export const ROUTES = [
       410,
       { ...unknownCode, patient: aChart({ patient: THEO }).patient },
     ],
+    ['GET /phones', 200],
+    ['POST /phones/name', 204, { name: 'Dad' }],
+    ['DELETE /phones/:id', 204, undefined, 204],
+    ['GET /account', 200],
     ['POST /account/accept-disclaimer', 200],
+    ['POST /account/email-code', 204],
+    ['POST /account/change-email', 204, stranger],
+    ['POST /account/confirm-email', 400, { ...stranger, code: '12345678' }],
     [
       'POST /account/change-password',
       204,
@@ -84,11 +92,13 @@ export const ROUTES = [
   ...routesFor('staff', [
     ['GET /portal-api/session', 200],
     ['GET /portal-api/clinic', 200],
+    ['GET /portal-api/restore-check', 200],
     ['GET /portal-api/patients', 200],
     ['GET /portal-api/patients/:id', 200],
     ['GET /portal-api/patients/:id/log', 200],
     ['GET /portal-api/patients/:id/log.csv', 200],
     ['GET /portal-api/patients/:id/chart', 200],
+    ['GET /portal-api/patients/:id/summary', 200],
     ['PUT /portal-api/patients/:id/protocol', 200, { version: 1, protocol }],
     ['PUT /portal-api/patients/:id/action-plan', 200, { version: 1, actionPlan: null }],
     ['PUT /portal-api/patients/:id/medications', 200, { version: 1, medications: [aMedication()] }],
@@ -96,6 +106,31 @@ export const ROUTES = [
       'POST /portal-api/patients/:id/step',
       200,
       { version: 1, stepId: 'step-5', fromMg: 20, toMg: 40, note },
+    ],
+    [
+      'POST /portal-api/patients/:id/visits',
+      200,
+      {
+        outcome: 'tolerated',
+        at: START,
+        dose: { version: 1, stepId: 'step-5', fromMg: 20, toMg: 40, watchedMinutes: 60 },
+        nextVisit,
+        note,
+      },
+    ],
+    ['POST /portal-api/patients/:id/undo-visit', 409, { visitId: 'unknown' }],
+    ['POST /portal-api/patients/:id/next-visit', 200, { nextVisit }],
+    [
+      'POST /portal-api/patients/:id/lower-dose',
+      200,
+      { stages: [{ percentOfDose: 50, doseCount: 2 }], note },
+    ],
+    ['POST /portal-api/patients/:id/staff-notes', 200, { text: note, followUpOn: nextVisit.day }],
+    ['POST /portal-api/patients/:id/follow-up-done', 200, { noteId: MAYA_ID }],
+    [
+      'PUT /portal-api/patients/:id/contact',
+      200,
+      { chartNumber: '20417', parentName: 'Dana', parentPhone: '202 555 0117' },
     ],
     ['POST /portal-api/patients/:id/pause', 409, { note }],
     ['POST /portal-api/patients/:id/resume', 200, { note }],
@@ -110,7 +145,11 @@ export const ROUTES = [
     ['GET /portal-api/action-plans', 200],
     ['POST /portal-api/action-plans', 201, { content: STANDARD_ACTION_PLAN }],
     ['GET /portal-api/action-plans/:id', 200],
-    ['PUT /portal-api/action-plans/:id', 200, { version: 1, content: STANDARD_ACTION_PLAN }],
+    [
+      'PUT /portal-api/action-plans/:id',
+      200,
+      { version: 1, content: { ...STANDARD_ACTION_PLAN, name: 'Renamed' } },
+    ],
     ['DELETE /portal-api/action-plans/:id', 204],
     ['GET /portal-api/link-codes', 200],
     ['POST /portal-api/link-codes', 201, aCodeRequest({ patientName: 'Eli', protocol })],
@@ -123,6 +162,7 @@ export const ROUTES = [
     ['PUT /portal-api/staff/:id/role', 204, { role: 'admin' }],
     ['DELETE /portal-api/staff/:id', 204],
     ['GET /portal-api/audit', 200],
+    ['POST /portal-api/restore-check/done', 204],
   ]),
 ];
 
@@ -143,6 +183,7 @@ export async function clinicWithEverything(api: TestApi) {
   const idOfNew = async (path, body) => (await admin.post(path, body).expect(201)).body.id;
   const ids = {
     '/patients': MAYA_ID,
+    '/phones': (await phone.get('/phones')).body.phones[0].id,
     '/portal-api/patients': chart.clinicPlan.linkId,
     '/portal-api/staff': (await admin.read('/clinic')).staff.find(({ name }) => name === 'Private')
       .id,
@@ -154,7 +195,7 @@ export async function clinicWithEverything(api: TestApi) {
     }),
     '/portal-api/link-codes': await idOfNew(
       '/link-codes',
-      aCodeRequest({ patientName: 'Private' }),
+      aCodeRequest({ patientName: 'Private', birthDate: '2018-02-03' }),
     ),
   };
 

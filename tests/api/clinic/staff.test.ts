@@ -1,7 +1,9 @@
 import { createClinicWithAdmin, inviteAdmin } from '@smidgen/api/src/commands/clinics';
+import { staff } from '@smidgen/api/src/db/schema';
+import { STAFF_PER_CLINIC } from '@smidgen/core';
 import { startMailCatcher } from '@smidgen/dev/mail';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { post, runToEnd, setUpApi, tablesHolding } from '../harness';
+import { post, runToEnd, setUpApi, tablesHolding, times } from '../harness';
 import { browserAfter, newAdmin, newColleague, signIn } from './portal';
 
 const api = setUpApi('PostgreSQL');
@@ -203,4 +205,16 @@ describe('admins', () => {
 
     await signIn(api, nurse.email).expect(401);
   });
+});
+
+test('an invitation past the limit of staff is refused', async () => {
+  const admin = await newAdmin(api);
+  const others = times(STAFF_PER_CLINIC - 1, () => ({ ...IVY, clinicId: admin.context.clinic.id }));
+  await api.database
+    .insert(staff)
+    .values(others.map((it, index) => ({ ...it, email: `${index}@example.com` })));
+
+  const response = await admin.post('/staff', IVY).expect(409);
+
+  expect(response.body.code).toBe('too_many_staff');
 });

@@ -1,8 +1,9 @@
-import { addTemplate } from '@smidgen/api/src/portal/templates';
+import { aFood } from '@smidgen/dev/samples';
+import { addTemplate } from '@smidgen/api/src/clinic/templates';
 import { STANDARD_ACTION_PLAN, STANDARD_PROTOCOL, TEMPLATES_PER_KIND } from '@smidgen/core';
 import { SUBLINGUAL_PEANUT } from '@smidgen/dev/demo/protocols';
 import { describe, expect, test } from 'vitest';
-import { newPhone, setUpApi, times } from '../harness';
+import { newPhone, setUpApi } from '../harness';
 import { aCodeRequest, newAdmin, pulled, redeem } from './portal';
 
 const api = setUpApi('PostgreSQL');
@@ -25,7 +26,7 @@ test('editing a template does not change the dose of a child who has a copy', as
   );
   await redeem(phone, issued.body.code);
 
-  const steps = content.steps.map((step) => ({ ...step, doseMg: 999 }));
+  const steps = content.steps.map((step) => ({ ...step, foods: [aFood({ plannedMg: 999 })] }));
   await admin.put(`/protocols/${id}`, { version: 1, content: { ...content, steps } }).expect(200);
 
   expect(await pulled(phone, 'clinicPlan')).toMatchObject([{ protocol: content }]);
@@ -42,11 +43,13 @@ test('a template past the limit is refused, even among several added at once', a
   const admin = await newAdmin(api);
   // The clinic starts with one, so this leaves room for one more.
   for (let count = 1; count < TEMPLATES_PER_KIND - 1; count++) {
-    await addTemplate(admin.context, 'protocol', SUBLINGUAL_PEANUT);
+    await addTemplate(admin.context, 'protocol', { ...SUBLINGUAL_PEANUT, name: `Ladder ${count}` });
   }
 
   const responses = await Promise.all(
-    times(3, () => admin.post('/protocols', { content: SUBLINGUAL_PEANUT })),
+    ['A', 'B', 'C'].map((name) =>
+      admin.post('/protocols', { content: { ...SUBLINGUAL_PEANUT, name } }),
+    ),
   );
 
   expect(responses.map(({ status }) => status).sort()).toEqual([201, 409, 409]);
@@ -68,6 +71,33 @@ describe.each([
     const { admin, path } = await added();
 
     expect((await admin.read(path)).content).toEqual(content);
+  });
+
+  test('is added once when its Save is tried again', async () => {
+    const { admin, path } = await added();
+
+    const retry = await admin.post(listPath, { content }).expect(201);
+
+    expect(`${listPath}/${retry.body.id}`).toBe(path);
+  });
+
+  test('can’t be added under the name of another', async () => {
+    const { admin } = await added();
+
+    const response = await admin.post(listPath, {
+      content: { ...content, name: content.name.toUpperCase() },
+    });
+
+    expect(response.body).toMatchObject({ code: 'name_taken', field: 'name' });
+  });
+
+  test('can’t be renamed to the name of another', async () => {
+    const { admin, renameFirstVersion } = await added();
+    await admin.post(listPath, { content: { ...content, name: 'Teens' } });
+
+    const response = await renameFirstVersion('Teens').expect(409);
+
+    expect(response.body.code).toBe('name_taken');
   });
 
   test('keeps the first of two saves from the same version', async () => {

@@ -1,5 +1,6 @@
 export * from './api';
 export * from './locks';
+export * from './mail';
 export * from './phone';
 export * from './processes';
 export * from './queries';

@@ -1,4 +1,11 @@
-import type { Change, OwnRecord, PullResponse, PushResult, SignedIn } from '@smidgen/core';
+import {
+  RECORD_FORMAT,
+  type Change,
+  type OwnRecord,
+  type PullResponse,
+  type PushResult,
+  type SignedIn,
+} from '@smidgen/core';
 import { addAccount, SEEDED_PASSWORD, type AccountSeed } from '@smidgen/dev/local-api/seed';
 import type { LocalApi } from '@smidgen/dev/local-api/start';
 import request from 'supertest';
@@ -19,7 +26,9 @@ export function phoneOf(server: { url: string }, signedIn: SignedIn) {
     delete: (path: string, body?: object) => call('delete', path).send(body),
 
     async push(...records: unknown[]): Promise<PushResult[]> {
-      const response = await call('post', '/sync').send({ records }).expect(200);
+      const response = await call('post', '/sync')
+        .send({ format: RECORD_FORMAT, records })
+        .expect(200);
       return response.body.results;
     },
 

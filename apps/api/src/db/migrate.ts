@@ -2,10 +2,10 @@ import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { SetupError } from '../errors';
-import { MIGRATIONS_FOLDER } from '../files';
+import { MIGRATIONS_FOLDER } from '../paths';
 import type { Database } from './database';
 
-/** Processes that start together take turns, so each migration runs once. */
+/** Holds a lock, so that with several processes starting at once each migration runs once. */
 export async function migrateDatabase(database: Database): Promise<void> {
   const client = await database.$client.connect();
   try {
@@ -17,7 +17,7 @@ export async function migrateDatabase(database: Database): Promise<void> {
       `The database could not be migrated (${error.cause?.message}): check that DATABASE_URL names a database that is Smidgen’s alone, and its owner.`,
     );
   } finally {
-    // Closing the connection gives the lock back.
+    // Closing the connection releases the lock.
     client.release(true);
   }
 }

@@ -1,13 +1,14 @@
 import {
   patientIdOf,
   recordIdOf,
-  stepCompleteOn,
+  RECORD_FORMAT,
+  type Entry,
+  type Instant,
   type RecordType,
   type ServerRecord,
 } from '@smidgen/core';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { accountDeleted } from '../../errors';
-import type { AccountRecords } from '../../repositories';
 import type { Queryable } from '../database';
 import {
   accounts,
@@ -21,8 +22,30 @@ import {
   standardPlans,
   syncRecords,
 } from '../schema';
-import { entryColumns } from './entry-columns';
-import { sortOutRows, syncRowFields } from './sync-rows';
+import { countEntries, type StoredCounts } from './entry-counts';
+import { entryColumns, parseSyncRows, type FoundRecords } from './sync-rows';
+
+export interface EntryVersion {
+  revision: number;
+  fingerprint: string;
+  keptAt: Instant;
+  data: Entry;
+}
+
+/** One account's records, while its lock is held. All of the work is stored, or none of it. */
+export interface AccountRecords {
+  /** Of any type: a patient's id finds the patient, both plans, or their tombstone. */
+  find(ids: string[]): Promise<FoundRecords>;
+  list(types: RecordType[]): Promise<ServerRecord[]>;
+  /** What is stored on these entries' days, on the entries that they are notes on, and of their versions. */
+  countEntries(entries: Entry[]): Promise<StoredCounts>;
+  /** Adds or replaces each record, and raises the account's counter so that phones pull it. */
+  write(records: ServerRecord[]): Promise<void>;
+  /** Skips a version that is already stored. */
+  keepVersions(versions: EntryVersion[]): Promise<void>;
+  /** Deletes all that belongs to the patient, and leaves a tombstone that phones pull. */
+  deletePatient(patientId: string, deletedAt: Instant): Promise<void>;
+}
 
 /** Patients come first, since the rest refer to them. */
 const TABLES = [
@@ -34,22 +57,20 @@ const TABLES = [
   { type: 'entry', table: logEntries },
 ] satisfies { type: RecordType; table: unknown }[];
 
-/** A table that lacks one of these columns passes over it. */
+/** What an upsert overwrites. Drizzle ignores the columns that a table lacks. */
 const REPLACE_CONTENT = {
   revision: sql`excluded.revision`,
+  edits: sql`excluded.edits`,
   counter: sql`excluded.counter`,
+  format: sql`excluded.format`,
   data: sql`excluded.data`,
   kind: sql`excluded.kind`,
   day: sql`excluded.day`,
   deviceTime: sql`excluded.device_time`,
   removedAt: sql`excluded.removed_at`,
-  holdKey: sql`excluded.hold_key`,
-  reactionGrade: sql`excluded.reaction_grade`,
-  isRoutine: sql`excluded.is_routine`,
-  stepCompleteOn: sql`excluded.step_complete_on`,
 };
 
-/** Answers the first of `count` new counters. */
+/** Reserves `count` sync counters, and returns the first. */
 async function takeCounters(
   transaction: Queryable,
   accountId: string,
@@ -80,13 +101,13 @@ async function write(
         id: recordIdOf(record),
         patientId: patientIdOf(record),
         revision: record.revision,
+        edits: record.edits ?? null,
         counter: firstCounter + index,
         serverTime,
+        format: RECORD_FORMAT,
         data: record.data,
       };
-      if (record.type === 'entry') return { ...row, ...entryColumns(record.data) };
-      if (record.type !== 'clinicPlan') return row;
-      return { ...row, stepCompleteOn: stepCompleteOn(record.data) };
+      return record.type === 'entry' ? { ...row, ...entryColumns(record.data) } : row;
     });
     await transaction
       .insert(table)
@@ -98,42 +119,49 @@ async function write(
 /**
  * Locks the account until the transaction ends. Call it before changing or locking any row that
  * belongs to the account, so that all writers lock in one order and none can deadlock.
+ * It raises the account's version, so the portal's cached rows follow whatever is changed.
  */
 export async function lockAccountRecords(
   transaction: Queryable,
   accountId: string,
 ): Promise<AccountRecords> {
-  const [locked] = await transaction
-    .select({ id: accounts.id })
-    .from(accounts)
-    .where(eq(accounts.id, accountId))
-    .for('no key update');
-  if (!locked) throw accountDeleted();
+  const { rowCount } = await transaction
+    .update(accounts)
+    .set({ version: sql`${accounts.version} + 1` })
+    .where(eq(accounts.id, accountId));
+  if (!rowCount) throw accountDeleted();
 
   const inAccount = eq(syncRecords.accountId, accountId);
 
   return {
     async find(ids) {
       const rows = await transaction
-        .select(syncRowFields)
+        .select()
         .from(syncRecords)
         .where(and(inAccount, inArray(syncRecords.id, ids)));
-      return sortOutRows(rows);
+      return parseSyncRows(rows);
     },
 
     async list(types) {
       const rows = await transaction
-        .select(syncRowFields)
+        .select()
         .from(syncRecords)
         .where(and(inAccount, inArray(syncRecords.type, types)));
-      return sortOutRows(rows).records;
+      return parseSyncRows(rows).records;
     },
+
+    countEntries: (entries) => countEntries(transaction, accountId, entries),
 
     write: (records) => write(transaction, accountId, records),
 
     async keepVersions(versions) {
       if (versions.length === 0) return;
-      const rows = versions.map((version) => ({ ...version, accountId, entryId: version.data.id }));
+      const rows = versions.map((version) => ({
+        ...version,
+        accountId,
+        entryId: version.data.id,
+        format: RECORD_FORMAT,
+      }));
       await transaction.insert(logEntryVersions).values(rows).onConflictDoNothing();
     },
 

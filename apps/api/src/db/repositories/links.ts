@@ -1,8 +1,59 @@
+import type {
+  ClinicContact,
+  Day,
+  Entry,
+  EntryKind,
+  Instant,
+  LinkCodeTimes,
+  StartingPlan,
+} from '@smidgen/core';
 import { and, eq, inArray, isNull } from 'drizzle-orm';
-import type { AccountLinks, LinkRepository } from '../../repositories';
-import { inTransaction, type Database, type Queryable } from '../database';
-import { clinicContact, clinicLinks, clinics, linkCodes, logEntries } from '../schema';
-import { lockAccountRecords } from './account-records';
+import { inAccountTransaction } from '../account-queue';
+import type { Database, Queryable } from '../database';
+import { auditEvents, clinicContact, clinicLinks, clinics, linkCodes, logEntries } from '../schema';
+import { parseEntry, parseStartingPlan } from '../stored-json';
+import { lockAccountRecords, type AccountRecords } from './account-records';
+
+export interface CodeSummary extends LinkCodeTimes {
+  /** It becomes the id of the link. */
+  id: string;
+  patientName: string;
+}
+
+export interface StoredLinkCode extends CodeSummary, StartingPlan {
+  birthDate: Day;
+  clinic: ClinicContact;
+}
+
+interface NewLink {
+  codeId: string;
+  patientId: string;
+  usedAt: Instant;
+  /** All codes that the clinic made for this patient. They are erased with the patient. */
+  ownCodeIds: string[];
+}
+
+/** One account's records and links, while its lock is held. */
+export interface AccountLinks extends AccountRecords {
+  /**
+   * Spends the code and returns the clinic's current details. Undefined if the code was used
+   * or revoked meanwhile: of two calls at once, one succeeds.
+   */
+  startLink(link: NewLink): Promise<ClinicContact | undefined>;
+  /** An unlink by the family also goes in the clinic's audit list. */
+  endLink(linkId: string, unlink: Pick<Entry, 'author' | 'createdAt'>): Promise<void>;
+  /** Oldest first. */
+  listEntries(patientId: string, kinds: EntryKind[]): Promise<Entry[]>;
+}
+
+export interface LinkRepository {
+  findCode(code: string): Promise<StoredLinkCode | undefined>;
+  listCodesByBirthDate(clinicId: string, birthDate: Day): Promise<CodeSummary[]>;
+  withLock<Result>(
+    accountId: string,
+    work: (account: AccountLinks) => Promise<Result>,
+  ): Promise<Result>;
+}
 
 export async function lockAccountLinks(
   transaction: Queryable,
@@ -34,15 +85,24 @@ export async function lockAccountLinks(
       return clinic;
     },
 
-    async endLink(linkId) {
-      await transaction
+    async endLink(linkId, { author, createdAt: at }) {
+      const [ended] = await transaction
         .delete(clinicLinks)
-        .where(and(eq(clinicLinks.accountId, accountId), eq(clinicLinks.id, linkId)));
+        .where(and(eq(clinicLinks.accountId, accountId), eq(clinicLinks.id, linkId)))
+        .returning({ clinicId: clinicLinks.clinicId });
+      if (!ended) return;
+
+      await transaction.update(linkCodes).set({ unlinkedAt: at }).where(eq(linkCodes.id, linkId));
+      if (author === 'family') {
+        await transaction
+          .insert(auditEvents)
+          .values({ ...ended, at, staffName: 'The family', action: 'unlinked', linkId });
+      }
     },
 
     async listEntries(patientId, kinds) {
       const rows = await transaction
-        .select({ data: logEntries.data })
+        .select({ format: logEntries.format, data: logEntries.data })
         .from(logEntries)
         .where(
           and(
@@ -52,7 +112,7 @@ export async function lockAccountLinks(
           ),
         )
         .orderBy(logEntries.deviceTime);
-      return rows.map(({ data }) => data);
+      return rows.map(parseEntry);
     },
   };
 }
@@ -65,21 +125,24 @@ export function createLinkRepository(database: Database): LinkRepository {
         .from(linkCodes)
         .innerJoin(clinics, eq(clinics.id, linkCodes.clinicId))
         .where(eq(linkCodes.code, code));
-      return found && { ...found.stored, ...found.stored.startingPlan, clinic: found.clinic };
+      return found && { ...found.stored, ...parseStartingPlan(found.stored), clinic: found.clinic };
     },
 
-    listCodeHolders: (clinicId, birthDate) =>
+    listCodesByBirthDate: (clinicId, birthDate) =>
       database
         .select({
           id: linkCodes.id,
           patientName: linkCodes.patientName,
+          expiresAt: linkCodes.expiresAt,
           revokedAt: linkCodes.revokedAt,
+          usedAt: linkCodes.usedAt,
+          unlinkedAt: linkCodes.unlinkedAt,
         })
         .from(linkCodes)
         .where(and(eq(linkCodes.clinicId, clinicId), eq(linkCodes.birthDate, birthDate))),
 
     withLock: (accountId, work) =>
-      inTransaction(database, async (transaction) =>
+      inAccountTransaction(database, accountId, async (transaction) =>
         work(await lockAccountLinks(transaction, accountId)),
       ),
   };

@@ -1,26 +1,30 @@
-import type { Instant, SyncRecord } from '@smidgen/core';
-import { sql } from 'drizzle-orm';
-import type { FoundRecords } from '../../repositories';
-import { syncRecords } from '../schema';
+import type { Entry, ServerRecord } from '@smidgen/core';
+import type { syncRecords } from '../schema';
+import { parseRecord } from '../stored-json';
 
-interface SyncRow {
-  record: SyncRecord | { type: 'deletedPatient'; data: { id: string } };
-  serverTime: Instant;
+export interface FoundRecords {
+  records: ServerRecord[];
+  deletedPatientIds: string[];
 }
 
-export const syncRowFields = {
-  record: sql<SyncRow['record']>`json_build_object(
-    'type', ${syncRecords.type}, 'revision', ${syncRecords.revision}, 'data', ${syncRecords.data}
-  )`,
-  serverTime: syncRecords.serverTime,
-  counter: syncRecords.counter,
-};
+type EntryColumns = Pick<Entry, 'kind' | 'day' | 'deviceTime' | 'removedAt'>;
 
-export function sortOutRows(rows: SyncRow[]): FoundRecords {
+/** The fields that `log_entries` repeats beside an entry's JSON, so that they can be indexed. */
+export function entryColumns({ kind, day, deviceTime, removedAt }: Entry): EntryColumns {
+  return { kind, day, deviceTime, removedAt };
+}
+
+type SyncRow = typeof syncRecords.$inferSelect;
+
+export function parseServerRecord(row: SyncRow): ServerRecord {
+  return { record: parseRecord(row), serverTime: row.serverTime };
+}
+
+export function parseSyncRows(rows: SyncRow[]): FoundRecords {
   const found: FoundRecords = { records: [], deletedPatientIds: [] };
-  for (const { record, serverTime } of rows) {
-    if (record.type === 'deletedPatient') found.deletedPatientIds.push(record.data.id);
-    else found.records.push({ record, serverTime });
+  for (const row of rows) {
+    if (row.type === 'deletedPatient') found.deletedPatientIds.push(row.id);
+    else found.records.push(parseServerRecord(row));
   }
   return found;
 }

@@ -10,7 +10,14 @@ export const deviceSessions = pgTable(
     accountId: uuid()
       .notNull()
       .references(() => accounts.id, { onDelete: 'cascade' }),
+    /** Who uses the phone. Empty until they say. */
+    name: text().notNull().default(''),
     createdAt: instant().notNull(),
+    lastUsedAt: instant().notNull(),
+    /** These three are what this phone's latest pull said. */
+    cursor: text(),
+    lastSyncAt: instant(),
+    timeZone: text(),
     /** The refresh token that was used last. It works until one of its successors is used. */
     usedTokenHash: text(),
     successorHashes: text().array().notNull(),
@@ -18,14 +25,20 @@ export const deviceSessions = pgTable(
   (table) => [index('device_sessions_account').on(table.accountId)],
 );
 
-export const resetCodes = pgTable('reset_codes', {
+/** An account has at most one code of each kind. */
+const codeColumns = {
   accountId: uuid()
     .primaryKey()
     .references(() => accounts.id, { onDelete: 'cascade' }),
   codeHash: text().notNull(),
   expiresAt: instant().notNull(),
   tries: integer().notNull(),
-});
+};
+
+export const resetCodes = pgTable('reset_codes', codeColumns);
+
+/** A code that confirms `email`, which is the account's address or the one to change it to. */
+export const emailCodes = pgTable('email_codes', { ...codeColumns, email: text().notNull() });
 
 export const throttles = pgTable(
   'throttles',

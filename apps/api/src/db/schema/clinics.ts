@@ -1,6 +1,6 @@
-import type { ActionPlan, AuditAction, Protocol, StaffRole } from '@smidgen/core';
+import type { AuditAction, StaffRole } from '@smidgen/core';
 import { bigserial, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { instant } from './columns';
+import { formatColumn, instant } from './columns';
 
 export const clinics = pgTable('clinics', {
   id: uuid().primaryKey().defaultRandom(),
@@ -8,6 +8,10 @@ export const clinics = pgTable('clinics', {
   phone: text().notNull(),
   npi: text().notNull().unique(),
   createdAt: instant().notNull(),
+  /** Where a severe reaction is announced. */
+  alertEmail: text(),
+  /** Set after a restore from backup, until an admin has checked the staff and patients. */
+  restoredAt: instant(),
 });
 
 /** Selects a `ClinicContact`. */
@@ -63,7 +67,8 @@ export const templates = pgTable(
     kind: text({ enum: ['protocol', 'action_plan'] }).notNull(),
     version: integer().notNull().default(1),
     updatedAt: instant().notNull(),
-    content: jsonb().$type<Protocol | ActionPlan>().notNull(),
+    ...formatColumn,
+    content: jsonb().notNull(),
   },
   (table) => [index('templates_clinic').on(table.clinicId)],
 );
@@ -81,7 +86,7 @@ export const auditEvents = pgTable(
     action: text().$type<AuditAction>().notNull(),
     /** A colleague's or a template's name, never a patient's. */
     subject: text(),
-    /** A patient is named through their link code, so the name goes when they are deleted. */
+    /** A patient is named through their link code, so deleting them deletes the name. */
     linkId: uuid(),
     /** The same for views that follow each other closely, so that they make one row. */
     viewKey: text().unique('audit_events_view_key_unique'),

@@ -1,7 +1,20 @@
-import type { NewLinkCode, ReviewMarks } from '@smidgen/core';
-import { date, foreignKey, index, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
-import { clinics } from './clinics';
-import { instant } from './columns';
+import type { ReviewMarks } from '@smidgen/core';
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  date,
+  foreignKey,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { auditEvents, clinics } from './clinics';
+import { formatColumn, instant } from './columns';
 import { patients } from './records';
 
 export const linkCodes = pgTable(
@@ -15,12 +28,17 @@ export const linkCodes = pgTable(
     /** The clinic knows the patient by these two, whatever the family types on the phone. */
     patientName: text().notNull(),
     birthDate: date().notNull(),
-    startingPlan: jsonb().$type<Omit<NewLinkCode, 'patientName' | 'birthDate'>>().notNull(),
+    chartNumber: text().notNull().default(''),
+    parentName: text().notNull().default(''),
+    parentPhone: text().notNull().default(''),
+    ...formatColumn,
+    startingPlan: jsonb().notNull(),
     createdAt: instant().notNull(),
     expiresAt: instant().notNull(),
     revokedAt: instant(),
     usedAt: instant(),
-    /** Set on all of a patient's codes once one is used, so that they go when the patient does. */
+    unlinkedAt: instant(),
+    /** Set on all of a patient's codes once one is used, so they are deleted with the patient. */
     accountId: uuid(),
     patientId: text(),
   },
@@ -54,4 +72,56 @@ export const clinicLinks = pgTable(
     unique('clinic_links_patient').on(table.accountId, table.patientId),
     index('clinic_links_clinic').on(table.clinicId),
   ],
+);
+
+/** Never sent to the family. They belong to the link code, so they are deleted with the patient. */
+export const staffNotes = pgTable(
+  'staff_notes',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    linkId: uuid()
+      .notNull()
+      .references(() => linkCodes.id, { onDelete: 'cascade' }),
+    /** A copy, since a note outlives a removed staff member. */
+    staffName: text().notNull(),
+    text: text().notNull(),
+    createdAt: instant().notNull(),
+    followUpOn: date(),
+    followUpDoneAt: instant(),
+  },
+  (table) => [index('staff_notes_link').on(table.linkId, table.createdAt)],
+);
+
+/** An outbox. A row stays once it is sent, so that a reaction is mailed only once. */
+export const clinicAlertMails = pgTable(
+  'clinic_alert_mails',
+  {
+    linkId: uuid()
+      .notNull()
+      .references(() => clinicLinks.id, { onDelete: 'cascade' }),
+    reactionId: text().notNull(),
+    createdAt: instant().notNull(),
+    tries: integer().notNull().default(0),
+    nextTryAt: instant().notNull(),
+    sentAt: instant(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.linkId, table.reactionId] }),
+    index('clinic_alert_mails_unsent')
+      .on(table.nextTryAt)
+      .where(sql`sent_at is null`),
+  ],
+);
+
+/** What an audit event set. The event outlives a deleted patient, and these doses must not. */
+export const auditDetails = pgTable(
+  'audit_details',
+  {
+    eventId: bigint({ mode: 'number' })
+      .primaryKey()
+      .references(() => auditEvents.id, { onDelete: 'cascade' }),
+    linkId: uuid().references(() => linkCodes.id, { onDelete: 'cascade' }),
+    text: text().notNull(),
+  },
+  (table) => [index('audit_details_link').on(table.linkId)],
 );

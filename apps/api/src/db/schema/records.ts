@@ -1,17 +1,6 @@
-import {
-  type ClinicPlan,
-  type Entry,
-  type EntryKind,
-  type OwnMedication,
-  type Patient,
-  type ReactionGrade,
-  type Reminder,
-  type StandardPlan,
-} from '@smidgen/core';
-import { sql } from 'drizzle-orm';
+import type { EntryKind } from '@smidgen/core';
 import {
   bigint,
-  boolean,
   date,
   foreignKey,
   index,
@@ -24,10 +13,14 @@ import {
   type PgTableExtraConfigValue,
 } from 'drizzle-orm/pg-core';
 import { accounts } from './accounts';
-import { instant } from './columns';
+import { formatColumn, instant } from './columns';
+
+const dataColumns = { ...formatColumn, data: jsonb().notNull() };
 
 const syncColumns = {
   revision: bigint({ mode: 'number' }).notNull(),
+  /** Core's `Edits`. Null for a record that was written whole. */
+  edits: jsonb(),
   /** The account's counter when the row was last written. */
   counter: bigint({ mode: 'number' }).notNull(),
   /** When the first version arrived. */
@@ -42,7 +35,7 @@ export const patients = pgTable(
       .references(() => accounts.id, { onDelete: 'cascade' }),
     id: text().notNull(),
     ...syncColumns,
-    data: jsonb().$type<Patient>().notNull(),
+    ...dataColumns,
   },
   (table) => [
     primaryKey({ columns: [table.accountId, table.id] }),
@@ -50,7 +43,7 @@ export const patients = pgTable(
   ],
 );
 
-/** All that is left of a deleted patient. It tells other phones, and turns late pushes away. */
+/** All that is left of a deleted patient. Other phones pull it, and late pushes are refused. */
 export const deletedPatients = pgTable(
   'deleted_patients',
   {
@@ -72,6 +65,7 @@ const patientRecordColumns = {
   id: text().notNull(),
   patientId: text().notNull(),
   ...syncColumns,
+  ...dataColumns,
 };
 
 function patientRecordKeys(
@@ -90,28 +84,20 @@ function patientRecordKeys(
 }
 
 /** A plan's id is its patient's, here and in `clinic_plans`. */
-export const standardPlans = pgTable(
-  'standard_plans',
-  { ...patientRecordColumns, data: jsonb().$type<StandardPlan>().notNull() },
-  (table) => patientRecordKeys('standard_plans', table),
+export const standardPlans = pgTable('standard_plans', patientRecordColumns, (table) =>
+  patientRecordKeys('standard_plans', table),
 );
 
-export const clinicPlans = pgTable(
-  'clinic_plans',
-  { ...patientRecordColumns, stepCompleteOn: date(), data: jsonb().$type<ClinicPlan>().notNull() },
-  (table) => patientRecordKeys('clinic_plans', table),
+export const clinicPlans = pgTable('clinic_plans', patientRecordColumns, (table) =>
+  patientRecordKeys('clinic_plans', table),
 );
 
-export const medications = pgTable(
-  'medications',
-  { ...patientRecordColumns, data: jsonb().$type<OwnMedication>().notNull() },
-  (table) => patientRecordKeys('medications', table),
+export const medications = pgTable('medications', patientRecordColumns, (table) =>
+  patientRecordKeys('medications', table),
 );
 
-export const reminders = pgTable(
-  'reminders',
-  { ...patientRecordColumns, data: jsonb().$type<Reminder>().notNull() },
-  (table) => patientRecordKeys('reminders', table),
+export const reminders = pgTable('reminders', patientRecordColumns, (table) =>
+  patientRecordKeys('reminders', table),
 );
 
 export const logEntries = pgTable(
@@ -122,22 +108,12 @@ export const logEntries = pgTable(
     day: date().notNull(),
     deviceTime: instant().notNull(),
     removedAt: instant(),
-    holdKey: text(),
-    reactionGrade: text().$type<ReactionGrade>(),
-    isRoutine: boolean().notNull(),
-    data: jsonb().$type<Entry>().notNull(),
   },
   (table) => [
     ...patientRecordKeys('log_entries', table),
     index('log_entries_time').on(table.patientId, table.accountId, table.deviceTime),
+    index('log_entries_day').on(table.patientId, table.accountId, table.day),
     index('log_entries_kind').on(table.patientId, table.accountId, table.kind, table.deviceTime),
-    // These two let the portal's Patients page pass over years of settled history.
-    index('log_entries_reactions')
-      .on(table.patientId, table.accountId, table.counter, table.deviceTime, table.reactionGrade)
-      .where(sql`reaction_grade is not null`),
-    index('log_entries_holds')
-      .on(table.patientId, table.accountId)
-      .where(sql`hold_key is not null`),
   ],
 );
 
@@ -151,7 +127,7 @@ export const logEntryVersions = pgTable(
     /** Tells apart two phones' edits that have the same revision. */
     fingerprint: text().notNull(),
     keptAt: instant().notNull(),
-    data: jsonb().$type<Entry>().notNull(),
+    ...dataColumns,
   },
   (table) => [
     primaryKey({
