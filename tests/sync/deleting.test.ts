@@ -1,6 +1,6 @@
 import { MAYA_ID, THEO, aChart, dailyDoses, takenAt } from '@smidgen/dev/samples';
 import { expect, test } from 'vitest';
-import { NOW, aFamily, answerWith, atEveryKillPoint } from './harness';
+import { aFamily, aFamilyWithTwoPhones, answerWith, atEveryKillPoint, NOW } from './harness';
 
 const storedText = (phone) => [...phone.storage.values.values()].join();
 
@@ -55,16 +55,14 @@ test('a deletion killed at any write leaves the whole patient or no trace', asyn
   const entries = dailyDoses(10, NOW);
   const { syncedPhone } = await aFamily({ charts: [aChart({ entries })] });
 
-  await atEveryKillPoint(async (writes) => {
+  await atEveryKillPoint(async (runUntilKilled) => {
     const phone = await syncedPhone();
-    phone.killAfterWrites(writes);
-    const { ok } = await phone.actions.deletePatient(MAYA_ID);
-    const { wasKilled } = phone;
+
+    const { ok } = await runUntilKilled(phone, () => phone.actions.deletePatient(MAYA_ID));
 
     await phone.restart();
     expect(phone.log).toEqual(ok ? [] : entries);
     expect(storedText(phone).includes('Peanut')).toBe(!ok);
-    return wasKilled;
   });
 });
 
@@ -78,22 +76,19 @@ test('a wrong password deletes nothing', async () => {
 });
 
 test('a deleted account leaves nothing on the phone, wherever the app is killed', async () => {
-  await atEveryKillPoint(async (writes) => {
+  await atEveryKillPoint(async (runUntilKilled) => {
     const { phone, login } = await aFamily();
-    phone.killAfterWrites(writes);
-    await phone.actions.deleteAccount(login.password);
-    const { wasKilled } = phone;
+
+    await runUntilKilled(phone, () => phone.actions.deleteAccount(login.password));
 
     await phone.restart();
     await phone.sync();
     expect([...phone.storage.values, ...phone.keychain.values]).toEqual([]);
-    return wasKilled;
   });
 });
 
 test('a second phone drops a deleted account at its next sync', async () => {
-  const { phone, syncedPhone, login } = await aFamily();
-  const other = await syncedPhone();
+  const { phone, other, login } = await aFamilyWithTwoPhones();
   await phone.actions.deleteAccount(login.password);
 
   await other.sync();

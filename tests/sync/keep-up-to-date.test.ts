@@ -1,5 +1,6 @@
-import { aChart, aReminder, takenAt } from '@smidgen/dev/samples';
-import { keepUpToDate } from '@smidgen/mobile/src/sync/keep-up-to-date';
+import { MAYA_ID, aChart, aReminder, takenAt, withCheck } from '@smidgen/dev/samples';
+import { keepUpToDate } from '@smidgen/mobile/src/store/keep-up-to-date';
+import { addHours } from 'date-fns';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { NOW, aFamily } from './harness';
 
@@ -75,6 +76,19 @@ test('an app left open offline records the missed day on the minute', async () =
 
   await vi.advanceTimersByTimeAsync(1);
   expect(phone.log).toMatchObject([{ kind: 'missed' }]);
+});
+
+test.each([
+  [0, true],
+  [24, false],
+])('a safety check from a clock that was %i hours ahead is kept: %s', async (hours, isKept) => {
+  const { phone } = await runningApp({ isUp: false });
+  const { safetyCheck } = withCheck(phone.chart, addHours(NOW, hours)).phone;
+  await phone.actions.setPatientLocal(MAYA_ID, { safetyCheck });
+
+  await vi.advanceTimersByTimeAsync(MINUTE_MS);
+
+  expect(phone.chart.phone.safetyCheck !== null).toBe(isKept);
 });
 
 test('nothing is retried once it is stopped', async () => {

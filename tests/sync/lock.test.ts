@@ -66,7 +66,7 @@ test('the days that a lapse locked are not recorded as missed afterwards', async
   clock.moveTo(addDays(NOW, 6));
   phone.services.billing.failing = false;
   await phone.actions.refreshSubscription();
-  await phone.actions.recordMissedDays();
+  await phone.actions.updateLog();
 
   expect(phone.log.map(({ kind }) => kind)).toEqual(['dose', 'dose', 'dose', 'dose']);
 });

@@ -167,6 +167,21 @@ test('a Wi-Fi sign-in page in place of the server acknowledges nothing', async (
   });
 });
 
+test.each([401, 403, 404])(
+  'a proxy’s own %i leaves the entry pending and the phone signed in',
+  async (status) => {
+    const { phone, accountId } = await aFamily();
+    await phone.save(takenAt(NOW));
+    const proxyPage = async () => new Response('<h1>Not allowed</h1>', { status });
+
+    phone.interceptNext('POST /sync', proxyPage);
+    phone.interceptNext('POST /auth/refresh', proxyPage);
+    await phone.sync();
+
+    expect(phone.state).toMatchObject({ account: { id: accountId }, sync: { pendingCount: 1 } });
+  },
+);
+
 test('syncs asked for together share one round of requests', async () => {
   const { phone } = await aFamily();
 

@@ -32,7 +32,7 @@ test('three saves at once each decide on what the one before stored', async () =
   expect(phone.log).toHaveLength(1);
 });
 
-test('a record that breaks its schema is refused before it can spoil its month', async () => {
+test('a record that breaks its schema is refused before it can corrupt its month', async () => {
   const { phone } = await aFamily();
 
   const outcome = await phone.save(takenAt(NOW, { takenMg: 0 }));
@@ -43,16 +43,14 @@ test('a record that breaks its schema is refused before it can spoil its month',
 test('a new step and its dose are stored together or not at all, wherever the app is killed', async () => {
   const { syncedPhone } = await aFamily();
 
-  await atEveryKillPoint(async (writes) => {
+  await atEveryKillPoint(async (runUntilKilled) => {
     const phone = await syncedPhone();
-    phone.killAfterWrites(writes);
-    const { ok } = await upDose(phone);
-    const { wasKilled } = phone;
+
+    const { ok } = await runUntilKilled(phone, () => upDose(phone));
 
     await phone.restart();
     expect(phone.chart.standardPlan.stepId).toBe(ok ? 'standard-5' : 'standard-4');
     expect(phone.log).toHaveLength(ok ? 1 : 0);
-    return wasKilled;
   });
 });
 
@@ -87,7 +85,7 @@ describe('on a full disk', () => {
     const outcome = await phone.actions.setPatientLocal(MAYA_ID, { openReaction });
 
     expect(outcome.ok).toBe(false);
-    expect(phone.chart.reactionOpen).toBe(true);
+    expect(phone.chart.phone.reactionDraft).toEqual(openReaction);
   });
 
   test('a page that could not be stored is pulled again', async () => {
@@ -106,51 +104,51 @@ describe('on a full disk', () => {
 describe.each([
   ['cut short', '{"version":1,"data":[{"rec'],
   ['of the wrong shape', '{"version":1,"data":[{}]}'],
-  ['from a later version of the app', '{"version":2,"data":[]}'],
-])('with this month’s value %s', (_, spoiled) => {
+  ['from a later version of the app', '{"version":999,"data":[]}'],
+])('with this month’s value %s', (_, corrupt) => {
   const entries = dailyDoses(30, YESTERDAY);
 
-  async function spoiledPhone() {
+  async function phoneWithCorruptMonth() {
     const { phone } = await aFamily({ charts: [aChart({ entries })] });
     const key = [...phone.storage.values.keys()].find((name) => name.endsWith('log/2027-01'));
-    phone.storage.values.set(key, spoiled);
+    phone.storage.values.set(key, corrupt);
     await phone.restart();
     return { phone, key };
   }
 
-  test('the damage is reported, and its days are not recorded as missed', async () => {
-    const { phone } = await spoiledPhone();
+  test('the failure is shown, and its days are not recorded as missed', async () => {
+    const { phone } = await phoneWithCorruptMonth();
 
-    expect(phone.state.sync).toMatchObject({ damage: 'refetching', pendingCount: 0 });
+    expect(phone.state.sync).toMatchObject({ recovery: 'refetching', pendingCount: 0 });
   });
 
   test('today’s dose is saved, and the value is left as it was', async () => {
-    const { phone, key } = await spoiledPhone();
+    const { phone, key } = await phoneWithCorruptMonth();
     const dose = takenAt(NOW);
 
     await phone.save(dose);
     await phone.restart();
 
     expect(phone.log).toContainEqual(dose);
-    expect(phone.storage.values.get(key)).toBe(spoiled);
+    expect(phone.storage.values.get(key)).toBe(corrupt);
   });
 
   test('the month comes back from the server, and stays', async () => {
-    const { phone } = await spoiledPhone();
+    const { phone } = await phoneWithCorruptMonth();
 
     await phone.sync();
     await phone.restart({ online: false });
 
     expect(phone.log).toEqual(entries);
-    expect(phone.state.sync.damage).toBe('refetched');
+    expect(phone.state.sync.recovery).toBe('refetched');
   });
 });
 
-describe('the gate, with a page that can’t be read', () => {
-  async function phoneWithout(page) {
+describe('the gate, with a bucket that can’t be read', () => {
+  async function phoneWithout(bucket) {
     const entries = [...dailyDoses(60, YESTERDAY), reactionAt(YESTERDAY)];
     const { phone } = await aFamily({ charts: [aChart({ entries })] });
-    phone.storage.failReads = new RegExp(`${page}$`);
+    phone.storage.failReads = new RegExp(`${bucket}$`);
     await phone.restart();
     return phone;
   }
@@ -159,13 +157,13 @@ describe('the gate, with a page that can’t be read', () => {
     ['standing/2027', 'log_unreadable'],
     ['log/2027-01', 'log_unreadable'],
     ['log/2026-11', 'open'],
-  ])('without %s is %s', async (page, kind) => {
-    const phone = await phoneWithout(page);
+  ])('without %s is %s', async (bucket, kind) => {
+    const phone = await phoneWithout(bucket);
 
     expect(doseGate(phone.chart, NOW).kind).toBe(kind);
   });
 
-  test('opens once the page is fetched again', async () => {
+  test('opens once the bucket is fetched again', async () => {
     const phone = await phoneWithout('standing/2027');
 
     await phone.sync();
@@ -189,18 +187,18 @@ test('an unsynced edit in a month that failed to read once is sent when it reads
   expect(await serverLog()).toMatchObject([{ note: 'Unsynced' }]);
 });
 
-test('whichever one key is spoiled, a sync makes the chart whole again', async () => {
+test('whichever one key is corrupt, a sync makes the chart whole again', async () => {
   const { phone, syncedPhone } = await aFamily({
     charts: [aChart({ entries: dailyDoses(10, YESTERDAY) })],
   });
 
   for (const key of phone.storage.values.keys()) {
-    const spoiled = await syncedPhone();
-    spoiled.storage.values.set(key, 'spoiled');
-    await spoiled.restart();
-    await spoiled.actions.syncNow();
+    const corrupt = await syncedPhone();
+    corrupt.storage.values.set(key, 'corrupt');
+    await corrupt.restart();
+    await corrupt.actions.syncNow();
 
-    expect(spoiled.chart, key).toEqual(phone.chart);
+    expect(corrupt.chart, key).toEqual(phone.chart);
   }
 });
 

@@ -1,4 +1,4 @@
-import { byTime, type Chart, type SubscriptionState } from '@smidgen/core';
+import { byTime, type PatientChart, type SubscriptionState } from '@smidgen/core';
 import {
   SEEDED_PASSWORD,
   addAccount,
@@ -15,7 +15,7 @@ import { Phone } from './phone';
 export const NOW = new Date(2027, 0, 7, 19, 30);
 
 interface FamilyFacts {
-  charts?: Chart[];
+  charts?: PatientChart[];
   subscription?: SubscriptionState;
 }
 
@@ -56,6 +56,15 @@ export async function aFamily(facts: FamilyFacts = {}) {
   return { ...family, clock, server, addFamily, newPhone, syncedPhone, phone: await syncedPhone() };
 }
 
+export async function aFamilyWithTwoPhones(facts: FamilyFacts = {}) {
+  const family = await aFamily(facts);
+  return { ...family, other: await family.syncedPhone() };
+}
+
+export async function syncInTurn(...phones: Phone[]) {
+  for (const phone of phones) await phone.sync();
+}
+
 export function answerWith(status: number, message = 'No.') {
   return async () => Response.json({ code: 'test', message }, { status });
 }
@@ -65,9 +74,22 @@ export async function loseTheReply(forward: () => Promise<Response>): Promise<Re
   throw new TypeError('Network request failed');
 }
 
-/** Runs a story once for each write at which the app could be killed, and once to its end. */
-export async function atEveryKillPoint(story: (writes: number) => Promise<boolean>) {
-  let writes = 0;
-  while (await story(writes)) writes += 1;
-  if (writes === 0) throw new Error('The story wrote nothing, so no kill was tried.');
+type RunUntilKilled = <Result>(phone: Phone, work: () => Promise<Result>) => Promise<Result>;
+
+/** Runs a scenario once for each write at which its `work` could be killed, and once to its end. */
+export async function atEveryKillPoint(
+  scenario: (runUntilKilled: RunUntilKilled) => Promise<void>,
+) {
+  for (let writes = 0; ; writes += 1) {
+    let wasKilled = false;
+    await scenario(async (phone, work) => {
+      phone.killAfterWrites(writes);
+      const result = await work();
+      wasKilled = phone.wasKilled;
+      return result;
+    });
+    if (wasKilled) continue;
+    if (writes === 0) throw new Error('The work wrote nothing, so no kill was tried.');
+    return;
+  }
 }

@@ -3,7 +3,7 @@ import { MAYA_ID } from '@smidgen/dev/samples';
 import { createMemoryStorage } from '@smidgen/dev/stand-ins/memory-storage';
 import type { MovableClock } from '@smidgen/dev/stand-ins/movable-clock';
 import { createStandIns } from '@smidgen/dev/stand-ins/stand-ins';
-import { createAppStore } from '@smidgen/mobile/src/store/app-store';
+import { createRootStore } from '@smidgen/mobile/src/store/root-store';
 
 /** Stands between the phone and the server for one request. `forward` sends it on. */
 type Interceptor = (forward: () => Promise<Response>, init: RequestInit) => Promise<Response>;
@@ -14,8 +14,10 @@ export class Phone {
   keychain = createMemoryStorage();
   /** Each request that left the phone, as "POST /sync". */
   requests: string[] = [];
+  /** A `JSON.parse` reviver that changes every answer on its way from the server. */
+  rewriteAnswers: ((key: string, value: unknown) => unknown) | null = null;
   services: ReturnType<typeof createStandIns>;
-  store: ReturnType<typeof createAppStore>;
+  store: ReturnType<typeof createRootStore>;
 
   private interceptors = new Map<string, Interceptor>();
   private life = { writesLeft: Infinity };
@@ -38,7 +40,7 @@ export class Phone {
       DateTimePicker: () => null,
     });
     this.services.network.setOnline(online);
-    this.store = createAppStore(this.services);
+    this.store = createRootStore(this.services);
     await this.store.open();
   }
 
@@ -72,6 +74,12 @@ export class Phone {
     return this.maya?.chart;
   }
 
+  /** Every patient's, as far as they have been read. */
+  get records() {
+    const buckets = this.state.patients.flatMap((patient) => [...patient.buckets.values()]);
+    return buckets.flatMap((bucket) => [...bucket.values()]).map(({ record }) => record);
+  }
+
   /** Maya's log, as far as it has been read. */
   get log(): Entry[] {
     const records = this.storedRecords.map(({ record }) => record);
@@ -95,7 +103,7 @@ export class Phone {
   }
 
   private get storedRecords() {
-    return [...(this.maya?.pages.values() ?? [])].flatMap((page) => [...page.values()]);
+    return [...(this.maya?.buckets.values() ?? [])].flatMap((bucket) => [...bucket.values()]);
   }
 
   private fetch(url, init) {
@@ -103,7 +111,13 @@ export class Phone {
     this.requests.push(request);
     const interceptor = this.interceptors.get(request) ?? ((forward) => forward());
     this.interceptors.delete(request);
-    return interceptor(() => fetch(url, init), init);
+    return interceptor(() => this.forward(url, init), init);
+  }
+
+  private async forward(url, init) {
+    const response = await fetch(url, init);
+    if (!this.rewriteAnswers || response.status !== 200) return response;
+    return Response.json(JSON.parse(await response.text(), this.rewriteAnswers));
   }
 }
 

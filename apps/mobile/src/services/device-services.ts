@@ -1,24 +1,30 @@
 import { randomUUID } from 'expo-crypto';
 import { version } from '../../package.json';
-import { createApiClient } from './api-client';
-import { setDeviceAppearance } from './appearance';
-import { createBilling } from './billing';
-import { deviceClock } from './clock';
-import { DeviceDateTimePicker } from './DateTimePicker';
-import { deviceDialer } from './dialer';
-import { deviceHaptics } from './haptics';
-import { keepDeviceAwake } from './keep-awake';
-import { deviceLifecycle } from './lifecycle';
-import { readDeviceLocale } from './locale';
-import { deviceNetwork } from './network';
-import { createDeviceNotifier } from './notifier';
+import { createApiClient } from './api/client';
+import { createBilling } from './api/billing';
+import { deviceClock } from './device/clock';
+import { createDeviceDateTimePicker } from './device/DateTimePicker';
+import { deviceDialer } from './device/dialer';
+import { deviceHaptics } from './device/haptics';
+import { keepDeviceAwake, setDeviceAppearance } from './device/display';
+import { deviceLifecycle } from './device/lifecycle';
+import { readDeviceLocale } from './device/locale';
+import { deviceNetwork } from './device/network';
+import { createDeviceNotifier } from './device/notifier';
+import { createErrorReporter } from './error-reporter';
 import type { Services } from './services';
-import { deviceSharing } from './sharing';
-import { deviceStorage } from './storage';
-import { deviceTokens } from './tokens';
+import { createDeviceSharing } from './device/sharing';
+import { deviceStorage } from './device/storage';
+import { deviceTokens } from './device/tokens';
 
 export function createDeviceServices(apiUrl: string): Services {
   const api = createApiClient({ baseUrl: apiUrl, fetch, tokens: deviceTokens });
+  const locale = readDeviceLocale();
+  const errors = createErrorReporter({
+    storage: deviceStorage,
+    clock: deviceClock,
+    appVersion: version,
+  });
   return {
     clock: deviceClock,
     newId: randomUUID,
@@ -27,14 +33,15 @@ export function createDeviceServices(apiUrl: string): Services {
     lifecycle: deviceLifecycle,
     api,
     billing: createBilling(api),
-    notifier: createDeviceNotifier(),
-    locale: readDeviceLocale(),
+    notifier: createDeviceNotifier(errors),
+    locale,
     haptics: deviceHaptics,
     dialer: deviceDialer,
     keepAwake: keepDeviceAwake,
-    sharing: deviceSharing,
+    sharing: createDeviceSharing(errors),
     setAppearance: setDeviceAppearance,
+    errors,
     appVersion: version,
-    DateTimePicker: DeviceDateTimePicker,
+    DateTimePicker: createDeviceDateTimePicker(locale),
   };
 }

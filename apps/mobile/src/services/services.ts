@@ -1,18 +1,18 @@
 import type { ComponentType } from 'react';
-import type { ApiClient } from './api-client';
-import type { SetAppearance } from './appearance';
-import type { Billing } from './billing';
-import type { Clock } from './clock';
-import type { DateTimePickerProps } from './DateTimePicker';
-import type { Dialer } from './dialer';
-import type { Haptics } from './haptics';
-import type { KeepAwake } from './keep-awake';
-import type { Lifecycle } from './lifecycle';
-import type { LocaleSettings } from './locale';
-import type { Network } from './network';
-import type { Notifier } from './notifier';
-import type { Sharing } from './sharing';
-import type { KeyValueStorage } from './storage';
+import type { ApiClient } from './api/client';
+import type { Billing } from './api/billing';
+import type { Clock } from './device/clock';
+import type { DateTimePickerProps } from './device/DateTimePicker';
+import type { Dialer } from './device/dialer';
+import type { Haptics } from './device/haptics';
+import type { KeepAwake, SetAppearance } from './device/display';
+import type { Lifecycle } from './device/lifecycle';
+import type { LocaleSettings } from './device/locale';
+import type { Network } from './device/network';
+import type { Notifier } from './device/notifier';
+import type { Sharing } from './device/sharing';
+import type { KeyValueStorage } from './device/storage';
+import type { ErrorReporter } from './error-reporter';
 
 /** All that the app takes from the world outside it. The entry point hands these in. */
 export interface Services {
@@ -31,6 +31,7 @@ export interface Services {
   keepAwake: KeepAwake;
   sharing: Sharing;
   setAppearance: SetAppearance;
+  errors: ErrorReporter;
   appVersion: string;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }

@@ -1,13 +1,12 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect, useReducer } from 'react';
 import { useServices } from './context';
-
-const MINUTE_MS = 60_000;
 
 /**
  * The time now. The caller renders again at each whole `everyMs`, and when the clock jumps.
  * Each render reads the clock afresh, so that an entry saved a moment ago is never in the future.
  */
-export function useNow(everyMs = MINUTE_MS): Date {
+export function useNow(everyMs = millisecondsInMinute): Date {
   const { clock } = useServices();
   const [ticks, tick] = useReducer((count: number) => count + 1, 0);
 

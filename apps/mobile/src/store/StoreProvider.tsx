@@ -1,15 +1,15 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../services/context';
-import { keepUpToDate } from '../sync/keep-up-to-date';
-import { createAppStore, type AppStore } from './app-store';
+import { keepUpToDate } from './keep-up-to-date';
+import { createRootStore, type RootStore } from './root-store';
 
-const AppStoreContext = createContext<AppStore | null>(null);
+const RootStoreContext = createContext<RootStore | null>(null);
 
 /** Creates the app's store, and shows its children once the first screen's data is read. */
 export function StoreProvider({ children }: { children: ReactNode }): ReactNode {
   const services = useServices();
-  const [store] = useState(() => createAppStore(services));
+  const [store] = useState(() => createRootStore(services));
   const isOpening = useStore(store, (state) => state.storage === 'opening');
 
   useEffect(() => {
@@ -22,11 +22,11 @@ export function StoreProvider({ children }: { children: ReactNode }): ReactNode 
   }, [isOpening, store, services]);
 
   if (isOpening) return null;
-  return <AppStoreContext value={store}>{children}</AppStoreContext>;
+  return <RootStoreContext value={store}>{children}</RootStoreContext>;
 }
 
-export function useAppStore(): AppStore {
-  const store = use(AppStoreContext);
+export function useRootStore(): RootStore {
+  const store = use(RootStoreContext);
   if (!store) throw new Error('The app must be inside a StoreProvider.');
   return store;
 }

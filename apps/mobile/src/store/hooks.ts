@@ -1,54 +1,77 @@
-import type { Access, Account, Chart, Subscription } from '@smidgen/core';
+import type { Access, Account, PatientChart, Subscription } from '@smidgen/core';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import type { AppState, SyncStatus } from './app-state';
-import type { Actions } from './app-store';
-import type { Preferences } from './disk/stored-values';
-import { useAppStore } from './StoreProvider';
+import { patientIn, type RootState, type SyncStatus } from './root-state';
+import type { Actions } from './root-store';
+import type { Bucket } from '../storage/stored-record';
+import type { Preferences } from '../storage/stored-values';
+import { useRootStore } from './StoreProvider';
 
-export function useAppState<Slice>(select: (state: AppState) => Slice): Slice {
-  return useStore(useAppStore(), select);
+export function useRootState<Slice>(select: (state: RootState) => Slice): Slice {
+  return useStore(useRootStore(), select);
 }
 
 export function useActions(): Actions {
-  return useAppStore().actions;
+  return useRootStore().actions;
 }
 
 export function useAccount(): Account | null {
-  return useAppState((state) => state.account);
+  return useRootState((state) => state.account);
 }
 
 /** What Welcome should say when the user did not choose to be there. */
 export function useSignedOutNotice(): string | null {
-  return useAppState(({ storage, signedOutReason }) =>
+  return useRootState(({ storage, signedOutReason }) =>
     storage === 'unreadable'
-      ? 'Smidgen can’t open its storage on this phone. Nothing was erased. Restart the phone and try again.'
+      ? 'Smidgen can’t open its storage on this phone. Restart the phone and try again.'
       : signedOutReason,
   );
 }
 
+/** A sign-out that the server forces waits until the calling screen has closed. */
+export function useDelaySignOut(): void {
+  const { delaySignOut } = useActions();
+  useEffect(() => delaySignOut(), [delaySignOut]);
+}
+
 /** False when the phone's storage could not be opened: there may be patients that don't show. */
 export function useIsStorageOpen(): boolean {
-  return useAppState((state) => state.storage === 'open');
+  return useRootState((state) => state.storage === 'open');
 }
 
 export function usePreferences(): Preferences {
-  return useAppState((state) => state.preferences);
+  return useRootState((state) => state.preferences);
 }
 
 export function useAccess(): Access {
-  return useAppState(useShallow((state) => state.access));
+  return useRootState(useShallow((state) => state.access));
 }
 
 /** As Billing last gave it. `useAccess` says what it allows now. */
 export function useSubscription(): Subscription | null {
-  return useAppState((state) => state.subscription);
+  return useRootState((state) => state.subscription);
 }
 
 export function useSyncStatus(): SyncStatus {
-  return useAppState((state) => state.sync);
+  return useRootState((state) => state.sync);
 }
 
-export function useCharts(): Chart[] {
-  return useAppState(useShallow((state) => state.patients.map(({ chart }) => chart)));
+/** Renders again only when the answer changes, and not at each step of every sync. */
+export function useSyncCheck(check: (status: SyncStatus) => boolean): boolean {
+  return useRootState((state) => check(state.sync));
+}
+
+export function useCharts(): PatientChart[] {
+  return useRootState(useShallow((state) => state.patients.map(({ chart }) => chart)));
+}
+
+/** The patient's records as they were when the calling component was first drawn. */
+export function useRecordsAtOpening(patientId: string): Bucket[] {
+  const store = useRootStore();
+  const [buckets] = useState(() => {
+    const patient = patientIn(store.getState(), patientId);
+    return [...(patient?.buckets.values() ?? [])];
+  });
+  return buckets;
 }

@@ -1,31 +1,45 @@
-import { accessAt, dayOf, type Chart } from '@smidgen/core';
-import { shallow } from 'zustand/vanilla/shallow';
-import type { AccountApi } from '../services/api-client';
-import { signedOutError } from '../services/api-error';
-import type { Damage, PatientState, SyncStatus } from './app-state';
-import type { AccountFolder } from './disk/account-folder';
-import type { PatientFile } from './disk/patient-file';
-import { createQueue } from './queue';
-import { readChart } from './read-chart';
-import type { StoreContext } from './store-context';
+import { accessAt, dayOf, isEqual, type Day, type PatientChart } from '@smidgen/core';
+import type { StoreApi } from 'zustand/vanilla';
+import type { AccountApi, ApiClient } from '../services/api/client';
+import { signedOutError } from '../services/api/error';
+import type { RecoveryState, PatientState, RootState, SyncStatus } from './root-state';
+import type { AccountStorage } from '../storage/account-storage';
+import type { PatientStorage } from '../storage/patient-storage';
+import { EMPTY_PATIENT_LOCAL } from '../storage/stored-values';
+import type { SyncServices, SyncSession } from '../sync/sync-session';
+import { createQueue, type Queue } from './queue';
+import { readChart, type ChartConditions } from './read-chart';
+
+/** What a session needs of the store. */
+export interface SessionContext {
+  services: SyncServices & { api: ApiClient };
+  state: StoreApi<RootState>;
+  /** Every use of storage runs here, one at a time. A task that awaits a later one deadlocks. */
+  writeQueue: Queue;
+  /** The current sign-in. */
+  session: Session | null;
+}
 
 /**
- * One sign-in, with its account's data and routes. Work that outlives it is turned away, so
+ * One sign-in, with its account's data and routes. Its writes are rejected once it ends, so
  * nothing of one account reaches the next.
  */
-export class Session {
+export class Session implements SyncSession {
   readonly accountId: string;
-  readonly folder: AccountFolder;
+  readonly storage: AccountStorage;
   readonly server: AccountApi;
   readonly syncQueue = createQueue();
 
-  private readonly context: StoreContext;
-  private readonly charts = new WeakMap<PatientFile, { inputs: object; chart: Chart | null }>();
+  private readonly context: SessionContext;
+  private readonly charts = new WeakMap<
+    PatientStorage,
+    { inputs: object; today: Day; chart: PatientChart | null }
+  >();
 
-  constructor(context: StoreContext, accountId: string, folder: AccountFolder) {
+  constructor(context: SessionContext, accountId: string, storage: AccountStorage) {
     this.context = context;
     this.accountId = accountId;
-    this.folder = folder;
+    this.storage = storage;
     this.server = context.services.api.account();
   }
 
@@ -33,10 +47,10 @@ export class Session {
     return this.context.session === this;
   }
 
-  get damage(): Damage {
-    const { folder } = this;
-    if (folder.unreadableKeys().length === 0) return 'none';
-    return folder.needsRefetch() || !folder.progress.completedAt ? 'refetching' : 'refetched';
+  get recovery(): RecoveryState {
+    const { storage } = this;
+    if (storage.unreadableKeys().length === 0) return 'none';
+    return storage.needsRefetch() || !storage.progress.completedAt ? 'refetching' : 'refetched';
   }
 
   /** Runs a task in the write queue, then shows the screens whatever it stored. */
@@ -52,37 +66,55 @@ export class Session {
   }
 
   /** The patient's chart as of now. Call it from inside the write queue. */
-  async chartOf(patientId: string, now: Date): Promise<Chart | null> {
-    const { files, progress, subscription } = this.folder;
-    const file = files.get(patientId);
-    if (!file || progress.arrivingPatientIds.includes(patientId)) return null;
+  async chartOf(patientId: string, now: Date): Promise<PatientChart | null> {
+    const { patients, progress, subscription } = this.storage;
+    const patientStorage = patients.get(patientId);
+    if (!patientStorage || progress.arrivingPatientIds.includes(patientId)) return null;
 
+    const { unlockedSince, lockedSince } = accessAt(subscription, now);
+    const local = this.context.state.getState().locals[patientId] ?? EMPTY_PATIENT_LOCAL;
     const today = dayOf(now);
-    const { unlockedSince } = accessAt(subscription, now);
-    const openReaction = this.context.state.getState().locals[patientId]?.openReaction ?? null;
-    const restoredKeys = progress.completedAt ? progress.refetchedKeys : [];
-    const inputs = [file.saveCount, today, unlockedSince, openReaction?.id, ...restoredKeys];
-    const last = this.charts.get(file);
-    if (last && shallow(last.inputs, inputs)) return last.chart;
+    const conditions: ChartConditions = {
+      today,
+      unlockedSince,
+      lockedSince,
+      reactionDraft: local.openReaction,
+      safetyCheck: local.safetyCheck,
+      needsUpdate: this.storage.needsUpdate(),
+      hasOtherPhones: progress.hasOtherPhones,
+      isRestoring: patientId in (progress.ordersBeforeRestore ?? {}),
+      restoreChanges: progress.restoreChanges[patientId] ?? [],
+      restoreHoldEndedAt: progress.restoreHoldEnds[patientId] ?? null,
+      ordersReceivedAt: progress.ordersReceivedAt[patientId] ?? null,
+      refetchedKeys: progress.completedAt ? progress.refetchedKeys : [],
+    };
+    const { saveCount, isFullyLoaded } = patientStorage;
+    const inputs = { ...conditions, saveCount, isFullyLoaded };
+    const last = this.charts.get(patientStorage);
+    if (last && isEqual(last.inputs, inputs)) return last.chart;
 
-    const chart = await readChart(file, { today, unlockedSince, openReaction, restoredKeys });
-    this.charts.set(file, { inputs, chart });
+    const read = await readChart(patientStorage, conditions);
+    // Keep the same object if nothing changed: a new one redraws screens and reschedules alerts.
+    const chart = last?.today === today && isEqual(last.chart, read) ? last.chart : read;
+    this.charts.set(patientStorage, { inputs, today, chart });
     return chart;
   }
 
-  showSyncStatus(change: Partial<SyncStatus>): void {
+  setSyncStatus(change: Partial<SyncStatus>): void {
     if (!this.isCurrent) return;
     this.context.state.setState(({ sync }) => ({ sync: { ...sync, ...change } }));
   }
 
-  /** Lets whoever schedules syncs know that one is due. */
-  announceChange(): void {
-    this.context.state.setState(({ changeCount }) => ({ changeCount: changeCount + 1 }));
+  /** Tells `keepUpToDate` that a sync is due. */
+  requestSync(): void {
+    this.context.state.setState(({ syncRequestCount }) => ({
+      syncRequestCount: syncRequestCount + 1,
+    }));
   }
 
   private async publish(): Promise<void> {
     const now = this.context.services.clock.now();
-    const known = this.folder.subscription;
+    const known = this.storage.subscription;
     const patients = await this.patientStates(now);
     this.context.state.setState(({ sync }) => ({
       patients,
@@ -94,23 +126,35 @@ export class Session {
 
   private async patientStates(now: Date): Promise<PatientState[]> {
     const patients: PatientState[] = [];
-    for (const [patientId, file] of this.folder.files) {
+    for (const [patientId, patientStorage] of this.storage.patients) {
       const chart = await this.chartOf(patientId, now);
-      if (chart) patients.push({ chart, pages: file.pages, loading: !file.isFullyRead });
+      if (chart)
+        patients.push({
+          chart,
+          buckets: patientStorage.buckets,
+          carryOver: patientStorage.carryOver,
+          loading: !patientStorage.isFullyLoaded,
+        });
     }
     return patients.sort((a, b) => (listOrder(a) < listOrder(b) ? -1 : 1));
   }
 
   private storedSyncStatus(): Partial<SyncStatus> {
-    const { completedAt, arrivingPatientIds } = this.folder.progress;
-    const unsynced = this.folder.unsynced();
+    const { completedAt, arrivingPatientIds, hasOtherPhones } = this.storage.progress;
+    const pendingDeletionCount = this.storage.pendingDeletions().length;
+    const unsynced = this.storage.unsynced();
     const needsAttention = unsynced.filter(({ syncState }) => syncState === 'needs_attention');
     return {
       downloading: completedAt === null || arrivingPatientIds.length > 0,
       lastSyncedAt: completedAt,
-      pendingCount: unsynced.length - needsAttention.length + this.folder.pendingDeletions().length,
+      pendingCount: unsynced.length - needsAttention.length + pendingDeletionCount,
+      pendingDeletionCount,
       needsAttention,
-      damage: this.damage,
+      conflicted: this.storage.conflicted(),
+      phoneName: this.storage.phoneName,
+      hasOtherPhones,
+      recovery: this.recovery,
+      needsUpdate: this.storage.needsUpdate(),
     };
   }
 }

@@ -1,67 +1,80 @@
-import { accountSchema, type Account, type SignedIn } from '@smidgen/core';
-import { ApiError, signedOutError } from '../services/api-error';
-import { SIGNED_OUT_STATE } from './app-state';
-import { AccountFolder } from './disk/account-folder';
-import { SIGNED_IN, accountPrefix } from './disk/names';
-import type { PatientLocal } from './disk/stored-values';
-import { refusalOf, type Outcome } from './outcome';
+import { accountSchema, openReactionOf, type Account, type SignedIn } from '@smidgen/core';
+import { ApiError, signedOutError } from '../services/api/error';
+import { SIGNED_OUT_STATE } from './root-state';
+import { AccountStorage } from '../storage/account-storage';
+import { SIGNED_IN, signedOutName } from '../storage/names';
+import type { PatientLocal, SignedOut } from '../storage/stored-values';
+import { handleActionError, refusalOf, type Outcome } from './outcome';
 import { Session } from './session';
 import type { StoreContext } from './store-context';
 
 // The signed-in key is written after the tokens and removed before them. So wherever the app is
 // killed, the stored tokens belong to the account that the key names.
 
-/** Runs an action of the signed-in account, and signs out if the server says that it is over. */
+/** Runs an action of the signed-in account, and signs out if the server has ended the sign-in. */
 export async function whileSignedIn<Result>(
   context: StoreContext,
   action: (session: Session) => Promise<Outcome<Result>>,
+  session = context.session,
 ): Promise<Outcome<Result>> {
-  const { session } = context;
   if (!session) return refusalOf(signedOutError());
   try {
     return await action(session);
   } catch (error) {
-    // If the phone fails to act on it now, the next call to the server says it again.
-    if (error instanceof ApiError) await obeyServer(context, session, error).catch(() => null);
-    return refusalOf(error);
+    // If storage fails here, the next call to the server gets the same error and tries again.
+    if (error instanceof ApiError) await handleAuthError(context, session, error).catch(() => null);
+    return handleActionError(context.services.errors, error);
   }
 }
 
-async function obeyServer(context: StoreContext, session: Session, error: ApiError): Promise<void> {
-  const { failure, message } = error;
-  if (failure === 'account_deleted') await eraseAccount(context, session, message);
+async function handleAuthError(
+  context: StoreContext,
+  session: Session,
+  error: ApiError,
+): Promise<void> {
+  if (isInReaction(context)) return;
+  if (error.failure === 'account_deleted') await eraseAccount(context, session, error.message);
+  if (error.failure === 'signed_out') await endSession(context, session, { wasForced: true });
+}
 
-  // Signing out would close the Reaction Guide, so it waits until the reaction has ended.
-  const isReactionOpen = context.state.getState().patients.some(({ chart }) => chart.reactionOpen);
-  if (failure === 'signed_out' && !isReactionOpen) await endSession(context, session, message);
+/** Signing out would close the Reaction Guide, or the screen that says what to do after it. */
+function isInReaction({ state, services }: StoreContext): boolean {
+  const { patients, signOutDelays } = state.getState();
+  const now = services.clock.now();
+  return signOutDelays > 0 || patients.some(({ chart }) => openReactionOf(chart, now));
 }
 
 export function beginSession(context: StoreContext, signedIn: SignedIn): Promise<Session> {
   return context.writeQueue(async () => {
-    const disk = await context.openDisk();
-    await forgetSignIn(context, null);
+    const storage = await context.openStorage();
+    await clearSession(context, null);
     await context.services.api.startSession(signedIn);
-    await disk.write(SIGNED_IN + signedIn.account.id, signedIn.account);
+    await storage.write(SIGNED_IN + signedIn.account.id, signedIn.account);
     return openSession(context, signedIn.account.id);
   });
 }
 
-/** Carries on with the sign-in of the last run. Null if there was none. */
+/** Restores the sign-in of the last run. Null if there was none. */
 export function resumeSession(context: StoreContext): Promise<Account | null> {
   return context.writeQueue(async () => {
-    const disk = await context.openDisk();
-    const [name] = disk.names(SIGNED_IN);
+    const storage = await context.openStorage();
+    const [name] = storage.names(SIGNED_IN);
     if (name === undefined) {
       // On iOS, tokens outlive the app's removal.
-      await forgetSignIn(context, null);
+      await clearSession(context, null);
       return null;
     }
 
     const id = name.slice(SIGNED_IN.length);
-    const [account] = await Promise.all([disk.read(name, accountSchema), openSession(context, id)]);
+    const [account] = await Promise.all([
+      storage.read(name, accountSchema),
+      openSession(context, id),
+    ]);
     // An unreadable email address must not keep a family from its log.
     const createdAt = new Date(0).toISOString();
-    return account ?? { id, email: '', createdAt, disclaimerAcceptedAt: null };
+    return (
+      account ?? { id, email: '', emailConfirmedAt: null, createdAt, disclaimerAcceptedAt: null }
+    );
   });
 }
 
@@ -69,10 +82,18 @@ export function resumeSession(context: StoreContext): Promise<Account | null> {
 export function endSession(
   context: StoreContext,
   session: Session,
-  reason: string | null,
+  { wasForced }: Pick<SignedOut, 'wasForced'>,
 ): Promise<void> {
   return context.writeQueue(async () => {
-    if (session.isCurrent) await forgetSignIn(context, reason);
+    if (!session.isCurrent) return;
+    const storage = await context.openStorage();
+    const signedOut: SignedOut = {
+      email: context.state.getState().account?.email ?? '',
+      wasForced,
+    };
+    // A full disk must not keep anyone signed in.
+    await storage.write(signedOutName(session.accountId), signedOut).catch(() => null);
+    await clearSession(context, null);
   });
 }
 
@@ -82,30 +103,31 @@ export function eraseAccount(
   reason: string | null,
 ): Promise<void> {
   return context.writeQueue(async () => {
-    const disk = await context.openDisk();
+    const storage = await context.openStorage();
     // The sign-in goes last: after a kill, the server tells the next start to finish the job.
-    await disk.remove(disk.names(accountPrefix(session.accountId)));
-    if (session.isCurrent) await forgetSignIn(context, reason);
+    await AccountStorage.erase(storage, session.accountId);
+    if (session.isCurrent) await clearSession(context, reason);
   });
 }
 
 async function openSession(context: StoreContext, accountId: string): Promise<Session> {
-  const folder = await AccountFolder.open(await context.openDisk(), accountId);
+  const storage = await AccountStorage.open(await context.openStorage(), accountId);
   const locals: Record<string, PatientLocal> = {};
-  for (const patientId of folder.files.keys()) {
-    const local = await folder.readLocal(patientId);
+  for (const patientId of storage.patients.keys()) {
+    const local = await storage.readLocal(patientId);
     if (local) locals[patientId] = local;
   }
-  context.session = new Session(context, accountId, folder);
+  context.session = new Session(context, accountId, storage);
   context.state.setState({ locals });
   return context.session;
 }
 
-async function forgetSignIn(context: StoreContext, signedOutReason: string | null): Promise<void> {
-  const disk = await context.openDisk();
-  await disk.remove(disk.names(SIGNED_IN));
+async function clearSession(context: StoreContext, signedOutReason: string | null): Promise<void> {
+  const { api, errors } = context.services;
+  const storage = await context.openStorage();
+  await storage.remove(storage.names(SIGNED_IN));
   context.session = null;
   context.state.setState({ ...SIGNED_OUT_STATE, signedOutReason });
   // Tokens that cannot be cleared now are never used, and the next start clears them.
-  await context.services.api.endSession().catch(() => null);
+  await api.endSession().catch((error) => errors.report('sign-out', error));
 }

@@ -1,43 +1,83 @@
-import { SERVER_ENTRY_KINDS, patientIdOf, type ServerRecord, type SyncRecord } from '@smidgen/core';
-import type { AccountFolder } from '../store/disk/account-folder';
-import { asPending, type StoredRecord } from '../store/disk/stored-record';
+import {
+  RECORD_FORMAT,
+  findConflicts,
+  hasSameContent,
+  isEqual,
+  mergeVersions,
+  patientIdOf,
+  type RecordList,
+  type UnparsedRecord,
+} from '@smidgen/core';
+import type { AccountStorage } from '../storage/account-storage';
+import {
+  parseRecord,
+  withConflicts,
+  withUnknownFieldsOf,
+  type StoredRecord,
+} from '../storage/stored-record';
 
-export function asSynced({ record, serverTime }: ServerRecord): StoredRecord {
-  return { record, syncState: 'synced', serverTime, refusal: null };
+/** Null if this version can't read it. */
+export function parseServerRecord(
+  { record, serverTime }: UnparsedRecord,
+  format: number,
+): StoredRecord | null {
+  const parsed = parseRecord(record, format);
+  return parsed && { ...parsed, syncState: 'synced', serverTime, refusal: null };
 }
 
-/** Those of the server's records that the phone should store. */
-export function newsAmong(records: ServerRecord[], folder: AccountFolder): StoredRecord[] {
+interface ParsedList {
+  /** The ones that this version can read. */
+  records: StoredRecord[];
+  /** False if any was left out, or the format is a later one. */
+  isComplete: boolean;
+}
+
+export function parseRecordList(list: RecordList): ParsedList {
+  const records = list.records.flatMap((record) => parseServerRecord(record, list.format) ?? []);
+  const isComplete = list.format <= RECORD_FORMAT && records.length === list.records.length;
+  return { records, isComplete };
+}
+
+/** What the phone should store, now that the server has sent these records. */
+export function recordsToStore(records: StoredRecord[], storage: AccountStorage): StoredRecord[] {
   return records
-    .filter(({ record }) => !folder.isDeleted(patientIdOf(record)))
-    .map(asSynced)
-    .filter((theirs) => replaces(theirs, folder.find(theirs.record)));
+    .filter(({ record }) => !storage.isDeleted(patientIdOf(record)))
+    .flatMap((theirs) => {
+      const ours = storage.find(theirs.record);
+      if (!ours) return theirs;
+      const next =
+        ours.syncState === 'synced' ? laterOf(theirs, ours) : mergeUnsynced(theirs, ours);
+      // The phone's own pushes come back with the next pull, and need no second write.
+      return isEqual(next, ours) ? [] : next;
+    });
 }
 
-function replaces(theirs: StoredRecord, ours: StoredRecord | undefined): boolean {
-  if (!ours) return true;
-  if (theirs.record.revision < ours.record.revision) return false;
-  // A version that the server has not seen waits for the push, which keeps whichever one loses.
-  if (ours.syncState !== 'synced') return areSame(theirs.record.data, ours.record.data);
-  // The phone's own pushes come back with the next pull, and need no second write.
-  return !areSame(theirs, ours);
+/** The server's version in place of the phone's, noting any change that it replaces. */
+export function takeTheirs(theirs: StoredRecord, ours: StoredRecord): StoredRecord {
+  return withConflicts(theirs, ours, findConflicts(theirs.record, ours.record));
 }
 
-/** Both sides came out of the same schema, so their keys are in the same order. */
-function areSame(a: object, b: object): boolean {
-  return JSON.stringify(a) === JSON.stringify(b);
+function laterOf(theirs: StoredRecord, ours: StoredRecord): StoredRecord {
+  if (theirs.record.revision < ours.record.revision) return ours;
+  // A record in a later format is read only in part, so a full copy of that revision is kept.
+  if (theirs.isReadOnly && theirs.record.revision === ours.record.revision) return ours;
+  return takeTheirs(theirs, ours);
 }
 
 /**
- * The server may have lost what it once had. The phone's own record is sent again, and the
- * server's gives way to whichever version the server has now.
+ * The other phone's changes show at once, since one may hold dosing. This phone's own version is
+ * still pushed, so that the server keeps whatever of it was replaced.
  */
-export function afterServerRestart(stored: StoredRecord): StoredRecord {
-  if (isOwn(stored.record)) return asPending(stored);
-  return { ...stored, record: { ...stored.record, revision: 0 } };
-}
+function mergeUnsynced(theirs: StoredRecord, ours: StoredRecord): StoredRecord {
+  const merged = theirs.isReadOnly ? null : mergeVersions(theirs.record, ours.record);
+  if (!merged) return ours;
 
-function isOwn(record: SyncRecord): boolean {
-  if (record.type !== 'entry') return record.type !== 'clinicPlan';
-  return record.data.author === 'family' && !SERVER_ENTRY_KINDS.includes(record.data.kind);
+  const { record, fullData, unsent = { record, fullData }, ...state } = ours;
+  const hasArrived = isEqual(merged, theirs.record) && hasSameContent(merged, unsent.record);
+  if (hasArrived) return takeTheirs(theirs, ours);
+
+  const next = isEqual(merged, record)
+    ? ours
+    : { ...state, ...withUnknownFieldsOf(theirs, merged), unsent };
+  return withConflicts(next, ours, findConflicts(theirs.record, record));
 }

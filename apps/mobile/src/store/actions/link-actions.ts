@@ -1,6 +1,13 @@
-import { accessAt, type LinkPreview, type Patient, type ServerRecord } from '@smidgen/core';
-import { newsAmong } from '../../sync/merge';
+import {
+  accessAt,
+  type LinkAnswers,
+  type LinkPreview,
+  type Patient,
+  type RecordList,
+} from '@smidgen/core';
+import { parseRecordList, recordsToStore } from '../../sync/merge';
 import { DONE, type Outcome } from '../outcome';
+import { patientIn } from '../root-state';
 import type { Session } from '../session';
 import { whileSignedIn } from '../sign-in';
 import type { StoreContext } from '../store-context';
@@ -10,7 +17,11 @@ import { LOCKED, NO_SUCH_PATIENT } from './record-actions';
 export interface LinkActions {
   previewLinkCode: (code: string) => Promise<Outcome<LinkPreview>>;
   /** Adds the patient too, if they are new. */
-  redeemLinkCode: (code: string, patient: Patient) => Promise<Outcome<LinkPreview>>;
+  redeemLinkCode: (
+    code: string,
+    patient: Patient,
+    answers?: LinkAnswers,
+  ) => Promise<Outcome<LinkPreview>>;
   /** Ends the link that the screens show now, and never a newer one. */
   unlink: (patientId: string) => Promise<Outcome>;
 }
@@ -23,38 +34,43 @@ export function createLinkActions(context: StoreContext): LinkActions {
         return { ok: true, clinicName };
       }),
 
-    redeemLinkCode: (code, patient) =>
+    redeemLinkCode: (code, patient, answers) =>
       whileSignedIn<LinkPreview>(context, async (session) => {
         const now = context.services.clock.now();
-        if (accessAt(session.folder.subscription, now).locked) return LOCKED;
-        const { clinicName, records } = await session.server.redeemLinkCode({ code, patient });
-        await receive(session, patient.id, records);
+        if (accessAt(session.storage.subscription, now).locked) return LOCKED;
+        const { clinicName, ...list } = await session.server.redeemLinkCode({
+          code,
+          patient,
+          ...answers,
+        });
+        await receive(session, patient.id, list);
         return { ok: true, clinicName };
       }),
 
     unlink: (patientId) =>
       whileSignedIn(context, async (session) => {
-        const { patients } = context.state.getState();
-        const plan = patients.find(({ chart }) => chart.patient.id === patientId)?.chart.clinicPlan;
+        const plan = patientIn(context.state.getState(), patientId)?.chart.clinicPlan;
         if (!plan) return NO_SUCH_PATIENT;
         try {
-          const { records } = await session.server.unlink(patientId, plan.linkId);
-          await receive(session, patientId, records);
+          const list = await session.server.unlink(patientId, plan.linkId);
+          await receive(session, patientId, list);
           return DONE;
         } catch (error) {
           // The link may not be what this phone shows, and a sync finds out.
-          session.announceChange();
+          session.requestSync();
           throw error;
         }
       }),
   };
 }
 
-function receive(session: Session, patientId: string, records: ServerRecord[]): Promise<void> {
-  const { folder } = session;
+function receive(session: Session, patientId: string, list: RecordList): Promise<void> {
+  const { storage } = session;
   return session.write(async () => {
-    const news = newsAmong(records, folder);
-    if (news.length > 0) await folder.fileOf(patientId).save(news);
-    session.announceChange();
+    const { records, isComplete } = parseRecordList(list);
+    if (!isComplete) await storage.markNeedsUpdate();
+    const changed = recordsToStore(records, storage);
+    if (changed.length > 0) await storage.forPatient(patientId).save(changed);
+    session.requestSync();
   });
 }

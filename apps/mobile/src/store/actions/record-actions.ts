@@ -1,24 +1,36 @@
 import {
   LIMITS,
   accessAt,
+  correctClockAheadEntries,
+  joinOpenReactions,
   nextRevision,
   ownRecordSchema,
   patientIdOf,
+  recordKey,
   recordMissedDays,
   refuse,
+  restoreLostDose,
+  restoreUpDose,
   savesWhileLocked,
+  undoCrossedStepChange,
   type Change,
-  type Chart,
+  type PatientChart,
   type Decision,
-  type Moment,
+  type RuleContext,
+  type ServerTimes,
+  type SyncRecord,
 } from '@smidgen/core';
-import type { StoredRecord } from '../disk/stored-record';
+import { asEdited, asNew } from '../../storage/edited-record';
+import type { Bucket, StoredRecord } from '../../storage/stored-record';
 import { DONE, type Outcome } from '../outcome';
 import type { Session } from '../session';
 import { whileSignedIn } from '../sign-in';
 import type { StoreContext } from '../store-context';
 
-export type Decide = (chart: Chart, moment: Moment) => Decision;
+/** `openedOn` holds the versions that a form was filled in from. Without it, the latest are edited. */
+type FormDecision = Decision & { openedOn?: Bucket[] };
+
+export type Decide = (chart: PatientChart, context: RuleContext) => FormDecision;
 
 export interface RecordActions {
   /** Decides on the freshest chart and saves, with no other write in between. */
@@ -26,19 +38,25 @@ export interface RecordActions {
   /** The patient, with whatever else they start with. */
   addPatient: (changes: Change[]) => Promise<Outcome>;
   deletePatient: (patientId: string) => Promise<Outcome>;
-  /** Also brings all that depends on the time up to now, the lock included. */
-  recordMissedDays: () => Promise<Outcome>;
+  /** Makes the app's own changes to the log, such as Missed days, and applies any lock that is due. */
+  updateLog: () => Promise<Outcome>;
 }
 
 export const LOCKED = refuse('Logging is locked until your subscription is active.');
 export const NO_SUCH_PATIENT = refuse('This patient is no longer on this phone.');
+const READ_ONLY = refuse('Update Smidgen to change this. It was saved in a newer format.');
+const TOO_LARGE = refuse('With another phone’s changes, this is more than an entry can hold.');
 const TOO_MANY_PATIENTS = refuse(`An account holds at most ${LIMITS.patientsPerAccount} patients.`);
 
 export function createRecordActions(context: StoreContext): RecordActions {
-  const { clock, newId } = context.services;
+  const { clock, locale, newId } = context.services;
 
   function write(task: (session: Session, now: Date) => Promise<Outcome>): Promise<Outcome> {
     return whileSignedIn(context, (session) => session.write(() => task(session, clock.now())));
+  }
+
+  function ruleContext({ storage }: Session, now: Date): RuleContext {
+    return { now, newId, authorName: storage.phoneName || undefined, timeZone: locale.timeZone };
   }
 
   return {
@@ -46,7 +64,7 @@ export function createRecordActions(context: StoreContext): RecordActions {
       write(async (session, now) => {
         const chart = await session.chartOf(patientId, now);
         if (!chart) return NO_SUCH_PATIENT;
-        return carryOut(session, patientId, decide(chart, { now, newId }), now);
+        return saveDecision(session, patientId, decide(chart, ruleContext(session, now)), now);
       }),
 
     addPatient: (changes) =>
@@ -55,58 +73,91 @@ export function createRecordActions(context: StoreContext): RecordActions {
         if (!patient) return NO_SUCH_PATIENT;
         const { patients } = context.state.getState();
         if (patients.length >= LIMITS.patientsPerAccount) return TOO_MANY_PATIENTS;
-        return carryOut(session, patient.id, { ok: true, changes }, now);
+        return saveDecision(session, patient.id, { ok: true, changes }, now);
       }),
 
     deletePatient: (patientId) =>
       write(async (session) => {
-        await session.folder.markDeleted(patientId, 'pending');
-        session.announceChange();
+        await session.storage.markDeleted(patientId, 'pending');
+        session.requestSync();
         return DONE;
       }),
 
-    recordMissedDays: () =>
+    updateLog: () =>
       write(async (session, now) => {
-        for (const patientId of session.folder.files.keys()) {
-          const chart = await session.chartOf(patientId, now);
-          // A day that could not be read is not a day without a dose.
-          if (!chart || session.damage === 'refetching') continue;
-          await carryOut(session, patientId, recordMissedDays(chart, now), now);
+        // A day whose records could not be read may have had a dose.
+        if (session.recovery === 'refetching' || session.storage.needsUpdate()) return DONE;
+        for (const patientId of session.storage.patients.keys()) {
+          await bringLogUpToDate(session, patientId, ruleContext(session, now));
         }
         return DONE;
       }),
   };
 }
 
-async function carryOut(
+/** Mends the doses first, since one that moves or comes back can leave or fill a Missed day. */
+async function bringLogUpToDate(
   session: Session,
   patientId: string,
-  decision: Decision,
+  context: RuleContext,
+): Promise<void> {
+  const { storage } = session;
+  const { now } = context;
+  const serverTimes: ServerTimes = {
+    atLastSync: storage.progress.serverTime,
+    atArrivalOf: (data) =>
+      storage.forPatient(patientId).find({ type: 'entry', data })?.serverTime ?? null,
+  };
+
+  async function save(decide: (chart: PatientChart) => Decision): Promise<void> {
+    const chart = await session.chartOf(patientId, now);
+    if (chart) await saveDecision(session, patientId, decide(chart), now);
+  }
+
+  await save((chart) => correctClockAheadEntries(chart, serverTimes, now));
+  await save(restoreLostDose);
+  await save(restoreUpDose);
+  await save((chart) => undoCrossedStepChange(chart, context));
+  await save((chart) => joinOpenReactions(chart, now));
+  await save((chart) => recordMissedDays(chart, now));
+}
+
+function findIn(buckets: Bucket[], change: Change): SyncRecord | undefined {
+  const key = recordKey(change);
+  return buckets.find((bucket) => bucket.has(key))?.get(key)?.record;
+}
+
+async function saveDecision(
+  session: Session,
+  patientId: string,
+  decision: FormDecision,
   now: Date,
 ): Promise<Outcome> {
   if (!decision.ok) return decision;
-  const { changes } = decision;
+  const { changes, openedOn = [] } = decision;
   if (changes.length === 0) return DONE;
 
-  const { folder } = session;
-  if (folder.isDeleted(patientId)) return NO_SUCH_PATIENT;
-  if (accessAt(folder.subscription, now).locked && !changes.every(savesWhileLocked)) return LOCKED;
+  const { storage } = session;
+  if (storage.isDeleted(patientId)) return NO_SUCH_PATIENT;
+  if (accessAt(storage.subscription, now).locked && !changes.every(savesWhileLocked)) return LOCKED;
 
-  const file = folder.fileOf(patientId);
+  const patientStorage = storage.forPatient(patientId);
   const records: StoredRecord[] = [];
   for (const change of changes) {
-    const earlier = file.find(change);
+    const earlier = patientStorage.find(change);
+    if (earlier?.isReadOnly) return READ_ONLY;
     const revision = nextRevision(earlier?.record.revision, now);
-    // One record that breaks its schema would make its whole page unreadable at the next start.
+    // One record that breaks its schema would make its whole bucket unreadable at the next start.
     const { data: record, error } = ownRecordSchema.safeParse({ ...change, revision });
     if (error) return refuse(error.issues.map(({ message }) => message).join(' '));
     if (patientIdOf(record) !== patientId) return NO_SUCH_PATIENT;
 
-    const serverTime = earlier?.serverTime ?? null;
-    records.push({ record, syncState: 'pending', serverTime, refusal: null });
+    const stored = earlier ? asEdited(record, earlier, findIn(openedOn, change)) : asNew(record);
+    if (!stored) return TOO_LARGE;
+    records.push(stored);
   }
 
-  await file.save(records);
-  session.announceChange();
+  await patientStorage.save(records);
+  session.requestSync();
   return DONE;
 }

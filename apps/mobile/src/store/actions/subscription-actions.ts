@@ -1,11 +1,12 @@
 import {
   confirmSubscription,
   refuse,
+  withFailedCall,
   type BillingPlan,
   type Subscription,
   type SubscriptionChange,
 } from '@smidgen/core';
-import { ApiError, UNREACHABLE_MESSAGE } from '../../services/api-error';
+import { ApiError, unreachableError } from '../../services/api/error';
 import { DONE, type Outcome } from '../outcome';
 import type { Session } from '../session';
 import { whileSignedIn } from '../sign-in';
@@ -25,35 +26,35 @@ const NOTHING_TO_RESTORE = refuse(
 export function createSubscriptionActions(context: StoreContext): SubscriptionActions {
   const { billing, clock } = context.services;
 
-  function confirm({ folder }: Session, answer: Subscription): Promise<void> {
-    return folder.saveSubscription(confirmSubscription(folder.subscription, answer, clock.now()));
+  function confirm({ storage }: Session, answer: Subscription): Promise<void> {
+    return storage.saveSubscription(confirmSubscription(storage.subscription, answer, clock.now()));
   }
 
   function change(call: () => Promise<Subscription>): Promise<Outcome> {
     return whileSignedIn(context, async (session) => {
-      const answer = await call().catch(failInWords);
+      const answer = await call().catch(throwAsApiError);
       await session.write(() => confirm(session, answer));
       return DONE;
     });
   }
 
   async function refresh(session: Session): Promise<Outcome> {
-    const { folder } = session;
-    const before = folder.subscription?.subscription;
+    const { storage } = session;
+    const before = storage.subscription?.subscription;
     // A slow answer must not undo a newer one, such as that of a trial started meanwhile.
-    const isOvertaken = (): boolean => folder.subscription?.subscription !== before;
+    const hasNewerAnswer = (): boolean => storage.subscription?.subscription !== before;
     try {
       const answer = await billing.getState();
       await session.write(async () => {
-        if (!isOvertaken()) await confirm(session, answer);
+        if (!hasNewerAnswer()) await confirm(session, answer);
       });
       return DONE;
     } catch (error) {
       await session.write(async () => {
-        if (!folder.subscription || isOvertaken()) return;
-        await folder.saveSubscription({ ...folder.subscription, lastCallFailed: true });
+        if (!storage.subscription || hasNewerAnswer()) return;
+        await storage.saveSubscription(withFailedCall(storage.subscription, clock.now()));
       });
-      return failInWords(error);
+      return throwAsApiError(error);
     }
   }
 
@@ -68,8 +69,6 @@ export function createSubscriptionActions(context: StoreContext): SubscriptionAc
   };
 }
 
-function failInWords(cause: unknown): never {
-  throw cause instanceof ApiError
-    ? cause
-    : new ApiError('temporary', UNREACHABLE_MESSAGE, { cause });
+function throwAsApiError(cause: unknown): never {
+  throw cause instanceof ApiError ? cause : unreachableError(cause);
 }
