@@ -21,12 +21,14 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APP_ID,
-    buildNumber: '1',
+    buildNumber: '2',
     config: { usesNonExemptEncryption: false },
+    // Without it, iOS treats a time-sensitive notification as an ordinary one.
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
   },
   android: {
     package: APP_ID,
-    versionCode: 1,
+    versionCode: 2,
     // The log holds health data, and signing in brings it back to a new phone.
     allowBackup: false,
     adaptiveIcon: {
@@ -44,6 +46,7 @@ const config: ExpoConfig = {
       'com.google.android.c2dm.permission.RECEIVE',
     ],
   },
+  experiments: { typedRoutes: true },
   plugins: [
     ['expo-router', { sitemap: false }],
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],

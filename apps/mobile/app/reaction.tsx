@@ -1,1 +1,1 @@
-export { StandardGuideScreen as default } from '../src/features/reaction/StandardGuideScreen';
+export { StandardGuideScreen as default } from '../src/features/reaction/guide/StandardGuideScreen';

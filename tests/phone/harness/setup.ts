@@ -8,7 +8,7 @@ Error.stackTraceLimit = 10;
 installAndroidDialogs();
 printElementsBriefly();
 
-let complaints: string[] = [];
+let warnings: string[] = [];
 
 beforeEach(() => {
   // As on a phone, real requests draw whenever they end, and not inside act().
@@ -17,12 +17,12 @@ beforeEach(() => {
   // Compiling a screen for the first time can take longer than a request is given.
   jest.spyOn(AbortSignal, 'timeout').mockImplementation(() => new AbortController().signal);
 
-  complaints = [];
+  warnings = [];
   for (const level of ['error', 'warn']) {
-    jest.spyOn(console, level).mockImplementation((...parts) => complaints.push(format(...parts)));
+    jest.spyOn(console, level).mockImplementation((...parts) => warnings.push(format(...parts)));
   }
 });
 
 afterEach(() => {
-  if (complaints.length > 0) throw new Error(`The app complained:\n${complaints.join('\n')}`);
+  if (warnings.length > 0) throw new Error(`The app logged:\n${warnings.join('\n')}`);
 });

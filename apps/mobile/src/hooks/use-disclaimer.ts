@@ -2,12 +2,12 @@ import { instantOf } from '@smidgen/core';
 import { useServices } from '../services/context';
 import { useAccount, useActions, usePreferences } from '../store';
 
-interface Disclaimer {
+interface DisclaimerConsent {
   accepted: boolean;
   setAccepted: (accepted: boolean) => void;
 }
 
-export function useDisclaimer(): Disclaimer {
+export function useDisclaimer(): DisclaimerConsent {
   const { clock } = useServices();
   const { setPreferences } = useActions();
   const onThisPhone = usePreferences().disclaimerAcceptedAt;

@@ -14,13 +14,18 @@ interface SaveAndLeave {
   saveAndLeave: (save: () => Promise<Outcome>) => Promise<void>;
   /** The same, for a save that has already been made. */
   finish: (outcome: Outcome) => void;
+  /** Moves on without asking, to a screen that has been handed what was typed. */
+  leaveFor: (href: Href) => void;
   /** A refusal that belongs to no field. */
   error: string | undefined;
   /** Asks before what was typed is lost. Render it anywhere in the screen. */
   leaveSheet: ReactElement;
 }
 
-/** A refusal can show beside any of `fields`. Without `next`, leaving goes back. */
+/**
+ * A refusal can show beside any of `fields`. Leaving goes back, or to `next`, which takes this
+ * screen's place unless it is already open beneath.
+ */
 export function useSaveAndLeave<Typed extends FieldValues, Parsed>(
   form: UseFormReturn<Typed, unknown, Parsed>,
   fields: FieldPath<Typed>[] = [],
@@ -37,13 +42,18 @@ export function useSaveAndLeave<Typed extends FieldValues, Parsed>(
     if (!outcome.ok) return showRefusal(form, outcome, fields);
     isSaved.current = true;
     guard.release();
-    if (next) router.replace(next);
+    if (next) router.dismissTo(next);
     else goBack();
+  }
+
+  function leaveFor(href: Href): void {
+    guard.release();
+    router.replace(href);
   }
 
   async function saveAndLeave(save: () => Promise<Outcome>): Promise<void> {
     if (!isSaved.current) finish(await save());
   }
 
-  return { saveAndLeave, finish, error: errors.root?.message, leaveSheet: guard.sheet };
+  return { saveAndLeave, finish, leaveFor, error: errors.root?.message, leaveSheet: guard.sheet };
 }

@@ -1,7 +1,9 @@
+import { familyColors } from '@smidgen/theme';
 import type { ReactElement, ReactNode } from 'react';
+import { FamilyColorsContext } from '../components';
 import { ServicesContext } from '../services/context';
 import type { Services } from '../services/services';
-import { StoreProvider } from '../store';
+import { StoreProvider, useCharts } from '../store';
 import { AppearanceProvider } from './AppearanceProvider';
 
 interface AppProvidersProps {
@@ -13,8 +15,15 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactEl
   return (
     <ServicesContext value={services}>
       <StoreProvider>
-        <AppearanceProvider>{children}</AppearanceProvider>
+        <AppearanceProvider>
+          <FamilyColorsProvider>{children}</FamilyColorsProvider>
+        </AppearanceProvider>
       </StoreProvider>
     </ServicesContext>
   );
+}
+
+function FamilyColorsProvider({ children }: { children: ReactNode }): ReactElement {
+  const patients = useCharts().map(({ patient }) => patient);
+  return <FamilyColorsContext value={familyColors(patients)}>{children}</FamilyColorsContext>;
 }

@@ -1,20 +1,23 @@
 import { useLocalSearchParams, useRoute, useRouter, type ErrorBoundaryProps } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { Button, Failure, Screen, ToastProvider } from '../components';
+import { patientHref } from '../hooks/patient-routes';
+import { useServices } from '../services/context';
 import { EmergencyCallButton } from './EmergencyCallButton';
 
 const ADVICE =
   'Everything that you saved is safe. If this keeps happening, close Smidgen and open it again.';
 
-// Where one of these crashed, the guide with no patient stands in: it reads none of their records.
-const ROUTES_OF_OWN_GUIDE = ['[patientId]', 'reaction'];
+// A crash in one of these breaks the patient's own guide. The standard guide reads no records.
+const PATIENT_GUIDE_ROUTES = ['[patientId]', 'reaction'];
 
 /** Stands in for a screen that failed to draw. The screens around it keep working. */
-export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
+export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
+  useReportCrash(error);
   const router = useRouter();
   const { patientId } = useLocalSearchParams<{ patientId?: string }>();
-  const guideCrashed = ROUTES_OF_OWN_GUIDE.includes(useRoute().name);
-  const guide = patientId && !guideCrashed ? `/patients/${patientId}/reaction` : '/reaction';
+  const guideCrashed = PATIENT_GUIDE_ROUTES.includes(useRoute().name);
+  const guide = patientId && !guideCrashed ? patientHref(patientId, 'reaction') : '/reaction';
 
   return (
     <Screen
@@ -39,7 +42,8 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
 }
 
 /** The last resort, for a crash in the root layout, where no other screen can be opened. */
-export function AppCrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
+export function AppCrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
+  useReportCrash(error);
   return (
     <ToastProvider>
       <Screen footer={<EmergencyCallButton />}>
@@ -47,4 +51,9 @@ export function AppCrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
       </Screen>
     </ToastProvider>
   );
+}
+
+function useReportCrash(error: Error): void {
+  const { errors } = useServices();
+  useEffect(() => errors.report('render', error), [errors, error]);
 }

@@ -1,5 +1,6 @@
+import { DISCLAIMER } from '@smidgen/core';
 import type { ReactElement } from 'react';
-import { Button, DISCLAIMER, Empty, Screen } from '../components';
+import { Banner, Button, Screen } from '../components';
 import { useDisclaimer } from '../hooks/use-disclaimer';
 import { EmergencyCallButton } from './EmergencyCallButton';
 
@@ -19,7 +20,7 @@ export function DisclaimerGate({ children }: { children: ReactElement }): ReactE
         </>
       }
     >
-      <Empty icon="information-circle-outline" title="Not medical advice" message={DISCLAIMER} />
+      <Banner large title="Not medical advice" message={DISCLAIMER} />
     </Screen>
   );
 }

@@ -13,6 +13,7 @@ export function EmergencyCallButton(): ReactElement {
       variant="dangerTint"
       size="guide"
       icon="call"
+      immediate
       onPress={() => call(emergencyNumber)}
     />
   );

@@ -7,7 +7,7 @@ export function NotFoundScreen(): ReactElement {
   return (
     <Screen>
       <Empty
-        icon="compass-outline"
+        picture="signpost"
         title="There’s nothing here"
         message="That link doesn’t lead anywhere in Smidgen."
       >

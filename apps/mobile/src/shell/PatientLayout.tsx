@@ -1,5 +1,6 @@
 import { Stack, useFocusEffect, useLocalSearchParams, useRouter } from 'expo-router';
 import { useCallback, type ReactElement } from 'react';
+import { TitlePatientContext } from '../components';
 import { lockPatientScreens } from '../features/subscription/LockGuard';
 import { ChartProvider, usePatientChart } from '../store';
 
@@ -10,7 +11,9 @@ export function PatientLayout(): ReactElement {
 
   return (
     <ChartProvider value={chart}>
-      <Stack screenOptions={{ headerShown: false }} screenLayout={lockPatientScreens} />
+      <TitlePatientContext value={chart.patient}>
+        <Stack screenOptions={{ headerShown: false }} screenLayout={lockPatientScreens} />
+      </TitlePatientContext>
     </ChartProvider>
   );
 }

@@ -3,8 +3,8 @@ import { useServices } from '../services/context';
 import { useCharts } from '../store';
 
 /**
- * An exported file must not outlive its patient. Signing out and each kind of deletion, here or on
- * another phone, change the list of patients, so the files go then, and at each start.
+ * Deletes exported files at each start and whenever the list of patients changes, so that none is
+ * left after signing out or deleting a patient, here or on another phone.
  */
 export function RemoveExports(): null {
   const { sharing } = useServices();

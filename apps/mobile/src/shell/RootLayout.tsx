@@ -1,8 +1,7 @@
-import { Stack, ThemeProvider } from 'expo-router';
+import { Stack, ThemeProvider, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ToastProvider } from '../components';
-import { ResumeOpenReaction } from '../features/reaction/ResumeOpenReaction';
-import { useNotifications } from '../features/reminders/use-notifications';
+import { ToastProvider, useDelayTouches } from '../components';
+import { NotificationsProvider } from '../features/reminders/scheduling/NotificationsProvider';
 import { lockAppScreens } from '../features/subscription/LockGuard';
 import { useAccount } from '../store';
 import { DisclaimerGate } from './DisclaimerGate';
@@ -24,28 +23,29 @@ export function RootLayout(): ReactElement {
   return (
     <ThemeProvider value={useNavigationTheme()}>
       <ToastProvider>
-        <Stack screenOptions={{ headerShown: false }} screenLayout={guardScreen}>
-          <Stack.Screen name="index" />
-          <Stack.Protected guard={isSignedIn}>
-            <Stack.Screen name="add-patient" />
-            <Stack.Screen name="patients" />
-            <Stack.Screen name="subscription" />
-            <Stack.Screen name="settings" />
-          </Stack.Protected>
-          <Stack.Protected guard={!isSignedIn}>
-            <Stack.Screen name="welcome" options={{ animation: 'fade' }} />
-          </Stack.Protected>
-        </Stack>
-        <Notifications />
-        <ResumeOpenReaction />
+        <NotificationsProvider>
+          <Stack screenOptions={{ headerShown: false }} screenLayout={guardScreen}>
+            <Stack.Screen name="index" />
+            <Stack.Protected guard={isSignedIn}>
+              <Stack.Screen name="add-patient" />
+              <Stack.Screen name="patients" />
+              <Stack.Screen name="subscription" />
+              <Stack.Screen name="settings" />
+            </Stack.Protected>
+            <Stack.Protected guard={!isSignedIn}>
+              <Stack.Screen name="welcome" options={{ animation: 'fade' }} />
+            </Stack.Protected>
+          </Stack>
+        </NotificationsProvider>
         <RemoveExports />
+        <DelayTouchesOnNavigation />
       </ToastProvider>
     </ThemeProvider>
   );
 }
 
-/** A component of its own, since the hook renders its caller again after every sync. */
-function Notifications(): null {
-  useNotifications();
+/** A screen that Back uncovers was mounted all along, so its controls can't tell they are new. */
+function DelayTouchesOnNavigation(): null {
+  useDelayTouches(usePathname());
   return null;
 }

@@ -4,6 +4,7 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { Icon, Text, Touchable, themedStyles, type IconName } from '../components';
+import { patientHref } from '../hooks/patient-routes';
 import { useChart } from '../store';
 
 const TABS = [
@@ -38,7 +39,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         icon="medkit"
         color="emergency"
         selected={false}
-        onPress={() => router.navigate(`/patients/${patient.id}/reaction`)}
+        onPress={() => router.navigate(patientHref(patient.id, 'reaction'))}
       />
     </View>
   );

@@ -10,7 +10,7 @@ function themeFor(scheme: ColorScheme): Theme {
 
 const THEMES = { light: themeFor('light'), dark: themeFor('dark') };
 
-/** The navigators draw nothing of their own but what shows behind a screen as it moves. */
+/** Sets the background that shows behind a screen while it slides in or out. */
 export function useNavigationTheme(): Theme {
   return THEMES[useContext(SchemeContext)];
 }

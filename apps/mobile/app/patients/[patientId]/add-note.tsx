@@ -1,1 +1,1 @@
-export { AddNoteScreen as default } from '../../../src/features/history/AddNoteScreen';
+export { AddNoteScreen as default } from '../../../src/features/history/editing/AddNoteScreen';

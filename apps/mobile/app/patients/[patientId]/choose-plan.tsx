@@ -1,1 +1,1 @@
-export { ChoosePlanScreen as default } from '../../../src/features/patients/ChoosePlanScreen';
+export { ChoosePlanScreen as default } from '../../../src/features/plan/choosing/ChoosePlanScreen';

@@ -1,1 +1,1 @@
-export { CorrectStepScreen as default } from '../../../src/features/patients/CorrectStepScreen';
+export { CorrectStepScreen as default } from '../../../src/features/plan/choosing/CorrectStepScreen';

@@ -1,1 +1,1 @@
-export { EditEntryScreen as default } from '../../../src/features/history/EditEntryScreen';
+export { EditEntryScreen as default } from '../../../src/features/history/editing/EditEntryScreen';

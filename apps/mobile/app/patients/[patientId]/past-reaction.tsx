@@ -1,1 +1,1 @@
-export { PastReactionScreen as default } from '../../../src/features/reaction/PastReactionScreen';
+export { PastReactionScreen as default } from '../../../src/features/reaction/past/PastReactionScreen';

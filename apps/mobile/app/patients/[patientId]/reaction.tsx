@@ -1,1 +1,1 @@
-export { PatientGuideScreen as default } from '../../../src/features/reaction/PatientGuideScreen';
+export { PatientGuideScreen as default } from '../../../src/features/reaction/guide/PatientGuideScreen';

@@ -1,50 +1,63 @@
-import { TIERS_SEVERE_FIRST, actionPlanInForce, medicationsOf } from '@smidgen/core';
-import type { ActionPlanInForce } from '@smidgen/core';
-import type { ReactElement } from 'react';
-import { Button, DisclaimerLine, Group, Row, Screen } from '../../components';
-import { useOpenPage } from '../../hooks/use-open-page';
-import { useSyncOnPull } from '../../hooks/use-sync-on-pull';
+import { TIER_LABELS, actionPlanInForce } from '@smidgen/core';
+import type { ActionPlanInForce, TierLevel } from '@smidgen/core';
+import { useState, type ReactElement } from 'react';
+import { Button, DisclaimerLine, Group, Row, Screen, SegmentedChoice } from '../../components';
+import { useOpenScreen } from '../../hooks/patient-routes';
+import { useShortName } from '../../hooks/use-short-name';
+import { useManualSync } from '../../hooks/use-manual-sync';
 import { useChart } from '../../store';
 import { NoEpinephrineNotice } from '../medications/MedicationNotices';
 import { EmergencyNumberRow } from '../reaction/EmergencyNumberRow';
-import { TierCard } from './TierCard';
+import { ShareActionPlanButton } from './ShareActionPlanButton';
+import { TierDetails } from './TierDetails';
+
+const TIERS = [
+  { value: 'severe', label: TIER_LABELS.severe, tone: 'danger' },
+  { value: 'moderate', label: TIER_LABELS.moderate },
+  { value: 'mild', label: TIER_LABELS.mild },
+] as const;
 
 export function ActionPlanScreen(): ReactElement {
   const chart = useChart();
-  const openPage = useOpenPage();
-  const syncOnPull = useSyncOnPull();
+  const open = useOpenScreen();
+  const syncNow = useManualSync();
+  const name = useShortName();
+  const [tier, setTier] = useState<TierLevel>('severe');
   const inForce = actionPlanInForce(chart);
-  const medications = medicationsOf(chart);
 
   return (
     <Screen
       title="Action plan"
-      subtitle={chart.patient.name}
-      onRefresh={syncOnPull}
+      subtitle={`${name} · ${inForce.source === 'standard' ? 'Standard plan' : inForce.clinicName}`}
+      actions={<ShareActionPlanButton />}
+      onRefresh={syncNow}
       footer={
         <Button
           label="Open the Reaction Guide"
           variant="dangerTint"
           size="guide"
           icon="medkit"
-          onPress={() => openPage('reaction')}
+          onPress={() => open('reaction')}
         />
       }
     >
+      <SegmentedChoice accessibilityLabel="Level" options={TIERS} value={tier} onChange={setTier} />
+      <TierDetails tier={tier} />
+      <NoEpinephrineNotice />
       <Group>
-        <Row icon="document-text-outline" title={inForce.plan.name} subtitle={whose(inForce)} />
+        <Row
+          icon="document-text-outline"
+          title={inForce.plan.name}
+          subtitle={planSourceText(inForce)}
+        />
         <EmergencyNumberRow />
       </Group>
-      <NoEpinephrineNotice />
-      {TIERS_SEVERE_FIRST.map((tier) => (
-        <TierCard key={tier} plan={inForce.plan} tier={tier} medications={medications} />
-      ))}
       <DisclaimerLine />
     </Screen>
   );
 }
 
-function whose(inForce: ActionPlanInForce): string {
+function planSourceText(inForce: ActionPlanInForce): string {
   switch (inForce.source) {
     case 'clinic':
       return `Set by ${inForce.clinicName}`;

@@ -1,39 +1,52 @@
-import { formatMinutes, type Plan } from '@smidgen/core';
+import { formatMinutes, type ActiveTreatment, type DoseRoute } from '@smidgen/core';
 import type { ReactElement } from 'react';
-import { Card, GroupLabel, Icon, Inline, Text, type IconName } from '../../components';
+import { Tips, type IconName } from '../../components';
 
-type Precaution = [IconName, string];
+interface Tip {
+  icon: IconName;
+  text: string;
+}
 
-function precautions({ protocol, step, noExerciseMinutes }: Plan): Precaution[] {
-  const how: Precaution =
-    step.route === 'oral'
-      ? ['restaurant-outline', 'Give it with a meal']
-      : ['water-outline', 'Give it under the tongue'];
+const ROUTE_TIPS: Record<DoseRoute, Tip> = {
+  oral: { icon: 'restaurant-outline', text: 'With a meal' },
+  sublingual: { icon: 'water-outline', text: 'Under the tongue' },
+};
+
+/** Where the foods go by different routes, each tip names its own. */
+function routeTips({ step }: ActiveTreatment): Tip[] {
+  const routes = [...new Set(step.foods.map(({ route }) => route))];
+  return routes.map((route) => {
+    const { icon, text } = ROUTE_TIPS[route];
+    const names = step.foods.filter((food) => food.route === route).map(({ name }) => name);
+    return { icon, text: routes.length > 1 ? `${text}: ${names.join(', ')}` : text };
+  });
+}
+
+function restTips({ protocol, noExerciseMinutes }: ActiveTreatment): Tip[] {
+  const noBed = formatMinutes(protocol.restMinutes);
+  const noExercise = formatMinutes(noExerciseMinutes);
+  if (noBed === noExercise) {
+    return [{ icon: 'moon-outline', text: `No bed, exercise or hot shower for ${noBed}` }];
+  }
   return [
-    ['medkit-outline', 'Epinephrine is within reach'],
-    how,
-    ['eye-outline', `An adult watches for ${formatMinutes(protocol.watchMinutes)}`],
-    ['moon-outline', `No bed for ${formatMinutes(protocol.restMinutes)}`],
-    ['bicycle-outline', `No exercise or hot shower for ${formatMinutes(noExerciseMinutes)}`],
+    { icon: 'moon-outline', text: `No bed for ${noBed}` },
+    { icon: 'bicycle-outline', text: `No exercise or hot shower for ${noExercise}` },
   ];
 }
 
 export function BeforeYouGive({
-  plan,
+  treatment,
   label = 'Before you give it',
 }: {
-  plan: Plan;
+  treatment: ActiveTreatment;
   label?: string;
 }): ReactElement {
-  return (
-    <Card>
-      <GroupLabel>{label}</GroupLabel>
-      {precautions(plan).map(([icon, text]) => (
-        <Inline key={icon} gap="md" align="flex-start">
-          <Icon name={icon} color="action" />
-          <Text>{text}</Text>
-        </Inline>
-      ))}
-    </Card>
-  );
+  const watch = formatMinutes(treatment.protocol.watchMinutes);
+  const tips: Tip[] = [
+    { icon: 'medkit-outline', text: 'Epinephrine within reach' },
+    ...routeTips(treatment),
+    { icon: 'eye-outline', text: `An adult watches for ${watch}` },
+    ...restTips(treatment),
+  ];
+  return <Tips label={label} tips={tips} />;
 }

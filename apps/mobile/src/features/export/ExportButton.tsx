@@ -2,14 +2,16 @@ import { useState, type ReactElement } from 'react';
 import {
   Banner,
   ErrorNotice,
+  FinePrint,
   Group,
   IconButton,
   Loading,
   Row,
   Sheet,
-  Text,
 } from '../../components';
-import { useHistory } from '../../store';
+import { useServices } from '../../services/context';
+import { useHistory, useSyncStatus } from '../../store';
+import { UpdateBanner } from '../sync-status/UpdateBanner';
 import { useExports } from './use-exports';
 
 export function ExportButton(): ReactElement {
@@ -25,6 +27,8 @@ export function ExportButton(): ReactElement {
 }
 
 function ExportChoices({ onShared }: { onShared: () => void }): ReactElement {
+  const { errors } = useServices();
+  const { needsUpdate } = useSyncStatus();
   const history = useHistory();
   const { shareLog, shareSummary } = useExports(history);
   const [stage, setStage] = useState<'choosing' | 'sharing' | 'failed'>('choosing');
@@ -35,13 +39,15 @@ function ExportChoices({ onShared }: { onShared: () => void }): ReactElement {
     try {
       await shareFile();
       onShared();
-    } catch {
+    } catch (error) {
+      errors.report('export', error);
       setStage('failed');
     }
   }
 
   // A file with months left out would pass for the whole log.
   if (history.loading) return <Loading label="Reading older months…" />;
+  if (needsUpdate) return <UpdateBanner />;
   if (history.unreadable) {
     return (
       <Banner
@@ -72,9 +78,7 @@ function ExportChoices({ onShared }: { onShared: () => void }): ReactElement {
       {stage === 'failed' && (
         <ErrorNotice message="The file couldn’t be made. Check that the phone has free space, then try again." />
       )}
-      <Text variant="fine" color="quiet" align="center">
-        These files hold health details. Share them only with people you trust.
-      </Text>
+      <FinePrint>These files hold health details. Share them only with people you trust.</FinePrint>
     </>
   );
 }

@@ -1,4 +1,11 @@
-import { dayOf, exportFileName, logCsv, logItems, visitSummaryHtml } from '@smidgen/core';
+import {
+  dayOf,
+  exportFileName,
+  logCsv,
+  logItems,
+  visitSummaryHtml,
+  withWholeLog,
+} from '@smidgen/core';
 import { useServices } from '../../services/context';
 import { useFormats } from '../../services/use-formats';
 import { useChart, type History } from '../../store';
@@ -12,18 +19,18 @@ interface Exports {
 export function useExports({ entries, serverTimeOf }: History): Exports {
   const { clock, sharing } = useServices();
   const formats = useFormats();
-  const chart = useChart();
+  const chart = withWholeLog(useChart(), entries);
   const { patient } = chart;
 
   async function shareLog(): Promise<void> {
     const now = clock.now();
-    const csv = logCsv({ patient, items: logItems(entries, now, 'clinic'), serverTimeOf });
+    const csv = logCsv({ patient, items: logItems(chart, now, 'clinic'), serverTimeOf });
     await sharing.shareCsv(`${exportFileName(patient.name, 'log', dayOf(now))}.csv`, csv);
   }
 
   async function shareSummary(): Promise<void> {
     const now = clock.now();
-    const html = visitSummaryHtml({ ...chart, entries }, now, formats);
+    const html = visitSummaryHtml(chart, now, formats);
     await sharing.sharePdf(`${exportFileName(patient.name, 'summary', dayOf(now))}.pdf`, html);
   }
 

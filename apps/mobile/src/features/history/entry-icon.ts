@@ -1,14 +1,19 @@
-import type { Entry, EntryKind } from '@smidgen/core';
-import type { IconName } from '../../components';
+import { dosedStatus, type EntryKind, type LogItem } from '@smidgen/core';
+import { STATUS_LOOKS, type IconName } from '../../components';
 
 const ICONS: Record<EntryKind, IconName> = {
   dose: 'checkmark',
+  dose_outcome: 'chatbubble-ellipses-outline',
   deferral: 'pause',
   missed: 'close',
   extra_dose: 'add',
   reaction: 'alert',
   clearance: 'shield-checkmark-outline',
   step_change: 'swap-vertical',
+  lower_dose: 'arrow-down',
+  visit: 'business',
+  next_visit: 'calendar-outline',
+  visit_cancelled: 'calendar-clear-outline',
   acknowledgement: 'eye-outline',
   added_note: 'chatbubble-outline',
   pause: 'hand-left',
@@ -17,6 +22,8 @@ const ICONS: Record<EntryKind, IconName> = {
   unlink: 'unlink',
 };
 
-export function entryIcon(entry: Entry): IconName {
-  return entry.kind === 'dose' && entry.status === 'reduced' ? 'arrow-down' : ICONS[entry.kind];
+export function entryIcon({ entry, isUpDose }: LogItem): IconName {
+  if (isUpDose) return ICONS.visit;
+  const statusIcon = entry.kind === 'dose' ? STATUS_LOOKS[dosedStatus(entry)].icon : undefined;
+  return statusIcon ?? ICONS[entry.kind];
 }

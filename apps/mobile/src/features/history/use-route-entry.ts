@@ -1,10 +1,13 @@
-import { doseOn, type Entry } from '@smidgen/core';
+import { doseOn, monthOf, type Entry } from '@smidgen/core';
 import { useLocalSearchParams } from 'expo-router';
+import { useMonthlyLog } from '../../store';
 
 /** The entry that the route names, whether or not History lists it. */
-export function useRouteEntry(entries: Entry[]): Entry | undefined {
+export function useRouteEntry(): Entry | undefined {
   const { entryId } = useLocalSearchParams<{ entryId: string }>();
-  const entry = entries.findLast(({ id }) => id === entryId);
+  const log = useMonthlyLog();
+  const entry = log.findEntry(entryId);
+  if (entry?.kind !== 'missed') return entry;
   // Once its day has a dose, a Missed entry gives way to it.
-  return entry?.kind === 'missed' ? (doseOn(entries, entry.day) ?? entry) : entry;
+  return doseOn(log.entriesIn(monthOf(entry.day)), entry.day) ?? entry;
 }

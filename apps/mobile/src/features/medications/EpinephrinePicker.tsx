@@ -1,11 +1,12 @@
 import { EPINEPHRINE_DEVICES, type EpinephrineDevice } from '@smidgen/core';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Chip, Column, Field, Inline, Text } from '../../components';
+import { Chip, Column, Field, Inline, Text, useTextWidth } from '../../components';
 import { useFormats } from '../../services/use-formats';
 
 const LABEL = 'Prescribed epinephrine';
 const DEVICE_NAMES = [...new Set(EPINEPHRINE_DEVICES.map(({ name }) => name))];
+const NARROWEST_CHIP = 80;
 
 interface EpinephrinePickerProps {
   value: EpinephrineDevice | null;
@@ -15,6 +16,7 @@ interface EpinephrinePickerProps {
 
 export function EpinephrinePicker({ value, onChange }: EpinephrinePickerProps): ReactElement {
   const formats = useFormats();
+  const minWidth = useTextWidth(NARROWEST_CHIP);
 
   return (
     <Field label={LABEL} hint="Pick the dose printed on the device. The Reaction Guide shows it.">
@@ -31,7 +33,7 @@ export function EpinephrinePicker({ value, onChange }: EpinephrinePickerProps): 
                   accessibilityLabel={`${name} ${formats.amount(device.doseMg)}`}
                   selected={device.id === value?.id}
                   onPress={() => onChange(device.id === value?.id ? null : device)}
-                  style={styles.chip}
+                  style={[styles.chip, { minWidth }]}
                 />
               ))}
             </Inline>

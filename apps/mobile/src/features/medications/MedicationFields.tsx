@@ -1,13 +1,10 @@
 import {
   EPINEPHRINE_DEVICES,
   EXPIRY_WARNING_DAYS,
-  MEDICATION_KINDS,
-  MEDICATION_KIND_LABELS,
-  MEDICATION_ROUTES,
-  MEDICATION_ROUTE_LABELS,
-  MEDICATION_UNITS,
-  MEDICATION_UNIT_LABELS,
+  MEDICATION_KIND_CHOICES,
   isLiquid,
+  medicationChoices,
+  withMedicationKind,
 } from '@smidgen/core';
 import type {
   EpinephrineDevice,
@@ -16,47 +13,34 @@ import type {
   MedicationKind,
 } from '@smidgen/core';
 import type { ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import type { UseFormReturn } from 'react-hook-form';
 import {
   Button,
   DayField,
   FormTextField,
-  Inline,
+  Group,
   SegmentedChoice,
   SelectField,
+  useField,
 } from '../../components';
 import { useFormats } from '../../services/use-formats';
 import { EpinephrinePicker } from './EpinephrinePicker';
 
-const KINDS = MEDICATION_KINDS.map((value) => ({ value, label: MEDICATION_KIND_LABELS[value] }));
-const UNITS = MEDICATION_UNITS.map((value) => ({ value, label: MEDICATION_UNIT_LABELS[value] }));
-const ROUTES = MEDICATION_ROUTES.map((value) => ({ value, label: MEDICATION_ROUTE_LABELS[value] }));
-
-const USUAL_FORMS: Record<MedicationKind, Pick<MedicationDetails, 'unit' | 'route'>> = {
-  epinephrine: { unit: 'mg', route: 'injection' },
-  antihistamine: { unit: 'mL', route: 'oral' },
-  inhaler: { unit: 'puff', route: 'inhaled' },
-  other: { unit: 'mg', route: 'oral' },
-};
-
-export function emptyMedication(kind: MedicationKind): MedicationFormValues {
-  return { kind, name: '', dose: '', strength: '', expiresOn: null, ...USUAL_FORMS[kind] };
-}
-
 interface MedicationFieldsProps {
-  control: Control<MedicationFormValues, unknown, MedicationDetails>;
+  form: UseFormReturn<MedicationFormValues, unknown, MedicationDetails>;
 }
 
-export function MedicationFields({ control }: MedicationFieldsProps): ReactElement {
+export function MedicationFields({ form }: MedicationFieldsProps): ReactElement {
+  const { control } = form;
   const formats = useFormats();
-  const { field: kind } = useController({ control, name: 'kind' });
-  const { field: name } = useController({ control, name: 'name' });
-  const { field: dose } = useController({ control, name: 'dose' });
-  const { field: unit } = useController({ control, name: 'unit' });
-  const { field: route } = useController({ control, name: 'route' });
-  const { field: expiresOn } = useController({ control, name: 'expiresOn' });
+  const kind = useField(control, 'kind');
+  const name = useField(control, 'name');
+  const dose = useField(control, 'dose');
+  const unit = useField(control, 'unit');
+  const route = useField(control, 'route');
+  const expiresOn = useField(control, 'expiresOn');
 
+  const { units, routes } = medicationChoices(kind.value);
   const device = EPINEPHRINE_DEVICES.find(
     (each) =>
       each.route === route.value &&
@@ -65,11 +49,7 @@ export function MedicationFields({ control }: MedicationFieldsProps): ReactEleme
   );
 
   function pickKind(picked: MedicationKind): void {
-    kind.onChange(picked);
-    // A dose that is already typed must keep its unit.
-    if (dose.value !== '') return;
-    unit.onChange(USUAL_FORMS[picked].unit);
-    route.onChange(USUAL_FORMS[picked].route);
+    form.reset(withMedicationKind(form.getValues(), picked), { keepDefaultValues: true });
   }
 
   function pickDevice(picked: EpinephrineDevice | null): void {
@@ -84,7 +64,12 @@ export function MedicationFields({ control }: MedicationFieldsProps): ReactEleme
 
   return (
     <>
-      <SegmentedChoice label="Kind" options={KINDS} value={kind.value} onChange={pickKind} />
+      <SegmentedChoice
+        label="Kind"
+        options={MEDICATION_KIND_CHOICES}
+        value={kind.value}
+        onChange={pickKind}
+      />
       {kind.value === 'epinephrine' && (
         <EpinephrinePicker value={device ?? null} onChange={pickDevice} />
       )}
@@ -96,39 +81,36 @@ export function MedicationFields({ control }: MedicationFieldsProps): ReactEleme
         autoCapitalize="words"
         autoCorrect={false}
       />
-      <Inline gap="md" align="flex-start">
+      <Group>
         <FormTextField
+          asRow
           control={control}
           name="dose"
           label="Dose"
+          placeholder="Amount"
           keyboardType="decimal-pad"
-          style={styles.half}
         />
-        <SelectField
-          label="Unit"
-          options={UNITS}
-          value={unit.value}
-          onChange={unit.onChange}
-          style={styles.half}
+        <SelectField asRow label="Unit" options={units} {...unit} />
+        {isLiquid(unit.value) && (
+          <FormTextField
+            asRow
+            control={control}
+            name="strength"
+            label="Strength"
+            hint="As on the bottle"
+            placeholder="mg per mL"
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+        )}
+        <SelectField asRow label="Route" options={routes} {...route} />
+        <DayField
+          asRow
+          label="Expiry date (optional)"
+          hint={`Warns ${EXPIRY_WARNING_DAYS} days ahead`}
+          {...expiresOn}
         />
-      </Inline>
-      {isLiquid(unit.value) && (
-        <FormTextField
-          control={control}
-          name="strength"
-          label="Strength"
-          hint="As on the bottle, in mg per mL or per 5 mL."
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
-      )}
-      <SelectField label="Route" options={ROUTES} value={route.value} onChange={route.onChange} />
-      <DayField
-        label="Expiry date (optional)"
-        hint={`Smidgen warns you from ${EXPIRY_WARNING_DAYS} days before.`}
-        value={expiresOn.value}
-        onChange={expiresOn.onChange}
-      />
+      </Group>
       {expiresOn.value !== null && (
         <Button
           label="Remove the expiry date"
@@ -140,5 +122,3 @@ export function MedicationFields({ control }: MedicationFieldsProps): ReactEleme
     </>
   );
 }
-
-const styles = StyleSheet.create({ half: { flex: 1 } });

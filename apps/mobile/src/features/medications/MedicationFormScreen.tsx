@@ -2,9 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import {
   addMedication,
   editMedication,
+  emptyMedicationValues,
   medicationFormSchema,
   medicationFormValues,
   medicationInForce,
+  medicationProblem,
   medicationsOf,
   removeMedication,
   type MedicationDetails,
@@ -12,40 +14,43 @@ import {
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { ConfirmSheet, IconButton, SaveButton, Screen } from '../../components';
+import { Banner, ConfirmSheet, IconButton, SaveButton, Screen } from '../../components';
 import { useSaveAndLeave } from '../../hooks/use-save-and-leave';
-import { useSaveOnce } from '../../hooks/use-save-once';
+import { useSaveEdit } from '../../hooks/use-save-once';
+import { useShortName } from '../../hooks/use-short-name';
 import { useServices } from '../../services/context';
 import type { Decide } from '../../store';
-import { MedicationFields, emptyMedication } from './MedicationFields';
+import { MedicationFields } from './MedicationFields';
 
 /** Adds a medicine of the family's own, or edits the one that the route names. */
 export function MedicationFormScreen(): ReactElement {
-  const { chart, save } = useSaveOnce();
+  const { chart, save } = useSaveEdit();
+  const patientName = useShortName();
   const { medicationId } = useLocalSearchParams<{ medicationId?: string }>();
   const { locale } = useServices();
   const [deleting, setDeleting] = useState(false);
 
   const stored = chart.ownMedications.find(({ id }) => id === medicationId);
+  const problem = stored && medicationProblem(stored, locale.decimalMark);
   const hasEpinephrine = medicationInForce(medicationsOf(chart), 'epinephrine') !== null;
   const form = useForm({
     resolver: zodResolver(medicationFormSchema(locale.decimalMark)),
     defaultValues: stored
       ? medicationFormValues(stored, locale.decimalMark)
-      : emptyMedication(hasEpinephrine ? 'antihistamine' : 'epinephrine'),
+      : emptyMedicationValues(hasEpinephrine ? 'antihistamine' : 'epinephrine'),
   });
   const { saveAndLeave, error, leaveSheet } = useSaveAndLeave(form);
 
   function submit(details: MedicationDetails): Promise<void> {
-    const decide: Decide = (fresh, moment) =>
+    const decide: Decide = (fresh, context) =>
       stored
         ? editMedication(fresh, { ...details, id: stored.id })
-        : addMedication(fresh, details, moment);
+        : addMedication(fresh, details, context);
     return saveAndLeave(() => save(decide, 'Medicine saved'));
   }
 
   function remove(id: string): Promise<void> {
-    const decide: Decide = (fresh, moment) => removeMedication(fresh, id, moment);
+    const decide: Decide = (fresh, context) => removeMedication(fresh, id, context);
     setDeleting(false);
     return saveAndLeave(() => save(decide, 'Medicine deleted'));
   }
@@ -53,7 +58,7 @@ export function MedicationFormScreen(): ReactElement {
   return (
     <Screen
       title={stored ? 'Edit medicine' : 'Add a medicine'}
-      subtitle={chart.patient.name}
+      subtitle={patientName}
       actions={
         stored && (
           <IconButton
@@ -67,7 +72,10 @@ export function MedicationFormScreen(): ReactElement {
         <SaveButton label="Save medicine" error={error} onPress={form.handleSubmit(submit)} />
       }
     >
-      <MedicationFields control={form.control} />
+      {problem && (
+        <Banner tone="warning" title="What was saved needs correcting" message={problem.message} />
+      )}
+      <MedicationFields form={form} />
       {stored && (
         <ConfirmSheet
           visible={deleting}

@@ -1,15 +1,16 @@
 import {
+  expiryWarning,
+  joinFacts,
   MEDICATION_KIND_LABELS,
   MEDICATION_ROUTE_LABELS,
-  expiryWarning,
   medicationDoseText,
-  medicationInForce,
+  medicationProblem,
 } from '@smidgen/core';
 import type { Medication, MedicationKind } from '@smidgen/core';
 import { SPACE } from '@smidgen/theme';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Badge, Column, Row, Text, type IconName } from '../../components';
+import { Badge, Column, Hint, Row, Text, type IconName } from '../../components';
 import { useFormats } from '../../services/use-formats';
 import { useNow } from '../../services/use-now';
 
@@ -22,18 +23,14 @@ const ICONS: Record<MedicationKind, IconName> = {
 
 interface MedicationRowProps {
   medication: Medication;
-  /** All of the patient's, to tell whether the guide uses this one. */
-  medications: Medication[];
+  /** Whether a step of the action plan gives it. */
+  isInPlan: boolean;
   onPress?: () => void;
 }
 
-export function MedicationRow({
-  medication,
-  medications,
-  onPress,
-}: MedicationRowProps): ReactElement {
+export function MedicationRow({ medication, isInPlan, onPress }: MedicationRowProps): ReactElement {
   const { kind, name, route, strength } = medication;
-  const inForce = medicationInForce(medications, kind);
+  const { decimalMark } = useFormats();
   const facts = [MEDICATION_KIND_LABELS[kind], strength && `Strength ${strength}`];
 
   return (
@@ -43,15 +40,18 @@ export function MedicationRow({
       title={name}
       onPress={onPress}
     >
-      <Text>{`${medicationDoseText(medication)} · ${MEDICATION_ROUTE_LABELS[route]}`}</Text>
-      <Text variant="hint" color="quiet">
-        {facts.filter(Boolean).join('\n')}
-      </Text>
+      <Text>{`${medicationDoseText(medication, decimalMark)} · ${MEDICATION_ROUTE_LABELS[route]}`}</Text>
+      <Hint>{joinFacts(...facts)}</Hint>
       <Expiry medication={medication} />
-      {kind !== 'other' && inForce && inForce !== medication && (
-        <Text variant="hint" color="caution" style={styles.apart}>
-          {`The Reaction Guide shows ${inForce.name} ${medicationDoseText(inForce)} instead.`}
-        </Text>
+      {medicationProblem(medication) && (
+        <Column style={styles.apart}>
+          <Badge label="Needs correcting" tone="warning" icon="alert-circle" />
+        </Column>
+      )}
+      {!isInPlan && (
+        <Hint style={styles.apart}>
+          No step of the plan gives this. The guide lists it below the steps.
+        </Hint>
       )}
     </Row>
   );
@@ -65,11 +65,7 @@ function Expiry({ medication }: { medication: Medication }): ReactElement | null
   const expired = warning?.state === 'expired';
   const text = `${expired ? 'Expired' : 'Expires'} ${formats.date(medication.expiresOn)}`;
   if (!warning) {
-    return (
-      <Text variant="hint" color="quiet">
-        {text}
-      </Text>
-    );
+    return <Hint>{text}</Hint>;
   }
   return (
     <Column style={styles.apart}>

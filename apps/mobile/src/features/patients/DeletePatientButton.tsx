@@ -1,9 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { currentPlan, deletePatientFormSchema, firstName } from '@smidgen/core';
+import { activeTreatment, deletePatientFormSchema, type PatientChart } from '@smidgen/core';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button, ConfirmSheet, FormTextField, showRefusal, useToast } from '../../components';
-import { useActions, useChart } from '../../store';
+import { succeedsInTime } from '../../hooks/sync-timing';
+import { useShortName } from '../../hooks/use-short-name';
+import { useActions, useChart, type Outcome } from '../../store';
 
 export function DeletePatientButton(): ReactElement {
   const [isAsking, setIsAsking] = useState(false);
@@ -22,21 +24,21 @@ export function DeletePatientButton(): ReactElement {
 
 /** Once the patient is gone, the patient layout returns to the list. */
 function DeletePatientSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const toast = useToast();
-  const { deletePatient } = useActions();
+  const deletePatient = useDeletePatient();
   const chart = useChart();
-  const name = firstName(chart.patient.name);
-  const clinic = currentPlan(chart)?.clinic;
-  const places = clinic ? `all your phones and from ${clinic.name}’s portal` : 'all your phones';
+  const name = useShortName();
+  const clinic = activeTreatment(chart)?.clinic;
+  const places = clinic
+    ? `all your phones and from the portal at ${clinic.name}`
+    : 'all your phones';
   const form = useForm({
-    resolver: zodResolver(deletePatientFormSchema(chart.patient)),
+    resolver: zodResolver(deletePatientFormSchema([name, chart.patient.name])),
     defaultValues: { typedName: '' },
   });
 
   const submit = form.handleSubmit(async () => {
-    const outcome = await deletePatient(chart.patient.id);
-    if (outcome.ok) toast(`${name}’s records were deleted`);
-    else showRefusal(form, outcome);
+    const outcome = await deletePatient(chart, name);
+    if (!outcome.ok) showRefusal(form, outcome);
   });
 
   return (
@@ -60,4 +62,20 @@ function DeletePatientSheet({ onClose }: { onClose: () => void }): ReactElement 
       />
     </ConfirmSheet>
   );
+}
+
+/** Gives a function that deletes a patient, and then says whether the server knows yet. */
+function useDeletePatient(): (chart: PatientChart, name: string) => Promise<Outcome> {
+  const { deletePatient, syncRecords } = useActions();
+  const toast = useToast();
+
+  return async (chart, name) => {
+    const outcome = await deletePatient(chart.patient.id);
+    if (!outcome.ok) return outcome;
+
+    const copy = activeTreatment(chart)?.clinic ? 'The clinic’s copy' : 'The server’s copy';
+    if (await succeedsInTime(syncRecords())) toast(`${name}’s records were deleted`);
+    else toast(`Deleted from this phone. ${copy} goes at the next connection.`);
+    return outcome;
+  };
 }

@@ -1,12 +1,14 @@
 import type { Day, PatientFormValues } from '@smidgen/core';
 import type { ReactElement } from 'react';
-import { Controller, useFormContext } from 'react-hook-form';
-import { DayField, FormTextField } from '../../components';
+import { useFormContext } from 'react-hook-form';
+import { Card, DayField, FormTextField, useField } from '../../components';
+import { WeightField } from './WeightField';
 
 export function PatientFields({ today }: { today: Day }): ReactElement {
   const { control } = useFormContext<PatientFormValues>();
+  const birthDate = useField(control, 'birthDate');
   return (
-    <>
+    <Card>
       <FormTextField
         control={control}
         name="name"
@@ -15,26 +17,8 @@ export function PatientFields({ today }: { today: Day }): ReactElement {
         autoCorrect={false}
         autoComplete="off"
       />
-      <Controller
-        control={control}
-        name="birthDate"
-        render={({ field, fieldState }) => (
-          <DayField
-            label="Date of birth"
-            value={field.value}
-            onChange={field.onChange}
-            latest={today}
-            error={fieldState.error?.message}
-          />
-        )}
-      />
-      <FormTextField
-        control={control}
-        name="weightKg"
-        label="Weight (optional)"
-        unit="kg"
-        inputMode="decimal"
-      />
-    </>
+      <DayField label="Date of birth" latest={today} {...birthDate} />
+      <WeightField />
+    </Card>
   );
 }

@@ -1,22 +1,22 @@
-import { currentPlan, stepCorrectableUntil } from '@smidgen/core';
+import { activeTreatment, stepCorrectableUntil } from '@smidgen/core';
 import type { ReactElement } from 'react';
 import { Group, Row } from '../../components';
-import { useOpenPage } from '../../hooks/use-open-page';
+import { useOpenScreen } from '../../hooks/patient-routes';
 import { useFormats } from '../../services/use-formats';
 import { useNow } from '../../services/use-now';
 import { useChart } from '../../store';
-import { stepLabel } from './step-choice';
+import { stepLabel } from '../plan/step-words';
 import { UnlinkRow } from './UnlinkRow';
 
 /** Who sets the patient's plan, and the ways to change that. */
 export function PlanRows(): ReactElement {
-  const open = useOpenPage();
+  const open = useOpenScreen();
   const formats = useFormats();
   const now = useNow();
   const chart = useChart();
-  const plan = currentPlan(chart);
+  const treatment = activeTreatment(chart);
 
-  if (!plan) {
+  if (!treatment) {
     return (
       <Group label="No plan">
         <Row
@@ -30,15 +30,15 @@ export function PlanRows(): ReactElement {
     );
   }
 
-  if (plan.clinic) {
+  if (treatment.clinic) {
     return (
       <Group label="Clinic mode">
         <Row
           icon="business-outline"
-          title={plan.clinic.name}
+          title={treatment.clinic.name}
           subtitle="Sets the plan and reads the log"
         />
-        <UnlinkRow clinicName={plan.clinic.name} onUnlinked={() => open('choose-plan')} />
+        <UnlinkRow clinicName={treatment.clinic.name} onUnlinked={() => open('choose-plan')} />
       </Group>
     );
   }
@@ -49,7 +49,7 @@ export function PlanRows(): ReactElement {
     <Group label="Standard mode">
       <Row
         icon="trending-up"
-        title={stepLabel(plan.step, formats)}
+        title={stepLabel(treatment.step, formats)}
         subtitle="Change steps on the Plan tab"
       />
       {correctableUntil && (

@@ -1,7 +1,7 @@
-import { firstName } from '@smidgen/core';
 import { type ReactElement } from 'react';
 import { ConfirmSheet, Row, useToast } from '../../components';
 import { useConfirmation } from '../../hooks/use-confirmation';
+import { useShortName } from '../../hooks/use-short-name';
 import { useActions, useChart } from '../../store';
 
 interface UnlinkRowProps {
@@ -11,6 +11,7 @@ interface UnlinkRowProps {
 
 export function UnlinkRow({ clinicName, onUnlinked }: UnlinkRowProps): ReactElement {
   const { patient } = useChart();
+  const patientName = useShortName();
   const { unlink } = useActions();
   const toast = useToast();
   const { ask, sheetProps } = useConfirmation(() => unlink(patient.id), announce);
@@ -31,7 +32,7 @@ export function UnlinkRow({ clinicName, onUnlinked }: UnlinkRowProps): ReactElem
       <ConfirmSheet
         {...sheetProps}
         title={`Unlink from ${clinicName}?`}
-        message={`They will no longer see ${firstName(patient.name)}’s log or set the plan. You keep the history and the Reaction Guide, and choose a new plan before the next dose. Linking again takes a new code.`}
+        message={`They will no longer see ${patientName}’s log or set the plan. You keep the history and the Reaction Guide, and choose a new plan before the next dose. Linking again takes a new code.`}
         confirmLabel="Unlink"
       />
     </>

@@ -1,48 +1,52 @@
-import { currentPlan } from '@smidgen/core';
-import { useRouter } from 'expo-router';
+import { activeTreatment, joinFacts } from '@smidgen/core';
 import type { ReactElement } from 'react';
-import { DisclaimerLine, Group, Row, Screen } from '../../components';
-import { useOpenPage } from '../../hooks/use-open-page';
-import { useSyncOnPull } from '../../hooks/use-sync-on-pull';
+import { DisclaimerLine, Group, Row, Screen, useLeaveTabs } from '../../components';
+import { useOpenScreen } from '../../hooks/patient-routes';
+import { useShortName } from '../../hooks/use-short-name';
+import { useManualSync } from '../../hooks/use-manual-sync';
 import { useChart } from '../../store';
-import { BeforeYouGive } from '../dose/BeforeYouGive';
-import { BlockBanner } from '../dose/BlockBanner';
+import { BlockBanner } from '../dose/blocks/BlockBanner';
 import { Shortcuts } from '../today/Shortcuts';
-import { CurrentStepCard } from './CurrentStepCard';
-import { DosingRules } from './DosingRules';
-import { Ladder } from './Ladder';
+import { StepChanges } from './StepChanges';
+import { PlanProgress } from './PlanProgress';
 
 export function PlanScreen(): ReactElement {
   const chart = useChart();
-  const router = useRouter();
-  const open = useOpenPage();
-  const syncOnPull = useSyncOnPull();
-  const plan = currentPlan(chart);
+  const name = useShortName();
+  const leaveTabs = useLeaveTabs();
+  const open = useOpenScreen();
+  const syncNow = useManualSync();
+  const treatment = activeTreatment(chart);
 
   return (
     <Screen
       title="Plan"
-      subtitle={chart.patient.name}
-      onBack={() => router.dismissTo('/')}
-      onRefresh={syncOnPull}
+      subtitle={joinFacts(name, treatment?.protocol.name)}
+      onBack={leaveTabs}
+      onRefresh={syncNow}
     >
-      {plan ? <CurrentStepCard plan={plan} /> : <BlockBanner block={{ kind: 'no_plan' }} />}
-      <Shortcuts />
-      <Group>
-        <Row
-          icon="person-outline"
-          title="Edit patient"
-          subtitle="Details and clinic link"
-          onPress={() => open('edit')}
-        />
-      </Group>
-      {plan && (
-        <>
-          <Ladder plan={plan} />
-          <DosingRules rules={plan.protocol.rules} />
-          <BeforeYouGive plan={plan} label="With every dose" />
-        </>
+      {treatment ? (
+        <PlanProgress treatment={treatment} />
+      ) : (
+        <BlockBanner block={{ kind: 'no_plan' }} />
       )}
+      {treatment?.mode === 'standard' && <StepChanges treatment={treatment} />}
+      <Group>
+        {treatment && (
+          <Row
+            icon="shield-checkmark-outline"
+            title="Dosing rules"
+            onPress={() => open('dosing-rules')}
+          />
+        )}
+        <Row
+          icon="call-outline"
+          title={treatment?.clinic?.name ?? 'Allergist and next visit'}
+          onPress={() => open('allergist')}
+        />
+        <Row icon="person-outline" title="Edit patient" onPress={() => open('edit')} />
+      </Group>
+      <Shortcuts />
       <DisclaimerLine />
     </Screen>
   );

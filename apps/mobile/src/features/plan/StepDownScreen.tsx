@@ -1,42 +1,52 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { currentPlan, lowerSteps, noteSchema, recordStepDown } from '@smidgen/core';
+import { activeTreatment, noteSchema, recordStepDown } from '@smidgen/core';
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { Banner, FormTextField, SaveButton, Screen, SelectField } from '../../components';
+import {
+  Checkbox,
+  FormTextField,
+  Group,
+  Hero,
+  SaveButton,
+  Screen,
+  SelectField,
+  Text,
+  useField,
+} from '../../components';
+import { patientHref } from '../../hooks/patient-routes';
 import { useSaveAndLeave } from '../../hooks/use-save-and-leave';
 import { useSaveOnce } from '../../hooks/use-save-once';
+import { useShortName } from '../../hooks/use-short-name';
 import { useFormats } from '../../services/use-formats';
-import { stepChoice, stepLabel } from '../patients/step-choice';
-import { ConfirmationBox, confirmedSchema } from './ConfirmationBox';
+import { lowerStepChoices, stepLabel, TICK_TO_CONFIRM } from './step-words';
 
 const formSchema = z.object({
   toStepId: z.string().min(1, 'Choose a lower step.'),
   note: noteSchema,
-  prescribed: confirmedSchema,
+  prescribed: z.boolean().refine(Boolean, TICK_TO_CONFIRM),
 });
 
 export function StepDownScreen(): ReactElement {
   const { chart, save } = useSaveOnce();
   const formats = useFormats();
+  const name = useShortName();
   const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { toStepId: '', note: '', prescribed: false },
   });
-  const step = useController({ control: form.control, name: 'toStepId' });
+  const step = useField(form.control, 'toStepId');
+  const prescribed = useField(form.control, 'prescribed');
   const { saveAndLeave, error, leaveSheet } = useSaveAndLeave(form, ['toStepId']);
 
-  const plan = currentPlan(chart);
-  if (plan?.mode !== 'standard') return <Redirect href={`/patients/${chart.patient.id}/plan`} />;
-
-  const options = lowerSteps(plan)
-    .reverse()
-    .map((lower) => stepChoice(lower, formats));
+  const treatment = activeTreatment(chart);
+  if (treatment?.mode !== 'standard')
+    return <Redirect href={patientHref(chart.patient.id, 'plan')} />;
 
   function submit(input: z.infer<typeof formSchema>): Promise<void> {
     return saveAndLeave(() =>
-      save((fresh, moment) => recordStepDown(fresh, input, moment), 'Step down recorded'),
+      save((fresh, context) => recordStepDown(fresh, input, context), 'Step down recorded'),
     );
   }
 
@@ -45,25 +55,23 @@ export function StepDownScreen(): ReactElement {
   );
 
   return (
-    <Screen title="Record a step down" subtitle={chart.patient.name} footer={footer}>
-      <Banner
-        large
-        icon="arrow-down-circle"
-        title={`Now on ${stepLabel(plan.step, formats)}`}
-        message="The lower dose starts at once. Going back up takes an up-dose in a clinic, one step at a time."
-      />
-      <SelectField
-        label="New step"
-        options={options}
-        value={step.field.value}
-        onChange={step.field.onChange}
-        error={step.fieldState.error?.message}
-      />
-      <ConfirmationBox
-        control={form.control}
-        name="prescribed"
-        label="Our allergist prescribed this step"
-      />
+    <Screen title="Step down" subtitle={name} footer={footer}>
+      <Hero>
+        <Text variant="title">{`Now on ${stepLabel(treatment.step, formats)}`}</Text>
+        <Text>
+          The lower dose starts at once. You can undo a slip for 24 hours. After that, going back up
+          takes an up-dose in a clinic, one step at a time.
+        </Text>
+      </Hero>
+      <Group>
+        <SelectField
+          asRow
+          label="New step"
+          options={lowerStepChoices(treatment, formats)}
+          {...step}
+        />
+      </Group>
+      <Checkbox {...prescribed} label="Our allergist prescribed this step" />
       <FormTextField control={form.control} name="note" label="Note (optional)" multiline />
       {leaveSheet}
     </Screen>

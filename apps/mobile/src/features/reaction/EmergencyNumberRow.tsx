@@ -1,10 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { emergencyNumberFor, emergencyNumberSchema } from '@smidgen/core';
+import { emergencyNumberSchema } from '@smidgen/core';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { Button, FormTextField, Row, SaveButton, Sheet, showRefusal } from '../../components';
-import { useEmergencyNumber } from '../../hooks/use-emergency-number';
+import { FormTextField, Row, SaveButton, Sheet, showRefusal } from '../../components';
+import {
+  useEmergencyNumber,
+  useIsEmergencyNumberConfirmed,
+} from '../../hooks/use-emergency-number';
 import { useServices } from '../../services/context';
 import { useActions } from '../../store';
 
@@ -12,6 +15,7 @@ const formSchema = z.object({ number: emergencyNumberSchema });
 
 export function EmergencyNumberRow(): ReactElement {
   const number = useEmergencyNumber();
+  const isConfirmed = useIsEmergencyNumberConfirmed();
   const [editing, setEditing] = useState(false);
 
   return (
@@ -20,7 +24,8 @@ export function EmergencyNumberRow(): ReactElement {
         icon="call-outline"
         tone="danger"
         title="Emergency number"
-        subtitle={number}
+        subtitle={isConfirmed ? undefined : 'Is it right for where you live?'}
+        value={number}
         onPress={() => setEditing(true)}
       />
       {editing && <EmergencyNumberSheet onClose={() => setEditing(false)} />}
@@ -28,27 +33,25 @@ export function EmergencyNumberRow(): ReactElement {
   );
 }
 
-function EmergencyNumberSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const { locale, haptics } = useServices();
+/** Saving the number, changed or not, confirms it on this phone. */
+export function EmergencyNumberSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { haptics } = useServices();
   const { setPreferences } = useActions();
   const current = useEmergencyNumber();
-  const regional = emergencyNumberFor(locale.region);
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { number: current } });
 
-  async function save(emergencyNumber: string | null): Promise<void> {
-    const outcome = await setPreferences({ emergencyNumber });
+  const submit = form.handleSubmit(async ({ number }) => {
+    const outcome = await setPreferences({ emergencyNumber: number });
     if (!outcome.ok) return showRefusal(form, outcome);
     haptics.success();
     onClose();
-  }
-
-  const submit = form.handleSubmit(({ number }) => save(number));
+  });
 
   return (
     <Sheet
       visible
       title="Emergency number"
-      message="The Reaction Guide calls this number for an ambulance. It doesn’t follow your location, so change it when you travel."
+      message="The Reaction Guide calls this number for an ambulance. It doesn’t follow your location, so check it for where you live, and change it when you travel."
       onClose={onClose}
     >
       <FormTextField
@@ -64,13 +67,6 @@ function EmergencyNumberSheet({ onClose }: { onClose: () => void }): ReactElemen
         error={form.formState.errors.root?.message}
         onPress={submit}
       />
-      {current !== regional && (
-        <Button
-          label={`Use ${regional}, from this phone’s region`}
-          variant="text"
-          onPress={() => save(null)}
-        />
-      )}
     </Sheet>
   );
 }

@@ -1,87 +1,93 @@
-import { OUTCOME_LABELS, TIER_TONES, shortTime, symptomsText } from '@smidgen/core';
-import type { Dose, Formats, Instant, Reaction } from '@smidgen/core';
-import { SPACE } from '@smidgen/theme';
+import {
+  intakeAmounts,
+  isStillOpen,
+  onsetText,
+  REACTION_OUTCOME_LABELS,
+  shortTime,
+  stepsDone,
+  symptomsText,
+  TIER_TONES,
+} from '@smidgen/core';
+import type { Formats, Intake, Reaction } from '@smidgen/core';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { Card, Column, IconTile, Inline, Text, themedStyles } from '../../components';
-import type { IconName, Tone } from '../../components';
+import { Column, Timeline, type TimelineItem } from '../../components';
 import { useFormats } from '../../services/use-formats';
+import { useNow } from '../../services/use-now';
 
 interface ReactionTimelineProps {
   reaction: Reaction;
-  /** The dose that the reaction is tied to. */
-  dose?: Dose;
+  /** The last allergen eaten before it. */
+  intake?: Intake;
 }
 
-interface TimelineEvent {
-  icon: IconName;
-  tone: Tone;
-  title: string;
-  subtitle: string;
-}
+const INTAKE_LABELS: Record<Intake['kind'], string> = {
+  dose: 'The dose before',
+  extra_dose: 'The dose before',
+  step_change: 'The up-dose before',
+};
 
-export function ReactionTimeline({ reaction, dose }: ReactionTimelineProps): ReactElement {
-  const styles = useStyles();
-  const events = timelineEvents(reaction, dose, useFormats());
+const STEP_LOOKS = {
+  medicine: { icon: 'medkit-outline', tone: 'good' },
+  instruction: { icon: 'checkmark', tone: 'good' },
+  dialer: { icon: 'call-outline' },
+} as const;
+
+export function ReactionTimeline({ reaction, intake }: ReactionTimelineProps): ReactElement {
+  const formats = useFormats();
+  const now = useNow();
+  const items = [
+    ...startItems(reaction, intake, formats),
+    ...treatmentItems(reaction, formats),
+    ...endItems(reaction, now),
+  ];
 
   return (
-    <Card role="list" aria-label="Timeline" style={styles.card}>
-      {events.map(({ icon, tone, title, subtitle }, index) => {
-        const isLast = index === events.length - 1;
-        return (
-          <Inline key={index} role="listitem" gap="md" align="stretch">
-            <Column align="center">
-              <IconTile icon={icon} tone={tone} size={32} />
-              {!isLast && <View style={styles.thread} />}
-            </Column>
-            <Column fill style={!isLast && styles.spaced}>
-              <Text variant="strong">{title}</Text>
-              <Text variant="hint" color="quiet">
-                {subtitle}
-              </Text>
-            </Column>
-          </Inline>
-        );
-      })}
-    </Card>
+    <Column aria-label="Timeline">
+      <Timeline items={items} />
+    </Column>
   );
 }
 
-function timelineEvents(
+function startItems(
   reaction: Reaction,
-  dose: Dose | undefined,
+  intake: Intake | undefined,
   formats: Formats,
-): TimelineEvent[] {
-  const timeText = (instant: Instant): string => shortTime(instant, reaction, formats);
-
-  const events: TimelineEvent[] = [];
-  if (dose) {
-    events.push({
-      icon: 'restaurant-outline',
-      tone: 'tint',
-      title: `${dose.step.food} ${formats.amount(dose.takenMg)}`,
-      subtitle: `${timeText(dose.deviceTime)} · The dose before`,
-    });
-  }
-  events.push({
+): TimelineItem[] {
+  const began = intake ? `Began ${onsetText(reaction, intake, formats)}` : 'Reaction began';
+  const start: TimelineItem = {
+    id: 'start',
     icon: 'alert',
     tone: TIER_TONES[reaction.tier],
     title: symptomsText(reaction.symptoms) || 'No symptoms picked',
-    subtitle: `${timeText(reaction.deviceTime)} · Reaction started`,
-  });
-  for (const { text, medicationKind, doneAt } of reaction.actionsDone) {
-    const icon = medicationKind ? 'medkit-outline' : 'checkmark';
-    events.push({ icon, tone: 'good', title: text, subtitle: timeText(doneAt) });
-  }
-  if (reaction.outcome) {
-    const title = OUTCOME_LABELS[reaction.outcome];
-    events.push({ icon: 'flag-outline', tone: 'tint', title, subtitle: 'Outcome' });
-  }
-  return events;
+    subtitle: `${shortTime(reaction.deviceTime, reaction, formats)} · ${began}`,
+  };
+  if (!intake) return [start];
+
+  const amounts = intakeAmounts(intake);
+  const eaten: TimelineItem = {
+    id: 'intake',
+    icon: 'restaurant-outline',
+    title: amounts.length > 0 ? formats.foods(amounts) : 'An extra dose',
+    subtitle: `${shortTime(intake.deviceTime, reaction, formats)} · ${INTAKE_LABELS[intake.kind]}`,
+  };
+  return [eaten, start];
 }
 
-const useStyles = themedStyles((colors) => ({
-  card: { gap: 0 },
-  thread: { flex: 1, width: 2, marginVertical: SPACE.xs, backgroundColor: colors.hairline },
-  spaced: { paddingBottom: SPACE.lg },
-}));
+function treatmentItems(reaction: Reaction, formats: Formats): TimelineItem[] {
+  return stepsDone(reaction).map(({ kind, text, doneAt }, index) => ({
+    ...STEP_LOOKS[kind],
+    id: `step-${index}`,
+    title: text,
+    subtitle: shortTime(doneAt, reaction, formats),
+  }));
+}
+
+function endItems(reaction: Reaction, now: Date): TimelineItem[] {
+  if (isStillOpen(reaction, now)) {
+    return [{ id: 'end', icon: 'ellipsis-horizontal', tone: 'danger', title: 'Not ended yet' }];
+  }
+  const { outcome } = reaction;
+  return outcome
+    ? [{ id: 'end', icon: 'flag-outline', title: REACTION_OUTCOME_LABELS[outcome] }]
+    : [];
+}

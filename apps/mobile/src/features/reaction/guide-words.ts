@@ -1,17 +1,16 @@
-import { BODY_SYSTEM_LABELS, firstName, triage } from '@smidgen/core';
-import type { ActionPlan, Chart, TierLevel } from '@smidgen/core';
+import {
+  BODY_SYSTEM_LABELS,
+  SYMPTOMS_RETURN_HOURS,
+  epinephrineDoses,
+  highestTier,
+  triage,
+} from '@smidgen/core';
+import type { ActionDone, ActionPlan, TierLevel } from '@smidgen/core';
 
-// A longer name would wrap in the title bar and push the emergency call off a small screen.
-const NAME_CHARACTERS = 16;
-
-export function guideSubtitle(chart: Chart | null, ...parts: (string | undefined)[]): string {
-  const who = chart ? shortName(chart.patient.name) : 'Standard plan';
-  return [who, ...parts].filter(Boolean).join(' · ');
-}
-
-function shortName(name: string): string {
-  const letters = [...firstName(name)];
-  return letters.slice(0, NAME_CHARACTERS).join('') + (letters.length > NAME_CHARACTERS ? '…' : '');
+/** Why every symptom counts as severe. Undefined unless epinephrine is among what was given. */
+export function afterEpinephrineText(given: ActionDone[]): string | undefined {
+  if (epinephrineDoses(given).length === 0) return undefined;
+  return `Any symptom that comes within ${SYMPTOMS_RETURN_HOURS}\u00A0hours of epinephrine is severe.`;
 }
 
 /** Why the tier is higher than any one symptom suggests. Undefined where it is not. */
@@ -19,12 +18,17 @@ export function tierReason(
   plan: ActionPlan,
   symptoms: string[],
   tier: TierLevel,
+  givenEarlier: ActionDone[],
 ): string | undefined {
+  const afterEpinephrine = afterEpinephrineText(givenEarlier);
+  if (afterEpinephrine && tier === 'severe') return afterEpinephrine;
+
   const result = triage(plan, symptoms);
-  if (result?.reason === 'two_systems') {
+  if (!result || highestTier(result.tier, tier) !== tier) return undefined;
+
+  if (result.reason === 'two_systems') {
     const systems = result.systems.map((system) => BODY_SYSTEM_LABELS[system].toLowerCase());
     return `Symptoms in more than one body system (${systems.join(', ')}) make this severe.`;
   }
-  if (result && result.tier !== tier) return `It stays ${tier}, the highest level that it reached.`;
-  return undefined;
+  return result.tier === tier ? undefined : `It stays ${tier}, the highest level that it reached.`;
 }

@@ -58,12 +58,12 @@ function IosAdvice(): ReactElement {
         <Row
           icon="notifications-outline"
           title="Immediate delivery"
-          subtitle="Keep Smidgen out of the Scheduled Summary, and turn its sounds on."
+          subtitle="In Smidgen’s settings, keep Time Sensitive Notifications and sounds on."
         />
         <Row
           icon="moon-outline"
           title="Focus and Sleep"
-          subtitle="Allow Smidgen in each Focus, so that an alert at night still sounds."
+          subtitle="Allow Time Sensitive Notifications in each Focus, so that an alert at night still sounds."
         />
       </Group>
       <Button label="Open Smidgen’s settings" onPress={notifier.openSettings} />

@@ -1,53 +1,35 @@
-import type { Reminder } from '@smidgen/core';
-import { SPACE } from '@smidgen/theme';
+import { saveReminder, type Reminder } from '@smidgen/core';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Inline, Switch, Text, Touchable } from '../../components';
+import { Row, Switch, type IconName } from '../../components';
+import { useQuickSave } from '../../hooks/use-quick-save';
 import { useFormats } from '../../services/use-formats';
 
 interface ReminderRowProps {
   reminder: Reminder;
-  detail: string;
   onEdit: () => void;
-  onToggle: (enabled: boolean) => Promise<void>;
 }
 
-export function ReminderRow({
-  reminder,
-  detail,
-  onEdit,
-  onToggle,
-}: ReminderRowProps): ReactElement {
-  const time = useFormats().timeOfDay(reminder.timeOfDay);
-  // Some languages put AM and PM before the digits.
-  const [before, digits, after] = time.split(/(\d+\D\d+)/);
-  const color = reminder.enabled ? 'text' : 'quiet';
+function iconAt(timeOfDay: string): IconName {
+  if (timeOfDay < '05:00' || timeOfDay >= '18:00') return 'moon-outline';
+  return timeOfDay < '11:00' ? 'partly-sunny-outline' : 'sunny-outline';
+}
+
+export function ReminderRow({ reminder, onEdit }: ReminderRowProps): ReactElement {
+  const { id, timeOfDay } = reminder;
+  const save = useQuickSave();
+  const time = useFormats().timeOfDay(timeOfDay);
+  const toggle = (enabled: boolean): Promise<void> =>
+    save((chart, context) => saveReminder(chart, { id, timeOfDay, enabled }, context));
 
   return (
-    <Inline gap="md">
-      <Touchable
-        aria-label={`Edit the ${time} reminder. ${detail}`}
-        onPress={onEdit}
-        style={styles.main}
-      >
-        <Text variant="pageTitle" color={color}>
-          <Text variant="strong" color={color}>
-            {before}
-          </Text>
-          {digits}
-          <Text variant="strong" color={color}>
-            {after}
-          </Text>
-        </Text>
-        <Text variant="hint" color="quiet">
-          {detail}
-        </Text>
-      </Touchable>
-      <Switch label={`${time} reminder`} value={reminder.enabled} onChange={onToggle} />
-    </Inline>
+    <Row
+      icon={iconAt(timeOfDay)}
+      tone={reminder.enabled ? 'tint' : 'neutral'}
+      title={time}
+      subtitle={reminder.enabled ? 'On' : 'Off'}
+      accessibilityLabel={`Edit the ${time} reminder`}
+      onPress={onEdit}
+      trailing={<Switch label={`${time} reminder`} value={reminder.enabled} onChange={toggle} />}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  main: { flex: 1, gap: SPACE.xs, paddingVertical: SPACE.md },
-});

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { ChoiceList, Row, Sheet, useToast, type Choice } from '../../components';
+import { ChoiceList, Row, Sheet, type Choice } from '../../components';
+import { useToastFailure } from '../../hooks/use-toast-failure';
 import { useActions, usePreferences, type Preferences } from '../../store';
 
 type Appearance = Preferences['appearance'];
@@ -13,13 +14,12 @@ const APPEARANCES: Choice<Appearance>[] = [
 export function AppearanceRow(): ReactElement {
   const { appearance } = usePreferences();
   const { setPreferences } = useActions();
-  const toast = useToast();
+  const toastFailure = useToastFailure();
   const [isChoosing, setIsChoosing] = useState(false);
 
   async function choose(choice: Appearance): Promise<void> {
     setIsChoosing(false);
-    const outcome = await setPreferences({ appearance: choice });
-    if (!outcome.ok) toast(outcome.message, 'problem');
+    toastFailure(await setPreferences({ appearance: choice }));
   }
 
   return (

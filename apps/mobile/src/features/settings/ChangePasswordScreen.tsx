@@ -3,7 +3,6 @@ import { changePasswordSchema } from '@smidgen/core';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import {
-  Banner,
   FormTextField,
   SaveButton,
   Screen,
@@ -13,6 +12,7 @@ import {
 } from '../../components';
 import { useServices } from '../../services/context';
 import { useAccount, useActions } from '../../store';
+import { FormIntro } from '../welcome/FormIntro';
 import { NEW_PASSWORD_INPUT } from '../welcome/input-hints';
 
 export function ChangePasswordScreen(): ReactElement {
@@ -38,7 +38,6 @@ export function ChangePasswordScreen(): ReactElement {
   return (
     <Screen
       title="Change password"
-      subtitle={account?.email}
       footer={
         <SaveButton
           label="Save new password"
@@ -48,6 +47,12 @@ export function ChangePasswordScreen(): ReactElement {
         />
       }
     >
+      <FormIntro
+        icon="key-outline"
+        title="A new password for"
+        email={account?.email}
+        message="Your other phones will be signed out, and their reminders stop until they sign in again. They keep whatever hasn’t synced."
+      />
       <FormTextField
         control={form.control}
         name="currentPassword"
@@ -66,7 +71,6 @@ export function ChangePasswordScreen(): ReactElement {
         {...NEW_PASSWORD_INPUT}
         onSubmitEditing={() => !isSubmitting && void submit()}
       />
-      <Banner message="Your other phones will be signed out. They keep whatever hasn’t synced." />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { deleteAccountSchema, firstName } from '@smidgen/core';
+import { deleteAccountSchema } from '@smidgen/core';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import {
@@ -12,12 +12,14 @@ import {
   showRefusal,
   useToast,
 } from '../../components';
+import { useShortNames } from '../../hooks/use-short-name';
 import { useAccount, useActions, useCharts } from '../../store';
 
 export function DeleteAccountScreen(): ReactElement {
   const { deleteAccount } = useActions();
   const account = useAccount();
-  const names = useCharts().map(({ patient }) => firstName(patient.name));
+  const shortNameOf = useShortNames();
+  const names = useCharts().map(({ patient }) => shortNameOf(patient));
   const toast = useToast();
   const form = useForm({
     resolver: zodResolver(deleteAccountSchema),
@@ -46,6 +48,7 @@ export function DeleteAccountScreen(): ReactElement {
         />
         <Row
           icon="business-outline"
+          tone="clinic"
           title="Your clinic’s access"
           subtitle="It keeps only what it has exported"
         />

@@ -1,7 +1,8 @@
+import { DISCLAIMER, phoneLabel } from '@smidgen/core';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { DISCLAIMER, Group, Row, Screen } from '../../components';
-import { useSyncOnPull } from '../../hooks/use-sync-on-pull';
+import { FinePrint, Group, Row, Screen } from '../../components';
+import { useManualSync } from '../../hooks/use-manual-sync';
 import { useServices } from '../../services/context';
 import { useFormats } from '../../services/use-formats';
 import { useNow } from '../../services/use-now';
@@ -9,27 +10,55 @@ import { useAccess, useAccount, useSyncStatus } from '../../store';
 import { EmergencyNumberRow } from '../reaction/EmergencyNumberRow';
 import { stateLabel } from '../subscription/subscription-words';
 import { syncSummary } from '../sync-status/sync-words';
+import { AccountHero } from './AccountHero';
 import { AppearanceRow } from './AppearanceRow';
 import { SignOutRow } from './SignOutRow';
 
 export function SettingsScreen(): ReactElement {
   const router = useRouter();
   const { appVersion } = useServices();
-  const syncOnPull = useSyncOnPull();
+  const syncNow = useManualSync();
   const account = useAccount();
   const access = useAccess();
-  const sync = syncSummary(useSyncStatus(), useFormats(), useNow());
+  const status = useSyncStatus();
+  const { phoneName } = status;
+  const sync = syncSummary(status, useFormats(), useNow());
 
   return (
-    <Screen title="Settings" onRefresh={syncOnPull}>
+    <Screen title="Settings" onRefresh={syncNow}>
+      <AccountHero />
       <Group label="Account">
-        <Row icon="person-outline" title="Signed in" subtitle={account?.email} />
+        {!account?.emailConfirmedAt && (
+          <Row
+            icon="mail-unread-outline"
+            title="Confirm your email"
+            subtitle="It keeps your family’s log safe"
+            onPress={() => router.navigate('/settings/confirm-email')}
+          />
+        )}
         <Row
           icon={access.locked ? 'lock-closed-outline' : 'ribbon-outline'}
           tone={access.locked ? 'caution' : 'tint'}
           title="Subscription"
           subtitle={stateLabel(access)}
           onPress={() => router.navigate('/subscription')}
+        />
+        <Row
+          icon="people-outline"
+          title="Phones"
+          subtitle={phoneName ? `This is ${phoneLabel(phoneName, '')}` : 'See which are signed in'}
+          onPress={() => router.navigate('/settings/phones')}
+        />
+        <Row
+          icon="shield-checkmark-outline"
+          title="Your data"
+          subtitle="What is stored, and who can see it"
+          onPress={() => router.navigate('/settings/your-data')}
+        />
+        <Row
+          icon="mail-outline"
+          title="Change email"
+          onPress={() => router.navigate('/settings/change-email')}
         />
         <Row
           icon="key-outline"
@@ -50,9 +79,8 @@ export function SettingsScreen(): ReactElement {
         />
       </Group>
 
-      <Group label="About">
+      <Group>
         <Row icon="information-circle-outline" title="Medical disclaimer" subtitle={DISCLAIMER} />
-        <Row icon="phone-portrait-outline" title="Version" subtitle={`Smidgen ${appVersion}`} />
       </Group>
 
       <Group>
@@ -64,6 +92,7 @@ export function SettingsScreen(): ReactElement {
           onPress={() => router.navigate('/settings/delete-account')}
         />
       </Group>
+      <FinePrint>Smidgen {appVersion}</FinePrint>
     </Screen>
   );
 }

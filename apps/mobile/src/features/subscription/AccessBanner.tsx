@@ -1,3 +1,4 @@
+import { periodName } from '@smidgen/core';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Banner, type IconName } from '../../components';
@@ -20,8 +21,12 @@ export function AccessBanner(): ReactElement | null {
   return <Banner tone="caution" {...notice} onPress={() => router.navigate('/subscription')} />;
 }
 
+export function useHasAccessBanner(): boolean {
+  return useNotice() !== null;
+}
+
 function useNotice(): Notice | null {
-  const { lock, warning } = useAccess();
+  const { state, lock, warning } = useAccess();
   const formats = useFormats();
   const now = useNow();
 
@@ -41,8 +46,8 @@ function useNotice(): Notice | null {
   }
   if (new Date(warning.endsAt) <= now) {
     const message = 'Arrange payment to keep logging and reminders on.';
-    return { icon: 'time', title: 'Your free month has ended', message };
+    return { icon: 'time', title: `Your ${periodName(state)} has ended`, message };
   }
   const message = `Arrange payment by ${end} to keep logging and reminders on.`;
-  return { icon: 'time', title: 'Your free month ends soon', message };
+  return { icon: 'time', title: `Your ${periodName(state)} ends soon`, message };
 }

@@ -1,44 +1,55 @@
-import { BLOCK_TITLES, currentPlan, restrictionWhileLocked, type Lock } from '@smidgen/core';
+import {
+  BLOCK_TITLES,
+  activeTreatment,
+  blockWhileLocked,
+  doseConcern,
+  type Lock,
+} from '@smidgen/core';
 import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import {
-  Avatar,
-  Banner,
+  Badge,
   Button,
-  Card,
+  ButtonRow,
   Column,
   ConfirmSheet,
   DisclaimerLine,
   Group,
-  Inline,
+  Hero,
+  Row,
   Screen,
   Text,
 } from '../../components';
-import { useOpenPage } from '../../hooks/use-open-page';
-import { useSyncOnPull } from '../../hooks/use-sync-on-pull';
-import { useFormats } from '../../services/use-formats';
+import { useOpenScreen } from '../../hooks/patient-routes';
+import { useShortName } from '../../hooks/use-short-name';
+import { useManualSync } from '../../hooks/use-manual-sync';
 import { useNow } from '../../services/use-now';
 import { useChart } from '../../store';
-import { BLOCK_LOOKS, blockMessage } from '../dose/block-words';
-import { CallClinicButton } from '../dose/CallClinicButton';
+import { CallAllergistButton } from '../allergist/CallAllergistButton';
+import { UnreadClinicNotes } from '../allergist/UnreadClinicNotes';
+import { BlockBanner } from '../dose/blocks/BlockBanner';
+import { ExtraDoseAdvice } from '../dose/logging/ExtraDoseAdvice';
 import { DeletePatientButton } from '../patients/DeletePatientButton';
 import { UnlinkRow } from '../patients/UnlinkRow';
-import { KEEP_TREATING, LOCK_REASONS } from './subscription-words';
-
-const AFTER_A_BREAK = 'After two days with no dose, call them before the next.';
+import { CONCERN_TITLES } from '../today/lead/dose-words';
+import { LockedLowerDose } from './LockedLowerDose';
+import { LOCK_REASONS } from './subscription-words';
 
 export function LockedPatientScreen({ lock }: { lock: Lock }): ReactElement {
   const router = useRouter();
-  const open = useOpenPage();
+  const open = useOpenScreen();
   const chart = useChart();
-  const formats = useFormats();
+  const patientName = useShortName();
   const now = useNow();
-  const syncOnPull = useSyncOnPull();
+  const syncNow = useManualSync();
   const [isExplaining, setIsExplaining] = useState(false);
-  const { patient } = chart;
-  const clinic = currentPlan(chart)?.clinic;
-  const block = restrictionWhileLocked(chart, now);
+  const clinic = activeTreatment(chart)?.clinic;
+  const block = blockWhileLocked(chart, now);
+  const concern = doseConcern(chart, now);
+  const explainLock = {
+    accessibilityHint: 'Locked. Explains why.',
+    onPress: () => setIsExplaining(true),
+  };
 
   function openSubscription(): void {
     setIsExplaining(false);
@@ -46,63 +57,47 @@ export function LockedPatientScreen({ lock }: { lock: Lock }): ReactElement {
   }
 
   return (
-    <Screen title={patient.name} actions={<Avatar name={patient.name} />} onRefresh={syncOnPull}>
+    <Screen title={patientName} subtitle={clinic?.name} onRefresh={syncNow}>
+      {concern && <ExtraDoseAdvice title={CONCERN_TITLES[concern]} />}
       {block && (
-        <Banner
-          large
-          {...BLOCK_LOOKS[block.kind]}
-          title={BLOCK_TITLES[block.kind]}
-          message={blockMessage(block, formats, now)}
-        >
-          <CallClinicButton variant="card" />
-        </Banner>
+        <BlockBanner block={block}>
+          <CallAllergistButton variant="card" />
+        </BlockBanner>
       )}
-      <Card>
+      {!block && <LockedLowerDose />}
+      <UnreadClinicNotes />
+      <Hero tone={block ? 'neutral' : 'caution'}>
+        <Badge label="Reminders have stopped" tone="caution" icon="notifications-off" />
         <Column gap="xs">
           <Text role="heading" variant="title">
             Logging is locked
           </Text>
-          <Text color="quiet">{LOCK_REASONS[lock]} History and the Reaction Guide stay open.</Text>
+          <Text>{LOCK_REASONS[lock]} History and the Reaction Guide stay open.</Text>
         </Column>
         <Button label="See subscription" onPress={openSubscription} />
-        <Button
-          label="Log dose"
-          icon="lock-closed"
-          variant="quiet"
-          accessibilityHint="Locked. Explains why."
-          onPress={() => setIsExplaining(true)}
-        />
-      </Card>
-
-      <Inline wrap>
-        <Button
-          label="History"
-          icon="stats-chart-outline"
-          variant="tint"
-          style={styles.half}
-          onPress={() => open('history')}
-        />
+        <Button label="Log dose" icon="lock-closed" variant="quietOnTint" {...explainLock} />
+      </Hero>
+      <ButtonRow>
+        <Button label="Defer/Reduce check" variant="quiet" {...explainLock} />
         <Button
           label="Reaction"
           icon="medkit"
           variant="dangerTint"
-          style={styles.half}
           onPress={() => open('reaction')}
         />
-      </Inline>
+      </ButtonRow>
 
-      <Banner
-        large
-        tone="caution"
-        icon="notifications-off"
-        title="Reminders have stopped"
-        message={block ? undefined : `${KEEP_TREATING} ${AFTER_A_BREAK}`}
-      />
-      {clinic && (
-        <Group>
-          <UnlinkRow clinicName={clinic.name} />
-        </Group>
-      )}
+      <Group>
+        {!block && (
+          <Row
+            icon="heart-outline"
+            title="Don’t stop treatment"
+            subtitle="Keep following your allergist’s plan. After two days with no dose, call them before the next."
+          />
+        )}
+        <Row icon="stats-chart-outline" title="History" onPress={() => open('history')} />
+        {clinic && <UnlinkRow clinicName={clinic.name} />}
+      </Group>
       <DeletePatientButton />
       <DisclaimerLine />
 
@@ -118,5 +113,3 @@ export function LockedPatientScreen({ lock }: { lock: Lock }): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ half: { flexGrow: 1 } });

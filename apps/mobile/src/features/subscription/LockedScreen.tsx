@@ -8,7 +8,7 @@ export function LockedScreen({ lock }: { lock: Lock }): ReactElement {
   const router = useRouter();
   return (
     <Screen title="Locked">
-      <Empty icon="lock-closed" title="This needs a subscription" message={LOCK_REASONS[lock]}>
+      <Empty picture="lock" title="This needs a subscription" message={LOCK_REASONS[lock]}>
         <Button label="See subscription" onPress={() => router.navigate('/subscription')} />
       </Empty>
     </Screen>

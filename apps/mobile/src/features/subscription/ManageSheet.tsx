@@ -2,7 +2,7 @@ import type { Subscription, SubscriptionChange } from '@smidgen/core';
 import { useState, type ReactElement } from 'react';
 import { Button, ErrorNotice, SaveButton, Sheet, useToast } from '../../components';
 import { useActions } from '../../store';
-import { PlanChoice } from './PlanChoice';
+import { BillingPlanChoice } from './BillingPlanChoice';
 import { KEEP_TREATING } from './subscription-words';
 
 const CANCEL_WARNING =
@@ -49,7 +49,7 @@ export function ManageSheet({ subscription, onClose }: ManageSheetProps): ReactE
 
   return (
     <Sheet visible title="Manage subscription" onClose={onClose}>
-      <PlanChoice
+      <BillingPlanChoice
         label="Plan for your next payment"
         subscription={subscription}
         value={plan}

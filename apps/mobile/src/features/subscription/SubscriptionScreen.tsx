@@ -1,24 +1,22 @@
 import type { BillingPlan, Subscription } from '@smidgen/core';
 import { useState, type ReactElement } from 'react';
 import {
-  Banner,
   Button,
-  Card,
-  Column,
   ErrorNotice,
   Failure,
+  FinePrint,
   Group,
-  GroupLabel,
   Row,
   SaveButton,
   Screen,
   Text,
+  Tips,
+  type IconName,
 } from '../../components';
-import { useAccess, useSubscription } from '../../store';
+import { useSubscription } from '../../store';
 import { ManageSheet } from './ManageSheet';
-import { PlanChoice } from './PlanChoice';
-import { StatusCard } from './StatusCard';
-import { KEEP_TREATING } from './subscription-words';
+import { BillingPlanChoice } from './BillingPlanChoice';
+import { StatusHero } from './StatusHero';
 import { useSubscriptionScreen } from './use-subscription-screen';
 
 export function SubscriptionScreen(): ReactElement {
@@ -42,7 +40,7 @@ export function SubscriptionScreen(): ReactElement {
   if (!subscription.trialAvailable) {
     return (
       <Screen title="Subscription" onRefresh={refresh} footer={errorNotice}>
-        <StatusCard subscription={subscription} />
+        <StatusHero subscription={subscription} />
         <SubscriberOptions subscription={subscription} onRestore={restore} />
       </Screen>
     );
@@ -53,17 +51,18 @@ export function SubscriptionScreen(): ReactElement {
   );
   return (
     <Screen title="Subscription" onRefresh={refresh} footer={footer}>
-      <StatusCard subscription={subscription} />
-      <PlanChoice
+      <StatusHero subscription={subscription} />
+      <BillingPlanChoice
         label="Choose a plan"
         subscription={subscription}
         value={plan}
         onChange={setPlan}
       />
-      <Text variant="fine" color="quiet" align="center">
+      <Benefits />
+      <FinePrint>
         To go on after the free month, you arrange payment with {subscription.billingContact}.
         History and the Reaction Guide are never locked.
-      </Text>
+      </FinePrint>
       <Button label="Restore subscription" variant="text" onPress={restore} />
     </Screen>
   );
@@ -75,29 +74,18 @@ interface SubscriberOptionsProps {
 }
 
 function SubscriberOptions({ subscription, onRestore }: SubscriberOptionsProps): ReactElement {
-  const { locked } = useAccess();
   const [isManaging, setIsManaging] = useState(false);
 
   return (
     <>
-      {locked && (
-        <Banner
-          tone="caution"
-          icon="notifications-off"
-          title="Logging and reminders are off"
-          message={KEEP_TREATING}
-        />
-      )}
-      <Card>
-        <GroupLabel>How to pay</GroupLabel>
-        <Column gap="xs">
-          <Text>The app takes no payments. Contact:</Text>
+      <Group label="How to pay">
+        <Row title="Contact us to pay" subtitle="The app itself takes no payments.">
           <Text selectable weight={600} color="action" maxFontSizeMultiplier={1.5}>
             {subscription.billingContact}
           </Text>
-        </Column>
-      </Card>
-      <Group label="Your plan">
+        </Row>
+      </Group>
+      <Group label={`Your ${subscription.plan} plan`}>
         <Row
           icon="swap-horizontal"
           title="Manage subscription"
@@ -111,9 +99,21 @@ function SubscriberOptions({ subscription, onRestore }: SubscriberOptionsProps):
           onPress={onRestore}
         />
       </Group>
+      <Benefits />
       {isManaging && (
         <ManageSheet subscription={subscription} onClose={() => setIsManaging(false)} />
       )}
     </>
   );
+}
+
+const BENEFITS: { icon: IconName; text: string }[] = [
+  { icon: 'people-outline', text: 'All your patients' },
+  { icon: 'calendar-outline', text: 'The dose log' },
+  { icon: 'shield-checkmark-outline', text: 'The safety check' },
+  { icon: 'alarm-outline', text: 'Dose reminders' },
+];
+
+function Benefits(): ReactElement {
+  return <Tips label="One subscription covers" tips={BENEFITS} />;
 }

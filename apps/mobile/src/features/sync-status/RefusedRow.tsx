@@ -1,9 +1,11 @@
-import { describeEntry, patientIdOf, type Formats, type SyncRecord } from '@smidgen/core';
+import { joinFacts, patientIdOf } from '@smidgen/core';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Row, Text } from '../../components';
+import { patientHref } from '../../hooks/patient-routes';
 import { useFormats } from '../../services/use-formats';
 import { usePatientChart, type StoredRecord } from '../../store';
+import { recordTitle } from './sync-words';
 
 export function RefusedRow({ stored }: { stored: StoredRecord }): ReactElement {
   const { record, refusal } = stored;
@@ -17,29 +19,17 @@ export function RefusedRow({ stored }: { stored: StoredRecord }): ReactElement {
     <Row
       icon="alert-circle-outline"
       tone="caution"
-      title={titleOf(record, formats)}
-      subtitle={[name, date].filter(Boolean).join(' · ')}
-      onPress={entry && (() => router.navigate(`/patients/${entry.patientId}/entries/${entry.id}`))}
+      title={recordTitle(record, formats)}
+      subtitle={joinFacts(name, date)}
+      onPress={
+        entry &&
+        (() =>
+          router.navigate(patientHref(entry.patientId, 'entries/[entryId]', { entryId: entry.id })))
+      }
     >
       <Text variant="hint" color="caution">
         {refusal}
       </Text>
     </Row>
   );
-}
-
-function titleOf(record: SyncRecord, formats: Formats): string {
-  switch (record.type) {
-    case 'entry':
-      return describeEntry(record.data, formats).title;
-    case 'patient':
-      return 'Patient details';
-    case 'medication':
-      return record.data.name;
-    case 'reminder':
-      return `Reminder at ${formats.timeOfDay(record.data.timeOfDay)}`;
-    case 'standardPlan':
-    case 'clinicPlan':
-      return 'Current step';
-  }
 }

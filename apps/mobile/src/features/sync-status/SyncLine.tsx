@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Icon, Inline, Text } from '../../components';
+import { IconLine } from '../../components';
 import { useFormats } from '../../services/use-formats';
 import { useSyncStatus } from '../../store';
 import { syncSummary } from './sync-words';
@@ -7,11 +7,8 @@ import { syncSummary } from './sync-words';
 export function SyncLine({ now }: { now: Date }): ReactElement {
   const { icon, text } = syncSummary(useSyncStatus(), useFormats(), now);
   return (
-    <Inline justify="center">
-      <Icon name={icon} size={18} color="quiet" />
-      <Text variant="hint" color="quiet">
-        {text}
-      </Text>
-    </Inline>
+    <IconLine icon={icon} color="quiet" centered>
+      {text}
+    </IconLine>
   );
 }

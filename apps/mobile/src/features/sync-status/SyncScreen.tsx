@@ -1,24 +1,27 @@
-import { recordIdOf } from '@smidgen/core';
+import { recordKey } from '@smidgen/core';
 import type { ReactElement } from 'react';
 import {
   Banner,
   Button,
-  Card,
   Column,
   ErrorNotice,
   Group,
-  IconTile,
+  Hero,
+  Hint,
+  IconCircle,
   Screen,
   Text,
 } from '../../components';
 import { useFormats } from '../../services/use-formats';
 import { useNow } from '../../services/use-now';
 import { useActions, useSyncStatus } from '../../store';
+import { ErrorReportRow } from './ErrorReportRow';
 import { RefusedRow } from './RefusedRow';
-import { DAMAGE_NOTICES, syncSummary } from './sync-words';
+import { RECOVERY_NOTICES, syncSummary } from './sync-words';
+import { UpdateBanner } from './UpdateBanner';
 
 /** A whole push can be refused at once, and then every row gives the same reason. */
-const MOST_ROWS = 30;
+const MAX_ROWS = 30;
 
 export function SyncScreen(): ReactElement {
   const { syncNow, retryRefused } = useActions();
@@ -26,7 +29,7 @@ export function SyncScreen(): ReactElement {
   const formats = useFormats();
   const now = useNow();
   const { icon, tone, text } = syncSummary(status, formats, now);
-  const { needsAttention, pendingCount, lastSyncedAt, damage, failure } = status;
+  const { needsAttention, pendingCount, lastSyncedAt, recovery, failure } = status;
   const hasUnsynced = pendingCount + needsAttention.length > 0;
 
   const footer =
@@ -38,38 +41,37 @@ export function SyncScreen(): ReactElement {
 
   return (
     <Screen title="Sync" onRefresh={syncNow} footer={footer}>
-      <Card>
+      <Hero tone={tone}>
         <Column gap="md" align="center">
-          <IconTile icon={icon} tone={tone} size={64} />
+          <IconCircle icon={icon} tone={tone} size={64} />
           <Text role="heading" variant="cardTitle" align="center">
             {text}
           </Text>
-          <Text color="quiet" align="center">
+          <Text align="center">
             Everything is saved on this phone first, and sent on whenever you’re online.
           </Text>
           {hasUnsynced && lastSyncedAt !== null && (
-            <Text variant="hint" color="quiet" align="center">
-              Last synced {formats.ago(lastSyncedAt, now)}
-            </Text>
+            <Hint align="center">Last synced {formats.ago(lastSyncedAt, now)}</Hint>
           )}
         </Column>
-      </Card>
+      </Hero>
 
       <ErrorNotice message={failure} />
-      {damage !== 'none' && <Banner tone="warning" {...DAMAGE_NOTICES[damage]} />}
+      <UpdateBanner />
+      {recovery !== 'none' && <Banner tone="warning" {...RECOVERY_NOTICES[recovery]} />}
 
       {needsAttention.length > 0 && (
         <Group label="Needs attention">
-          {needsAttention.slice(0, MOST_ROWS).map((stored) => (
-            <RefusedRow key={stored.record.type + recordIdOf(stored.record)} stored={stored} />
+          {needsAttention.slice(0, MAX_ROWS).map((stored) => (
+            <RefusedRow key={recordKey(stored.record)} stored={stored} />
           ))}
         </Group>
       )}
-      {needsAttention.length > MOST_ROWS && (
-        <Text variant="hint" color="quiet" align="center">
-          And {needsAttention.length - MOST_ROWS} more
-        </Text>
+      {needsAttention.length > MAX_ROWS && (
+        <Hint align="center">And {needsAttention.length - MAX_ROWS} more</Hint>
       )}
+
+      <ErrorReportRow />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
-import { countOf, type Formats } from '@smidgen/core';
-import type { IconName, Tone } from '../../components';
+import { countOf, describeEntry, type Formats, type SyncRecord } from '@smidgen/core';
+import type { IconName } from '../../components';
 import type { EntrySync, SyncStatus } from '../../store';
 
 export const SYNC_LABELS: Record<EntrySync['syncState'], string> = {
@@ -8,20 +8,23 @@ export const SYNC_LABELS: Record<EntrySync['syncState'], string> = {
   needs_attention: 'needs attention',
 };
 
-const DAMAGE_TITLE = 'Some saved data couldn’t be read';
+const RECOVERY_TITLE = 'Some saved data couldn’t be read';
 
-export const DAMAGE_NOTICES = {
+export const RECOVERY_NOTICES = {
   refetching: {
-    title: DAMAGE_TITLE,
+    title: RECOVERY_TITLE,
     message:
       'Smidgen fetches it again once you’re online. Until then, doses and holds may be missing here, so check before you dose.',
   },
   refetched: {
-    title: DAMAGE_TITLE,
+    title: RECOVERY_TITLE,
     message:
       'All that had synced was fetched again. An entry that hadn’t synced may be missing, so look over History.',
   },
 };
+
+export const UNSENT_IS_LOST =
+  'What isn’t synced is only on this phone. If you remove the copy, it is lost for good.';
 
 export function needAttentionText(count: number): string {
   return `${countOf(count, 'change')} ${count === 1 ? 'needs' : 'need'} attention`;
@@ -29,7 +32,7 @@ export function needAttentionText(count: number): string {
 
 interface SyncSummary {
   icon: IconName;
-  tone: Tone;
+  tone: 'caution' | 'tint';
   text: string;
 }
 
@@ -47,4 +50,20 @@ export function syncSummary(status: SyncStatus, formats: Formats, now: Date): Sy
 
   const text = `Synced ${formats.ago(lastSyncedAt, now)}`;
   return { icon: failure ? 'cloud-offline-outline' : 'cloud-done-outline', tone: 'tint', text };
+}
+
+export function recordTitle(record: SyncRecord, formats: Formats): string {
+  switch (record.type) {
+    case 'entry':
+      return describeEntry(record.data, formats).title;
+    case 'patient':
+      return 'Patient details';
+    case 'medication':
+      return record.data.name;
+    case 'reminder':
+      return `Reminder at ${formats.timeOfDay(record.data.timeOfDay)}`;
+    case 'standardPlan':
+    case 'clinicPlan':
+      return 'Current step';
+  }
 }

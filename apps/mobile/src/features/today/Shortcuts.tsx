@@ -1,26 +1,18 @@
 import type { ReactElement } from 'react';
-import { Icon, Text } from '../../components';
-import { useOpenPage } from '../../hooks/use-open-page';
-import { Tile, Tiles } from './Tiles';
-
-const CARE_PAGES = [
-  { page: 'medications', label: 'Medications', icon: 'medical-outline' },
-  { page: 'action-plan', label: 'Action plan', icon: 'document-text-outline' },
-  { page: 'reminders', label: 'Reminders', icon: 'alarm-outline' },
-] as const;
+import { Inline, Shortcut } from '../../components';
+import { useOpenScreen } from '../../hooks/patient-routes';
 
 export function Shortcuts(): ReactElement {
-  const open = useOpenPage();
+  const open = useOpenScreen();
   return (
-    <Tiles>
-      {CARE_PAGES.map(({ page, label, icon }) => (
-        <Tile key={page} onPress={() => open(page)}>
-          <Icon name={icon} color="action" />
-          <Text variant="hint" weight={500} align="center">
-            {label}
-          </Text>
-        </Tile>
-      ))}
-    </Tiles>
+    <Inline wrap align="flex-start">
+      <Shortcut icon="medical-outline" label="Medications" onPress={() => open('medications')} />
+      <Shortcut
+        icon="document-text-outline"
+        label="Action plan"
+        onPress={() => open('action-plan')}
+      />
+      <Shortcut icon="alarm-outline" label="Reminders" onPress={() => open('reminders')} />
+    </Inline>
   );
 }

@@ -1,76 +1,54 @@
-import { currentPlan, doseGate } from '@smidgen/core';
-import { useRouter } from 'expo-router';
+import { activeTreatment, doseQuestion, todayLead } from '@smidgen/core';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Avatar, Button, DisclaimerLine, Inline, Screen } from '../../components';
-import { useOpenPage } from '../../hooks/use-open-page';
-import { useSyncOnPull } from '../../hooks/use-sync-on-pull';
+import { Button, ButtonRow, DisclaimerLine, Screen } from '../../components';
+import { useOpenScreen } from '../../hooks/patient-routes';
+import { useShortName } from '../../hooks/use-short-name';
+import { useManualSync } from '../../hooks/use-manual-sync';
 import { useNow } from '../../services/use-now';
 import { useChart } from '../../store';
-import { MedicationNotices } from '../medications/MedicationNotices';
-import { RemindersOffBanner } from '../reminders/RemindersOffBanner';
-import { AccessBanner } from '../subscription/AccessBanner';
-import { SyncBanner } from '../sync-status/SyncBanner';
-import { DoseCard } from './DoseCard';
-import { DoseNotices } from './DoseNotices';
-import { Progress } from './Progress';
-import { ReminderInvite } from './ReminderInvite';
+import { HowDidItGo } from './HowDidItGo';
+import { Lead } from './lead/Lead';
+import { NextVisitCard } from './NextVisitCard';
+import { Notices, useTodayNotices } from './notices/Notices';
+import { SetUpChecklist } from './SetUpChecklist';
 import { Shortcuts } from './Shortcuts';
+import { Week } from './Week';
 
-/** Patient Home. */
+/** Patient Home. What bears on the dose is read before it, and upkeep follows the buttons. */
 export function TodayScreen(): ReactElement {
   const chart = useChart();
-  const router = useRouter();
-  const open = useOpenPage();
-  const syncOnPull = useSyncOnPull();
+  const name = useShortName();
+  const open = useOpenScreen();
+  const syncNow = useManualSync();
   const now = useNow();
-  const plan = currentPlan(chart);
-  const gate = doseGate(chart, now);
+  const notices = useTodayNotices(now);
+  const treatment = activeTreatment(chart);
+  const question = doseQuestion(chart, now);
 
   return (
     <Screen
-      title={chart.patient.name}
-      subtitle={plan ? (plan.clinic?.name ?? 'Standard plan') : 'No plan'}
-      onBack={() => router.dismissTo('/')}
-      actions={<Avatar name={chart.patient.name} />}
-      onRefresh={syncOnPull}
+      title={name}
+      subtitle={treatment ? (treatment.clinic?.name ?? 'Standard plan') : 'No plan'}
+      onRefresh={syncNow}
     >
-      <DoseNotices gate={gate} plan={plan} now={now} />
-      {plan ? (
-        <DoseCard gate={gate} plan={plan} now={now} />
-      ) : (
-        <Button
-          label="Log dose"
-          variant="quiet"
-          icon="lock-closed"
-          onPress={() => open('log-dose')}
-        />
-      )}
-      <Inline wrap align="stretch">
-        <Button
-          label="Defer/Reduce check"
-          variant="tint"
-          onPress={() => open('check')}
-          style={styles.button}
-        />
+      <Notices notices={notices.filter(({ kind }) => kind !== 'upkeep')} />
+      <Lead lead={todayLead(chart, now)} now={now} />
+      {question && <HowDidItGo key={question.dose.id} question={question} />}
+      <ButtonRow>
+        <Button label="Defer/Reduce check" variant="tint" onPress={() => open('check')} />
         <Button
           label="Reaction"
           variant="dangerTint"
           icon="medkit"
           onPress={() => open('reaction')}
-          style={styles.button}
         />
-      </Inline>
-      <SyncBanner />
-      <AccessBanner />
-      <MedicationNotices />
-      <RemindersOffBanner />
-      <ReminderInvite />
-      <Progress plan={plan} now={now} />
+      </ButtonRow>
+      <Notices notices={notices.filter(({ kind }) => kind === 'upkeep')} />
+      <Week treatment={treatment} now={now} />
+      <NextVisitCard now={now} />
+      <SetUpChecklist />
       <Shortcuts />
       <DisclaimerLine />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ button: { flexGrow: 1, flexShrink: 1 } });

@@ -6,16 +6,16 @@ import { RequestCodeStep } from './RequestCodeStep';
 export function ResetPasswordScreen(): ReactElement {
   const typedOnWelcome = useLocalSearchParams<{ email?: string }>().email;
   const [email, setEmail] = useState(typedOnWelcome ?? '');
-  const [codeSent, setCodeSent] = useState(false);
+  const [hasCode, setHasCode] = useState(false);
 
-  if (codeSent) return <NewPasswordStep email={email} onBack={() => setCodeSent(false)} />;
+  if (hasCode) return <NewPasswordStep email={email} onBack={() => setHasCode(false)} />;
 
   return (
     <RequestCodeStep
       email={email}
-      onSent={(address) => {
+      onHasCode={(address) => {
         setEmail(address);
-        setCodeSent(true);
+        setHasCode(true);
       }}
     />
   );

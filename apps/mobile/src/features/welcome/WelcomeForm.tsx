@@ -1,12 +1,19 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { signInSchema, signUpSchema, type Credentials } from '@smidgen/core';
+import { DISCLAIMER, signInSchema, signUpSchema, type Credentials } from '@smidgen/core';
 import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { Button, Column, ErrorNotice, FormTextField, Inline, showRefusal } from '../../components';
+import {
+  Button,
+  Checkbox,
+  Column,
+  ErrorNotice,
+  FormTextField,
+  Inline,
+  showRefusal,
+} from '../../components';
 import { useDisclaimer } from '../../hooks/use-disclaimer';
 import { useActions } from '../../store';
-import { DisclaimerCard } from './DisclaimerCard';
 import { EMAIL_INPUT, NEW_PASSWORD_INPUT } from './input-hints';
 
 export function WelcomeForm(): ReactElement {
@@ -37,7 +44,7 @@ export function WelcomeForm(): ReactElement {
   }
 
   return (
-    <Column gap="lg">
+    <Column gap="md">
       <FormTextField
         control={form.control}
         name="email"
@@ -56,7 +63,13 @@ export function WelcomeForm(): ReactElement {
         returnKeyType={disclaimer.accepted ? 'go' : 'done'}
         onSubmitEditing={() => disclaimer.accepted && !isSubmitting && void submit()}
       />
-      <DisclaimerCard required={isSubmitted} />
+      <Checkbox
+        label="I understand"
+        description={DISCLAIMER}
+        value={disclaimer.accepted}
+        onChange={disclaimer.setAccepted}
+        error={isSubmitted && !disclaimer.accepted ? 'Tick “I understand” to go on.' : undefined}
+      />
       <ErrorNotice message={errors.root?.message} />
       <Column gap="xs">
         <Button label={isNew ? 'Create account' : 'Sign in'} busy={isSubmitting} onPress={submit} />

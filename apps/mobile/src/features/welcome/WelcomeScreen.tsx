@@ -1,18 +1,18 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Banner, Button, Screen } from '../../components';
-import { useSignedOutNotice } from '../../store';
-import { Brand } from './Brand';
+import { Button, HillsHero, Screen, Text } from '../../components';
+import { useIsTallPhone } from '../../hooks/use-is-tall-phone';
+import { SignedOutNotice } from '../sync-status/SignedOutNotice';
 import { useIsKeyboardOpen } from './use-is-keyboard-open';
 import { WelcomeForm } from './WelcomeForm';
 
 export function WelcomeScreen(): ReactElement {
   const router = useRouter();
-  const notice = useSignedOutNotice();
   const isKeyboardOpen = useIsKeyboardOpen();
 
   return (
     <Screen
+      header={<Brand />}
       footer={
         // Just above the keyboard, it would be taken for the form's own button.
         !isKeyboardOpen && (
@@ -25,9 +25,22 @@ export function WelcomeScreen(): ReactElement {
         )
       }
     >
-      <Brand />
-      {notice !== null && <Banner tone="caution" message={notice} />}
-      <WelcomeForm />
+      <SignedOutNotice>
+        <WelcomeForm />
+      </SignedOutNotice>
     </Screen>
+  );
+}
+
+/** A short phone gets the name alone, which leaves more room for the form. */
+function Brand(): ReactElement {
+  const isTall = useIsTallPhone();
+  return (
+    <HillsHero edgeToEdge>
+      <Text role="heading" variant="display" maxFontSizeMultiplier={1.2}>
+        Smidgen
+      </Text>
+      {isTall && <Text>Food allergy treatment, one small dose at a time</Text>}
+    </HillsHero>
   );
 }

@@ -16,3 +16,9 @@ export const NEW_PASSWORD_INPUT = {
   passwordRules: 'minlength: 12; maxlength: 128;',
   placeholder: '12+ characters',
 } satisfies TextInputProps;
+
+export const CODE_INPUT = {
+  inputMode: 'numeric',
+  autoComplete: 'one-time-code',
+  placeholder: '8 digits',
+} satisfies TextInputProps;

@@ -1,1 +1,1 @@
-export { HistoryScreen as default } from '../../../../src/features/history/HistoryScreen';
+export { HistoryScreen as default } from '../../../../src/features/history/list/HistoryScreen';

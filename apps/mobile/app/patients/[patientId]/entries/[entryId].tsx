@@ -1,1 +1,1 @@
-export { EntryScreen as default } from '../../../../src/features/history/EntryScreen';
+export { EntryScreen as default } from '../../../../src/features/history/entry/EntryScreen';

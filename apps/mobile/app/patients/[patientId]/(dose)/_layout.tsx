@@ -1,0 +1,1 @@
+export { DoseLayout as default } from '../../../../src/features/dose/DoseLayout';

@@ -1,0 +1,1 @@
+export { ExtraDoseScreen as default } from '../../../../src/features/dose/logging/ExtraDoseScreen';

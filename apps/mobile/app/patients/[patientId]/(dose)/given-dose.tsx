@@ -1,0 +1,1 @@
+export { GivenDoseScreen as default } from '../../../../src/features/dose/logging/GivenDoseScreen';

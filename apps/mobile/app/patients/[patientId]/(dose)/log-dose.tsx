@@ -1,0 +1,1 @@
+export { LogDoseScreen as default } from '../../../../src/features/dose/logging/LogDoseScreen';

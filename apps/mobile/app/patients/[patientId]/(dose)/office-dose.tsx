@@ -1,0 +1,1 @@
+export { OfficeDoseScreen as default } from '../../../../src/features/dose/logging/OfficeDoseScreen';

@@ -1,0 +1,1 @@
+export { AllergistScreen as default } from '../../../src/features/allergist/AllergistScreen';

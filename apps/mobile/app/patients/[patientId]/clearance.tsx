@@ -1,0 +1,1 @@
+export { ClearanceScreen as default } from '../../../src/features/dose/clearance/ClearanceScreen';

@@ -1,0 +1,1 @@
+export { DosingRulesScreen as default } from '../../../src/features/plan/DosingRulesScreen';

@@ -1,1 +1,0 @@
-export { ExtraDoseScreen as default } from '../../../src/features/dose/ExtraDoseScreen';

@@ -1,0 +1,1 @@
+export { FirstDoseScreen as default } from '../../../src/features/patients/FirstDoseScreen';

@@ -1,0 +1,1 @@
+export { FirstReminderScreen as default } from '../../../src/features/reminders/FirstReminderScreen';

@@ -1,1 +1,0 @@
-export { LogDoseScreen as default } from '../../../src/features/dose/LogDoseScreen';

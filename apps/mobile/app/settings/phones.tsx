@@ -1,0 +1,1 @@
+export { PhonesScreen as default } from '../../src/features/sync-status/PhonesScreen';

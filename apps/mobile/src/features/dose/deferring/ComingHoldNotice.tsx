@@ -1,0 +1,33 @@
+import { countOf, dayOf, holdAfterDays, type AfterWait } from '@smidgen/core';
+import type { ReactElement } from 'react';
+import { Banner } from '../../../components';
+import { useFormats } from '../../../services/use-formats';
+import { useChart } from '../../../store';
+import { CallAllergistButton } from '../../allergist/CallAllergistButton';
+
+/** Tells of the hold that a wait will run into, while there is still time to call the allergist. */
+export function ComingHoldNotice({ wait }: { wait: AfterWait }): ReactElement | null {
+  const days = countOf(holdAfterDays(useChart()), 'day');
+  const lastDay = useFormats().weekday(dayOf(wait.until));
+
+  switch (wait.hold) {
+    case null:
+      return null;
+    case 'by_its_end':
+      return (
+        <Banner
+          tone="warning"
+          title="This wait runs into a hold"
+          message={`After ${days} with no dose, your allergist must clear the next one. Ask them how to restart.`}
+        >
+          <CallAllergistButton variant="card" size="small" />
+        </Banner>
+      );
+    case 'unless_dosed_that_day':
+      return (
+        <Banner
+          message={`If there is no dose on ${lastDay} either, that makes ${days}, and your allergist must clear the next one.`}
+        />
+      );
+  }
+}
