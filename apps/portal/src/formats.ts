@@ -1,9 +1,19 @@
-import { createFormats, dayOf, type DoseRoute, type Instant, type Step } from '@smidgen/core';
+import {
+  createFormats,
+  dayOf,
+  listText,
+  type DoseRoute,
+  type Instant,
+  type Step,
+  type StepFood,
+} from '@smidgen/core';
 
-const { locale } = new Intl.DateTimeFormat().resolvedOptions();
+const { locale, hour12 } = new Intl.DateTimeFormat(undefined, {
+  hour: 'numeric',
+}).resolvedOptions();
 const decimalMark = (0.5).toLocaleString(locale).includes(',') ? ',' : '.';
 
-export const formats = createFormats({ locale, decimalMark });
+export const formats = createFormats({ locale, uses24HourClock: !hour12, decimalMark });
 
 export const DOSE_ROUTE_LABELS: Record<DoseRoute, string> = {
   oral: 'Oral',
@@ -17,11 +27,11 @@ export function clinicTime(instant: Instant): string {
 }
 
 /** Peanut, oral */
-export function foodText({ food, route }: Pick<Step, 'food' | 'route'>): string {
-  return `${food}, ${DOSE_ROUTE_LABELS[route].toLowerCase()}`;
+export function foodText({ name, route }: StepFood): string {
+  return `${name}, ${DOSE_ROUTE_LABELS[route].toLowerCase()}`;
 }
 
-/** 20 mg (Peanut, oral) */
-export function doseText(step: Step): string {
-  return `${formats.amount(step.doseMg)} (${foodText(step)})`;
+/** 20 mg (Peanut, oral), for each food */
+export function doseText({ foods }: Step): string {
+  return listText(foods.map((food) => `${formats.amount(food.plannedMg)} (${foodText(food)})`));
 }

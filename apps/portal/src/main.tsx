@@ -6,7 +6,7 @@ import { createRoot } from 'react-dom/client';
 import { createBrowserRouter } from 'react-router';
 import { RouterProvider } from 'react-router/dom';
 import { queryClient } from './api/query-client';
-import { ToastProvider } from './components/Toast';
+import { ToastProvider } from './components/feedback/Toast';
 import { ROUTES } from './shell/routes';
 import { ThemeVariables } from './styles/ThemeVariables';
 

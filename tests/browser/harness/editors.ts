@@ -31,7 +31,7 @@ export async function enterProtocol(page, { name, route, doses }) {
   await page.goto('/protocols');
   await press(page, 'New protocol');
   await page.getByLabel('Name').fill(name);
-  await page.getByLabel('Food').fill('Peanut');
+  await page.getByLabel('Food', { exact: true }).fill('Peanut');
   await page.getByLabel('Route').selectOption(route);
 
   for (const [index, dose] of doses.entries()) {
@@ -52,7 +52,7 @@ export async function addEpinephrine(page) {
   await press(page, 'Save medication');
 }
 
-/** Makes a code for Maya on step 4 with a 0.15 mg injector, and answers with the code as shown. */
+/** Makes a code for Maya on step 4 with a 0.15 mg injector, and returns the code as shown. */
 export async function makeLinkCode(page) {
   await page.goto('/link-codes/new');
   await page.getByLabel('Full name').fill('Maya Ellis');

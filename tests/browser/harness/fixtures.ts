@@ -66,9 +66,11 @@ export const test = signedOutTest.extend({
     await provide(page);
   },
 
-  async phone({ browser, preview, portal }, provide) {
+  textScale: [1, { option: true }],
+
+  async phone({ browser, preview, portal, textScale }, provide) {
     const clockOffsetMs = portal.clock.now() - Date.now();
-    const storageState = preview.storageState({ apiUrl: portal.url, clockOffsetMs });
+    const storageState = preview.storageState({ apiUrl: portal.url, clockOffsetMs, textScale });
     const tab = await openTab(browser, { storageState, viewport: SMALLEST_PHONE });
     await tab.goto(preview.url);
     await provide(browserPhone(tab));

@@ -3,10 +3,7 @@ import { aChart, aClinicPlan } from '@smidgen/dev/samples';
 
 const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
 
-/** A local time in January 2027, as `at('06T19:04')`. */
-export const at = (dayAndTime) => new Date(`2027-01-${dayAndTime}`);
-
-/** Links Maya, on step 4 at 20 mg, and answers with the path of her page. */
+/** Links Maya, on step 4 at 20 mg, and returns the path of her page. */
 export async function addPatient(admin, { plan, sync, ...facts } = {}) {
   const chart = aChart({ clinicPlan: aClinicPlan(plan), ...facts });
   await addLinkedFamily(admin, [chart], { timeZone, ...sync });

@@ -8,9 +8,11 @@ export async function signInFamily(phone, { account }) {
   await phone.type('Password', SEEDED_PASSWORD);
   await phone.press('I understand');
   await phone.press('Sign in');
+  // The list shows, with its buttons, before its patients have arrived.
+  await phone.see(/^Synced|^Add your first patient/);
 }
 
-/** Opens a linked Maya, who has a 0.15 mg injector, and answers with her path in the portal. */
+/** Opens a linked Maya, who has a 0.15 mg injector, and returns her path in the portal. */
 export async function openPatientHome(phone, admin, plan) {
   const clinicPlan = aClinicPlan({ medications: [aMedication()], ...plan });
   await signInFamily(phone, await addLinkedFamily(admin, [aChart({ clinicPlan })]));
@@ -27,6 +29,9 @@ export async function linkMaya(phone, code) {
   await phone.type('Link code', code);
   await phone.press('Find my clinic');
   await phone.press('Yes, this is our clinic');
+  await phone.press('Yes, the same person');
+  await phone.press('No, not at the clinic');
+  await phone.press('Skip for now');
   await phone.see('Log dose');
 }
 

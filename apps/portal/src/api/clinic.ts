@@ -1,5 +1,6 @@
 import type {
   AuditEvent,
+  AuditQuery,
   ClinicAndStaff,
   ClinicDetails,
   Paged,
@@ -40,10 +41,10 @@ export async function removeStaff(staffId: string): Promise<void> {
   await thenReload(send('DELETE', `/staff/${staffId}`), CLINIC_KEY);
 }
 
-export function useAuditEvents(page: number): UseQueryResult<Paged<AuditEvent>> {
+export function useAuditEvents(query: AuditQuery): UseQueryResult<Paged<AuditEvent>> {
   return useQuery({
-    queryKey: ['audit', page],
-    queryFn: () => request<Paged<AuditEvent>>('GET', withQuery('/audit', { page })),
+    queryKey: ['audit', query],
+    queryFn: () => request<Paged<AuditEvent>>('GET', withQuery('/audit', query)),
     placeholderData: keepPreviousData,
   });
 }

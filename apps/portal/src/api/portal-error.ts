@@ -15,3 +15,8 @@ export class PortalError extends Error {
 export function hasCode(error: unknown, code: string): boolean {
   return error instanceof PortalError && error.code === code;
 }
+
+/** Without a refusal from the rules, a save may have gone through although it seemed to fail. */
+export function mayHaveBeenSaved(error: unknown): boolean {
+  return ['unreachable', 'server_error', 'database_unavailable'].some((it) => hasCode(error, it));
+}

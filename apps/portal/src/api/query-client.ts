@@ -1,6 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 
-// Left to itself, the library waits in silence while the browser is offline.
+// By default, a request made while the browser is offline waits and shows no error.
 export const queryClient = new QueryClient({
   defaultOptions: {
     queries: { retry: false, networkMode: 'always', refetchOnReconnect: true },

@@ -11,8 +11,8 @@ const UNREACHABLE = { code: 'unreachable', message: 'Can’t reach the server, t
 
 type Method = 'GET' | 'POST' | 'PUT' | 'DELETE';
 
-/** The API serves this client and shares its types, so its answers are not parsed again. */
-interface Answer<Body> extends Response {
+/** The API serves this client and shares its types, so its responses are not parsed again. */
+interface JsonResponse<Body> extends Response {
   json: () => Promise<Body>;
 }
 
@@ -28,7 +28,7 @@ function restartIdleTimer(): void {
   idleTimer = window.setTimeout(endSession, minutesToMilliseconds(STAFF_IDLE_MINUTES));
 }
 
-function failAsUnreachable(): never {
+function throwUnreachable(): never {
   throw new PortalError(UNREACHABLE);
 }
 
@@ -43,7 +43,7 @@ export async function send(method: Method, path: string, body?: object): Promise
     headers: { 'Content-Type': 'application/json' },
     body: JSON.stringify(body),
     signal: AbortSignal.timeout(TIMEOUT_MS),
-  }).catch(failAsUnreachable);
+  }).catch(throwUnreachable);
   restartIdleTimer();
   if (response.ok) return response;
 
@@ -53,13 +53,13 @@ export async function send(method: Method, path: string, body?: object): Promise
 }
 
 export async function request<Body>(method: Method, path: string, body?: object): Promise<Body> {
-  const answer: Answer<Body> = await send(method, path, body);
-  return answer.json().catch(failAsUnreachable);
+  const response: JsonResponse<Body> = await send(method, path, body);
+  return response.json().catch(throwUnreachable);
 }
 
 export async function requestFile(path: string): Promise<Blob> {
-  const answer = await send('GET', path);
-  return answer.blob().catch(failAsUnreachable);
+  const response = await send('GET', path);
+  return response.blob().catch(throwUnreachable);
 }
 
 export function withQuery(

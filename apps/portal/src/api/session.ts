@@ -5,7 +5,7 @@ import type {
   StaffSession,
 } from '@smidgen/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { hasCode } from './portal-error';
+import { PortalError, hasCode } from './portal-error';
 import { queryClient } from './query-client';
 import { SESSION_KEY, SIGNED_OUT, request, send } from './request';
 
@@ -33,21 +33,29 @@ export async function signIn(credentials: Credentials): Promise<void> {
 }
 
 /** Loads the portal afresh, which leaves nothing about any patient in the tab's memory. */
-export function startOver(): void {
+export function reloadPortal(): void {
   window.location.replace('/');
 }
 
 export async function signOut(): Promise<void> {
   await send('DELETE', '/session');
-  startOver();
+  reloadPortal();
 }
 
 export async function requestPasswordReset(email: string): Promise<void> {
   await send('POST', '/password/reset-request', { email });
 }
 
+/** With no reply, the password may have changed. The server accepts a repeat of the request. */
+function explainLostReset(error: unknown): never {
+  if (!hasCode(error, 'unreachable')) throw error;
+  const message =
+    'The server didn’t answer, so your password may or may not have changed. It’s safe to try again.';
+  throw new PortalError({ code: 'unreachable', message });
+}
+
 export async function resetPassword(confirmation: ResetConfirmation): Promise<void> {
-  await send('POST', '/password/reset-confirm', confirmation);
+  await send('POST', '/password/reset-confirm', confirmation).catch(explainLostReset);
   await signIn({ email: confirmation.email, password: confirmation.password });
 }
 

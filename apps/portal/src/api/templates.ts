@@ -3,37 +3,37 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { thenReload } from './query-client';
 import { request, send } from './request';
 
-/** Each name is the path of both the API's routes and the portal's pages. */
-export interface Libraries {
+/** Each key is the path of both the API's routes and the portal's pages. */
+export interface TemplateContents {
   protocols: Protocol;
   'action-plans': ActionPlan;
 }
-export type Library = keyof Libraries;
+export type TemplatePath = keyof TemplateContents;
 
-export function useTemplates<Name extends Library>(
-  library: Name,
-): UseQueryResult<Template<Libraries[Name]>[]> {
+export function useTemplates<Path extends TemplatePath>(
+  path: Path,
+): UseQueryResult<Template<TemplateContents[Path]>[]> {
   return useQuery({
-    queryKey: [library],
-    queryFn: () => request<Template<Libraries[Name]>[]>('GET', `/${library}`),
+    queryKey: [path],
+    queryFn: () => request<Template<TemplateContents[Path]>[]>('GET', `/${path}`),
   });
 }
 
-export function createTemplate<Name extends Library>(
-  library: Name,
-  content: Libraries[Name],
-): Promise<Template<Libraries[Name]>> {
-  return thenReload(request('POST', `/${library}`, { content }), [library]);
+export function createTemplate<Path extends TemplatePath>(
+  path: Path,
+  content: TemplateContents[Path],
+): Promise<Template<TemplateContents[Path]>> {
+  return thenReload(request('POST', `/${path}`, { content }), [path]);
 }
 
-export function saveTemplate<Name extends Library>(
-  library: Name,
+export function saveTemplate<Path extends TemplatePath>(
+  path: Path,
   id: string,
-  save: { version: number; content: Libraries[Name] },
-): Promise<Template<Libraries[Name]>> {
-  return thenReload(request('PUT', `/${library}/${id}`, save), [library]);
+  save: { version: number; content: TemplateContents[Path] },
+): Promise<Template<TemplateContents[Path]>> {
+  return thenReload(request('PUT', `/${path}/${id}`, save), [path]);
 }
 
-export async function deleteTemplate(library: Library, id: string): Promise<void> {
-  await thenReload(send('DELETE', `/${library}/${id}`), [library]);
+export async function deleteTemplate(path: TemplatePath, id: string): Promise<void> {
+  await thenReload(send('DELETE', `/${path}/${id}`), [path]);
 }

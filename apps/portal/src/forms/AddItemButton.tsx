@@ -1,9 +1,9 @@
 import { countOf } from '@smidgen/core';
 import type { ReactElement } from 'react';
 import { IoAdd } from 'react-icons/io5';
-import { Button } from '../components/Button';
-import { Row } from '../components/Layout';
-import { Hint } from '../components/Text';
+import { Button } from '../components/buttons/Button';
+import { Row } from '../components/layout/Layout';
+import { Hint } from '../components/layout/Text';
 
 interface Props {
   /** The "step" of "Add step". */

@@ -1,17 +1,17 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { ConfirmDialog } from '../components/ConfirmDialog';
-import { DialogButton } from '../components/DialogButton';
-import { Stack } from '../components/Layout';
-import { Notice } from '../components/Notice';
+import { ConfirmDialog } from '../components/dialogs/ConfirmDialog';
+import { DialogButton } from '../components/dialogs/DialogButton';
+import { Stack } from '../components/layout/Layout';
+import { Notice } from '../components/feedback/Notice';
 import { Form, SubmitButton } from './Form';
 import { LeaveGuard } from './LeaveGuard';
 import { SaveBar } from './SaveBar';
 import { useEditor, type EditedRecord } from './use-editor';
 
-const OVERTAKEN =
+const CONFLICT_MESSAGE =
   'Someone else changed this after you opened it, so your change was not saved. Load their version, then make your change again.';
-const CHANGED_ELSEWHERE =
+const OTHER_PART_CHANGED_MESSAGE =
   'Someone else changed another part of this plan, so your change was not saved. Save again if it still applies.';
 
 interface Props<Values extends FieldValues, Content> extends EditedRecord<Values, Content> {
@@ -26,13 +26,13 @@ export function Editor<Values extends FieldValues, Content>({
   children,
   ...record
 }: Props<Values, Content>): ReactElement {
-  const { form, isSaving, isOvertaken, wasRefusedAsStale, save, discard } = useEditor(record);
+  const { form, isSaving, hasConflict, wasRefusedAsStale, save, discard } = useEditor(record);
   const [unconfirmed, setUnconfirmed] = useState<Content | null>(null);
   const { isDirty } = form.formState;
-  const staleReason = isOvertaken ? OVERTAKEN : CHANGED_ELSEWHERE;
+  const staleReason = hasConflict ? CONFLICT_MESSAGE : OTHER_PART_CHANGED_MESSAGE;
 
   async function saveOrAsk(content: Content): Promise<void> {
-    if (concernsOf(content).length > 0 && !isOvertaken) setUnconfirmed(content);
+    if (concernsOf(content).length > 0 && !hasConflict) setUnconfirmed(content);
     else await save(content);
   }
 
@@ -44,12 +44,12 @@ export function Editor<Values extends FieldValues, Content>({
       </div>
       {(isDirty || record.latest.version === 0) && (
         <SaveBar
-          status={isOvertaken ? 'A colleague has saved a newer version.' : 'Not saved yet.'}
+          status={hasConflict ? 'A colleague has saved a newer version.' : 'Not saved yet.'}
           refusal={wasRefusedAsStale ? staleReason : undefined}
         >
           {isDirty && (
             <DiscardButton
-              label={isOvertaken ? 'Load their version' : 'Discard'}
+              label={hasConflict ? 'Load their version' : 'Discard'}
               onDiscard={discard}
             />
           )}

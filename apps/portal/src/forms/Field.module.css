@@ -23,8 +23,8 @@
 }
 
 .box:has([aria-invalid='true']) {
-  border-color: var(--emergency);
-  outline-color: var(--emergency);
+  border-color: var(--warning);
+  outline-color: var(--warning);
 }
 
 .box :is(input, select, textarea) {
@@ -97,6 +97,6 @@
 }
 
 .error {
-  color: var(--danger);
+  color: var(--warning);
   font: var(--type-hint);
 }

@@ -1,5 +1,6 @@
 import { useId, type ReactElement, type ReactNode } from 'react';
-import { Hint } from '../components/Text';
+import { useFormContext, useFormState } from 'react-hook-form';
+import { Hint } from '../components/layout/Text';
 import styles from './Field.module.css';
 
 export interface FieldProps {
@@ -52,4 +53,23 @@ export function Field({ label, hideLabel, hint, suffix, error, children }: Props
       {hint && !error && <Hint id={noteId}>{hint}</Hint>}
     </div>
   );
+}
+
+/** Lines a button up with the box of the labelled field beside it. */
+export function BesideField({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <div className={styles.field}>
+      <span className={styles.label} aria-hidden>
+        &nbsp;
+      </span>
+      {children}
+    </div>
+  );
+}
+
+/** The message for one field of the surrounding form, or for a list as a whole. */
+export function useFieldError(name: string): string | undefined {
+  const { getFieldState } = useFormContext();
+  const { error } = getFieldState(name, useFormState({ name }));
+  return error?.message ?? error?.root?.message;
 }

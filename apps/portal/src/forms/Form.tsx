@@ -7,8 +7,8 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import { PortalError } from '../api/portal-error';
-import { Button } from '../components/Button';
-import { Failure } from '../components/Notice';
+import { Button } from '../components/buttons/Button';
+import { Failure } from '../components/feedback/Notice';
 import styles from './Form.module.css';
 
 export interface FormProps<Values extends FieldValues, Parsed> {

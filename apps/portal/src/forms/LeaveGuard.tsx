@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useBeforeUnload, useBlocker } from 'react-router';
-import { Button } from '../components/Button';
-import { Dialog } from '../components/Dialog';
-import { Row } from '../components/Layout';
+import { Button } from '../components/buttons/Button';
+import { Dialog } from '../components/dialogs/Dialog';
+import { Row } from '../components/layout/Layout';
 
 const askBeforeUnload = (event: BeforeUnloadEvent): void => event.preventDefault();
 

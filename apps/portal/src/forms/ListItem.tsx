@@ -1,8 +1,8 @@
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { IoArrowDown, IoArrowUp, IoTrashOutline } from 'react-icons/io5';
-import { IconButton } from '../components/Button';
-import { Stack } from '../components/Layout';
+import { IconButton } from '../components/buttons/Button';
+import { Stack } from '../components/layout/Layout';
 import styles from './ListItem.module.css';
 
 interface Props {

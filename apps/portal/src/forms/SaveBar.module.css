@@ -18,5 +18,5 @@
 }
 
 .invalid {
-  color: var(--danger);
+  color: var(--warning);
 }

@@ -1,8 +1,8 @@
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
-import { Row } from '../components/Layout';
-import { Failure } from '../components/Notice';
+import { Row } from '../components/layout/Layout';
+import { Failure } from '../components/feedback/Notice';
 import { FormError } from './Form';
 import styles from './SaveBar.module.css';
 

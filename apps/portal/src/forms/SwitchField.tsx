@@ -1,6 +1,6 @@
 import { useId, type ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
-import { Hint } from '../components/Text';
+import { Hint } from '../components/layout/Text';
 import styles from './SwitchField.module.css';
 
 interface Props {

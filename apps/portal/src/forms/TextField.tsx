@@ -1,11 +1,10 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
-import { Field, type FieldProps } from './Field';
-import { useFieldError } from './use-field-error';
+import { Field, useFieldError, type FieldProps } from './Field';
 
 type InputProps = Pick<
   ComponentProps<'input'>,
-  'type' | 'inputMode' | 'autoComplete' | 'autoFocus' | 'readOnly'
+  'type' | 'inputMode' | 'autoComplete' | 'autoFocus' | 'readOnly' | 'list'
 >;
 
 interface Props extends FieldProps {

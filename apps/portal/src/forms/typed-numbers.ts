@@ -1,6 +1,8 @@
 import {
+  asciiDigits,
   formatNumber,
   fromMg,
+  lowerDoseStageSchema,
   parseAmount,
   toMg,
   unitFor,
@@ -32,10 +34,16 @@ export function typedDose(decimalMark: DecimalMark): z.ZodType<number, TypedDose
 /** Reads "14", "14 d" or "14 days". All else becomes NaN, which the field's own rule refuses. */
 export function typedWholeNumber(unit: string): z.ZodType<number, string> {
   return z.string().transform((text, context) => {
-    const [, digits, typedUnit = ''] = /^(\d+)\s*([a-z%]*)$/i.exec(text.trim()) ?? [];
+    const [, digits, typedUnit = ''] = /^(\d+)\s*([a-z%]*)$/i.exec(asciiDigits(text).trim()) ?? [];
     if (unit.startsWith(typedUnit.toLowerCase())) return Number(digits);
 
     context.addIssue(`Enter only the number, in ${unit}.`);
     return z.NEVER;
   });
 }
+
+/** One stage of a lower dose, in an order or in a restart rule. */
+export const typedStageSchema = z.object({
+  percentOfDose: typedWholeNumber('%').pipe(lowerDoseStageSchema.shape.percentOfDose),
+  doseCount: typedWholeNumber('doses').pipe(lowerDoseStageSchema.shape.doseCount),
+});

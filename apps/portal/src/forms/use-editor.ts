@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { useForm, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { hasCode } from '../api/portal-error';
-import { useToast } from '../components/Toast';
+import { useToast } from '../components/feedback/Toast';
 
 /** Form values, with the version of the record that they come from. A new record has version 0. */
 export interface Versioned<Values> {
@@ -15,7 +15,7 @@ export interface Versioned<Values> {
 }
 
 export interface EditedRecord<Values extends FieldValues, Content> {
-  /** The newest that the server is known to hold. */
+  /** The newest version that has been loaded from the server. */
   latest: Versioned<Values>;
   schema: z.ZodType<Content, Values>;
   toValues: (content: Content) => Values;
@@ -25,8 +25,8 @@ export interface EditedRecord<Values extends FieldValues, Content> {
 interface Editing<Values extends FieldValues, Content> {
   form: UseFormReturn<Values, unknown, Content>;
   isSaving: boolean;
-  /** A colleague has saved something else in place of what the typed work began from. */
-  isOvertaken: boolean;
+  /** A colleague saved a different version while this form had unsaved changes. */
+  hasConflict: boolean;
   wasRefusedAsStale: boolean;
   save: (content: Content) => Promise<void>;
   discard: () => void;
@@ -44,13 +44,13 @@ export function useEditor<Values extends FieldValues, Content>({
   const saving = useMutation({ mutationFn: (content: Content) => onSave(content, base.version) });
 
   const { isDirty } = form.formState;
-  const isBehind = latest.version > base.version;
-  // The server holds just what is typed when a save arrived but its answer was lost.
-  const isOthersWork =
+  const hasNewerVersion = latest.version > base.version;
+  // A newer version that equals the form is our own save, whose response was lost.
+  const changedByColleague =
     !isEqual(latest.values, base.values) && !isEqual(latest.values, form.getValues());
-  const isOvertaken = isBehind && isDirty && isOthersWork;
-  // Overtaken work stays on the version that it began from, so that the server refuses it.
-  if (isBehind && !isOvertaken) setBase(latest);
+  const hasConflict = hasNewerVersion && isDirty && changedByColleague;
+  // In a conflict the form keeps its old version number, so that the server refuses the save.
+  if (hasNewerVersion && !hasConflict) setBase(latest);
 
   function startFrom(next: Versioned<Values>): void {
     setBase(next);
@@ -71,8 +71,8 @@ export function useEditor<Values extends FieldValues, Content>({
   return {
     form,
     isSaving: saving.isPending,
-    // One's own save arrives as a newer version too.
-    isOvertaken: isOvertaken && !saving.isPending,
+    // Our own save also arrives as a newer version, which is no conflict.
+    hasConflict: hasConflict && !saving.isPending,
     wasRefusedAsStale: hasCode(saving.error, STALE_SAVE),
     save,
     discard: () => startFrom(latest),

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
-import { Button } from '../components/Button';
-import { Entrance } from '../features/session/Entrance';
+import { Button } from '../components/buttons/Button';
+import { SignedOutPage } from '../features/session/SignedOutPage';
 
 export function CrashPage(): ReactElement {
   return (
-    <Entrance
+    <SignedOutPage
       title="Something went wrong"
       intro="Everything that was saved is safe. Reload the page to carry on."
     >
       <Button variant="main" onClick={() => window.location.reload()}>
         Reload
       </Button>
-    </Entrance>
+    </SignedOutPage>
   );
 }

@@ -69,7 +69,7 @@
 
 .link[aria-current] {
   background: var(--tint);
-  color: var(--text);
+  color: var(--action);
   font-weight: 600;
 }
 

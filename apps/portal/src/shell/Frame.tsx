@@ -10,9 +10,10 @@ import {
 } from 'react-icons/io5';
 import { NavLink, Outlet, ScrollRestoration } from 'react-router';
 import { signOut } from '../api/session';
-import { Brand } from '../components/Brand';
-import { Notice } from '../components/Notice';
-import { Hint } from '../components/Text';
+import { Brand } from '../components/art/Brand';
+import { Notice } from '../components/feedback/Notice';
+import { Hint } from '../components/layout/Text';
+import { RestoreNotice } from '../features/session/RestoreNotice';
 import { useSession } from '../features/session/session-context';
 import styles from './Frame.module.css';
 
@@ -47,7 +48,7 @@ export function Frame(): ReactElement {
         </nav>
         <div className={styles.account}>
           {signingOut.error && (
-            <Notice tone="danger" role="alert" title="Still signed in">
+            <Notice tone="warning" role="alert" title="Still signed in">
               {signingOut.error.message}
             </Notice>
           )}
@@ -59,6 +60,7 @@ export function Frame(): ReactElement {
         </div>
       </header>
       <main id="content" className={styles.main} tabIndex={-1}>
+        <RestoreNotice />
         <Outlet />
       </main>
       <ScrollRestoration />

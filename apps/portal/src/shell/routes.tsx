@@ -1,52 +1,44 @@
 import { Navigate, type RouteObject } from 'react-router';
-import { NotFoundPage } from '../components/NotFoundPage';
-import { ActionPlanPage } from '../features/action-plans/ActionPlanPage';
-import { ActionPlansPage } from '../features/action-plans/ActionPlansPage';
-import { AuditTab } from '../features/clinic/AuditTab';
-import { ClinicPage } from '../features/clinic/ClinicPage';
-import { StaffTab } from '../features/clinic/StaffTab';
-import { LinkCodesPage } from '../features/link-codes/LinkCodesPage';
-import { NewLinkCodePage } from '../features/link-codes/NewLinkCodePage';
-import { LogTab } from '../features/log/LogTab';
-import { ActionPlanTab } from '../features/patient/ActionPlanTab';
-import { MedicationsTab } from '../features/patient/MedicationsTab';
-import { PatientPage } from '../features/patient/PatientPage';
-import { ProtocolTab, RulesTab } from '../features/patient/ProtocolTabs';
+import { Loading } from '../components/feedback/Loading';
+import { NotFoundPage } from '../components/feedback/NotFoundPage';
 import { PatientsPage } from '../features/patients/PatientsPage';
-import { ProtocolPage } from '../features/protocols/ProtocolPage';
-import { ProtocolsPage } from '../features/protocols/ProtocolsPage';
 import { AcceptInvitationPage } from '../features/session/AcceptInvitationPage';
 import { ResetPasswordPage } from '../features/session/ResetPasswordPage';
 import { SessionGate } from '../features/session/SessionGate';
 import { CrashPage } from './CrashPage';
 import { Frame } from './Frame';
+import type * as LazyPages from './lazy-pages';
+
+function lazyPage(name: keyof typeof LazyPages): RouteObject['lazy'] {
+  return async () => ({ Component: (await import('./lazy-pages'))[name] });
+}
 
 const STAFF_PAGES: RouteObject[] = [
   { index: true, element: <Navigate to="/patients" replace /> },
   { path: 'patients', Component: PatientsPage },
   {
     path: 'patients/:linkId',
-    Component: PatientPage,
+    lazy: lazyPage('PatientPage'),
     children: [
-      { index: true, Component: LogTab },
-      { path: 'protocol', Component: ProtocolTab },
-      { path: 'rules', Component: RulesTab },
-      { path: 'action-plan', Component: ActionPlanTab },
-      { path: 'medications', Component: MedicationsTab },
+      { index: true, lazy: lazyPage('LogTab') },
+      { path: 'protocol', lazy: lazyPage('ProtocolTab') },
+      { path: 'rules', lazy: lazyPage('RulesTab') },
+      { path: 'action-plan', lazy: lazyPage('ActionPlanTab') },
+      { path: 'medications', lazy: lazyPage('MedicationsTab') },
     ],
   },
-  { path: 'protocols', Component: ProtocolsPage },
-  { path: 'protocols/:templateId', Component: ProtocolPage },
-  { path: 'action-plans', Component: ActionPlansPage },
-  { path: 'action-plans/:templateId', Component: ActionPlanPage },
-  { path: 'link-codes', Component: LinkCodesPage },
-  { path: 'link-codes/new', Component: NewLinkCodePage },
+  { path: 'protocols', lazy: lazyPage('ProtocolsPage') },
+  { path: 'protocols/:templateId', lazy: lazyPage('ProtocolPage') },
+  { path: 'action-plans', lazy: lazyPage('ActionPlansPage') },
+  { path: 'action-plans/:templateId', lazy: lazyPage('ActionPlanPage') },
+  { path: 'link-codes', lazy: lazyPage('LinkCodesPage') },
+  { path: 'link-codes/new', lazy: lazyPage('NewLinkCodePage') },
   {
     path: 'clinic',
-    Component: ClinicPage,
+    lazy: lazyPage('ClinicPage'),
     children: [
-      { index: true, Component: StaffTab },
-      { path: 'audit', Component: AuditTab },
+      { index: true, lazy: lazyPage('StaffTab') },
+      { path: 'audit', lazy: lazyPage('AuditTab') },
     ],
   },
   { path: '*', Component: NotFoundPage },
@@ -55,6 +47,7 @@ const STAFF_PAGES: RouteObject[] = [
 export const ROUTES: RouteObject[] = [
   {
     ErrorBoundary: CrashPage,
+    HydrateFallback: Loading,
     children: [
       { path: 'accept-invitation', Component: AcceptInvitationPage },
       { path: 'reset-password', Component: ResetPasswordPage },

@@ -23,6 +23,7 @@ body {
   font: var(--type-body);
   font-size: 0.9375rem;
   overflow-wrap: break-word;
+  text-wrap: pretty;
   -webkit-font-smoothing: antialiased;
 }
 

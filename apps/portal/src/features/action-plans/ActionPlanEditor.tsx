@@ -1,6 +1,6 @@
 import { TIER_LEVELS, type ActionPlan, type Medication } from '@smidgen/core';
 import type { ReactElement, ReactNode } from 'react';
-import { Card } from '../../components/Card';
+import { Card } from '../../components/cards/Card';
 import { Editor } from '../../forms/Editor';
 import { TextField } from '../../forms/TextField';
 import { actionPlanFormSchema, actionPlanValues } from './action-plan-form';

@@ -7,7 +7,7 @@ const NEW_PLAN = { ...STANDARD_ACTION_PLAN, name: '' };
 
 export function ActionPlanPage(): ReactElement {
   return (
-    <TemplatePage library="action-plans" noun="action plan">
+    <TemplatePage path="action-plans" noun="action plan">
       {({ content, version, save }) => (
         <ActionPlanEditor
           plan={content ?? NEW_PLAN}

@@ -1,13 +1,13 @@
 import { TIER_LABELS, TIER_LEVELS, TIER_TONES, type ActionPlan } from '@smidgen/core';
 import type { ReactElement } from 'react';
-import { IoAdd, IoDocumentTextOutline } from 'react-icons/io5';
+import { IoAdd } from 'react-icons/io5';
 import { useTemplates } from '../../api/templates';
-import { Badge } from '../../components/Badge';
-import { LinkButton } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { Row } from '../../components/Layout';
-import { Loaded } from '../../components/Loaded';
-import { Page } from '../../components/Page';
+import { Badge } from '../../components/status/Badge';
+import { LinkButton } from '../../components/buttons/Button';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { Row } from '../../components/layout/Layout';
+import { Loaded } from '../../components/feedback/Loaded';
+import { Page } from '../../components/layout/Page';
 import { TemplateTable } from '../templates/TemplateTable';
 
 export function ActionPlansPage(): ReactElement {
@@ -25,13 +25,13 @@ export function ActionPlansPage(): ReactElement {
         {(templates) =>
           templates.length === 0 ? (
             <EmptyState
-              icon={IoDocumentTextOutline}
+              picture="medicine"
               title="No action plans yet"
               message="Until you add one, new patients get the standard action plan."
             />
           ) : (
             <TemplateTable
-              library="action-plans"
+              path="action-plans"
               label="Action plans"
               templates={templates}
               columns={['Actions by tier', 'Two body systems']}

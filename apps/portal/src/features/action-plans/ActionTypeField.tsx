@@ -7,6 +7,7 @@ import {
 } from '@smidgen/core';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
+import { formats } from '../../formats';
 import { Select } from '../../forms/SelectField';
 import type { ActionPlanValues } from './action-plan-form';
 
@@ -51,7 +52,9 @@ export function ActionTypeField({ name, medications }: Props): ReactElement {
 
   const listed = [
     ...COMMON_TYPES,
-    ...medications.map((it) => actionType(medicationText(it), 'medication', it.kind, it.id)),
+    ...medications.map((it) =>
+      actionType(medicationText(it, formats.decimalMark), 'medication', it.kind, it.id),
+    ),
   ];
   const current = actionType(
     'A medication no longer listed',
@@ -59,7 +62,7 @@ export function ActionTypeField({ name, medications }: Props): ReactElement {
     action.medicationKind,
     action.medicationId,
   );
-  const types = listed.some(({ value }) => value === current.value) ? listed : [...listed, current];
+  const isListed = listed.some(({ value }) => value === current.value);
 
   function pick({ role, medicationKind, medicationId }: ActionType): void {
     setValue(`${name}.role`, role, { shouldDirty: true });
@@ -67,5 +70,13 @@ export function ActionTypeField({ name, medications }: Props): ReactElement {
     setValue(`${name}.medicationId`, medicationId, { shouldDirty: true });
   }
 
-  return <Select label="Type" options={types} value={current.value} onPick={pick} />;
+  return (
+    <Select
+      label="Type"
+      hint={isListed ? undefined : 'The guide shows no dose for this action. Choose another type.'}
+      options={isListed ? listed : [...listed, current]}
+      value={current.value}
+      onPick={pick}
+    />
+  );
 }

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { IoCopyOutline } from 'react-icons/io5';
 import { useTemplates } from '../../api/templates';
-import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
-import { DialogButton } from '../../components/DialogButton';
-import { Row, Stack } from '../../components/Layout';
-import { Loaded } from '../../components/Loaded';
+import { Button } from '../../components/buttons/Button';
+import { Dialog } from '../../components/dialogs/Dialog';
+import { DialogButton } from '../../components/dialogs/DialogButton';
+import { Row, Stack } from '../../components/layout/Layout';
+import { Loaded } from '../../components/feedback/Loaded';
 import { actionPlanValues, type ActionPlanValues } from './action-plan-form';
 
 export function CopyFromTemplate(): ReactElement {

@@ -2,24 +2,22 @@ import {
   LIMITS,
   TIER_LABELS,
   TIER_TONES,
-  guideSteps,
   type Medication,
   type PlanAction,
   type TierLevel,
 } from '@smidgen/core';
 import { nanoid } from 'nanoid';
 import type { ReactElement } from 'react';
-import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
-import { Badge } from '../../components/Badge';
-import { Card } from '../../components/Card';
-import { Columns, WithAside } from '../../components/Layout';
-import { Preview } from '../../components/Preview';
-import { Hint } from '../../components/Text';
+import { useFieldArray, useFormContext } from 'react-hook-form';
+import { Badge } from '../../components/status/Badge';
+import { Card } from '../../components/cards/Card';
+import { Columns, WithAside } from '../../components/layout/Layout';
 import { AddItemButton } from '../../forms/AddItemButton';
 import { ListItem } from '../../forms/ListItem';
 import { LongTextField, TextField } from '../../forms/TextField';
-import { actionPlanOf, type ActionPlanValues } from './action-plan-form';
+import type { ActionPlanValues } from './action-plan-form';
 import { ActionTypeField } from './ActionTypeField';
+import { TierPreview } from './TierPreview';
 
 const HINTS: Record<TierLevel, string> = {
   mild: 'Choose a medication as an action’s type, and the guide adds its name and dose.',
@@ -81,29 +79,5 @@ export function TierCard({ tier, medications }: Props): ReactElement {
         />
       </Card>
     </WithAside>
-  );
-}
-
-function TierPreview({ tier, medications }: Props): ReactElement {
-  const { control } = useFormContext<ActionPlanValues>();
-  const plan = useWatch({
-    control,
-    compute: (values: ActionPlanValues) => structuredClone(actionPlanOf(values)),
-  });
-
-  return (
-    <Preview title={`${TIER_LABELS[tier]} reaction`}>
-      <ol>
-        {guideSteps(plan, tier, medications).map(({ id, title, medicine, detail }) => (
-          <li key={id}>
-            <div>
-              <strong>{title}</strong>
-              {medicine && <p>{medicine}</p>}
-              {detail && <Hint>{detail}</Hint>}
-            </div>
-          </li>
-        ))}
-      </ol>
-    </Preview>
   );
 }

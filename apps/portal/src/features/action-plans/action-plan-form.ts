@@ -11,7 +11,7 @@ import { z } from 'zod';
 
 const tierLevelSchema = z.enum(TIER_LEVELS);
 
-/** The form asks for each symptom's tier, so that none can stand in two tiers, or in none. */
+/** The form asks for each symptom's tier, so that none can be in two tiers, or in none. */
 const valuesSchema = actionPlanSchema.omit({ tiers: true }).extend({
   symptomTiers: z.record(z.string(), tierLevelSchema),
   actions: z.record(tierLevelSchema, actionPlanSchema.shape.tiers.shape.mild.shape.actions),

@@ -25,6 +25,12 @@ export function ClinicDetailsDialog({
     >
       <TextField name="name" label="Name" />
       <TextField name="phone" label="Phone" type="tel" />
+      <TextField
+        name="alertEmail"
+        label="Alert email (optional)"
+        type="email"
+        hint="Mailed when a family logs epinephrine or a severe reaction. The mail names no patient, and families never see this address."
+      />
     </FormDialog>
   );
 }

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { IoAdd } from 'react-icons/io5';
 import { Outlet } from 'react-router';
-import { DialogButton } from '../../components/DialogButton';
-import { Page } from '../../components/Page';
-import { Tabs } from '../../components/Tabs';
+import { DialogButton } from '../../components/dialogs/DialogButton';
+import { Page } from '../../components/layout/Page';
+import { Tabs } from '../../components/layout/Tabs';
 import { useSession } from '../session/session-context';
 import { InviteDialog } from './InviteDialog';
 

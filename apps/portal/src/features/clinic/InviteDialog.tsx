@@ -3,7 +3,7 @@ import { inviteStaffSchema, type StaffInvitation } from '@smidgen/core';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { inviteStaff } from '../../api/clinic';
-import { useToast } from '../../components/Toast';
+import { useToast } from '../../components/feedback/Toast';
 import { FormDialog } from '../../forms/FormDialog';
 import { SelectField, optionsOf } from '../../forms/SelectField';
 import { TextField } from '../../forms/TextField';

@@ -2,9 +2,9 @@ import type { StaffMember } from '@smidgen/core';
 import type { ReactElement } from 'react';
 import { IoTrashOutline } from 'react-icons/io5';
 import { changeRole, inviteAgain, removeStaff } from '../../api/clinic';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { DialogButton } from '../../components/DialogButton';
-import { useToast } from '../../components/Toast';
+import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
+import { DialogButton } from '../../components/dialogs/DialogButton';
+import { useToast } from '../../components/feedback/Toast';
 import { ROLES_HINT, ROLE_LABELS } from './roles';
 
 export function StaffActions({ member }: { member: StaffMember }): ReactElement {

@@ -3,12 +3,12 @@ import { isPast } from 'date-fns';
 import type { ReactElement } from 'react';
 import { IoCreateOutline } from 'react-icons/io5';
 import { useClinic } from '../../api/clinic';
-import { Badge } from '../../components/Badge';
-import { Card } from '../../components/Card';
-import { DialogButton } from '../../components/DialogButton';
-import { Loaded } from '../../components/Loaded';
-import { ActionsCell, Table } from '../../components/Table';
-import { Hint } from '../../components/Text';
+import { Badge } from '../../components/status/Badge';
+import { Card } from '../../components/cards/Card';
+import { DialogButton } from '../../components/dialogs/DialogButton';
+import { Loaded } from '../../components/feedback/Loaded';
+import { ActionsCell, Table } from '../../components/tables/Table';
+import { Hint } from '../../components/layout/Text';
 import { useSession } from '../session/session-context';
 import { ClinicDetailsDialog } from './ClinicDetailsDialog';
 import { ROLE_LABELS } from './roles';
@@ -32,7 +32,13 @@ export function StaffTab(): ReactElement {
                 </DialogButton>
               )
             }
-          />
+          >
+            <p>
+              {clinic.alertEmail
+                ? `Epinephrine or a severe reaction mails ${clinic.alertEmail}.`
+                : 'Nobody is mailed about epinephrine or a severe reaction until an admin adds an alert email.'}
+            </p>
+          </Card>
           <Table label="Staff" columns={['Name', 'Role', 'Status']} hasActions>
             {staff.map((member) => (
               <tr key={member.id}>

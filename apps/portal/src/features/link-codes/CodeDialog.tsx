@@ -2,12 +2,12 @@ import { dayOf, firstName, type IssuedLinkCode } from '@smidgen/core';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { IoCheckmark, IoCopyOutline, IoPrintOutline } from 'react-icons/io5';
-import { Brand } from '../../components/Brand';
-import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
-import { Row } from '../../components/Layout';
-import { Notice } from '../../components/Notice';
-import { Hint } from '../../components/Text';
+import { Brand } from '../../components/art/Brand';
+import { Button } from '../../components/buttons/Button';
+import { Dialog } from '../../components/dialogs/Dialog';
+import { Row } from '../../components/layout/Layout';
+import { Notice } from '../../components/feedback/Notice';
+import { Hint } from '../../components/layout/Text';
 import { formats } from '../../formats';
 import { useSession } from '../session/session-context';
 import { codeText } from './code-text';
@@ -42,8 +42,8 @@ export function CodeDialog({
         <li>Enter this code, and check that the app names {clinic.name}.</li>
       </ol>
       <Hint>
-        If {name} is already in the app, link from their Plan tab: the history stays. Questions?
-        Call {clinic.phone}.
+        If {name} is already in the app, link from their Plan tab: the history stays. A second
+        parent needs no code: they sign in to the same account. Questions? Call {clinic.phone}.
       </Hint>
       {copy.isError && (
         <Notice tone="caution" role="alert">

@@ -1,22 +1,23 @@
 import { dayOf, describeStep, type IssuedLinkCode, type LinkCodeState } from '@smidgen/core';
 import type { ReactElement } from 'react';
 import { revokeLinkCode } from '../../api/link-codes';
-import { Badge } from '../../components/Badge';
-import { Button } from '../../components/Button';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { DialogButton } from '../../components/DialogButton';
-import { Row } from '../../components/Layout';
-import { ActionsCell, RowLink } from '../../components/Table';
-import { Hint } from '../../components/Text';
-import type { Tone } from '../../components/tone';
+import { Badge } from '../../components/status/Badge';
+import { Button } from '../../components/buttons/Button';
+import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
+import { DialogButton } from '../../components/dialogs/DialogButton';
+import { Row } from '../../components/layout/Layout';
+import { ActionsCell, RowLink } from '../../components/tables/Table';
+import { Hint } from '../../components/layout/Text';
+import type { Tone } from '../../components/status/tone';
 import { formats } from '../../formats';
 import { codeText } from './code-text';
 
 const STATE_LOOKS: Record<LinkCodeState, { label: string; tone: Tone }> = {
   valid: { label: 'Waiting', tone: 'action' },
   used: { label: 'Linked', tone: 'good' },
+  unlinked: { label: 'Unlinked', tone: 'neutral' },
   expired: { label: 'Expired', tone: 'caution' },
-  revoked: { label: 'Revoked', tone: 'tint' },
+  revoked: { label: 'Revoked', tone: 'neutral' },
 };
 
 export function CodeRow({
@@ -28,6 +29,8 @@ export function CodeRow({
 }): ReactElement {
   const { id, code, state, patientName, birthDate, protocolName, step, expiresAt, linkId } =
     linkCode;
+  const { chartNumber, parentName, parentPhone } = linkCode;
+  const parent = [parentName, parentPhone.replaceAll(' ', '\u00a0')].filter(Boolean).join(', ');
   const isValid = state === 'valid';
 
   return (
@@ -38,7 +41,11 @@ export function CodeRow({
         ) : (
           <strong>{patientName}</strong>
         )}
-        <Hint>{formats.date(birthDate)}</Hint>
+        <Hint>
+          {formats.date(birthDate)}
+          {chartNumber && ` · Chart\u00a0${chartNumber}`}
+        </Hint>
+        {parent && <Hint>{parent}</Hint>}
       </th>
       <td className="long-text">
         {describeStep(step, formats)}

@@ -1,18 +1,23 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
+  LINKED_ELSEWHERE,
   LINK_CODE_DAYS,
   newLinkCodeSchema,
+  patientContactSchema,
   type ActionPlan,
   type IssuedLinkCode,
+  type NewLinkCode,
   type Protocol,
   type Template,
 } from '@smidgen/core';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { createLinkCode } from '../../api/link-codes';
-import { Card } from '../../components/Card';
-import { Columns } from '../../components/Layout';
+import { PortalError } from '../../api/portal-error';
+import { Card } from '../../components/cards/Card';
+import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
+import { Columns } from '../../components/layout/Layout';
 import { DayField } from '../../forms/DayField';
 import { Form, SubmitButton } from '../../forms/Form';
 import { LeaveGuard } from '../../forms/LeaveGuard';
@@ -22,7 +27,7 @@ import { TextField } from '../../forms/TextField';
 import { MedicationsCard } from '../medications/MedicationsCard';
 import { stepOption } from '../protocols/step-options';
 
-const schema = z.object({
+const schema = patientContactSchema.extend({
   patientName: newLinkCodeSchema.shape.patientName,
   birthDate: newLinkCodeSchema.shape.birthDate,
   protocolId: z.string().min(1, 'Choose a protocol.'),
@@ -59,6 +64,9 @@ export function LinkCodeForm({ protocols, actionPlans, onMade }: Props): ReactEl
     defaultValues: {
       patientName: '',
       birthDate: '',
+      chartNumber: '',
+      parentName: '',
+      parentPhone: '',
       protocolId: theOnly(protocols)?.id ?? '',
       stepId: theOnly(protocols)?.content.steps[0]?.id ?? '',
       actionPlanId: theOnly(planOptions)?.value ?? '',
@@ -68,39 +76,45 @@ export function LinkCodeForm({ protocols, actionPlans, onMade }: Props): ReactEl
   });
   const protocol = protocolWith(useWatch({ control: form.control, name: 'protocolId' }));
   const medications = useController({ control: form.control, name: 'medications' }).field;
+  const [secondLink, setSecondLink] = useState<{ request: NewLinkCode; warning: string }>();
 
   function startOnFirstStep(protocolId: string): void {
     form.setValue('stepId', protocolWith(protocolId)?.steps[0]?.id ?? '', { shouldValidate: true });
   }
 
-  async function make(values: z.infer<typeof schema>): Promise<void> {
-    const { patientName, birthDate, stepId, actionPlanId } = values;
-    if (!protocol || !planOptions.some(({ value }) => value === actionPlanId)) {
+  async function make({
+    protocolId,
+    actionPlanId,
+    ...values
+  }: z.infer<typeof schema>): Promise<void> {
+    const chosen = protocolWith(protocolId);
+    if (!chosen || !planOptions.some(({ value }) => value === actionPlanId)) {
       throw new Error('A colleague has deleted that protocol or action plan. Choose another.');
     }
     const actionPlan = actionPlans.find(({ id }) => id === actionPlanId)?.content ?? null;
-    onMade(
-      await createLinkCode({
-        patientName,
-        birthDate,
-        protocol,
-        stepId,
-        actionPlan,
-        medications: values.medications,
-      }),
-    );
+    const request = { ...values, protocol: chosen, actionPlan };
+
+    try {
+      onMade(await createLinkCode(request));
+    } catch (error) {
+      if (!(error instanceof PortalError && error.code === LINKED_ELSEWHERE)) throw error;
+      setSecondLink({ request, warning: error.message });
+    }
   }
 
   return (
     <Form form={form} onSubmit={make}>
       <Card title="Patient">
-        <Columns shares={[1, 1]}>
+        <Columns shares={[3, 2, 2]}>
           <TextField name="patientName" label="Full name" autoFocus />
           <DayField
             name="birthDate"
             label="Date of birth"
             hint="It must match the one in the app."
           />
+          <TextField name="chartNumber" label="Chart number (optional)" />
+          <TextField name="parentName" label="Parent’s name (optional)" />
+          <TextField name="parentPhone" label="Their phone (optional)" type="tel" />
         </Columns>
       </Card>
       <Card
@@ -127,6 +141,17 @@ export function LinkCodeForm({ protocols, actionPlans, onMade }: Props): ReactEl
         <SubmitButton>Make link code</SubmitButton>
       </SaveBar>
       {form.formState.isDirty && <LeaveGuard />}
+      {secondLink && (
+        <ConfirmDialog
+          title="Make a second code?"
+          description={secondLink.warning}
+          confirmLabel="Make it anyway"
+          onConfirm={() =>
+            createLinkCode({ ...secondLink.request, confirmedSecondLink: true }).then(onMade)
+          }
+          onClose={() => setSecondLink(undefined)}
+        />
+      )}
     </Form>
   );
 }

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
-import { IoKeyOutline } from 'react-icons/io5';
 import { useLinkCodes } from '../../api/link-codes';
-import { EmptyState } from '../../components/EmptyState';
-import { Loaded } from '../../components/Loaded';
-import { Page } from '../../components/Page';
-import { Pager } from '../../components/Pager';
-import { Table } from '../../components/Table';
-import { useListParams } from '../../components/use-list-params';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { Loaded } from '../../components/feedback/Loaded';
+import { Page } from '../../components/layout/Page';
+import { Pager } from '../../components/tables/Pager';
+import { Table } from '../../components/tables/Table';
+import { useListParams } from '../../components/tables/use-list-params';
 import { CodeDialog } from './CodeDialog';
 import { CodeRow } from './CodeRow';
 import { NewLinkCodeButton } from './NewLinkCodeButton';
@@ -26,7 +25,7 @@ export function LinkCodesPage(): ReactElement {
         {({ rows, total }) =>
           total === 0 ? (
             <EmptyState
-              icon={IoKeyOutline}
+              picture="lock"
               title="No link codes yet"
               message="Make one for each patient, with their protocol, action plan and medications."
             />

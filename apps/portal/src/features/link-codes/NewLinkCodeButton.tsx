@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { IoAdd } from 'react-icons/io5';
-import { LinkButton } from '../../components/Button';
+import { LinkButton } from '../../components/buttons/Button';
 
 export function NewLinkCodeButton(): ReactElement {
   return (

@@ -1,12 +1,11 @@
 import type { IssuedLinkCode } from '@smidgen/core';
 import { useState, type ReactElement } from 'react';
-import { IoTrendingUpOutline } from 'react-icons/io5';
 import { Navigate } from 'react-router';
 import { useTemplates } from '../../api/templates';
-import { LinkButton } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { Loaded } from '../../components/Loaded';
-import { BackLink, Page } from '../../components/Page';
+import { LinkButton } from '../../components/buttons/Button';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { Loaded } from '../../components/feedback/Loaded';
+import { BackLink, Page } from '../../components/layout/Page';
 import { LinkCodeForm } from './LinkCodeForm';
 
 export function NewLinkCodePage(): ReactElement {
@@ -25,7 +24,7 @@ export function NewLinkCodePage(): ReactElement {
         {(protocols) =>
           protocols.length === 0 ? (
             <EmptyState
-              icon={IoTrendingUpOutline}
+              picture="sprout"
               title="Add a protocol first"
               message="A link code starts its patient on one of your clinic’s protocols."
               action={<LinkButton to="/protocols/new">New protocol</LinkButton>}

@@ -1,27 +1,33 @@
-import { TIER_LABELS, describeDoseChart, shiftDay, type DoseChart } from '@smidgen/core';
+import {
+  describeDoseGraph,
+  isLoneDose,
+  reactionLevelText,
+  shiftDay,
+  type DoseGraph,
+  type GraphPoint,
+} from '@smidgen/core';
 import type { ReactElement } from 'react';
-import { Area, AreaChart, CartesianGrid, ReferenceDot, Tooltip, XAxis, YAxis } from 'recharts';
+import { CartesianGrid, Line, LineChart, ReferenceDot, Tooltip, XAxis, YAxis } from 'recharts';
 import { formats } from '../../formats';
 import styles from './DoseLine.module.css';
+import { ReactionMark } from './ReactionMark';
 
 const AXIS = { axisLine: false, tickLine: false, tick: { fill: 'var(--quiet)' } };
-const DOT = { r: 5, stroke: 'var(--card)', strokeWidth: 2 };
 const DAYS_IN_YEAR = 365;
 
-export function DoseLine({ chart }: { chart: DoseChart }): ReactElement {
-  const { points, firstDay, spanDays, top } = chart;
+export function DoseLine({ graph }: { graph: DoseGraph }): ReactElement {
+  const { points, firstDay, spanDays, top } = graph;
   const formatDay = spanDays > DAYS_IN_YEAR ? formats.month : formats.shortDate;
   const reactions = points.filter(({ reaction }) => reaction !== null);
-  const latest = points.at(-1);
 
   return (
-    <div className={styles.chart} role="img" aria-label={describeDoseChart(chart, formats)}>
-      <AreaChart
+    <div className={styles.chart} role="img" aria-label={describeDoseGraph(graph, formats)}>
+      <LineChart
         responsive
         width="100%"
         height="100%"
-        data={points}
-        margin={{ top: 8, right: 8, bottom: 0, left: 0 }}
+        data={points.flatMap(linePoints)}
+        margin={{ top: 10, right: 10, bottom: 0, left: 0 }}
         accessibilityLayer={false}
       >
         <CartesianGrid vertical={false} stroke="var(--hairline)" />
@@ -29,8 +35,8 @@ export function DoseLine({ chart }: { chart: DoseChart }): ReactElement {
           {...AXIS}
           dataKey="x"
           type="number"
-          height={26}
-          tickMargin={6}
+          height={30}
+          tickMargin={10}
           domain={[0, spanDays]}
           ticks={[0, Math.round(spanDays / 2), spanDays]}
           interval="preserveStartEnd"
@@ -44,45 +50,61 @@ export function DoseLine({ chart }: { chart: DoseChart }): ReactElement {
           ticks={[0, top / 2, top]}
           tickFormatter={formats.number}
         />
-        <Area
+        <Line
           dataKey="amount"
           stroke="var(--action)"
           strokeWidth={2.5}
           strokeLinejoin="round"
-          fill="var(--action)"
-          fillOpacity={0.12}
+          strokeLinecap="round"
+          dot={false}
           isAnimationActive={false}
         />
-        {latest && <ReferenceDot {...DOT} x={latest.x} y={latest.amount} fill="var(--action)" />}
-        {reactions.map(({ x, amount }, index) => (
-          <ReferenceDot key={index} {...DOT} x={x} y={amount} fill="var(--emergency)" />
+        {points.filter(isLoneDose).map(({ x, amount }) => (
+          <ReferenceDot key={x} x={x} y={amount} r={2.5} fill="var(--action)" stroke="none" />
+        ))}
+        {reactions.map(({ x, amount, reaction }, index) => (
+          <ReferenceDot
+            key={index}
+            x={x}
+            y={amount}
+            shape={({ cx, cy }: { cx?: number; cy?: number }) => (
+              <ReactionMark isMild={reaction === 'mild'} x={cx} y={cy} />
+            )}
+          />
         ))}
         <Tooltip
           cursor={{ stroke: 'var(--outline)' }}
           isAnimationActive={false}
-          content={({ label }) => <DayWords chart={chart} x={Number(label)} />}
+          content={({ label }) => typeof label === 'number' && <DayWords graph={graph} x={label} />}
         />
-      </AreaChart>
+      </LineChart>
     </div>
   );
 }
 
-/** A reaction's point can stand on a day with no dose, so it names no amount. */
-function DayWords({ chart, x }: { chart: DoseChart; x: number }): ReactElement {
+/** The library breaks a line at a point that has no amount. */
+function linePoints({
+  x,
+  amount,
+  isDose,
+  isJoined,
+}: GraphPoint): { x: number; amount: number | null }[] {
+  if (!isDose) return [{ x, amount: null }];
+  const dayBefore = isJoined || x === 0 ? [] : [{ x: x - 1, amount: null }];
+  return [...dayBefore, { x, amount }];
+}
+
+function DayWords({ graph, x }: { graph: DoseGraph; x: number }): ReactElement {
+  const points = graph.points.filter((point) => point.x === x);
+  const doses = points
+    .filter(({ isDose }) => isDose)
+    .map(({ amount }) => `${formats.number(amount)}\u00a0${graph.unit}`);
+  const reactions = points.flatMap(({ reaction }) => (reaction ? reactionLevelText(reaction) : []));
+
   return (
-    <div className={styles.tooltip}>
-      {chart.points
-        .filter((point) => point.x === x)
-        .map(({ day, amount, reaction }, index) => (
-          <p key={index}>
-            {formats.date(day)}:{' '}
-            <strong>
-              {reaction
-                ? `${TIER_LABELS[reaction]} reaction`
-                : `${formats.number(amount)} ${chart.unit}`}
-            </strong>
-          </p>
-        ))}
-    </div>
+    <p className={styles.tooltip}>
+      {formats.date(shiftDay(graph.firstDay, x))}:{' '}
+      <strong>{[doses.join(', then ') || 'No dose logged', ...reactions].join('. ')}</strong>
+    </p>
   );
 }

@@ -1,24 +1,32 @@
 import {
+  authorOf,
   countOf,
-  describeEntry,
+  describeItem,
   entryFlags,
+  givenAmounts,
+  howItWent,
+  loneItem,
+  notedEntries,
+  DOSE_OUTCOME_LABELS,
   shortTime,
-  type Entry,
-  type PatientLogRow,
+  stepsDone,
+  type EntryRow,
+  type LogItem,
   type Reaction,
 } from '@smidgen/core';
 import type { ReactElement } from 'react';
-import { Badge } from '../../components/Badge';
-import { Row, Stack } from '../../components/Layout';
-import { Hint } from '../../components/Text';
+import { Button } from '../../components/buttons/Button';
+import { Badge } from '../../components/status/Badge';
+import { Row, Stack } from '../../components/layout/Layout';
+import { Hint } from '../../components/layout/Text';
+import { useListParams } from '../../components/tables/use-list-params';
 import { formats } from '../../formats';
-import { amountsText, onsetText, whenText } from './entry-words';
+import { takenOfPlanned, whenText } from './entry-words';
 import styles from './LogTable.module.css';
 
-export function EntryDetails({ row }: { row: PatientLogRow }): ReactElement {
+export function EntryDetails({ row }: { row: EntryRow }): ReactElement {
   const { entry, addedNotes, earlierVersions } = row;
   const flags = entryFlags(row);
-  const onset = onsetText(row);
 
   return (
     <Stack gap="xs">
@@ -31,36 +39,44 @@ export function EntryDetails({ row }: { row: PatientLogRow }): ReactElement {
           ))}
         </Row>
       )}
-      <Words entry={entry} />
-      {onset && <Hint>{onset}</Hint>}
-      {addedNotes.map(({ id, deviceTime, note }) => (
-        <p key={id} className={styles.note}>
-          <strong>Added {shortTime(deviceTime, entry, formats)}:</strong> {note}
-        </p>
+      <Words item={row} />
+      {addedNotes.map((added) => (
+        <div key={added.id}>
+          <p className={styles.note}>“{added.note}”</p>
+          <Hint>
+            Added {shortTime(added.deviceTime, entry, formats)} by {authorOf(added)}
+          </Hint>
+        </div>
       ))}
-      {entry.kind === 'reaction' && entry.actionsDone.length > 0 && <Treatment reaction={entry} />}
-      {earlierVersions.length > 0 && <EarlierVersions versions={earlierVersions} />}
+      {entry.kind === 'reaction' && stepsDone(entry).length > 0 && <StepsDone reaction={entry} />}
+      {earlierVersions.length > 0 && <EarlierVersions row={row} />}
     </Stack>
   );
 }
 
-function Words({ entry }: { entry: Entry }): ReactElement {
-  const { details } = describeEntry(entry, formats);
+function Words({ item }: { item: LogItem }): ReactElement {
+  const went = howItWent(item);
+  const answer = went === DOSE_OUTCOME_LABELS.fine ? 'Went fine' : went && `How it went: ${went}`;
+  const details = [...describeItem(item, formats).details, answer].filter(Boolean);
   return (
     <>
       {details.length > 0 && <p>{details.join('. ')}</p>}
-      {entry.note && <p className={styles.note}>{entry.note}</p>}
+      {notedEntries(item).map(({ id, note }) => (
+        <p key={id} className={styles.note}>
+          “{note}”
+        </p>
+      ))}
     </>
   );
 }
 
-function Treatment({ reaction }: { reaction: Reaction }): ReactElement {
+function StepsDone({ reaction }: { reaction: Reaction }): ReactElement {
   return (
     <details className={styles.more}>
       <summary>What was done, and when</summary>
       <ol>
-        {reaction.actionsDone.map(({ actionId, text, doneAt }) => (
-          <li key={actionId + doneAt}>
+        {stepsDone(reaction).map(({ text, doneAt }, index) => (
+          <li key={index}>
             <strong>{shortTime(doneAt, reaction, formats)}</strong> {text}
           </li>
         ))}
@@ -69,21 +85,29 @@ function Treatment({ reaction }: { reaction: Reaction }): ReactElement {
   );
 }
 
-function EarlierVersions({ versions }: { versions: Entry[] }): ReactElement {
+function EarlierVersions({ row }: { row: EntryRow }): ReactElement {
+  const { entry, earlierVersions, earlierVersionCount } = row;
+  const { page, change } = useListParams();
   return (
     <details className={styles.more}>
-      <summary>See {countOf(versions.length, 'earlier version')}</summary>
+      <summary>See {countOf(earlierVersionCount, 'earlier version')}</summary>
       <ol>
-        {versions.map((version, index) => (
+        {earlierVersions.map(loneItem).map((version, index) => (
           <li key={index}>
             <strong>
-              {describeEntry(version, formats).label} {amountsText(version)}
+              {describeItem(version, formats).label}{' '}
+              {givenAmounts(version).map(takenOfPlanned).join(', ')}
             </strong>
-            <Hint>{whenText(version)}</Hint>
-            <Words entry={version} />
+            <Hint>{whenText(version.entry)}</Hint>
+            <Words item={version} />
           </li>
         ))}
       </ol>
+      {earlierVersions.length < earlierVersionCount && (
+        <Button variant="plain" onClick={() => change({ allVersionsOf: entry.id, page })}>
+          Show the older ones
+        </Button>
+      )}
     </details>
   );
 }

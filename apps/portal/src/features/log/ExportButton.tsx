@@ -2,9 +2,9 @@ import { dayOf, exportFileName, type LinkedPatient } from '@smidgen/core';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { IoDownloadOutline } from 'react-icons/io5';
-import { fetchLogCsv } from '../../api/patients';
-import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
+import { fetchLogCsv } from '../../api/patient-log';
+import { Button } from '../../components/buttons/Button';
+import { FailureDialog } from './FailureDialog';
 import { useLogQuery } from './use-log-query';
 
 function download(file: Blob, fileName: string): void {
@@ -32,15 +32,11 @@ export function ExportButton({ patient }: { patient: LinkedPatient }): ReactElem
       >
         {isFiltered ? 'Export filtered CSV' : 'Export CSV'}
       </Button>
-      {exporting.error && (
-        <Dialog
-          title="The log wasn’t exported"
-          description={exporting.error.message}
-          onClose={exporting.reset}
-        >
-          <Button onClick={exporting.reset}>Close</Button>
-        </Dialog>
-      )}
+      <FailureDialog
+        title="The log wasn’t exported"
+        error={exporting.error}
+        onClose={exporting.reset}
+      />
     </>
   );
 }

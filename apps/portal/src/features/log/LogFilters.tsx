@@ -1,50 +1,29 @@
-import { LOG_FILTERS, LOG_FILTER_LABELS } from '@smidgen/core';
+import { PORTAL_LOG_FILTERS, PORTAL_LOG_FILTER_LABELS, type LinkedPatient } from '@smidgen/core';
 import type { ReactElement } from 'react';
-import { Chips } from '../../components/Chips';
-import { Row } from '../../components/Layout';
-import { Hint } from '../../components/Text';
-import { useListParams } from '../../components/use-list-params';
-import { LAST_DAY } from '../../forms/DayField';
-import { Field } from '../../forms/Field';
+import { Chips } from '../../components/buttons/Chips';
+import { Row, Stack } from '../../components/layout/Layout';
+import { DayRangeFilter } from '../../components/tables/DayRangeFilter';
+import { useListParams } from '../../components/tables/use-list-params';
+import { ExportButton } from './ExportButton';
 import { useLogQuery } from './use-log-query';
 
-export function LogFilters(): ReactElement {
+export function LogFilters({ patient }: { patient: LinkedPatient }): ReactElement {
   const { change } = useListParams();
-  const { query } = useLogQuery();
+  const { query, errors } = useLogQuery();
 
   return (
-    <Row justify="space-between">
+    <Stack gap="sm">
       <Chips
         label="Show"
-        values={LOG_FILTERS}
-        labelOf={(filter) => LOG_FILTER_LABELS[filter]}
+        values={PORTAL_LOG_FILTERS}
+        labelOf={(filter) => PORTAL_LOG_FILTER_LABELS[filter]}
         selected={query.filter}
         onSelect={(filter) => change({ filter })}
       />
-      <Row>
-        <DayFilter name="from" label="First day" />
-        <Hint>to</Hint>
-        <DayFilter name="to" label="Last day" />
+      <Row justify="space-between">
+        <DayRangeFilter errors={errors} />
+        {query.filter !== 'staff_notes' && <ExportButton patient={patient} />}
       </Row>
-    </Row>
-  );
-}
-
-function DayFilter({ name, label }: { name: 'from' | 'to'; label: string }): ReactElement {
-  const { params, change } = useListParams();
-  const { errors } = useLogQuery();
-
-  return (
-    <Field label={label} hideLabel error={errors[name]?.[0]}>
-      {(input) => (
-        <input
-          {...input}
-          type="date"
-          max={LAST_DAY}
-          value={params[name] ?? ''}
-          onChange={(event) => change({ [name]: event.target.value })}
-        />
-      )}
-    </Field>
+    </Stack>
   );
 }

@@ -1,10 +1,32 @@
 .row {
+  font: var(--type-hint);
   vertical-align: baseline;
 }
 
+table:has(.row) :is(th, td) {
+  padding-inline: var(--space-sm);
+}
+
+/* Wide enough for one line. They give way only when the details would be too narrow. */
+.when {
+  width: 10.5rem;
+}
+
+.label {
+  width: 8.75rem;
+}
+
+.amounts {
+  width: 11rem;
+}
+
 .details {
-  width: 40%;
+  min-width: 10rem;
   overflow-wrap: anywhere;
+}
+
+.author {
+  width: 5.5rem;
 }
 
 .note {

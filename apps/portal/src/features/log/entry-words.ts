@@ -1,39 +1,38 @@
 import {
-  formatMinutes,
   fromMg,
+  shortTime,
   unitFor,
-  type Day,
   type Entry,
-  type PatientLogRow,
+  type EntryRow,
+  type FoodAmount,
 } from '@smidgen/core';
-import { differenceInMinutes, differenceInMonths, parseISO } from 'date-fns';
+import { differenceInHours } from 'date-fns';
 import { formats } from '../../formats';
+import { dayText } from '../../patient-time';
 
-function dayText(day: Day): string {
-  const isRecent = Math.abs(differenceInMonths(new Date(), parseISO(day))) < 6;
-  const date = isRecent ? formats.shortDate(day) : formats.date(day);
-  return `${formats.shortWeekday(day)} ${date}`.replaceAll(' ', '\u00a0');
-}
+type Dated = Pick<Entry, 'day' | 'deviceTime' | 'utcOffsetMinutes'>;
 
-/** A Missed entry's time is its deadline, which says nothing about the patient. */
-export function whenText({ kind, day, deviceTime, utcOffsetMinutes }: Entry): string {
-  if (kind === 'missed') return dayText(day);
+export function dayAndTimeText({ day, deviceTime, utcOffsetMinutes }: Dated): string {
   return `${dayText(day)}, ${formats.timeAt(deviceTime, utcOffsetMinutes)}`;
 }
 
-/** 10 / 20 mg, or 50 mcg / 0.1 mg where the units differ. */
-export function amountsText(entry: Entry): string {
-  if (entry.kind !== 'dose') return '';
-  const { takenMg, step } = entry;
-  const unit = unitFor(step.plannedMg);
-  const taken =
-    unitFor(takenMg) === unit ? formats.number(fromMg(takenMg, unit)) : formats.amount(takenMg);
-  return `${taken} / ${formats.amount(step.plannedMg)}`;
+/** A Missed entry's time is its deadline, which says nothing about the patient. */
+export function whenText(entry: Entry): string {
+  return entry.kind === 'missed' ? dayText(entry.day) : dayAndTimeText(entry);
 }
 
-export function onsetText({ entry, dose }: Pick<PatientLogRow, 'entry' | 'dose'>): string {
-  if (!dose) return '';
-  const minutes = differenceInMinutes(entry.deviceTime, dose.deviceTime);
-  if (minutes < 0) return '';
-  return `Began ${formatMinutes(minutes)} after a dose of ${formats.amount(dose.takenMg)}`;
+/** Peanut 10 / 20 mg, or Peanut 50 mcg / 0.1 mg where the units differ. */
+export function takenOfPlanned({ food, mg }: FoodAmount): string {
+  const unit = unitFor(food.plannedMg);
+  const sharesUnit = mg === 0 || unitFor(mg) === unit;
+  const taken = sharesUnit ? formats.number(fromMg(mg, unit)) : formats.amount(mg);
+  return `${food.name} ${taken}\u00a0/\u00a0${formats.amount(food.plannedMg)}`;
+}
+
+/** When a family's entry reached the server, if that was in the last day or an hour or more late. */
+export function receivedText({ entry, serverTime }: EntryRow): string {
+  const isNew = differenceInHours(new Date(), serverTime) < 24;
+  const wasLate = differenceInHours(serverTime, entry.createdAt) >= 1;
+  if (entry.author === 'clinic' || !(isNew || wasLate)) return '';
+  return `synced ${shortTime(serverTime, entry, formats)}`;
 }

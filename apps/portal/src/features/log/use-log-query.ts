@@ -1,6 +1,6 @@
-import { LOG_FILTERS, patientLogQuerySchema, type PatientLogQuery } from '@smidgen/core';
+import { PORTAL_LOG_FILTERS, patientLogQuerySchema, type PatientLogQuery } from '@smidgen/core';
 import { z } from 'zod';
-import { useListParams } from '../../components/use-list-params';
+import { useListParams } from '../../components/tables/use-list-params';
 
 interface LogQuery {
   query: PatientLogQuery;
@@ -11,7 +11,7 @@ interface LogQuery {
 /** Days that make no sense, as while a year is half typed, filter nothing. */
 export function useLogQuery(): LogQuery {
   const { params, page } = useListParams();
-  const filter = LOG_FILTERS.find((it) => it === params.filter) ?? 'all';
+  const filter = PORTAL_LOG_FILTERS.find((it) => it === params.filter) ?? 'all';
   const { data: query = { filter, page }, error } = patientLogQuerySchema.safeParse({
     ...params,
     filter,

@@ -1,14 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
   EPINEPHRINE_DEVICES,
-  MEDICATION_KIND_LABELS,
-  MEDICATION_ROUTE_LABELS,
-  MEDICATION_UNIT_LABELS,
+  MEDICATION_KIND_CHOICES,
   deviceMedication,
+  emptyMedicationValues,
   isLiquid,
+  medicationChoices,
   medicationFormSchema,
   medicationFormValues,
   medicationText,
+  withMedicationKind,
   type Medication,
   type MedicationFormValues,
   type MedicationKind,
@@ -17,12 +18,12 @@ import isEqual from 'fast-deep-equal';
 import { nanoid } from 'nanoid';
 import { useState, type ReactElement } from 'react';
 import { useForm, useFormContext, useWatch } from 'react-hook-form';
-import { Columns } from '../../components/Layout';
-import { Notice } from '../../components/Notice';
+import { Columns } from '../../components/layout/Layout';
+import { Notice } from '../../components/feedback/Notice';
 import { formats } from '../../formats';
 import { DayField } from '../../forms/DayField';
 import { FormDialog } from '../../forms/FormDialog';
-import { Select, SelectField, optionsOf } from '../../forms/SelectField';
+import { Select, SelectField } from '../../forms/SelectField';
 import { TextField } from '../../forms/TextField';
 
 const schema = medicationFormSchema(formats.decimalMark);
@@ -32,23 +33,6 @@ const DEVICES = EPINEPHRINE_DEVICES.map((device) => ({
   label: `${device.name} ${formats.amount(device.doseMg)}`,
   fields: medicationFormValues(deviceMedication(device), formats.decimalMark),
 }));
-
-function usualRoute(kind: string): Medication['route'] {
-  if (kind === 'epinephrine') return 'injection';
-  return kind === 'inhaler' ? 'inhaled' : 'oral';
-}
-
-function blankValues(kind: MedicationKind): MedicationFormValues {
-  return {
-    kind,
-    name: '',
-    dose: '',
-    unit: 'mg',
-    route: usualRoute(kind),
-    strength: '',
-    expiresOn: null,
-  };
-}
 
 interface Props {
   /** Left out to add one of `newKind`. */
@@ -70,10 +54,15 @@ export function MedicationDialog({
   const form = useForm({
     defaultValues: medication
       ? medicationFormValues(medication, formats.decimalMark)
-      : blankValues(newKind),
+      : emptyMedicationValues(newKind),
     resolver: zodResolver(schema),
   });
   const [kind, unit] = useWatch({ control: form.control, name: ['kind', 'unit'] });
+  const { units, routes } = medicationChoices(kind);
+
+  function pickKind({ value }: { value: MedicationKind }): void {
+    form.reset(withMedicationKind(form.getValues(), value), { keepDefaultValues: true });
+  }
 
   return (
     <FormDialog
@@ -85,19 +74,14 @@ export function MedicationDialog({
       onClose={onClose}
     >
       <Columns shares={[1, 1]}>
-        <SelectField
-          name="kind"
-          label="Kind"
-          options={optionsOf(MEDICATION_KIND_LABELS)}
-          onPick={(picked) => form.setValue('route', usualRoute(picked))}
-        />
+        <Select label="Kind" options={MEDICATION_KIND_CHOICES} value={kind} onPick={pickKind} />
         {kind === 'epinephrine' && <DeviceField />}
       </Columns>
       <TextField name="name" label="Name" />
       <Columns shares={[2, 2, 3]}>
         <TextField name="dose" label="Dose" inputMode="decimal" />
-        <SelectField name="unit" label="Unit" options={optionsOf(MEDICATION_UNIT_LABELS)} />
-        <SelectField name="route" label="Route" options={optionsOf(MEDICATION_ROUTE_LABELS)} />
+        <SelectField name="unit" label="Unit" options={units} />
+        <SelectField name="route" label="Route" options={routes} />
       </Columns>
       <Columns shares={[1, 1]}>
         {isLiquid(unit) && (
@@ -107,7 +91,8 @@ export function MedicationDialog({
       </Columns>
       {medication && !isEqual(medication, opened) && (
         <Notice tone="caution" role="status">
-          Since you opened it, this was saved as {medicationText(medication)}. Saving replaces that.
+          Since you opened it, this was saved as {medicationText(medication, formats.decimalMark)}.
+          Saving replaces that.
         </Notice>
       )}
     </FormDialog>

@@ -16,7 +16,7 @@
   place-items: center;
   width: 2.5rem;
   height: 2.5rem;
-  border-radius: var(--radius-control);
+  border-radius: var(--radius-pill);
   background: var(--tint);
   color: var(--action);
   font-size: 1.25rem;

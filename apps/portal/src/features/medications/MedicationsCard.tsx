@@ -1,26 +1,28 @@
-import { LIMITS, medicationText, type Medication } from '@smidgen/core';
+import { LIMITS, actionsGiving, type ActionPlan, type Medication } from '@smidgen/core';
 import type { ReactElement } from 'react';
 import { IoAdd, IoCreateOutline, IoMedkitOutline, IoTrashOutline } from 'react-icons/io5';
-import { Card } from '../../components/Card';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { DialogButton } from '../../components/DialogButton';
-import { Notice } from '../../components/Notice';
+import { Card } from '../../components/cards/Card';
+import { DialogButton } from '../../components/dialogs/DialogButton';
+import { Notice } from '../../components/feedback/Notice';
 import { isSuperseded, withMedicationAdded } from './medication-list';
 import { MedicationDialog } from './MedicationDialog';
 import { MedicationRow } from './MedicationRow';
+import { RemoveMedicationDialog } from './RemoveMedicationDialog';
 
 interface Props {
   medications: Medication[];
+  /** Left out for a patient who is not linked yet. */
+  actionPlan?: ActionPlan;
   onChange: (medications: Medication[]) => Promise<void> | void;
 }
 
-export function MedicationsCard({ medications, onChange }: Props): ReactElement {
+export function MedicationsCard({ medications, actionPlan, onChange }: Props): ReactElement {
   const hasEpinephrine = medications.some(({ kind }) => kind === 'epinephrine');
 
   return (
     <Card
       title="Medications"
-      hint="As prescribed. The Reaction Guide shows these names and doses, ahead of any that the family adds."
+      hint="As prescribed. The Reaction Guide’s steps use these ahead of any that the family adds. It lists the rest below the steps, to be marked as given."
       action={
         <DialogButton
           label="Add medication"
@@ -69,12 +71,11 @@ export function MedicationsCard({ medications, onChange }: Props): ReactElement 
                 icon={IoTrashOutline}
               >
                 {(close) => (
-                  <ConfirmDialog
-                    title={`Remove ${medicationText(medication)}?`}
-                    description="The Reaction Guide will no longer name it."
-                    confirmLabel="Remove"
-                    destructive
-                    onConfirm={() => onChange(medications.toSpliced(index, 1))}
+                  <RemoveMedicationDialog
+                    medication={medication}
+                    actions={actionPlan ? actionsGiving(medication, actionPlan, medications) : []}
+                    remaining={medications.toSpliced(index, 1)}
+                    onRemove={onChange}
                     onClose={close}
                   />
                 )}

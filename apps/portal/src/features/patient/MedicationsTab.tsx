@@ -1,7 +1,7 @@
-import type { Medication } from '@smidgen/core';
+import { STANDARD_ACTION_PLAN, type Medication } from '@smidgen/core';
 import type { ReactElement } from 'react';
 import { savePlanPart } from '../../api/patients';
-import { useToast } from '../../components/Toast';
+import { useToast } from '../../components/feedback/Toast';
 import { MedicationsCard } from '../medications/MedicationsCard';
 import { usePatient } from './use-patient';
 
@@ -14,5 +14,11 @@ export function MedicationsTab(): ReactElement {
     toast('Saved');
   }
 
-  return <MedicationsCard medications={plan.medications} onChange={save} />;
+  return (
+    <MedicationsCard
+      medications={plan.medications}
+      actionPlan={plan.actionPlan ?? STANDARD_ACTION_PLAN}
+      onChange={save}
+    />
+  );
 }

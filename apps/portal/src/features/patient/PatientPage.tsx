@@ -1,21 +1,17 @@
 import type { LinkedPatient } from '@smidgen/core';
 import type { ReactElement } from 'react';
-import { IoPauseCircleOutline, IoUnlinkOutline } from 'react-icons/io5';
 import { Outlet, useParams } from 'react-router';
 import { useLinkedPatient } from '../../api/patients';
 import { hasCode } from '../../api/portal-error';
-import { LinkButton } from '../../components/Button';
-import { DialogButton } from '../../components/DialogButton';
-import { EmptyState } from '../../components/EmptyState';
-import { Loaded } from '../../components/Loaded';
-import { Page } from '../../components/Page';
-import { Tabs } from '../../components/Tabs';
-import { formats } from '../../formats';
-import { ExportButton } from '../log/ExportButton';
-import { ChangeStepDialog } from './ChangeStepDialog';
-import styles from './PatientPage.module.css';
-import { PauseDialog, Stoppages } from './Stoppages';
-import { UnlinkDialog } from './UnlinkDialog';
+import { LinkButton } from '../../components/buttons/Button';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { Loaded } from '../../components/feedback/Loaded';
+import { Page } from '../../components/layout/Page';
+import { Tabs } from '../../components/layout/Tabs';
+import { Avatar } from '../../components/status/Avatar';
+import { PatientActions } from './PatientActions';
+import { PatientDetails } from './PatientDetails';
+import { PatientNotices } from './PatientNotices';
 
 const TABS = [
   { to: '.', label: 'Log' },
@@ -39,7 +35,7 @@ function PatientLoader({ linkId }: { linkId: string }): ReactElement {
   return (
     <Page title="Patient">
       <EmptyState
-        icon={IoUnlinkOutline}
+        picture="signpost"
         title="This patient isn’t linked to your clinic"
         message="The family or a colleague may have ended the link. A new link code joins them again."
         action={<LinkButton to="/patients">Go to Patients</LinkButton>}
@@ -49,57 +45,17 @@ function PatientLoader({ linkId }: { linkId: string }): ReactElement {
 }
 
 function PatientFrame({ patient }: { patient: LinkedPatient }): ReactElement {
-  const [initial] = patient.name.toUpperCase();
-
   return (
     <Page
       title={patient.name}
       tabTitle="Patient"
-      subtitle={summaryOf(patient)}
-      leading={
-        <span className={styles.avatar} aria-hidden>
-          {initial}
-        </span>
-      }
-      actions={
-        <>
-          <ExportButton patient={patient} />
-          <DialogButton label="Change step" variant="main">
-            {(close) => <ChangeStepDialog patient={patient} onClose={close} />}
-          </DialogButton>
-        </>
-      }
+      subtitle={<PatientDetails patient={patient} />}
+      leading={<Avatar name={patient.name} color={patient.color} />}
+      actions={<PatientActions patient={patient} />}
     >
-      <Stoppages patient={patient} />
-      <Tabs
-        label="Patient"
-        tabs={TABS}
-        actions={
-          <>
-            {!patient.pause && (
-              <DialogButton label="Pause dosing" variant="plain" icon={IoPauseCircleOutline}>
-                {(close) => <PauseDialog patient={patient} onClose={close} />}
-              </DialogButton>
-            )}
-            <DialogButton label="Unlink" variant="plain" icon={IoUnlinkOutline}>
-              {(close) => <UnlinkDialog patient={patient} onClose={close} />}
-            </DialogButton>
-          </>
-        }
-      />
+      <PatientNotices patient={patient} />
+      <Tabs label="Patient" tabs={TABS} />
       <Outlet context={patient} />
     </Page>
   );
-}
-
-function summaryOf({
-  birthDate,
-  weightKg,
-  lastSyncAt,
-  phoneHasCurrentPlan,
-}: LinkedPatient): string {
-  const synced = lastSyncAt ? `synced ${formats.ago(lastSyncAt, new Date())} and ` : '';
-  const plan = phoneHasCurrentPlan ? 'has the current plan' : 'doesn’t have the current plan yet';
-  const weight = weightKg === null ? [] : [`${formats.number(weightKg)}\u00a0kg`];
-  return [`Born ${formats.date(birthDate)}`, ...weight, `phone ${synced}${plan}`].join(' · ');
 }

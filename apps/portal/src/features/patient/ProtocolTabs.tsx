@@ -5,8 +5,9 @@ import { formats } from '../../formats';
 import { BasicsCard } from '../protocols/BasicsCard';
 import { protocolValues } from '../protocols/protocol-form';
 import { ProtocolEditor } from '../protocols/ProtocolEditor';
-import { RulesCard } from '../protocols/RulesCard';
-import { StepsCard } from '../protocols/StepsCard';
+import { RestartRulesCard } from '../protocols/rules/RestartRulesCard';
+import { RulesCard } from '../protocols/rules/RulesCard';
+import { StepsCard } from '../protocols/steps/StepsCard';
 import { usePatient } from './use-patient';
 
 export function ProtocolTab(): ReactElement {
@@ -26,6 +27,7 @@ export function RulesTab(): ReactElement {
   return (
     <PatientProtocolEditor>
       <RulesCard currentStepId={plan.stepId} />
+      <RestartRulesCard currentStepId={plan.stepId} />
     </PatientProtocolEditor>
   );
 }

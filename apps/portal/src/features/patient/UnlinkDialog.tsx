@@ -1,18 +1,12 @@
-import type { LinkedPatient } from '@smidgen/core';
 import type { ReactElement } from 'react';
 import { useNavigate } from 'react-router';
 import { unlinkPatient } from '../../api/patients';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { Notice } from '../../components/Notice';
-import { useToast } from '../../components/Toast';
+import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
+import { Notice } from '../../components/feedback/Notice';
+import { useToast } from '../../components/feedback/Toast';
+import type { PatientDialogProps } from './patient-dialog';
 
-export function UnlinkDialog({
-  patient,
-  onClose,
-}: {
-  patient: LinkedPatient;
-  onClose: () => void;
-}): ReactElement {
+export function UnlinkDialog({ patient, onClose }: PatientDialogProps): ReactElement {
   const navigate = useNavigate();
   const toast = useToast();
 

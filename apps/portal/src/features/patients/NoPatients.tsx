@@ -1,8 +1,7 @@
 import type { PatientFilter } from '@smidgen/core';
 import type { ReactElement } from 'react';
-import { IoCheckmarkDoneOutline, IoPeopleOutline, IoSearch } from 'react-icons/io5';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { Button } from '../../components/buttons/Button';
+import { EmptyState } from '../../components/feedback/EmptyState';
 
 interface Props {
   search: string;
@@ -15,9 +14,9 @@ export function NoPatients({ search, filter, onShowAll }: Props): ReactElement {
   if (search.trim()) {
     return (
       <EmptyState
-        icon={IoSearch}
+        picture="signpost"
         title="No patient matches"
-        message="Check the spelling, or try part of the name."
+        message="Check the spelling, or try part of the name or the chart number."
         action={showAll}
       />
     );
@@ -25,16 +24,20 @@ export function NoPatients({ search, filter, onShowAll }: Props): ReactElement {
   if (filter !== 'all') {
     return (
       <EmptyState
-        icon={IoCheckmarkDoneOutline}
+        picture="calendar"
         title="Nobody right now"
-        message="No patient falls under this filter."
+        message={
+          filter === 'visit_today'
+            ? 'No visit is left to record today.'
+            : 'No patient falls under this filter.'
+        }
         action={showAll}
       />
     );
   }
   return (
     <EmptyState
-      icon={IoPeopleOutline}
+      picture="sprout"
       title="No patients yet"
       message="Make a link code and give it to the family. The patient appears here once they enter it in the app."
     />

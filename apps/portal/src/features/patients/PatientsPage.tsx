@@ -1,19 +1,21 @@
 import { PATIENT_FILTERS, type PatientFilter } from '@smidgen/core';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { usePatientList } from '../../api/patients';
-import { Chips } from '../../components/Chips';
-import { Loaded } from '../../components/Loaded';
-import { Page } from '../../components/Page';
-import { Pager } from '../../components/Pager';
-import { useListParams } from '../../components/use-list-params';
+import { Chips } from '../../components/buttons/Chips';
+import { Loaded } from '../../components/feedback/Loaded';
+import { Page } from '../../components/layout/Page';
+import { Pager } from '../../components/tables/Pager';
+import { useListParams } from '../../components/tables/use-list-params';
 import { NewLinkCodeButton } from '../link-codes/NewLinkCodeButton';
 import { NoPatients } from './NoPatients';
 import { PatientsTable } from './PatientsTable';
-import { SearchField } from './SearchField';
+import { SearchField } from '../../components/tables/SearchField';
+import { useSearch } from './use-search';
 
 const FILTER_LABELS: Record<PatientFilter, string> = {
   all: 'All',
   needs_review: 'Needs review',
+  visit_today: 'Visits today',
   no_sync: 'No recent sync',
   step_complete: 'Step interval complete',
 };
@@ -21,8 +23,7 @@ const FILTER_LABELS: Record<PatientFilter, string> = {
 export function PatientsPage(): ReactElement {
   const { params, page, change } = useListParams();
   const filter = PATIENT_FILTERS.find((it) => it === params.filter) ?? 'all';
-  // A name stays out of the address, and so out of the browser's history.
-  const [search, setSearch] = useState('');
+  const [search, setSearch] = useSearch();
   const list = usePatientList({ search, filter, page });
 
   function searchFor(text: string): void {
@@ -40,7 +41,7 @@ export function PatientsPage(): ReactElement {
       title="Patients"
       actions={
         <>
-          <SearchField value={search} onChange={searchFor} />
+          <SearchField placeholder="Name or chart number" value={search} onChange={searchFor} />
           <NewLinkCodeButton />
         </>
       }

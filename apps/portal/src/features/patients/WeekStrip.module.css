@@ -10,7 +10,7 @@
   place-items: center;
   width: 1.25rem;
   aspect-ratio: 1;
-  border-radius: var(--radius-badge);
+  border-radius: 50%;
   font-size: 0.8125rem;
 }
 

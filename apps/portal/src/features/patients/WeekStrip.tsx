@@ -1,15 +1,16 @@
 import type { PatientRow } from '@smidgen/core';
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { toneClass } from '../../components/tone';
+import { toneClass } from '../../components/status/tone';
 import { formats } from '../../formats';
-import { STATUS_LOOKS } from './status-looks';
+import { DAY_ICONS, PORTAL_STATUS_LABELS, STATUS_TONES } from './status-looks';
 import styles from './WeekStrip.module.css';
 
 export function WeekStrip({ days }: { days: PatientRow['lastSevenDays'] }): ReactElement {
   const tiles = days.map(({ day, status }) => ({
-    ...STATUS_LOOKS[status],
-    words: `${formats.weekday(day)}: ${STATUS_LOOKS[status].label}`,
+    tone: STATUS_TONES[status],
+    Icon: DAY_ICONS[status],
+    words: `${formats.weekday(day)}: ${PORTAL_STATUS_LABELS[status]}`,
   }));
 
   return (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Card } from '../../components/Card';
-import { Columns } from '../../components/Layout';
+import { Card } from '../../components/cards/Card';
+import { Columns } from '../../components/layout/Layout';
 import { TextField } from '../../forms/TextField';
 
 export function BasicsCard({ hint }: { hint: string }): ReactElement {

@@ -6,8 +6,6 @@ import type { Versioned } from '../../forms/use-editor';
 import { protocolConcerns } from './protocol-concerns';
 import { protocolFormSchema, protocolValues, type ProtocolValues } from './protocol-form';
 
-const schema = protocolFormSchema(formats.decimalMark);
-
 interface Props {
   latest: Versioned<ProtocolValues>;
   savedSteps: Step[];
@@ -20,7 +18,7 @@ export function ProtocolEditor({ savedSteps, currentStepId, ...editor }: Props):
   return (
     <Editor
       {...editor}
-      schema={schema}
+      schema={protocolFormSchema(formats.decimalMark, savedSteps)}
       toValues={(protocol) => protocolValues(protocol, formats.decimalMark)}
       concernsOf={({ steps }) => protocolConcerns(savedSteps, steps, currentStepId)}
     />

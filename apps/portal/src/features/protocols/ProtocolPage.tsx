@@ -4,13 +4,14 @@ import { COPIES_HINT, TemplatePage } from '../templates/TemplatePage';
 import { BasicsCard } from './BasicsCard';
 import { newProtocol, protocolValues } from './protocol-form';
 import { ProtocolEditor } from './ProtocolEditor';
-import { RulesCard } from './RulesCard';
-import { StepsCard } from './StepsCard';
+import { RestartRulesCard } from './rules/RestartRulesCard';
+import { RulesCard } from './rules/RulesCard';
+import { StepsCard } from './steps/StepsCard';
 
 export function ProtocolPage(): ReactElement {
   const { decimalMark } = formats;
   return (
-    <TemplatePage library="protocols" noun="protocol">
+    <TemplatePage path="protocols" noun="protocol">
       {({ content, version, save }) => (
         <ProtocolEditor
           latest={{
@@ -23,6 +24,7 @@ export function ProtocolPage(): ReactElement {
           <BasicsCard hint={COPIES_HINT} />
           <StepsCard />
           <RulesCard />
+          <RestartRulesCard />
         </ProtocolEditor>
       )}
     </TemplatePage>

@@ -1,13 +1,14 @@
-import type { Protocol } from '@smidgen/core';
+import type { Protocol, StepFood } from '@smidgen/core';
 import type { ReactElement } from 'react';
-import { IoAdd, IoTrendingUpOutline } from 'react-icons/io5';
+import { IoAdd } from 'react-icons/io5';
 import { useTemplates } from '../../api/templates';
-import { LinkButton } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { Loaded } from '../../components/Loaded';
-import { Page } from '../../components/Page';
+import { LinkButton } from '../../components/buttons/Button';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { Loaded } from '../../components/feedback/Loaded';
+import { Page } from '../../components/layout/Page';
 import { foodText, formats } from '../../formats';
 import { TemplateTable } from '../templates/TemplateTable';
+import { foodLadders } from './ladders';
 
 export function ProtocolsPage(): ReactElement {
   return (
@@ -24,16 +25,16 @@ export function ProtocolsPage(): ReactElement {
         {(templates) =>
           templates.length === 0 ? (
             <EmptyState
-              icon={IoTrendingUpOutline}
+              picture="sprout"
               title="No protocols yet"
               message="Add one before you make a link code."
             />
           ) : (
             <TemplateTable
-              library="protocols"
+              path="protocols"
               label="Protocols"
               templates={templates}
-              columns={['Food', 'Doses', 'Steps', 'Rules']}
+              columns={['Foods and doses', 'Steps', 'Rules']}
               cellsOf={protocolCells}
             />
           )
@@ -43,13 +44,21 @@ export function ProtocolsPage(): ReactElement {
   );
 }
 
-function protocolCells({ steps, rules }: Protocol): ReactElement {
-  const doses = steps.map(({ doseMg }) => doseMg);
+function ladderText(ladder: StepFood[]): string {
+  const names = [...new Set(ladder.map(foodText))].join('; ');
+  const doses = ladder.map(({ plannedMg }) => plannedMg);
   const lowestAndHighest = new Set([Math.min(...doses), Math.max(...doses)]);
+  return `${names} · ${[...lowestAndHighest].map(formats.amount).join(' to ')}`;
+}
+
+function protocolCells({ steps, rules }: Protocol): ReactElement {
   return (
     <>
-      <td>{[...new Set(steps.map(foodText))].join('; ')}</td>
-      <td>{[...lowestAndHighest].map(formats.amount).join(' to ')}</td>
+      <td>
+        {foodLadders(steps).map(({ id, ladder }) => (
+          <p key={id}>{ladderText(ladder)}</p>
+        ))}
+      </td>
       <td>{steps.length}</td>
       <td>{rules.length}</td>
     </>

@@ -1,17 +1,9 @@
+import { aFood, aMeasure } from '@smidgen/dev/samples';
 import { expect, test } from 'vitest';
 import { protocolConcerns } from './protocol-concerns';
 
-function step(id, doseMg, facts = {}) {
-  return {
-    id,
-    doseMg,
-    food: 'Peanut',
-    route: 'oral',
-    minDays: 14,
-    measure: '',
-    notes: '',
-    ...facts,
-  };
+function step(id, plannedMg, facts = {}) {
+  return { id, foods: [aFood({ plannedMg, ...facts })], minDays: 14, notes: '' };
 }
 
 function concerns(saved, edited, currentStepId) {
@@ -51,8 +43,8 @@ test('removing a step can leave a steep rise', () => {
 });
 
 test.each([
-  [{ doseMg: 2 }, '2 mg (Peanut, oral)'],
-  [{ food: 'Egg' }, '3 mg (Egg, oral)'],
+  [{ plannedMg: 2 }, '2 mg (Peanut, oral)'],
+  [{ name: 'Egg' }, '3 mg (Egg, oral)'],
   [{ route: 'sublingual' }, '3 mg (Peanut, sublingual)'],
 ])('changing the current step by %o names the old and new dose', (change, after) => {
   expect(concerns([step('a', 3)], [step('a', 3, change)], 'a')).toEqual([
@@ -61,13 +53,43 @@ test.each([
 });
 
 test('a new measure for the current step is shown beside its dose', () => {
-  const [before, after] = [step('a', 3, { measure: '0.3 mL' }), step('a', 3, { measure: '3 mL' })];
+  const [before, after] = [
+    step('a', 3, { measure: aMeasure(0.3, 'mL') }),
+    step('a', 3, { measure: aMeasure(3, 'mL') }),
+  ];
 
   expect(concerns([before], [after], 'a')).toEqual(['The family will measure 3 mg as “3 mL”.']);
 });
 
 test('a duplicated step whose dose changed but whose measure did not is pointed out', () => {
-  const edited = [step('a', 3, { measure: '1 mL' }), step('b', 6, { measure: '1 mL' })];
+  const edited = [
+    step('a', 3, { measure: { kind: 'text', text: '1 mL' } }),
+    step('b', 6, { measure: { kind: 'text', text: '1 mL' } }),
+  ];
 
   expect(concerns([], edited)).toEqual(['Step 2 is 6 mg, but “1 mL” was the measure for 3 mg.']);
+});
+
+const inMixB = (id, plannedMg, mL) => step(id, plannedMg, { measure: aMeasure(mL, 'mL', 'mix B') });
+
+test('a step whose ratio differs from the others of its preparation is asked about', () => {
+  expect(concerns([], [inMixB('a', 10, 10), inMixB('b', 20, 2), inMixB('c', 40, 4)])).toEqual([
+    'Step 1 has 10 mL of mix B as 10 mg. By step 2’s figures it would hold 100 mg.',
+  ]);
+});
+
+test('a rounded quantity is not another ratio', () => {
+  expect(concerns([], [inMixB('a', 12, 0.7), inMixB('b', 20, 1.2)])).toEqual([]);
+});
+
+test('another preparation may have another ratio', () => {
+  const inMixC = step('b', 20, { measure: aMeasure(0.2, 'mL', 'mix C') });
+
+  expect(concerns([], [inMixB('a', 10, 1), inMixC])).toEqual([]);
+});
+
+test('a ratio that was confirmed is not asked about again', () => {
+  const steps = [inMixB('a', 10, 1), inMixB('b', 20, 3)];
+
+  expect(concerns(steps, steps)).toEqual([]);
 });

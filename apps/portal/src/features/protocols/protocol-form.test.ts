@@ -1,3 +1,4 @@
+import { THREE_FOOD_STEP, aFood, stepsOf } from '@smidgen/dev/samples';
 import { STANDARD_PROTOCOL } from '@smidgen/core';
 import { expect, test } from 'vitest';
 import {
@@ -7,11 +8,16 @@ import {
   protocolValues,
   ruleFormSchema,
   stepFormSchema,
+  stepValues,
 } from './protocol-form';
 
-function readStep(facts, decimalMark = '.') {
-  const step = { ...newStep(), food: 'Peanut', doseMg: { text: '1', unit: 'mg' }, ...facts };
-  return stepFormSchema(decimalMark).safeParse(step);
+function readStep({ dose = { text: '1', unit: 'mg' }, measure = {}, ...facts }) {
+  const blank = newStep();
+  const [food] = blank.foods;
+  const foods = [
+    { ...food, name: 'Peanut', plannedMg: dose, measure: { ...food.measure, ...measure } },
+  ];
+  return stepFormSchema('.').safeParse({ ...blank, foods, ...facts });
 }
 
 test.each([
@@ -22,7 +28,7 @@ test.each([
   ['0,7', 'mcg', 0.0007],
   ['1386', 'mcg', 1.386],
 ])('a dose typed as "%s" %s is exactly %d mg', (text, unit, doseMg) => {
-  expect(readStep({ doseMg: { text, unit } }).data.doseMg).toBe(doseMg);
+  expect(readStep({ dose: { text, unit } }).data.foods[0].plannedMg).toBe(doseMg);
 });
 
 test.each([
@@ -31,7 +37,7 @@ test.each([
   ['25 mcg', 'mg', 'This field is in mg, not mcg.'],
   ['0.05', 'mcg', 'The smallest dose is 0.1 mcg'],
 ])('a dose typed as "%s" %s is refused with its cause', (text, unit, message) => {
-  expect(readStep({ doseMg: { text, unit } }).error.issues[0].message).toContain(message);
+  expect(readStep({ dose: { text, unit } }).error.issues[0].message).toContain(message);
 });
 
 test.each(['', '0', '1.5', '1e2', '14-28'])('an interval of "%s" is refused', (minDays) => {
@@ -59,12 +65,59 @@ test('a deferral’s hours never become a reduction’s percentage', () => {
 test.each(['.', ','])(
   'with the decimal mark "%s", an untouched protocol saves as it was',
   (mark) => {
-    const steps = [0.0001, 0.0007, 0.025, 1.386, 1000].map((doseMg, index) => ({
-      ...STANDARD_PROTOCOL.steps[index],
-      doseMg,
-    }));
-    const protocol = { ...STANDARD_PROTOCOL, steps };
+    const oneFood = [0.0001, 0.0007, 0.025, 1.386, 1000].map((plannedMg) => [aFood({ plannedMg })]);
+    const steps = stepsOf([...oneFood, STANDARD_PROTOCOL.steps[1].foods, THREE_FOOD_STEP.foods]);
+    const protocol = {
+      ...STANDARD_PROTOCOL,
+      steps,
+      restartRules: [{ afterDays: 2, percentOfDose: 50, doseCount: 2 }],
+    };
 
-    expect(protocolFormSchema(mark).parse(protocolValues(protocol, mark))).toEqual(protocol);
+    expect(protocolFormSchema(mark, steps).parse(protocolValues(protocol, mark))).toEqual(protocol);
   },
 );
+
+test.each([
+  ['mL', '1,5', '0,05', 1.5, 0.05],
+  ['mL', '2 ml', '.1', 2, 0.1],
+  ['piece', '1 1/2', '½', 1.5, 0.5],
+])(
+  'a measure in %s typed as "%s" and "%s" is read exactly',
+  (unit, typed, typedSmallest, quantity, smallestQuantity) => {
+    const { data } = readStep({
+      measure: { unit, quantity: typed, smallestQuantity: typedSmallest },
+    });
+
+    expect(data.foods[0].measure).toMatchObject({ unit, quantity, smallestQuantity });
+  },
+);
+
+test.each([
+  ['', '0.1', 'quantity', 'Enter an amount in mL.'],
+  ['2 g', '0.1', 'quantity', 'This field is in mL, not g.'],
+  ['1', '2', 'smallestQuantity', 'That is more than the whole quantity.'],
+])(
+  'a measure of "%s" mL down to "%s" is refused beside its field',
+  (quantity, smallestQuantity, field, message) => {
+    const { error } = readStep({ measure: { unit: 'mL', quantity, smallestQuantity } });
+
+    expect(error.issues).toMatchObject([{ path: ['foods', 0, 'measure', field], message }]);
+  },
+);
+
+test('a step can’t name one food twice', () => {
+  const [step] = stepsOf([[aFood(), aFood({ id: 'other', name: 'PEANUT' })]]);
+
+  const { error } = stepFormSchema('.').safeParse(stepValues(step, '.'));
+
+  expect(error.issues).toMatchObject([{ path: ['foods', 1, 'name'] }]);
+});
+
+test('two restart rules can’t be for the same number of days', () => {
+  const rule = { afterDays: 2, percentOfDose: 50, doseCount: 2 };
+  const typed = protocolValues({ ...STANDARD_PROTOCOL, restartRules: [rule, rule] }, '.');
+
+  const { error } = protocolFormSchema('.', []).safeParse(typed);
+
+  expect(error.issues).toMatchObject([{ path: ['restartRules', 1, 'afterDays'] }]);
+});

@@ -1,25 +1,32 @@
 import {
   STANDARD_PROTOCOL,
   deferRuleSchema,
+  foldName,
   protocolSchema,
   reduceRuleSchema,
+  restartRuleSchema,
+  restartRulesSchema,
   stepSchema,
   type DecimalMark,
   type DosingRule,
   type Protocol,
+  type RestartRule,
   type Step,
 } from '@smidgen/core';
 import { nanoid } from 'nanoid';
 import { z } from 'zod';
+import { typedStageSchema, typedWholeNumber } from '../../forms/typed-numbers';
 import {
-  typedDose,
-  typedDoseOf,
-  typedWholeNumber,
-  type TypedDose,
-} from '../../forms/typed-numbers';
+  foodFormSchema,
+  foodValues,
+  newFood,
+  withoutAmounts,
+  type FoodValues,
+} from './steps/food-form';
+import { withSharedFoodIds } from './steps/food-ids';
 
-interface StepValues extends Omit<Step, 'doseMg' | 'minDays'> {
-  doseMg: TypedDose;
+interface StepValues extends Omit<Step, 'foods' | 'minDays'> {
+  foods: FoodValues[];
   minDays: string;
 }
 
@@ -33,6 +40,8 @@ export interface ProtocolValues {
   name: string;
   steps: StepValues[];
   rules: RuleValues[];
+  restartRules: Record<keyof RestartRule, string>[];
+  holdAfterDays: string;
   watchMinutes: string;
   restMinutes: string;
 }
@@ -46,20 +55,46 @@ export const ruleFormSchema = z.discriminatedUnion('outcome', [
   }),
 ]);
 
+export const restartRuleFormSchema = typedStageSchema.extend({
+  afterDays: typedWholeNumber('days').pipe(restartRuleSchema.shape.afterDays),
+});
+
 export function stepFormSchema(decimalMark: DecimalMark): z.ZodType<Step, StepValues> {
+  const foods = z.array(foodFormSchema(decimalMark)).superRefine((list, context) => {
+    const names = list.map(({ name }) => foldName(name));
+    const repeated = names.findIndex((name, index) => names.indexOf(name) < index);
+    if (repeated < 0) return;
+    context.addIssue({
+      code: 'custom',
+      message: 'This step already has that food.',
+      path: [repeated, 'name'],
+    });
+  });
   return stepSchema.extend({
-    doseMg: typedDose(decimalMark).pipe(stepSchema.shape.doseMg),
+    foods,
     minDays: typedWholeNumber('days').pipe(stepSchema.shape.minDays),
   });
 }
 
-export function protocolFormSchema(decimalMark: DecimalMark): z.ZodType<Protocol, ProtocolValues> {
+export function protocolFormSchema(
+  decimalMark: DecimalMark,
+  savedSteps: Step[],
+): z.ZodType<Protocol, ProtocolValues> {
   return protocolSchema.extend({
-    steps: z.array(stepFormSchema(decimalMark)),
+    steps: z
+      .array(stepFormSchema(decimalMark))
+      .transform((steps) => withSharedFoodIds(steps, savedSteps)),
     rules: z.array(ruleFormSchema),
+    restartRules: z.array(restartRuleFormSchema).pipe(restartRulesSchema),
+    holdAfterDays: typedWholeNumber('days').pipe(protocolSchema.shape.holdAfterDays.unwrap()),
     watchMinutes: typedWholeNumber('minutes').pipe(protocolSchema.shape.watchMinutes),
     restMinutes: typedWholeNumber('minutes').pipe(protocolSchema.shape.restMinutes),
   });
+}
+
+export function stepValues(step: Step, decimalMark: DecimalMark): StepValues {
+  const foods = step.foods.map((food) => foodValues(food, decimalMark));
+  return { ...step, foods, minDays: String(step.minDays) };
 }
 
 function ruleValues(rule: DosingRule): RuleValues {
@@ -73,12 +108,14 @@ function ruleValues(rule: DosingRule): RuleValues {
 export function protocolValues(protocol: Protocol, decimalMark: DecimalMark): ProtocolValues {
   return {
     name: protocol.name,
-    steps: protocol.steps.map((step) => ({
-      ...step,
-      doseMg: typedDoseOf(step.doseMg, decimalMark),
-      minDays: String(step.minDays),
-    })),
+    steps: protocol.steps.map((step) => stepValues(step, decimalMark)),
     rules: protocol.rules.map(ruleValues),
+    restartRules: protocol.restartRules.map((rule) => ({
+      afterDays: String(rule.afterDays),
+      percentOfDose: String(rule.percentOfDose),
+      doseCount: String(rule.doseCount),
+    })),
+    holdAfterDays: String(protocol.holdAfterDays),
     watchMinutes: String(protocol.watchMinutes),
     restMinutes: String(protocol.restMinutes),
   };
@@ -88,11 +125,8 @@ export function protocolValues(protocol: Protocol, decimalMark: DecimalMark): Pr
 export function newStep(previous?: StepValues): StepValues {
   return {
     id: nanoid(),
-    food: previous?.food ?? '',
-    doseMg: { text: '', unit: previous?.doseMg.unit ?? 'mg' },
+    foods: previous?.foods.map(withoutAmounts) ?? [newFood()],
     minDays: previous?.minDays ?? '14',
-    route: previous?.route ?? 'oral',
-    measure: '',
     notes: '',
   };
 }

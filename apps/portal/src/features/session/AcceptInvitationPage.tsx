@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useLocation, useNavigate } from 'react-router';
 import { acceptInvitation, useInvitation } from '../../api/session';
-import { LinkButton } from '../../components/Button';
-import { Loading } from '../../components/Loading';
+import { LinkButton } from '../../components/buttons/Button';
+import { Loading } from '../../components/feedback/Loading';
 import { Form, FormError, SubmitButton } from '../../forms/Form';
 import { TextField } from '../../forms/TextField';
-import { Entrance } from './Entrance';
+import { SignedOutPage } from './SignedOutPage';
 import { NewPasswordField } from './NewPasswordField';
 
 export function AcceptInvitationPage(): ReactElement {
@@ -17,19 +17,19 @@ export function AcceptInvitationPage(): ReactElement {
 
   if (invitation) {
     return (
-      <Entrance
+      <SignedOutPage
         title={`Join ${invitation.clinicName}`}
         intro={`Welcome, ${invitation.name}. Choose a password to finish.`}
       >
         <PasswordForm token={token} email={invitation.email} />
-      </Entrance>
+      </SignedOutPage>
     );
   }
   if (!error) return <Loading />;
   return (
-    <Entrance title="This invitation didn’t open" intro={error.message}>
+    <SignedOutPage title="This invitation didn’t open" intro={error.message}>
       <LinkButton to="/">Go to sign-in</LinkButton>
-    </Entrance>
+    </SignedOutPage>
   );
 }
 

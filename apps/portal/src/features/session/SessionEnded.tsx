@@ -1,9 +1,9 @@
 import { Content, Portal, Root, Title } from '@radix-ui/react-dialog';
 import type { ReactElement } from 'react';
-import { signOut, startOver } from '../../api/session';
-import { Button } from '../../components/Button';
-import { Entrance } from './Entrance';
-import styles from './Entrance.module.css';
+import { signOut, reloadPortal } from '../../api/session';
+import { Button } from '../../components/buttons/Button';
+import { SignedOutPage } from './SignedOutPage';
+import styles from './SignedOutPage.module.css';
 import { SignInForm } from './SignInForm';
 
 const TITLE = 'Your session ended';
@@ -15,15 +15,15 @@ export function SessionEnded({ email }: { email: string }): ReactElement {
       <Portal>
         <Content className={styles.cover} aria-describedby={undefined}>
           <Title hidden>{TITLE}</Title>
-          <Entrance
+          <SignedOutPage
             title={TITLE}
             intro="Sign in to carry on. Whatever you had typed is still there."
           >
             <SignInForm fixedEmail={email} />
-            <Button variant="plain" onClick={() => void signOut().catch(startOver)}>
+            <Button variant="plain" onClick={() => void signOut().catch(reloadPortal)}>
               Sign in as someone else
             </Button>
-          </Entrance>
+          </SignedOutPage>
         </Content>
       </Portal>
     </Root>

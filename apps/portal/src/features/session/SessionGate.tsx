@@ -1,7 +1,7 @@
 import type { StaffSession } from '@smidgen/core';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { startOver, useSessionQuery } from '../../api/session';
-import { Loading } from '../../components/Loading';
+import { reloadPortal, useSessionQuery } from '../../api/session';
+import { Loading } from '../../components/feedback/Loading';
 import { SessionContext } from './session-context';
 import { SessionEnded } from './SessionEnded';
 import { SignInPage } from './SignInPage';
@@ -15,7 +15,7 @@ export function SessionGate({ children }: { children: ReactNode }): ReactElement
   if (current && current !== owner && !isSomeoneElse) setOwner(current);
 
   useEffect(() => {
-    if (isSomeoneElse) startOver();
+    if (isSomeoneElse) reloadPortal();
   }, [isSomeoneElse]);
 
   if (isLoading && !isFetched) return <Loading />;

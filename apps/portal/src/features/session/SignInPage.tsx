@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { LinkButton } from '../../components/Button';
-import { Entrance } from './Entrance';
+import { LinkButton } from '../../components/buttons/Button';
+import { SignedOutPage } from './SignedOutPage';
 import { SignInForm } from './SignInForm';
 
 export function SignInPage(): ReactElement {
   return (
-    <Entrance
+    <SignedOutPage
       title="Sign in"
       intro="For clinic staff. If you have no login yet, ask your clinic’s admin to invite you."
     >
@@ -13,6 +13,6 @@ export function SignInPage(): ReactElement {
       <LinkButton variant="plain" to="/reset-password">
         Forgot your password?
       </LinkButton>
-    </Entrance>
+    </SignedOutPage>
   );
 }

@@ -5,13 +5,13 @@ import {
   createTemplate,
   saveTemplate,
   useTemplates,
-  type Libraries,
-  type Library,
+  type TemplateContents,
+  type TemplatePath,
 } from '../../api/templates';
-import { Loaded } from '../../components/Loaded';
-import { NotFoundPage } from '../../components/NotFoundPage';
-import { Notice } from '../../components/Notice';
-import { BackLink, Page } from '../../components/Page';
+import { Loaded } from '../../components/feedback/Loaded';
+import { NotFoundPage } from '../../components/feedback/NotFoundPage';
+import { Notice } from '../../components/feedback/Notice';
+import { BackLink, Page } from '../../components/layout/Page';
 
 export const COPIES_HINT =
   'Each patient gets a copy, so a change here never reaches a patient who is already set up.';
@@ -23,36 +23,36 @@ interface Editing<Content> {
   save: (content: Content, version: number) => Promise<Template<Content>>;
 }
 
-interface Props<Name extends Library> {
-  library: Name;
+interface Props<Path extends TemplatePath> {
+  path: Path;
   /** The "protocol" of "New protocol". */
   noun: string;
-  children: (editing: Editing<Libraries[Name]>) => ReactNode;
+  children: (editing: Editing<TemplateContents[Path]>) => ReactNode;
 }
 
 /** The page at `/:templateId`, at `/new`, and at `/new?from=` for a duplicate. */
-export function TemplatePage<Name extends Library>(props: Props<Name>): ReactElement {
+export function TemplatePage<Path extends TemplatePath>(props: Props<Path>): ReactElement {
   const { templateId } = useParams();
   return (
-    <Loaded query={useTemplates(props.library)}>
+    <Loaded query={useTemplates(props.path)}>
       {(templates) => <LoadedPage key={templateId} {...props} templates={templates} />}
     </Loaded>
   );
 }
 
-function LoadedPage<Name extends Library>({
-  library,
+function LoadedPage<Path extends TemplatePath>({
+  path,
   noun,
   templates,
   children,
-}: Props<Name> & { templates: Template<Libraries[Name]>[] }): ReactElement {
+}: Props<Path> & { templates: Template<TemplateContents[Path]>[] }): ReactElement {
   const { templateId } = useParams();
   const [params] = useSearchParams();
   const stored = templates.find(({ id }) => id === templateId);
   const [opened] = useState(stored);
   const [wasCreated, setCreated] = useState(false);
 
-  if (wasCreated) return <Navigate to={`/${library}`} replace />;
+  if (wasCreated) return <Navigate to={`/${path}`} replace />;
   const template = stored ?? opened;
   if (!template && templateId !== 'new') return <NotFoundPage />;
 
@@ -60,11 +60,11 @@ function LoadedPage<Name extends Library>({
   const duplicate = original ? { ...original.content, name: '' } : null;
 
   async function save(
-    content: Libraries[Name],
+    content: TemplateContents[Path],
     version: number,
-  ): Promise<Template<Libraries[Name]>> {
-    if (stored) return saveTemplate(library, stored.id, { version, content });
-    const created = await createTemplate(library, content);
+  ): Promise<Template<TemplateContents[Path]>> {
+    if (stored) return saveTemplate(path, stored.id, { version, content });
+    const created = await createTemplate(path, content);
     setCreated(true);
     return created;
   }
@@ -73,7 +73,7 @@ function LoadedPage<Name extends Library>({
     <Page
       title={template?.content.name ?? `New ${noun}`}
       subtitle={original && `Starting from ${original.content.name}`}
-      leading={<BackLink to={`/${library}`} label={`Back to ${noun}s`} />}
+      leading={<BackLink to={`/${path}`} label={`Back to ${noun}s`} />}
     >
       {opened && !stored && (
         <Notice tone="caution">A colleague has deleted this {noun}. Saving adds it again.</Notice>

@@ -1,24 +1,24 @@
 import type { Template } from '@smidgen/core';
 import type { ReactElement, ReactNode } from 'react';
 import { IoCopyOutline, IoTrashOutline } from 'react-icons/io5';
-import { deleteTemplate, type Library } from '../../api/templates';
-import { LinkButton } from '../../components/Button';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { DialogButton } from '../../components/DialogButton';
-import { ActionsCell, RowLink, Table } from '../../components/Table';
+import { deleteTemplate, type TemplatePath } from '../../api/templates';
+import { LinkButton } from '../../components/buttons/Button';
+import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
+import { DialogButton } from '../../components/dialogs/DialogButton';
+import { ActionsCell, RowLink, Table } from '../../components/tables/Table';
 import { clinicTime } from '../../formats';
 
 interface Props<Content> {
-  library: Library;
+  path: TemplatePath;
   label: string;
   templates: Template<Content>[];
-  /** Those that stand between the name and the last change. */
+  /** The columns between the name and the last change. */
   columns: string[];
   cellsOf: (content: Content) => ReactNode;
 }
 
 export function TemplateTable<Content extends { name: string }>({
-  library,
+  path,
   label,
   templates,
   columns,
@@ -48,7 +48,7 @@ export function TemplateTable<Content extends { name: string }>({
                   description="Patients and link codes that have a copy of it keep theirs."
                   confirmLabel="Delete"
                   destructive
-                  onConfirm={() => deleteTemplate(library, id)}
+                  onConfirm={() => deleteTemplate(path, id)}
                   onClose={close}
                 />
               )}

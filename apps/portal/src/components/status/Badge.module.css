@@ -1,0 +1,7 @@
+.badge {
+  display: inline-flex;
+  padding: var(--space-xs) 0.625rem;
+  border-radius: var(--radius-card);
+  font: var(--type-fine);
+  font-weight: 600;
+}

@@ -1,0 +1,6 @@
+import type { LinkedPatient } from '@smidgen/core';
+
+export interface PatientDialogProps {
+  patient: LinkedPatient;
+  onClose: () => void;
+}
