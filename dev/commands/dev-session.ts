@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { SetupError } from '@smidgen/api/src/errors';
-import { createSmtpMailer } from '@smidgen/api/src/services/mailer';
+import { createSmtpMailer } from '@smidgen/api/src/mailer';
 import { DEV_FOLDER, EXPO_CLI } from '../expo-cli';
 import type { LocalApiOptions } from '../local-api/start';
 import { printMail, startMailCatcher } from '../mail';

@@ -1,4 +1,5 @@
 import { fileURLToPath } from 'node:url';
+import { startJobs } from '@smidgen/api/src/jobs';
 import { createServer } from 'vite';
 import { DEMO_LOGINS } from '../demo/logins';
 import { seedDemo } from '../demo/postgres';
@@ -19,8 +20,10 @@ async function startPortal(apiUrl: string): Promise<void> {
 
 await runDevSession(Object.values(DEV_PORTS), async (apiOptions) => {
   const database = await openDevDatabase();
-  const api = await startPostgresApi(database, apiOptions);
+  const buildId = crypto.randomUUID();
+  const api = await startPostgresApi(database, { ...apiOptions, buildId });
   await seedDemo(api.services, database);
+  startJobs({ ...api.services, database, buildId });
   await startPortal(api.url);
 
   return {

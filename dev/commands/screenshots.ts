@@ -27,7 +27,7 @@ const schemes = options.scheme ? [options.scheme] : SCHEMES;
 
 async function capturePhone(browser: Browser, scenes: Scene[]): Promise<void> {
   const preview = await startStaticPreview();
-  const studio = {
+  const setup = {
     browser,
     preview,
     outFolder,
@@ -38,7 +38,7 @@ async function capturePhone(browser: Browser, scenes: Scene[]): Promise<void> {
 
   for (const scene of scenes) {
     try {
-      await captureScene(scene, studio);
+      await captureScene(scene, setup);
       console.log(scene.name);
     } catch (error) {
       console.error(`${scene.name} FAILED: ${String(error)}`);

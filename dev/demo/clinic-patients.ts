@@ -1,6 +1,7 @@
 import {
   acknowledged,
   deferredForVaccination,
+  lowerDoseOrdered,
   missed,
   nothingLogged,
   paused,
@@ -85,6 +86,7 @@ export const CLINIC_PATIENTS = [
     protocol: CANADIAN_LADDER,
     stepNumber: 8,
     dayOnStep: 20,
+    daysToVisit: 0,
     days: { 0: nothingLogged },
   }),
   patient('Noah Berg', '2017-04-05', 31, {
@@ -96,7 +98,11 @@ export const CLINIC_PATIENTS = [
     epinephrineMg: 0.15,
     stepNumber: 2,
     doseTime: '07:00',
-    days: { 3: reducedForIllness, 4: reducedForIllness },
+    days: {
+      0: lowerDoseOrdered('Give half for two more doses while her cold clears.'),
+      1: reducedForIllness,
+      2: reducedForIllness,
+    },
   }),
   patient('Jonah Weiss', '2011-10-09', 57, {
     protocol: SUBLINGUAL_PEANUT,

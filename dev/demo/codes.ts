@@ -7,8 +7,9 @@ import { PEANUT_LADDER } from './protocols';
 export function demoCodes(now: Date): (NewLinkCode & { code: string; madeAt: Date })[] {
   const medications = prescriptions(0.15, now);
   const plan = { protocol: PEANUT_LADDER, stepId: 'step-4', actionPlan: null, medications };
+  const contact = { chartNumber: '', parentName: '', parentPhone: '' };
   return [
-    { ...DEMO_CODES.valid, ...plan, madeAt: now },
-    { ...DEMO_CODES.expired, ...plan, madeAt: subDays(now, 9) },
+    { ...DEMO_CODES.valid, ...contact, ...plan, madeAt: now },
+    { ...DEMO_CODES.expired, ...contact, ...plan, madeAt: subDays(now, 9) },
   ];
 }

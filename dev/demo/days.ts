@@ -2,7 +2,6 @@ import {
   guideSteps,
   holdCauseOf,
   dayOf,
-  reducedDoseMg,
   STANDARD_ACTION_PLAN,
   STANDARD_PROTOCOL,
   stepDoneAt,
@@ -15,11 +14,13 @@ import {
 import { addMinutes, max, startOfDay, subMinutes } from 'date-fns';
 import {
   deferredAt,
+  doseOutcomeAt,
   entryBaseAt,
-  ILLNESS_HALVES,
+  lowerDoseAt,
   missedAt,
   pausedAt,
   reactionAt,
+  reducedAt,
   takenAt,
 } from '../samples';
 
@@ -40,15 +41,21 @@ export function taken(note = ''): DayScript {
   return ({ time, step }) => [takenAt(time, { step, note })];
 }
 
-export const reducedForIllness: DayScript = ({ time, step }) => {
-  const mg = reducedDoseMg(step.plannedMg, ILLNESS_HALVES.reducePercent);
-  const reasons = [ILLNESS_HALVES];
-  return [takenAt(time, { step, status: 'reduced', advisedMg: mg, takenMg: mg, reasons })];
+export const wentFine: DayScript = ({ time, step }) => {
+  const dose = takenAt(time, { step });
+  return [dose, doseOutcomeAt(addMinutes(time, 66), dose)];
 };
+
+export function leftOut(foodId: string): DayScript {
+  return ({ time, step }) => [takenAt(time, { step, takenMg: { [foodId]: 0 } })];
+}
+
+export const reducedForIllness: DayScript = ({ time, step }) => [reducedAt(time, { step })];
 
 export const tooMuch: DayScript = ({ time, step }) => {
   const note = 'Used the larger scoop by mistake. No symptoms.';
-  return [takenAt(time, { step, takenMg: step.plannedMg * 2, flags: ['above_advised'], note })];
+  const takenMg = Object.fromEntries(step.foods.map(({ id, plannedMg }) => [id, plannedMg * 2]));
+  return [takenAt(time, { step, takenMg, flags: ['above_advised'], note })];
 };
 
 export const takenOnTwoPhones: DayScript = ({ time, step }) => {
@@ -72,6 +79,11 @@ export const acknowledged: DayScript = ({ time }) => [
 
 export function paused(note: string): DayScript {
   return ({ time }) => [pausedAt(time, note)];
+}
+
+/** The clinic orders half the dose for the next two doses. */
+export function lowerDoseOrdered(note: string): DayScript {
+  return ({ time }) => [{ ...lowerDoseAt(time, [{ percentOfDose: 50, doseCount: 2 }]), note }];
 }
 
 /** A dose, then a reaction in which the family follows the guide's first steps. */

@@ -1,14 +1,16 @@
-import type { Chart } from '@smidgen/core';
+import type { PatientChart } from '@smidgen/core';
 import { aClinicPlan } from '../samples';
 import {
   deferredForVaccination,
   itchyMouth,
+  leftOut,
   missed,
   nothingLogged,
   reducedForIllness,
   taken,
+  wentFine,
 } from './days';
-import { PEANUT_LADDER } from './protocols';
+import { PEANUT_LADDER, THREE_FOODS } from './protocols';
 import { linkedChart, standardChart, type ClinicStory, type Story } from './stories';
 
 const MAYA: ClinicStory = {
@@ -23,6 +25,7 @@ const MAYA: ClinicStory = {
   days: {
     0: nothingLogged,
     1: taken('With apple sauce'),
+    2: wentFine,
     3: itchyMouth,
     5: reducedForIllness,
     13: taken('In yogurt, at Grandma’s'),
@@ -49,10 +52,26 @@ const THEO: Story = {
   },
 };
 
-/** Neither has had today's dose. Days are those of the zone that `now` carries. */
+const IRIS: ClinicStory = {
+  name: 'Iris Ellis',
+  birthDate: '2017-05-20',
+  weightKg: 35,
+  epinephrineMg: 0.3,
+  protocol: THREE_FOODS,
+  stepNumber: 4,
+  dayOnStep: 4,
+  doseTime: '18:30',
+  days: { 0: nothingLogged, 2: leftOut('egg'), 9: reducedForIllness, 24: itchyMouth },
+};
+
+/** None has had today's dose. Days are those of the zone that `now` carries. */
 export function demoFamilyCharts(
   now: Date,
   clinic = aClinicPlan().clinic,
-): { maya: Chart; theo: Chart } {
-  return { maya: linkedChart(MAYA, clinic, now), theo: standardChart(THEO, now) };
+): { maya: PatientChart; theo: PatientChart; iris: PatientChart } {
+  return {
+    maya: linkedChart(MAYA, clinic, now),
+    theo: standardChart(THEO, now),
+    iris: linkedChart(IRIS, clinic, now),
+  };
 }

@@ -1,5 +1,5 @@
 import { dayOf, medicationSchema, shiftDay, type Medication } from '@smidgen/core';
-import { aMedication } from '../samples';
+import { aMedication, CETIRIZINE, sampleId } from '../samples';
 
 /** An injector of the given strength, and an antihistamine. */
 export function prescriptions(epinephrineMg: number, now: Date): Medication[] {
@@ -8,13 +8,6 @@ export function prescriptions(epinephrineMg: number, now: Date): Medication[] {
     dose: epinephrineMg,
     expiresOn: shiftDay(dayOf(now), 240),
   });
-  const antihistamine = aMedication({
-    kind: 'antihistamine',
-    name: 'Cetirizine',
-    dose: 5,
-    unit: 'mL',
-    route: 'oral',
-    strength: '5 mg/5 mL',
-  });
+  const antihistamine = { ...CETIRIZINE, id: sampleId() };
   return [injector, antihistamine].map((medication) => medicationSchema.parse(medication));
 }

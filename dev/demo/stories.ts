@@ -7,7 +7,7 @@ import {
   STANDARD_STEPS,
   stepCopy,
   timeOnDay,
-  type Chart,
+  type PatientChart,
   type ClinicContact,
   type Entry,
   type Medication,
@@ -15,6 +15,7 @@ import {
   type Patient,
   type Protocol,
   type Day,
+  type StepCopy,
 } from '@smidgen/core';
 import { addMinutes, min, subHours } from 'date-fns';
 import {
@@ -24,7 +25,11 @@ import {
   aReminder,
   aStandardPlan,
   entryBaseAt,
+  nextVisitSetAt,
   sampleId,
+  stepChangedAt,
+  takenAt,
+  visitAt,
 } from '../samples';
 import { taken, type DayScript } from './days';
 import { prescriptions } from './medications';
@@ -41,6 +46,8 @@ export interface Story extends Pick<Patient, 'name' | 'birthDate' | 'weightKg'> 
 
 export interface ClinicStory extends Story {
   protocol: Protocol;
+  /** Left out, the next visit is near the end of the step. */
+  daysToVisit?: number;
 }
 
 const HISTORY_DAYS = 63;
@@ -62,19 +69,31 @@ function doseTimeOn(story: Story, daysAgo: number, now: Date): Date {
   return min([addMinutes(timeAgo(daysAgo, story.doseTime, now), minutesLate), latest]);
 }
 
-interface Telling {
-  chart: Chart;
+function upDoseVisit(time: Date, from: StepCopy, to: StepCopy): Entry[] {
+  const dose = takenAt(time, { step: to, author: 'clinic', place: 'clinic' });
+  return [stepChangedAt(time, { from, to }), dose, visitAt(time, { doseId: dose.id })];
+}
+
+/** Two parents share the log, and Dad has every third day. */
+function signed(entry: Entry): Entry {
+  if (entry.kind === 'missed') return entry;
+  if (entry.author === 'clinic') return { ...entry, authorName: 'Dr. Asha Rao' };
+  return { ...entry, authorName: new Date(entry.day).getUTCDate() % 3 === 0 ? 'Dad' : 'Mom' };
+}
+
+interface StoryChart {
+  chart: PatientChart;
   medications: Medication[];
   place: { stepId: string; stepSince: Day };
   startedAt: Date;
 }
 
-function tell(
+function buildChart(
   story: Story,
   steps: NumberedStep[],
   stepsSetBy: Entry['author'],
   now: Date,
-): Telling {
+): StoryChart {
   const { name, birthDate, weightKg } = story;
   const patientId = sampleId();
   const medications = prescriptions(story.epinephrineMg, now);
@@ -88,12 +107,16 @@ function tell(
     const time = doseTimeOn(story, daysAgo, now);
     startedAt = subHours(time, 1);
 
-    if (previous && previous !== current) {
-      const base = entryBaseAt(startedAt, stepsSetBy);
-      entries.push({ ...base, kind: 'step_change', from: stepCopy(previous), to: step });
+    const script = story.days[daysAgo];
+    const atHome = (script ?? taken())({ patientId, time, step, medications });
+    if (!previous || previous === current) {
+      entries.push(...atHome);
+    } else if (stepsSetBy === 'clinic' && !script) {
+      entries.push(...upDoseVisit(timeAgo(daysAgo, '10:05', now), stepCopy(previous), step));
+    } else {
+      const change = { author: stepsSetBy, from: stepCopy(previous), to: step };
+      entries.push(stepChangedAt(startedAt, change), ...atHome);
     }
-    const script = story.days[daysAgo] ?? taken();
-    entries.push(...script({ patientId, time, step, medications }));
   }
 
   // A reminder that starts now sets no deadline in the past, so today is never Missed already.
@@ -103,23 +126,23 @@ function tell(
   if (!stepId) throw new Error(`${name}’s protocol has no step ${story.stepNumber}.`);
 
   return {
-    chart: aChart({ patient, addedAt: startedAt, entries, reminders }),
+    chart: aChart({ patient, addedAt: startedAt, entries: entries.map(signed), reminders }),
     medications,
     place: { stepId, stepSince: shiftDay(dayOf(now), 1 - story.dayOnStep) },
     startedAt,
   };
 }
 
-export function standardChart(story: Story, now: Date): Chart {
-  const { chart, medications, place } = tell(story, STANDARD_STEPS, 'family', now);
+export function standardChart(story: Story, now: Date): PatientChart {
+  const { chart, medications, place } = buildChart(story, STANDARD_STEPS, 'family', now);
   const ownMedications = medications.map((medication) => aMedication(medication));
   return aChart({ ...chart, standardPlan: aStandardPlan(place), ownMedications });
 }
 
-export function linkedChart(story: ClinicStory, clinic: ClinicContact, now: Date): Chart {
+export function linkedChart(story: ClinicStory, clinic: ClinicContact, now: Date): PatientChart {
   const { protocol } = story;
   const steps = numberedSteps(protocol);
-  const { chart, medications, place, startedAt } = tell(story, steps, 'clinic', now);
+  const { chart, medications, place, startedAt } = buildChart(story, steps, 'clinic', now);
 
   const link: Entry = { ...entryBaseAt(startedAt), kind: 'link', clinicName: clinic.name };
   const clinicPlan = aClinicPlan({
@@ -129,5 +152,9 @@ export function linkedChart(story: ClinicStory, clinic: ClinicContact, now: Date
     medications,
     linkedAt: link.deviceTime,
   });
-  return aChart({ ...chart, standardPlan: null, clinicPlan, entries: [link, ...chart.entries] });
+  const daysToVisit = story.daysToVisit ?? Math.max(2, DAYS_PER_STEP - story.dayOnStep - 3);
+  const appointment = { day: shiftDay(dayOf(now), daysToVisit), timeOfDay: '10:00' };
+  const booking = signed(nextVisitSetAt(timeAgo(story.dayOnStep - 1, '10:05', now), appointment));
+  const entries = [link, ...chart.entries, booking];
+  return aChart({ ...chart, standardPlan: null, clinicPlan, entries });
 }

@@ -1,9 +1,9 @@
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { openDatabase, type Database } from '@smidgen/api/src/db/database';
 import { migrateDatabase } from '@smidgen/api/src/db/migrate';
 import { createRepositories } from '@smidgen/api/src/db/repositories';
 import { createLogger } from '@smidgen/api/src/logger';
-import { createPortalRouter } from '@smidgen/api/src/portal/router';
+import { createPortalRouter } from '@smidgen/api/src/clinic/router';
 import { sql, type SQL } from 'drizzle-orm';
 import { startLocalApi, type LocalApi, type LocalApiOptions } from './start';
 
@@ -55,6 +55,8 @@ export async function createEmptyDatabase(): Promise<ScratchDatabase> {
     database,
     async drop() {
       await database.$client.end();
+      // A server that is still running would connect again.
+      await administer(sql`alter database ${sql.identifier(name)} allow_connections false`);
       // Not `with (force)`, which fails for an ordinary user while autovacuum is at work there.
       await administer(sql`
         select pg_terminate_backend(pid) from pg_stat_activity
@@ -79,10 +81,11 @@ export async function createScratchDatabase(): Promise<ScratchDatabase> {
 /** The whole API, the portal's routes included. Closing it leaves the database open. */
 export function startPostgresApi(
   database: Database,
-  options: LocalApiOptions & { pagesFolder?: string } = {},
+  options: LocalApiOptions & { pagesFolder?: string; buildId?: string } = {},
 ): Promise<LocalApi> {
   return startLocalApi(createRepositories(database), options, (services) => ({
-    api: createPortalRouter(services, database),
+    // The source may have changed since the last start, so each start counts as a new build.
+    api: createPortalRouter(services, database, options.buildId ?? randomUUID()),
     pagesFolder: options.pagesFolder,
   }));
 }

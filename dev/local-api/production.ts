@@ -26,9 +26,9 @@ export function productionEnvironment(databaseUrl: string): NodeJS.ProcessEnv {
   };
 }
 
-export interface ServerProcess {
+interface ServerProcess {
   url: string;
-  /** Answers the exit code, which is null if the signal ended it. */
+  /** Returns the exit code, which is null if the signal ended it. */
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
 

@@ -1,12 +1,19 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import type { Database } from '@smidgen/api/src/db/database';
 import { clinicLinks, linkCodes, staff } from '@smidgen/api/src/db/schema';
-import { createClinic } from '@smidgen/api/src/portal/clinic/create-clinic';
-import type { StaffContext } from '@smidgen/api/src/portal/context';
-import { newCodeRow } from '@smidgen/api/src/portal/link-codes';
-import type { PullReport } from '@smidgen/api/src/repositories';
-import type { Services } from '@smidgen/api/src/services/services';
-import type { Chart, NewClinic, SignedIn, StaffInvitation } from '@smidgen/core';
+import { createClinic } from '@smidgen/api/src/clinic/admin/create-clinic';
+import type { StaffContext } from '@smidgen/api/src/clinic/context';
+import { newCodeRow } from '@smidgen/api/src/clinic/link-codes';
+import type { PullReport } from '@smidgen/api/src/db/repositories';
+import type { Services } from '@smidgen/api/src/services';
+import {
+  newLinkCodeSchema,
+  type NewClinic,
+  type PatientChart,
+  type PatientContact,
+  type SignedIn,
+  type StaffInvitation,
+} from '@smidgen/core';
 import { aClinicPlan } from '../samples';
 import { addAccount, SEEDED_PASSWORD } from './seed';
 import { storeAsSynced } from './seed-charts';
@@ -36,7 +43,7 @@ export async function addStaff(
   return { ...context, staff: { id: stored.id, name, email, role } };
 }
 
-/** Answers with the context of the clinic's admin. */
+/** Returns the context of the clinic's admin. */
 export async function addClinic(
   services: Services,
   database: Database,
@@ -55,15 +62,16 @@ export async function addClinic(
 export async function addLink(
   { database, clinic }: StaffContext,
   accountId: string,
-  { patient, clinicPlan }: Chart,
+  { patient, clinicPlan }: PatientChart,
+  contact: Partial<PatientContact> = {},
 ): Promise<void> {
   if (!clinicPlan) return;
   const { linkId, linkedAt, protocol, stepId, actionPlan, medications } = clinicPlan;
   const { name: patientName, birthDate } = patient;
-  const content = { patientName, birthDate, protocol, stepId, actionPlan, medications };
+  const content = { ...contact, patientName, birthDate, protocol, stepId, actionPlan, medications };
 
   const link = { id: linkId, clinicId: clinic.id, accountId, patientId: patient.id };
-  const code = newCodeRow(clinic.id, content, new Date(linkedAt));
+  const code = newCodeRow(clinic.id, newLinkCodeSchema.parse(content), new Date(linkedAt));
   await database.insert(linkCodes).values({ ...code, ...link, usedAt: linkedAt });
   await database.insert(clinicLinks).values(link);
 }
@@ -71,7 +79,7 @@ export async function addLink(
 /** A new account. Those of its patients who have a clinic plan are linked to this clinic. */
 export async function addLinkedFamily(
   context: StaffContext,
-  charts: Chart[],
+  charts: PatientChart[],
   report: Partial<PullReport> = {},
 ): Promise<SignedIn> {
   const ofThisClinic = charts.map(({ clinicPlan, ...chart }) => ({

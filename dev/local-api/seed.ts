@@ -1,14 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import type { StoredSubscription } from '@smidgen/api/src/repositories';
-import { acceptDisclaimer, signUp } from '@smidgen/api/src/services/accounts';
-import type { Services } from '@smidgen/api/src/services/services';
-import { writeAsServer, type ServerChange } from '@smidgen/api/src/services/sync/write-as-server';
+import type { StoredSubscription } from '@smidgen/api/src/db/repositories';
+import { acceptDisclaimer, signUp } from '@smidgen/api/src/family/account/accounts';
+import type { Services } from '@smidgen/api/src/services';
+import { writeAsServer } from '@smidgen/api/src/family/sync/write-as-server';
 import {
   LIMITS,
+  type Account,
   type Entry,
   type ServerRecord,
   type SignedIn,
   type SubscriptionState,
+  type RecordContent,
 } from '@smidgen/core';
 import { addDays, subDays, subYears } from 'date-fns';
 
@@ -20,19 +22,27 @@ export interface AccountSeed {
   /** A trial by default. */
   subscription?: SubscriptionState;
   /** A patient must come before their records. */
-  records?: ServerChange[];
+  records?: RecordContent[];
 }
 
-/** An account that has accepted the disclaimer, with the tokens of one phone. */
+/** An account that has confirmed its email and accepted the disclaimer, with the tokens of one phone. */
 export async function addAccount(services: Services, seed: AccountSeed = {}): Promise<SignedIn> {
   const { email = `${randomUUID()}@example.com`, password = SEEDED_PASSWORD } = seed;
   const { subscription = 'trial', records = [] } = seed;
 
   const signedIn = await signUp(services, { email, password });
+  await markEmailConfirmed(services, signedIn.account);
   const account = await acceptDisclaimer(services, signedIn.account.id);
   if (subscription !== 'none') await setSubscription(services, account.id, subscription);
   await writeRecords(services, account.id, records);
   return { ...signedIn, account };
+}
+
+export async function markEmailConfirmed(
+  { repositories, clock }: Services,
+  { id, email }: Account,
+): Promise<void> {
+  await repositories.accounts.confirmEmail(id, email, clock.now().toISOString());
 }
 
 export async function setSubscription(
@@ -48,6 +58,8 @@ export async function setSubscription(
     periodEndsAt: state === 'past_due' ? yesterday : addDays(now, 20).toISOString(),
     // Before any seeded history, so that none of its days counts as locked.
     unlockedSince: subYears(now, 20).toISOString(),
+    lockedSince: null,
+    payments: [],
     lastPaidAt: state === 'active' ? yesterday : null,
     cancelledAt: state === 'cancelled' ? yesterday : null,
     ...overrides,
@@ -58,7 +70,7 @@ export async function setSubscription(
 export async function writeRecords(
   { repositories, clock }: Services,
   accountId: string,
-  changes: ServerChange[],
+  changes: RecordContent[],
 ): Promise<void> {
   for (let start = 0; start < changes.length; start += LIMITS.recordsPerPush) {
     const batch = changes.slice(start, start + LIMITS.recordsPerPush);
@@ -73,7 +85,8 @@ export async function storedRecords(
   accountId: string,
 ): Promise<ServerRecord[]> {
   const { records } = services.repositories;
-  return (await records.changesAfter(accountId, 0, Number.MAX_SAFE_INTEGER)).records;
+  const changes = await records.changesAfter(accountId, 0, Number.MAX_SAFE_INTEGER);
+  return changes.flatMap((change) => ('stored' in change ? change.stored : []));
 }
 
 export async function storedEntries(services: Services, accountId: string): Promise<Entry[]> {

@@ -1,10 +1,10 @@
 import { createApp, type Portal } from '@smidgen/api/src/app';
-import { listen } from '@smidgen/api/src/listen';
+import { listen } from '@smidgen/api/src/http/listen';
 import { createLogger, type Logger } from '@smidgen/api/src/logger';
-import type { Repositories } from '@smidgen/api/src/repositories';
-import type { Mail, Mailer } from '@smidgen/api/src/services/mailer';
-import { createPasswordHasher } from '@smidgen/api/src/services/passwords';
-import type { Services } from '@smidgen/api/src/services/services';
+import type { Repositories } from '@smidgen/api/src/db/repositories';
+import type { Mail, Mailer } from '@smidgen/api/src/mailer';
+import { createPasswordHasher } from '@smidgen/api/src/auth/passwords';
+import type { Services } from '@smidgen/api/src/services';
 import type { AppSettings } from '@smidgen/api/src/settings';
 import cors from 'cors';
 import express from 'express';

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
-import type { Mail } from '@smidgen/api/src/services/mailer';
-import { portOf } from '@smidgen/api/src/listen';
+import type { Mail } from '@smidgen/api/src/mailer';
+import { portOf } from '@smidgen/api/src/http/listen';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
@@ -8,7 +8,7 @@ interface CaughtMail extends Mail {
   from: string;
 }
 
-export interface MailCatcher {
+interface MailCatcher {
   /** The value for SMTP_URL. */
   url: string;
   caught: CaughtMail[];

@@ -3,14 +3,13 @@ import type {
   AccountRepository,
   StoredAccount,
   SubscriptionRepository,
-} from '@smidgen/api/src/repositories';
+} from '@smidgen/api/src/db/repositories';
 import { accountIn, type AccountMemory, type Memory } from './memory';
 
 function newAccountMemory(account: StoredAccount): AccountMemory {
   return {
     account,
     sync: { syncEpoch: randomUUID(), syncCounter: 0 },
-    timeZone: 'UTC',
     sessions: new Map(),
     tables: { records: new Map(), deletedPatients: new Map(), versions: new Map() },
     lock: Promise.resolve(),
@@ -33,19 +32,40 @@ export function memoryAccounts(memory: Memory): AccountRepository {
     findByEmail: (email) => Promise.resolve(withEmail(email)),
 
     setDisclaimerAccepted(id, disclaimerAcceptedAt) {
-      const held = accountIn(memory, id);
-      held.account = { ...held.account, disclaimerAcceptedAt };
+      const accountMemory = accountIn(memory, id);
+      accountMemory.account = { ...accountMemory.account, disclaimerAcceptedAt };
       return Promise.resolve();
     },
 
-    setPassword(id, passwordHash, keptSessionId) {
-      const held = accountIn(memory, id);
-      if (keptSessionId && !held.sessions.has(keptSessionId)) return Promise.resolve(false);
+    confirmEmail(id, email, emailConfirmedAt) {
+      const owner = withEmail(email);
+      if (owner && owner.id !== id) return Promise.resolve(false);
 
-      held.account = { ...held.account, passwordHash };
-      held.resetCode = undefined;
-      held.sessions = new Map(
-        [...held.sessions].filter(([sessionId]) => sessionId === keptSessionId),
+      const accountMemory = accountIn(memory, id);
+      accountMemory.account = { ...accountMemory.account, email, emailConfirmedAt };
+      accountMemory.emailCode = undefined;
+      accountMemory.resetCode = undefined;
+      return Promise.resolve(true);
+    },
+
+    resetPassword(id, reset, { codeHash, usedHash }) {
+      const accountMemory = accountIn(memory, id);
+      if (accountMemory.resetCode?.codeHash !== codeHash) return Promise.resolve(false);
+
+      accountMemory.resetCode = { ...accountMemory.resetCode, codeHash: usedHash, tries: 0 };
+      accountMemory.account = { ...accountMemory.account, ...reset };
+      accountMemory.sessions.clear();
+      return Promise.resolve(true);
+    },
+
+    changePassword(id, passwordHash, keptSessionId) {
+      const accountMemory = accountIn(memory, id);
+      if (!accountMemory.sessions.has(keptSessionId)) return Promise.resolve(false);
+
+      accountMemory.account = { ...accountMemory.account, passwordHash };
+      accountMemory.resetCode = undefined;
+      accountMemory.sessions = new Map(
+        [...accountMemory.sessions].filter(([sessionId]) => sessionId === keptSessionId),
       );
       return Promise.resolve(true);
     },
@@ -65,9 +85,9 @@ export function memorySubscriptions(memory: Memory): SubscriptionRepository {
     find: (accountId) => Promise.resolve(memory.accounts.get(accountId)?.subscription),
 
     change(accountId, decide) {
-      const held = accountIn(memory, accountId);
-      const changed = decide(held.subscription);
-      held.subscription = changed;
+      const accountMemory = accountIn(memory, accountId);
+      const changed = decide(accountMemory.subscription);
+      accountMemory.subscription = changed;
       return Promise.resolve(changed);
     },
   };

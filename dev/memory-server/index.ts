@@ -1,10 +1,12 @@
-import type { Repositories } from '@smidgen/api/src/repositories';
+import type { Repositories } from '@smidgen/api/src/db/repositories';
 import { startLocalApi, type LocalApi, type LocalApiOptions } from '../local-api/start';
-import { memoryResetCodes, memorySessions, memoryThrottles } from './access';
 import { memoryAccounts, memorySubscriptions } from './accounts';
+import { memoryEmailCodes, memoryResetCodes } from './codes';
 import { memoryLinks } from './links';
 import { createMemory, type Memory } from './memory';
 import { memoryRecords } from './records';
+import { memorySessions } from './sessions';
+import { memoryThrottles } from './throttles';
 
 export interface MemoryServer extends LocalApi {
   memory: Memory;
@@ -18,9 +20,12 @@ export async function startMemoryServer(options: LocalApiOptions = {}): Promise<
     subscriptions: memorySubscriptions(memory),
     sessions: memorySessions(memory),
     resetCodes: memoryResetCodes(memory),
+    emailCodes: memoryEmailCodes(memory),
     throttles: memoryThrottles(memory),
     records: memoryRecords(memory),
     links: memoryLinks(memory),
+    // It has no portal, so no clinic has an alert address.
+    alertMails: { queue: () => Promise.resolve() },
     checkHealth: () => Promise.resolve(),
   };
   return { ...(await startLocalApi(repositories, options)), memory };

@@ -3,7 +3,7 @@ import type {
   AccountRecords,
   LinkRepository,
   StoredLinkCode,
-} from '@smidgen/api/src/repositories';
+} from '@smidgen/api/src/db/repositories';
 import { byTime } from '@smidgen/core';
 import { aChart, aClinicPlan } from '../samples';
 import type { Memory } from './memory';
@@ -12,18 +12,24 @@ import { memoryRecords } from './records';
 const FAR_AHEAD = '2199-01-01T00:00:00.000Z';
 
 function accountLinks({ linkCodes }: Memory, account: AccountRecords): AccountLinks {
+  const codeWith = (codeId: string): StoredLinkCode | undefined =>
+    [...linkCodes.values()].find(({ id }) => id === codeId);
+
   return {
     ...account,
 
     startLink({ codeId, usedAt }) {
-      const code = [...linkCodes.values()].find(({ id }) => id === codeId);
+      const code = codeWith(codeId);
       if (!code || code.usedAt || code.revokedAt) return Promise.resolve(undefined);
       code.usedAt = usedAt;
       return Promise.resolve(code.clinic);
     },
 
-    // Only the portal reads links, and it does not run in memory.
-    endLink: () => Promise.resolve(),
+    endLink(linkId, { createdAt }) {
+      const code = codeWith(linkId);
+      if (code) code.unlinkedAt = createdAt;
+      return Promise.resolve();
+    },
 
     async listEntries(patientId, kinds) {
       return (await account.list(['entry']))
@@ -38,7 +44,7 @@ export function memoryLinks(memory: Memory): LinkRepository {
   return {
     findCode: (code) => Promise.resolve(memory.linkCodes.get(code)),
 
-    listCodeHolders(clinicId, birthDate) {
+    listCodesByBirthDate(clinicId, birthDate) {
       const ofClinic = [...memory.linkCodes.values()].filter(
         ({ clinic }) => clinic.id === clinicId,
       );
@@ -70,6 +76,7 @@ export function addLinkCode(
     expiresAt: FAR_AHEAD,
     revokedAt: null,
     usedAt: null,
+    unlinkedAt: null,
     ...facts,
   });
 }

@@ -1,14 +1,15 @@
 import { accountDeleted } from '@smidgen/api/src/errors';
 import type {
   EntryVersion,
-  RefreshHashes,
-  ResetCode,
+  MailedCode,
+  RefreshState,
   StoredAccount,
   StoredLinkCode,
+  StoredPhone,
   StoredSubscription,
   SyncState,
   ThrottleCount,
-} from '@smidgen/api/src/repositories';
+} from '@smidgen/api/src/db/repositories';
 import type { ServerRecord } from '@smidgen/core';
 
 export interface RecordTables {
@@ -18,15 +19,16 @@ export interface RecordTables {
   versions: Map<string, EntryVersion>;
 }
 
+export type SessionMemory = StoredPhone & RefreshState;
+
 /** All that belongs to one account, so that deleting it is one step. */
 export interface AccountMemory {
   account: StoredAccount;
   sync: SyncState;
-  /** The rest of a pull's report is for the portal, which does not run in memory. */
-  timeZone: string;
   subscription?: StoredSubscription;
-  resetCode?: ResetCode;
-  sessions: Map<string, RefreshHashes>;
+  resetCode?: MailedCode;
+  emailCode?: MailedCode;
+  sessions: Map<string, SessionMemory>;
   tables: RecordTables;
   /** Settles when the last writer in the queue has finished. */
   lock: Promise<unknown>;
@@ -49,7 +51,7 @@ export function createMemory(): Memory {
 }
 
 export function accountIn(memory: Memory, accountId: string): AccountMemory {
-  const held = memory.accounts.get(accountId);
-  if (!held) throw accountDeleted();
-  return held;
+  const accountMemory = memory.accounts.get(accountId);
+  if (!accountMemory) throw accountDeleted();
+  return accountMemory;
 }

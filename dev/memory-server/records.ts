@@ -1,7 +1,16 @@
-import type { AccountRecords, RecordRepository } from '@smidgen/api/src/repositories';
-import { byKey, keyOf, patientKeyOf } from '@smidgen/api/src/services/sync/record-key';
-import { patientIdOf, recordIdOf, type ServerRecord } from '@smidgen/core';
+import type { AccountRecords, RecordRepository } from '@smidgen/api/src/db/repositories';
+import { patientIdOf, recordIdOf, recordKey, type ServerRecord } from '@smidgen/core';
 import { accountIn, type AccountMemory, type Memory, type RecordTables } from './memory';
+
+/** Like SQL's `group by` with a count. */
+function tally<Row extends object>(rows: Row[]): (Row & { count: number })[] {
+  const groups = new Map<string, Row & { count: number }>();
+  for (const row of rows) {
+    const key = Object.values(row).join();
+    groups.set(key, { ...row, count: (groups.get(key)?.count ?? 0) + 1 });
+  }
+  return [...groups.values()];
+}
 
 function accountRecords(tables: RecordTables, nextCounter: () => number): AccountRecords {
   const all = (): ServerRecord[] => [...tables.records.values()].map(({ stored }) => stored);
@@ -17,9 +26,19 @@ function accountRecords(tables: RecordTables, nextCounter: () => number): Accoun
 
     list: (types) => Promise.resolve(all().filter(({ record }) => types.includes(record.type))),
 
+    countEntries() {
+      const entries = all().flatMap(({ record }) => (record.type === 'entry' ? record.data : []));
+      const notes = entries.filter((entry) => entry.kind === 'added_note');
+      return Promise.resolve({
+        days: tally(entries.map(({ patientId, day }) => ({ patientId, day }))),
+        notes: tally(notes.map(({ entryId }) => ({ entryId }))),
+        versions: tally([...tables.versions.values()].map(({ data }) => ({ entryId: data.id }))),
+      });
+    },
+
     write(records) {
       for (const stored of records) {
-        tables.records.set(keyOf(stored.record), { stored, counter: nextCounter() });
+        tables.records.set(recordKey(stored.record), { stored, counter: nextCounter() });
       }
       return Promise.resolve();
     },
@@ -49,65 +68,46 @@ function accountRecords(tables: RecordTables, nextCounter: () => number): Accoun
 
 /** Works on a copy, which takes the place of the tables only if the work succeeds. */
 async function transact<Result>(
-  held: AccountMemory,
+  accountMemory: AccountMemory,
   work: (records: AccountRecords) => Promise<Result>,
 ): Promise<Result> {
   const tables = {
-    records: new Map(held.tables.records),
-    deletedPatients: new Map(held.tables.deletedPatients),
-    versions: new Map(held.tables.versions),
+    records: new Map(accountMemory.tables.records),
+    deletedPatients: new Map(accountMemory.tables.deletedPatients),
+    versions: new Map(accountMemory.tables.versions),
   };
-  let { syncCounter } = held.sync;
+  let { syncCounter } = accountMemory.sync;
   const result = await work(accountRecords(tables, () => ++syncCounter));
 
-  held.tables = tables;
-  held.sync = { ...held.sync, syncCounter };
+  accountMemory.tables = tables;
+  accountMemory.sync = { ...accountMemory.sync, syncCounter };
   return result;
 }
 
 export function memoryRecords(memory: Memory): RecordRepository {
   const withLock: RecordRepository['withLock'] = (accountId, work) => {
-    const held = accountIn(memory, accountId);
-    const result = held.lock.then(() => transact(held, work));
-    held.lock = Promise.allSettled([result]);
+    const accountMemory = accountIn(memory, accountId);
+    const result = accountMemory.lock.then(() => transact(accountMemory, work));
+    accountMemory.lock = Promise.allSettled([result]);
     return result;
   };
 
   return {
     withLock,
 
-    addNewEntries: (accountId, entries, serverTime) =>
-      withLock(accountId, async (account) => {
-        const found = await account.find([...entries.map(recordIdOf), ...entries.map(patientIdOf)]);
-        const known = new Set(byKey(found.records).keys());
-        const added: ServerRecord[] = [];
-        for (const record of entries) {
-          if (known.has(keyOf(record)) || !known.has(patientKeyOf(record))) continue;
-          known.add(keyOf(record));
-          added.push({ record, serverTime });
-        }
-        await account.write(added);
-        return added.length;
-      }),
+    // The fast path only saves PostgreSQL some round trips. With none added, the merge adds them.
+    addNewEntries: () => Promise.resolve(0),
 
     changesAfter(accountId, after, limit) {
       const { records, deletedPatients } = accountIn(memory, accountId).tables;
-      const deletions = [...deletedPatients].map(([patientId, counter]) => ({
-        patientId,
+      const deletions = [...deletedPatients].map(([deletedPatientId, counter]) => ({
+        deletedPatientId,
         counter,
       }));
-      const page = [...records.values(), ...deletions]
+      const changes = [...records.values(), ...deletions]
         .filter(({ counter }) => counter > after)
-        .sort((a, b) => a.counter - b.counter)
-        .slice(0, limit);
-
-      return Promise.resolve({
-        records: page.filter((row) => 'stored' in row).map(({ stored }) => stored),
-        deletedPatientIds: page
-          .filter((row) => 'patientId' in row)
-          .map(({ patientId }) => patientId),
-        lastCounter: page.at(-1)?.counter ?? after,
-      });
+        .sort((a, b) => a.counter - b.counter);
+      return Promise.resolve(changes.slice(0, limit));
     },
   };
 }

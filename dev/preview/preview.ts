@@ -6,6 +6,7 @@ import { BrowserDateTimePicker } from '../stand-ins/BrowserDateTimePicker';
 import { createMovableClock } from '../stand-ins/movable-clock';
 import { createStandIns, type StandIns } from '../stand-ins/stand-ins';
 import { PREVIEW_KEYS, previewSettingsSchema, type PreviewSettings } from './settings';
+import { applyTextScale } from './text-scale';
 
 /** The phone that the browser plays. */
 export interface Preview {
@@ -18,6 +19,7 @@ export interface Preview {
 export function createPreview(): Preview {
   const saved: unknown = JSON.parse(localStorage.getItem(PREVIEW_KEYS.settings) ?? '{}');
   const settings = previewSettingsSchema.parse(saved);
+  if (settings.textScale !== 1) applyTextScale(settings.textScale);
 
   const standIns = createStandIns({
     apiUrl: settings.apiUrl ?? `http://${location.hostname}:${DEV_PORTS.api}`,
@@ -31,7 +33,8 @@ export function createPreview(): Preview {
 
   setInterval(standIns.notifier.fireDue, 1000);
   document.addEventListener('visibilitychange', () => {
-    if (!document.hidden) standIns.lifecycle.foreground();
+    if (document.hidden) standIns.lifecycle.background();
+    else standIns.lifecycle.foreground();
   });
 
   const preview: Preview = {

@@ -15,5 +15,7 @@ export const previewSettingsSchema = z.object({
   /** Null for the state that the server holds. */
   subscription: z.enum(SUBSCRIPTION_STATES).nullable().default(null),
   billingFails: z.boolean().default(false),
+  /** The phone's text size, where 2 is 200%. It is read when the page loads. */
+  textScale: z.number().default(1),
 });
 export type PreviewSettings = z.infer<typeof previewSettingsSchema>;

@@ -3,7 +3,7 @@ import { mkdir, mkdtemp, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import type { BrowserContextOptions } from '@playwright/test';
-import { listen } from '@smidgen/api/src/listen';
+import { listen } from '@smidgen/api/src/http/listen';
 import express from 'express';
 import { DEV_FOLDER, EXPO_CLI } from '../expo-cli';
 import { PREVIEW_KEYS, type PreviewSettings } from './settings';

@@ -1,7 +1,13 @@
-import { byTime, type Change, type Chart, type Decision, type Moment } from '@smidgen/core';
+import {
+  byTime,
+  type Change,
+  type PatientChart,
+  type Decision,
+  type RuleContext,
+} from '@smidgen/core';
 import { sampleId } from './plans';
 
-export function momentAt(now: Date): Moment {
+export function contextAt(now: Date): RuleContext {
   return { now, newId: sampleId };
 }
 
@@ -11,7 +17,7 @@ function put<Item extends { id: string }>(items: Item[], item: Item): Item[] {
 
 const isKept = ({ removedAt }: { removedAt: string | null }): boolean => removedAt === null;
 
-function withChange(chart: Chart, { type, data }: Change): Chart {
+function withChange(chart: PatientChart, { type, data }: Change): PatientChart {
   switch (type) {
     case 'patient':
       return { ...chart, patient: data };
@@ -20,14 +26,14 @@ function withChange(chart: Chart, { type, data }: Change): Chart {
     case 'medication':
       return { ...chart, ownMedications: put(chart.ownMedications, data).filter(isKept) };
     case 'reminder':
-      return { ...chart, reminders: put(chart.reminders, data).filter(isKept) };
+      return { ...chart, reminders: put(chart.reminders, data) };
     case 'entry':
       return { ...chart, entries: put(chart.entries, data).sort(byTime) };
   }
 }
 
 /** The chart once a decision has been saved. It throws if the decision was a refusal. */
-export function saved(chart: Chart, decision: Decision): Chart {
+export function saved(chart: PatientChart, decision: Decision): PatientChart {
   if (!decision.ok) throw new Error(decision.message);
   return decision.changes.reduce(withChange, chart);
 }

@@ -1,15 +1,7 @@
-import {
-  STANDARD_STEPS,
-  instantOf,
-  stepCopy,
-  type Dose,
-  type Entry,
-  type Reaction,
-  type StepCopy,
-} from '@smidgen/core';
-import { addHours, addMinutes, subDays, subHours, subMinutes } from 'date-fns';
-import { deferredAt, missedAt, reactionAt, takenAt } from './entries';
-import { ILLNESS_HALVES } from './plans';
+import { STANDARD_STEPS, stepCopy, type Entry, type StepCopy } from '@smidgen/core';
+import { addHours, subDays, subHours, subMinutes } from 'date-fns';
+import { deferredAt, missedAt, reducedAt, takenAt } from './entries';
+import { mildReactionTo } from './reactions';
 
 const DAYS_ON_A_STEP = 18;
 
@@ -28,28 +20,8 @@ export function treatmentLog(days: number, lastDose: Date): Entry[] {
 function entriesOfDay(daysAgo: number, time: Date, step: StepCopy): Entry[] {
   if (daysAgo % 41 === 3) return [deferredAt(subHours(time, 1), 24, { step })];
   if (daysAgo % 67 === 12) return [missedAt(addHours(time, 4), { step })];
-  if (daysAgo % 149 === 5) {
-    const half = { advisedMg: step.plannedMg / 2, takenMg: step.plannedMg / 2 };
-    return [takenAt(time, { step, status: 'reduced', reasons: [ILLNESS_HALVES], ...half })];
-  }
+  if (daysAgo % 149 === 5) return [reducedAt(time, { step })];
 
   const dose = takenAt(time, { step, note: daysAgo % 9 === 2 ? 'With apple sauce' : '' });
   return daysAgo % 113 === 1 || daysAgo === 29 ? [dose, mildReactionTo(dose)] : [dose];
-}
-
-function mildReactionTo(dose: Dose): Reaction {
-  const start = addMinutes(dose.deviceTime, 22);
-  const doneAt = instantOf(addMinutes(start, 3));
-  return reactionAt(start, {
-    doseEventId: dose.id,
-    symptoms: ['itchy_mouth'],
-    actionsDone: [
-      {
-        actionId: 'antihistamine',
-        text: 'Gave Cetirizine 5 mg',
-        medicationKind: 'antihistamine',
-        doneAt,
-      },
-    ],
-  });
 }

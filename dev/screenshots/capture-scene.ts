@@ -9,7 +9,7 @@ import { createMovableClock } from '../stand-ins/movable-clock';
 import { browserPhone } from './browser-phone';
 import type { Scene } from './scene';
 
-export interface Studio {
+export interface CaptureSetup {
   browser: Browser;
   preview: StaticPreview;
   outFolder: string;
@@ -24,7 +24,7 @@ const SAFE_AREAS = { tall: { top: 47, bottom: 34 }, short: { top: 20, bottom: 0 
 const STEP_TIMEOUT_MS = 15_000;
 const ANIMATION_MS = 400;
 
-export async function captureScene(scene: Scene, studio: Studio): Promise<void> {
+export async function captureScene(scene: Scene, setup: CaptureSetup): Promise<void> {
   const clock = createMovableClock(scene.now ?? DEFAULT_NOW, { frozen: true });
   const server = await startSeededServer(scene, clock.now);
   try {
@@ -33,15 +33,19 @@ export async function captureScene(scene: Scene, studio: Studio): Promise<void> 
       fetch,
       DateTimePicker: () => null,
     });
-    const page = await openPhone(services, server.url, studio);
-    await playAndCapture(scene, page, studio).finally(() => page.context().close());
+    const page = await openPhone(services, server.url, setup);
+    await playAndCapture(scene, page, setup).finally(() => page.context().close());
   } finally {
     await server.close();
   }
 }
 
 /** A browser page that takes over from the prepared phone. */
-async function openPhone(services: TestServices, apiUrl: string, studio: Studio): Promise<Page> {
+async function openPhone(
+  services: TestServices,
+  apiUrl: string,
+  setup: CaptureSetup,
+): Promise<Page> {
   const settings = {
     apiUrl,
     showPanel: false,
@@ -49,40 +53,43 @@ async function openPhone(services: TestServices, apiUrl: string, studio: Studio)
     online: services.network.isOnline(),
     notifications: services.notifier.permission,
     billingFails: services.billing.failing,
+    textScale: setup.textScale,
   };
   const stored = (['storage', 'keychain'] as const).flatMap((place) =>
     [...services[place].values].map(([key, value]) => ({ name: PREVIEW_KEYS[place] + key, value })),
   );
 
-  const context = await studio.browser.newContext({
-    viewport: studio.viewport,
+  const context = await setup.browser.newContext({
+    viewport: setup.viewport,
     deviceScaleFactor: 2,
     reducedMotion: 'reduce',
-    storageState: studio.preview.storageState(settings, stored),
+    colorScheme: setup.schemes[0],
+    storageState: setup.preview.storageState(settings, stored),
   });
   context.setDefaultTimeout(STEP_TIMEOUT_MS);
   const page = await context.newPage();
   const devTools = await context.newCDPSession(page);
-  const insets = studio.viewport.height >= TALL_PHONE_HEIGHT ? SAFE_AREAS.tall : SAFE_AREAS.short;
+  const insets = setup.viewport.height >= TALL_PHONE_HEIGHT ? SAFE_AREAS.tall : SAFE_AREAS.short;
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
   return page;
 }
 
-async function playAndCapture(scene: Scene, page: Page, studio: Studio): Promise<void> {
+async function playAndCapture(scene: Scene, page: Page, setup: CaptureSetup): Promise<void> {
   const capture = (suffix: string): Promise<unknown> =>
-    page.screenshot({ path: join(studio.outFolder, `${scene.name}-${suffix}.png`) });
+    page.screenshot({ path: join(setup.outFolder, `${scene.name}-${suffix}.png`) });
   const problems: string[] = [];
   page.on('pageerror', (error) => problems.push(error.stack ?? error.message));
 
   try {
-    await page.goto(studio.preview.url + (scene.path ?? '/'));
+    await page.goto(setup.preview.url + (scene.path ?? '/'));
     await page.getByRole('button').first().waitFor();
     await scene.steps?.(browserPhone(page));
 
-    for (const colorScheme of studio.schemes) {
+    for (const colorScheme of setup.schemes) {
       await page.emulateMedia({ colorScheme });
+      // The page learns of the change at its next frame, which is late on a busy machine.
+      await page.evaluate(() => new Promise(requestAnimationFrame));
       await page.waitForTimeout(ANIMATION_MS);
-      if (studio.textScale !== 1) await page.evaluate(enlargeText, studio.textScale);
       await capture(colorScheme);
     }
   } catch (error) {
@@ -90,24 +97,4 @@ async function playAndCapture(scene: Scene, page: Page, studio: Studio): Promise
     await capture('failed');
   }
   if (problems.length > 0) throw new Error(problems.join('\n'));
-}
-
-/** Runs in the page. A browser has no text size setting that react-native-web would follow. */
-function enlargeText(scale: number): void {
-  const texts = document.querySelectorAll<HTMLElement>(
-    '[dir]:not([data-enlarged]), [dir] span:not([data-enlarged])',
-  );
-  const measured = [...texts].map((text) => {
-    const { fontFamily, fontSize, lineHeight } = getComputedStyle(text);
-    return { text, fontFamily, size: parseFloat(fontSize), line: parseFloat(lineHeight) };
-  });
-
-  for (const { text, fontFamily, size, line } of measured) {
-    if (fontFamily.includes('ionicons')) continue;
-    // The app lets titles grow by half at most.
-    const factor = size >= 22 ? Math.min(scale, 1.5) : scale;
-    text.dataset.enlarged = '';
-    text.style.fontSize = `${size * factor}px`;
-    text.style.lineHeight = `${line * factor}px`;
-  }
 }

@@ -9,7 +9,7 @@ export interface Scene extends Situation {
   steps?: (phone: BrowserPhone) => Promise<void>;
 }
 
-export function tapping(...names: string[]): Scene['steps'] {
+export function tapping(...names: (string | RegExp)[]): (phone: BrowserPhone) => Promise<void> {
   return async (phone) => {
     for (const name of names) await phone.press(name);
   };

@@ -1,22 +1,21 @@
 import type { Outcome } from '@smidgen/mobile/src/store';
-import { createAppStore } from '@smidgen/mobile/src/store/app-store';
+import { createRootStore } from '@smidgen/mobile/src/store/root-store';
 import { createMemoryStorage } from '../stand-ins/memory-storage';
-import { createStandIns, type Surroundings } from '../stand-ins/stand-ins';
-import type { SeededServer } from './seeded-server';
-import { TEST_LOGIN, type Situation, type TestServices } from './situation';
+import { createStandIns, type StandInOptions } from '../stand-ins/stand-ins';
+import { TEST_LOGIN, type SeededServer, type Situation, type TestServices } from './situation';
 
 /** Fills a phone's storage by running the app's own store, with no screens. */
 export async function preparePhone(
   situation: Situation,
   server: SeededServer,
-  surroundings: Pick<Surroundings, 'clock' | 'fetch' | 'DateTimePicker'>,
+  options: Pick<StandInOptions, 'clock' | 'fetch' | 'DateTimePicker'>,
 ): Promise<TestServices> {
   const { signedIn = true, disclaimerAccepted = signedIn, online = true } = situation;
   const memory = { storage: createMemoryStorage(), keychain: createMemoryStorage() };
-  const standIns = createStandIns({ ...surroundings, ...memory, apiUrl: server.url });
+  const standIns = createStandIns({ ...options, ...memory, apiUrl: server.url });
   const services = { ...standIns, ...memory };
 
-  const { open, actions } = createAppStore(services);
+  const { open, actions } = createRootStore(services);
   await open();
   if (disclaimerAccepted) {
     const disclaimerAcceptedAt = services.clock.now().toISOString();
@@ -33,6 +32,6 @@ export async function preparePhone(
   return services;
 }
 
-function mustSucceed(outcome: Outcome): void {
-  if (!outcome.ok) throw new Error(`The phone could not be prepared: ${outcome.message}`);
+export function mustSucceed(outcome: Outcome): void {
+  if (!outcome.ok) throw new Error(outcome.message);
 }

@@ -1,28 +1,38 @@
-import { signUp } from '@smidgen/api/src/services/accounts';
-import type { ServerChange } from '@smidgen/api/src/services/sync/write-as-server';
-import type { Entry, ServerRecord } from '@smidgen/core';
+import { randomUUID } from 'node:crypto';
+import { signUp } from '@smidgen/api/src/family/account/accounts';
+import { endSession } from '@smidgen/api/src/family/account/sessions';
+import type { Services } from '@smidgen/api/src/services';
 import { addMonths } from 'date-fns';
-import { setSubscription, storedEntries, storedRecords, writeRecords } from '../local-api/seed';
-import { startMemoryServer, type MemoryServer } from '../memory-server';
+import {
+  markEmailConfirmed,
+  setSubscription,
+  storedEntries,
+  storedRecords,
+  writeRecords,
+} from '../local-api/seed';
+import { startMemoryServer } from '../memory-server';
 import { recordsOf } from '../samples';
-import { TEST_LOGIN, type Situation } from './situation';
+import { TEST_LOGIN, type SeededServer, type Situation } from './situation';
 
-/** The in-memory server, holding the account of `TEST_LOGIN`. */
-export interface SeededServer extends MemoryServer {
-  accountId: string;
-  /** Writes as the clinic or a second phone would. */
-  write: (...changes: ServerChange[]) => Promise<void>;
-  records: () => Promise<ServerRecord[]>;
-  entries: () => Promise<Entry[]>;
+async function addPhone(services: Services, accountId: string, name: string): Promise<void> {
+  const { sessions } = services.repositories;
+  const phone = { accountId, sessionId: randomUUID() };
+  const now = services.clock.now().toISOString();
+  await sessions.add(phone, { usedTokenHash: null, successorHashes: [] }, now);
+  await sessions.rename(phone, name);
+  await sessions.reportPull(phone, { cursor: null, lastSyncAt: now, timeZone: null });
 }
 
 export async function startSeededServer(
-  { charts = [], subscription = 'active' }: Situation,
+  { charts = [], otherPhones = [], subscription = 'active', emailConfirmed = true }: Situation,
   now: () => Date,
 ): Promise<SeededServer> {
   const server = await startMemoryServer({ now });
   const { services } = server;
-  const { account } = await signUp(services, TEST_LOGIN);
+  const { account, refreshToken } = await signUp(services, TEST_LOGIN);
+  // The phone that signs in next is then the account's only one.
+  await endSession(services, refreshToken);
+  if (emailConfirmed) await markEmailConfirmed(services, account);
 
   if (subscription === 'active') {
     // Long enough that moving the clock does not end it.
@@ -32,6 +42,7 @@ export async function startSeededServer(
     await setSubscription(services, account.id, subscription);
   }
   await writeRecords(services, account.id, charts.flatMap(recordsOf));
+  for (const name of otherPhones) await addPhone(services, account.id, name);
 
   return {
     ...server,

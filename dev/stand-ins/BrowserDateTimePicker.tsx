@@ -1,4 +1,4 @@
-import type { DateTimePickerProps } from '@smidgen/mobile/src/services/DateTimePicker';
+import type { DateTimePickerProps } from '@smidgen/mobile/src/services/device/DateTimePicker';
 import { format, isValid, parse } from 'date-fns';
 import type { ReactElement } from 'react';
 

@@ -1,14 +1,17 @@
-import type { Sharing } from '@smidgen/mobile/src/services/sharing';
+import type { Sharing } from '@smidgen/mobile/src/services/device/sharing';
 
-/** A CSV is downloaded. A PDF's page opens in the print dialog, which can save it. */
+function download(fileName: string, text: string, type: string): Promise<void> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([text], { type }));
+  link.download = fileName;
+  link.click();
+  return Promise.resolve();
+}
+
+/** Text is downloaded. A PDF's page opens in the print dialog, which can save it. */
 export const browserSharing: Sharing = {
-  shareCsv(fileName, csv) {
-    const link = document.createElement('a');
-    link.href = URL.createObjectURL(new Blob([csv], { type: 'text/csv' }));
-    link.download = fileName;
-    link.click();
-    return Promise.resolve();
-  },
+  shareCsv: (fileName, csv) => download(fileName, csv, 'text/csv'),
+  shareText: (fileName, text) => download(fileName, text, 'text/plain'),
   sharePdf(fileName, html) {
     const frame = document.createElement('iframe');
     frame.title = fileName;

@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from '@smidgen/mobile/src/services/storage';
+import type { KeyValueStorage } from '@smidgen/mobile/src/services/device/storage';
 
 /** The part of localStorage whose keys start with `prefix`. */
 export function createBrowserStorage(prefix: string): KeyValueStorage {

@@ -1,10 +1,10 @@
 import type { BillingPlan, Subscription, SubscriptionState } from '@smidgen/core';
-import type { Billing } from '@smidgen/mobile/src/services/billing';
-import type { Clock } from '@smidgen/mobile/src/services/clock';
+import type { Billing } from '@smidgen/mobile/src/services/api/billing';
+import type { Clock } from '@smidgen/mobile/src/services/device/clock';
 import { addMonths } from 'date-fns/addMonths';
 
 export interface FakeBilling extends Billing {
-  /** Answers with this state from now on. Null hands the calls back to the real Billing. */
+  /** Returns this state from now on. Null hands the calls back to the real Billing. */
   setState: (state: SubscriptionState | null, details?: Partial<Subscription>) => void;
   failing: boolean;
   delayMs: number;
@@ -43,7 +43,12 @@ export function createFakeBilling(real: Billing, clock: Clock): FakeBilling {
         (subscription) =>
           change.action === 'switch'
             ? { ...subscription, plan: change.plan }
-            : { ...subscription, state: 'cancelled', unlockedSince: null },
+            : {
+                ...subscription,
+                state: 'cancelled',
+                unlockedSince: null,
+                lockedSince: clock.now().toISOString(),
+              },
       ),
   };
   return billing;
@@ -57,6 +62,7 @@ function subscriptionIn(state: SubscriptionState, plan: BillingPlan, now: Date):
     plan: state === 'none' ? null : plan,
     renewsAt: state === 'none' ? null : periodEnd.toISOString(),
     unlockedSince: isUnlocked ? now.toISOString() : null,
+    lockedSince: isUnlocked || state === 'none' ? null : now.toISOString(),
     trialAvailable: state === 'none',
     prices: { currency: 'USD', monthly: 4.99, yearly: 49.99 },
     billingContact: 'billing@example.com',

@@ -1,6 +1,6 @@
-import type { Unsubscribe } from '@smidgen/mobile/src/services/unsubscribe';
+import type { Unsubscribe } from '@smidgen/mobile/src/services/device/lifecycle';
 
-export interface Listeners<Event> {
+interface Listeners<Event> {
   add: (listener: (event: Event) => void) => Unsubscribe;
   notify: (event: Event) => void;
   isEmpty: () => boolean;

@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from '@smidgen/mobile/src/services/storage';
+import type { KeyValueStorage } from '@smidgen/mobile/src/services/device/storage';
 
 export interface MemoryStorage extends KeyValueStorage {
   values: Map<string, string>;

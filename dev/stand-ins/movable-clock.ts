@@ -1,4 +1,4 @@
-import type { Clock } from '@smidgen/mobile/src/services/clock';
+import type { Clock } from '@smidgen/mobile/src/services/device/clock';
 import { createListeners } from './listeners';
 
 export interface MovableClock extends Clock {

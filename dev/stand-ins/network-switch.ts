@@ -1,4 +1,4 @@
-import type { Network } from '@smidgen/mobile/src/services/network';
+import type { Network } from '@smidgen/mobile/src/services/device/network';
 import { createListeners } from './listeners';
 
 export interface NetworkSwitch extends Network {

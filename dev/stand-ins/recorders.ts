@@ -1,7 +1,7 @@
-import type { Dialer } from '@smidgen/mobile/src/services/dialer';
-import type { Haptics } from '@smidgen/mobile/src/services/haptics';
-import type { KeepAwake } from '@smidgen/mobile/src/services/keep-awake';
-import type { Sharing } from '@smidgen/mobile/src/services/sharing';
+import type { Dialer } from '@smidgen/mobile/src/services/device/dialer';
+import type { Haptics } from '@smidgen/mobile/src/services/device/haptics';
+import type { KeepAwake } from '@smidgen/mobile/src/services/device/display';
+import type { Sharing } from '@smidgen/mobile/src/services/device/sharing';
 
 export interface RecordingDialer extends Dialer {
   dialed: string[];
@@ -39,6 +39,7 @@ export function createRecordingSharing(): RecordingSharing {
     failing: false,
     shareCsv: share,
     sharePdf: share,
+    shareText: share,
     removeFiles() {
       sharing.shared = [];
     },
@@ -57,6 +58,7 @@ export function createRecordingHaptics(): RecordingHaptics {
     success: () => played.push('success'),
     warning: () => played.push('warning'),
     selection: () => played.push('selection'),
+    alarm: () => played.push('alarm'),
   };
 }
 

@@ -1,11 +1,13 @@
 import { version } from '@smidgen/mobile/package.json';
-import { createApiClient } from '@smidgen/mobile/src/services/api-client';
-import { createBilling } from '@smidgen/mobile/src/services/billing';
+import { createApiClient } from '@smidgen/mobile/src/services/api/client';
+import { createBilling } from '@smidgen/mobile/src/services/api/billing';
+import { createErrorReporter } from '@smidgen/mobile/src/services/error-reporter';
 import type { Services } from '@smidgen/mobile/src/services/services';
-import type { KeyValueStorage } from '@smidgen/mobile/src/services/storage';
+import type { KeyValueStorage } from '@smidgen/mobile/src/services/device/storage';
 import { createFakeBilling, type FakeBilling } from './fake-billing';
 import { createFakeLifecycle, type FakeLifecycle } from './fake-lifecycle';
 import { createFakeNotifier, type FakeNotifier } from './fake-notifier';
+import { createMemoryStorage } from './memory-storage';
 import type { MovableClock } from './movable-clock';
 import { createNetworkSwitch, type NetworkSwitch } from './network-switch';
 import {
@@ -32,7 +34,7 @@ export interface StandIns extends Services, RecordingKeepAwake {
   sharing: RecordingSharing;
 }
 
-export interface Surroundings {
+export interface StandInOptions {
   apiUrl: string;
   fetch: typeof fetch;
   clock: MovableClock;
@@ -41,10 +43,10 @@ export interface Surroundings {
   DateTimePicker: Services['DateTimePicker'];
 }
 
-export function createStandIns(surroundings: Surroundings): StandIns {
-  const { apiUrl, clock, storage, keychain, DateTimePicker } = surroundings;
+export function createStandIns(options: StandInOptions): StandIns {
+  const { apiUrl, clock, storage, keychain, DateTimePicker } = options;
   const tokens = createStoredTokens(keychain);
-  const network = createNetworkSwitch(surroundings.fetch);
+  const network = createNetworkSwitch(options.fetch);
   const api = createApiClient({ baseUrl: apiUrl, fetch: network.fetch, tokens });
 
   return {
@@ -61,6 +63,7 @@ export function createStandIns(surroundings: Surroundings): StandIns {
       region: 'US',
       decimalMark: '.',
       uses24HourClock: false,
+      firstWeekday: 0,
       timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
     },
     haptics: createRecordingHaptics(),
@@ -68,6 +71,7 @@ export function createStandIns(surroundings: Surroundings): StandIns {
     ...createRecordingKeepAwake(),
     sharing: createRecordingSharing(),
     setAppearance: () => {},
+    errors: createErrorReporter({ storage: createMemoryStorage(), clock, appVersion: version }),
     appVersion: version,
     DateTimePicker,
   };

@@ -1,6 +1,6 @@
 import { tokensSchema } from '@smidgen/core';
-import type { KeyValueStorage } from '@smidgen/mobile/src/services/storage';
-import type { TokenStore } from '@smidgen/mobile/src/services/tokens';
+import type { KeyValueStorage } from '@smidgen/mobile/src/services/device/storage';
+import type { TokenStore } from '@smidgen/mobile/src/services/device/tokens';
 
 const KEY = 'tokens';
 

@@ -1,108 +1,154 @@
-import { instantOf, type Chart } from '@smidgen/core';
+import type { PatientChart, StepFood } from '@smidgen/core';
 import {
+  CASHEW_MILK,
+  EGG_POWDER,
   MAYA_ID,
+  PEANUT_PUFFS,
+  THREE_FOOD_STEP,
   aChart,
   aClinicPlan,
+  aFood,
+  aMeasure,
   aMedication,
   aProtocol,
   aReminder,
-  aStandardPlan,
   dailyDoses,
   deferredAt,
   local,
-  pausedAt,
+  lowerDoseAt,
+  nextVisitSetAt,
   reactionAt,
+  stepsOf,
   takenAt,
   type ChartFacts,
 } from '../../samples';
+import type { SeededServer } from '../../situation/situation';
 import { tapping, type Scene } from '../scene';
 
 const path = `/patients/${MAYA_ID}`;
-const dosedUntil = (weekday: string): Chart['entries'] => dailyDoses(23, local(`${weekday} 19:00`));
 
-function maya({ entries = [], ...facts }: ChartFacts = {}, lastDosed = 'Wed'): Chart[] {
+function maya({ entries = [], ...facts }: ChartFacts = {}, lastDosed = 'Wed'): PatientChart[] {
+  const doses = dailyDoses(23, local(`${lastDosed} 19:00`), { authorName: 'Dad' });
   return [
     aChart({
       clinicPlan: aClinicPlan(),
       ownMedications: [aMedication()],
       reminders: [aReminder('19:00')],
-      entries: [...dosedUntil(lastDosed), ...entries],
+      entries: [...doses, ...entries],
       ...facts,
     }),
   ];
 }
 
-const standard = (stepSince = '2026-12-20'): Chart[] =>
-  maya({ clinicPlan: null, standardPlan: aStandardPlan({ stepSince }) });
+function mayaOn(foods: StepFood[], facts: ChartFacts = {}): PatientChart[] {
+  const protocol = aProtocol({ steps: stepsOf([foods], 'Give it after a snack.') });
+  const entries = dailyDoses(5, local('Wed 19:00'), { step: { number: 1, foods } });
+  return [aChart({ clinicPlan: aClinicPlan({ protocol, stepId: 'step-1' }), entries, ...facts })];
+}
 
-const sublingual = aProtocol({
-  name: 'Sublingual peanut',
-  steps: aProtocol().steps.map((step, index) => ({
-    ...step,
-    doseMg: ((index + 1) * 625) / 100_000,
-    route: 'sublingual',
-    measure: `${index + 1} pumps of vial C`,
-  })),
-});
-
-function scene(name: string, charts: Chart[], ...buttons: string[]): Scene {
+function scene(name: string, charts: PatientChart[], ...buttons: string[]): Scene {
   return { name, path, charts, steps: tapping(...buttons) };
 }
 
-const NO_TO_THE_REST = ['No: A vaccination', 'No: Dental', 'No: An asthma'];
-const ILL = ['Yes: Ill', 'No: Still hot', ...NO_TO_THE_REST, 'Continue'];
-const ILL_AND_HOT = ['Yes: Ill', 'Yes: Still hot', ...NO_TO_THE_REST, 'Continue'];
+const WELL = ['Log dose', 'No to all'];
+const ILL = ['Log dose', 'Yes: Ill', 'No to the rest'];
+
+/** Dad's dose reaches the server while this phone has the form open. */
+function sameDoseScene(): Scene {
+  let server: SeededServer | undefined;
+  return {
+    ...scene('dose-same-or-second', maya()),
+    prepare: (phone) => (server = phone.server),
+    async steps(phone) {
+      await tapping(...WELL)(phone);
+      await phone.find('Save');
+      const data = takenAt(local('Thu 18:20'), { authorName: 'Dad' });
+      await server?.write({ type: 'entry', data });
+      await phone.press('Save');
+      await phone.see('Dad has logged a dose');
+    },
+  };
+}
+
+const standard = maya({ clinicPlan: null });
 const dosed = maya({ entries: [takenAt(local('Thu 18:12'))] });
-const deferred = maya({ entries: [deferredAt(local('Thu 18:10'))] });
 const held = maya({ entries: [reactionAt(local('Wed 19:30'), { tier: 'moderate' })] });
+const illSinceTuesday = maya(
+  {
+    entries: [
+      reactionAt(local('Mon 19:20'), { symptoms: ['itchy_mouth'] }),
+      deferredAt(local('Tue 18:00'), 48),
+    ],
+  },
+  'Mon',
+);
+const order = {
+  ...lowerDoseAt(local('Thu 10:00')),
+  authorName: 'Nina Park',
+  note: 'Start again at half, and call us if her cough comes back.',
+};
+const visitDay = maya({
+  entries: [nextVisitSetAt(local('Mon 09:00'), { day: '2027-01-07', timeOfDay: '10:00' })],
+});
+const onePiece = aFood({ plannedMg: 80, measure: aMeasure(1, 'piece', 'peanut puff', 1) });
+const textMeasure = {
+  ...CASHEW_MILK,
+  measure: { kind: 'text', text: '1.5 mL cashew milk' },
+} as const;
+const fiveFoods = mayaOn(
+  [
+    PEANUT_PUFFS,
+    CASHEW_MILK,
+    EGG_POWDER,
+    aFood({ id: 'milk', name: 'Milk', plannedMg: 330 }),
+    aFood({
+      id: 'sesame',
+      name: 'Sesame',
+      plannedMg: 0.025,
+      route: 'sublingual',
+      measure: aMeasure(4, 'drop', 'vial C', 1),
+    }),
+  ],
+  { patient: { name: 'Alexandria-Wilhelmina Featherstonehaugh-Montgomery de la Paz' } },
+);
 
 export const scenes: Scene[] = [
-  scene('today-due', maya()),
-  scene('today-first-day', [aChart({ standardPlan: aStandardPlan({ stepId: 'standard-1' }) })]),
-  scene('today-taken', dosed),
-  { ...scene('today-taken-offline', maya(), 'Log dose', 'No to all', 'Save'), online: false },
-  { ...scene('today-missed', maya()), now: local('Thu 23:05') },
-  scene('today-two-missed', maya({}, 'Mon')),
-  scene('today-deferred', deferred),
-  scene('today-hold-reaction', held),
-  { ...scene('today-hold-no-dose', standard()), now: local('Sun 09:00') },
-  scene('today-hold-clearance', held, 'The allergist cleared'),
-  scene('today-paused', maya({ entries: [pausedAt(local('Thu 10:00'), 'Until Monday’s visit.')] })),
-  { ...scene('today-too-soon', maya()), now: local('Thu 06:00') },
-  scene(
-    'today-no-plan',
-    maya({ clinicPlan: aClinicPlan({ unlinkedAt: instantOf(local('Thu 09:00')) }) }),
-  ),
-  scene('today-plan-changed', maya({ clinicPlan: aClinicPlan({ version: 2, stepId: 'step-5' }) })),
-  scene(
-    'today-long-name',
-    maya({
-      patient: { name: 'Alexandria Wilhelmina Featherstonehaugh-Montgomery de la Paz' },
-      clinicPlan: aClinicPlan({ protocol: sublingual, stepId: 'step-3' }),
-    }),
-  ),
-  scene('check-questions', maya(), 'Log dose'),
-  scene('check-unanswered', standard(), 'Log dose', 'Yes: Ill', ...NO_TO_THE_REST, 'Continue'),
-  scene('check-defer', standard(), 'Log dose', ...ILL_AND_HOT),
-  scene('check-on-its-own', maya(), 'Defer/Reduce check', ...ILL),
-  scene('dose-proceed', standard(), 'Log dose', 'No to all'),
-  scene('dose-reduce', maya(), 'Log dose', ...ILL),
+  scene('check-questions', maya(), 'Log dose', 'Yes: Ill'),
+  scene('check-after-illness', illSinceTuesday, 'Log dose'),
+  { ...scene('check-defer', standard, ...ILL), now: local('Thu 20:10') },
+  scene('check-defer-into-hold', illSinceTuesday, 'Log dose', 'Yes: An asthma', 'No to the rest'),
+  scene('check-skip', maya(), 'Log dose', 'Skip today', 'Travel'),
+  scene('check-on-its-own', maya(), 'Defer/Reduce check', 'No to all'),
+  scene('dose-proceed', standard, ...WELL),
+  scene('dose-reduce', maya(), ...ILL),
+  scene('dose-rounded-down', mayaOn([CASHEW_MILK]), ...ILL),
+  scene('dose-text-measure', mayaOn([textMeasure]), ...ILL),
+  scene('dose-too-small', mayaOn([onePiece]), ...ILL),
+  scene('dose-lower', maya({ entries: [order] }), ...WELL),
+  scene('dose-three-foods', mayaOn(THREE_FOOD_STEP.foods), ...ILL),
+  scene('dose-five-foods', fiveFoods, ...WELL),
+  { ...scene('dose-late-offline', maya(), ...WELL), now: local('Thu 21:15'), online: false },
+  sameDoseScene(),
   scene('dose-already-given', maya(), 'Log dose', 'Record a dose already given'),
+  scene('dose-visit-day', visitDay, 'Log dose'),
+  scene('dose-at-clinic', visitDay, 'Log dose', 'Given at the clinic'),
   scene('dose-refused', dosed, 'Log dose'),
-  scene('dose-refused-deferred', deferred, 'Log dose'),
+  scene('dose-refused-hold', held, 'Log dose'),
   scene('dose-extra', dosed, 'Log dose', 'An extra dose was given'),
   {
     ...scene('dose-above-advice', maya()),
     async steps(phone) {
-      await phone.press('Log dose');
-      await phone.press('No to all');
-      await phone.type('Peanut protein', '200');
+      await tapping(...WELL)(phone);
+      await phone.type('Amount', '20');
       await phone.press('Save');
     },
   },
-  scene('plan-clinic', maya(), 'Plan'),
-  scene('plan-standard', standard(), 'Plan'),
-  scene('plan-up-dose', standard(), 'Plan', 'Record an up-dose'),
-  scene('plan-up-dose-too-early', standard('2027-01-02'), 'Plan', 'Record an up-dose'),
-  scene('plan-step-down', standard(), 'Plan', 'Record a step down'),
+  {
+    ...scene('dose-clearance', held),
+    async steps(phone) {
+      await tapping('Log dose', 'The allergist cleared', 'Yes')(phone);
+      await phone.type('Share of the full dose', '50');
+      await phone.type('For how many', '2');
+    },
+  },
 ];

@@ -1,32 +1,45 @@
+import { randomUUID } from 'node:crypto';
 import { addLinkCode } from '../../memory-server/links';
 import {
   MAYA_ID,
   THEO,
+  THREE_FOOD_STEP,
   aChart,
   aClinicPlan,
+  aReminder,
   aStandardPlan,
+  aThreeFoodProtocol,
   dailyDoses,
   deferredAt,
   reactionAt,
   takenAt,
 } from '../../samples';
 import type { BrowserPhone } from '../browser-phone';
-import type { Scene } from '../scene';
+import { tapping, type Scene } from '../scene';
 
 const january = (day: number): Date => new Date(2027, 0, day, 17, 45);
 
 const maya = aChart({
   clinicPlan: aClinicPlan(),
+  reminders: [aReminder('19:00')],
   entries: [
     takenAt(january(1)),
     takenAt(january(2), { status: 'reduced', advisedMg: 10, takenMg: 10 }),
     ...dailyDoses(4, january(6)),
   ],
 });
+const threeFoods = { step: THREE_FOOD_STEP, authorName: 'Dad' };
 const theo = aChart({
   patient: THEO,
-  standardPlan: aStandardPlan({ stepId: 'standard-2' }),
-  entries: [...dailyDoses(2, january(2)), deferredAt(january(3)), ...dailyDoses(4, january(7))],
+  clinicPlan: aClinicPlan({ protocol: aThreeFoodProtocol() }),
+  entries: [
+    ...dailyDoses(2, january(2), threeFoods),
+    deferredAt(january(3), 12),
+    takenAt(january(4), threeFoods),
+    takenAt(january(5), { ...threeFoods, takenMg: { egg: 0 } }),
+    takenAt(january(6), { ...threeFoods, place: 'clinic' }),
+    takenAt(january(7), threeFoods),
+  ],
 });
 const longName = aChart({
   patient: { name: 'Maximiliana Alexandrina Featherstonehaugh-Cholmondeley Smith' },
@@ -60,18 +73,20 @@ async function enterCode(phone: BrowserPhone): Promise<void> {
   await phone.see(/Link to Riverside|Code not valid/);
 }
 
+async function confirmClinic(phone: BrowserPhone): Promise<void> {
+  await enterCode(phone);
+  await phone.press('Yes, this is our clinic');
+  await phone.see(/Is this the right code|Already linked/);
+}
+
 export const scenes: Scene[] = [
   { name: 'patient-list', charts: [maya, theo] },
   { name: 'patient-list-new', subscription: 'none' },
   { name: 'patient-list-empty' },
   { name: 'patient-list-locked', charts: [maya, theo], subscription: 'past_due' },
   { name: 'patient-list-long-name', charts: [longName, theo] },
-  { name: 'patient-list-who', charts: [longName, theo], steps: (phone) => phone.press('Reaction') },
-  {
-    name: 'patient-add-errors',
-    path: '/add-patient',
-    steps: (phone) => phone.press('Save patient'),
-  },
+  { name: 'patient-list-who', charts: [longName, theo], steps: tapping('Reaction') },
+  { name: 'patient-add-errors', path: '/add-patient', steps: tapping('Save patient') },
   {
     name: 'patient-add-standard',
     path: '/add-patient',
@@ -88,6 +103,32 @@ export const scenes: Scene[] = [
       await phone.see('Current step');
     },
   },
+  {
+    name: 'patient-add-weight',
+    path: '/add-patient',
+    async steps(phone) {
+      await phone.type('Name', 'Maya');
+      await phone.type('Weight (optional)', '28');
+    },
+  },
+  {
+    name: 'patient-add-same',
+    path: '/add-patient',
+    charts: [maya],
+    async steps(phone) {
+      await fillIn(phone, STANDARD);
+      await phone.see('This is someone else');
+    },
+  },
+  {
+    name: 'patient-add-first-dose',
+    path: '/add-patient',
+    async steps(phone) {
+      await fillIn(phone, STANDARD);
+      await phone.press('Save patient');
+      await phone.see('Was it given at the clinic?');
+    },
+  },
   { name: 'patient-add-bad-code', path: '/add-patient', steps: enterCode },
   {
     name: 'patient-add-clinic',
@@ -95,15 +136,33 @@ export const scenes: Scene[] = [
     prepare: ({ server }) => addLinkCode(server.memory, 'ACDE3467'),
     steps: enterCode,
   },
+  {
+    name: 'patient-add-other-name',
+    path: '/add-patient',
+    prepare: ({ server }) => addLinkCode(server.memory, 'ACDE3467', { patientName: 'Mia Ellis' }),
+    steps: confirmClinic,
+  },
+  {
+    name: 'patient-add-already-linked',
+    path: '/add-patient',
+    prepare({ server }) {
+      addLinkCode(server.memory, 'ACDE3467');
+      addLinkCode(server.memory, 'FGHJ3467', {
+        id: randomUUID(),
+        usedAt: january(2).toISOString(),
+      });
+    },
+    steps: confirmClinic,
+  },
   { name: 'patient-edit', path: edit, charts: [longName] },
   {
     name: 'patient-edit-step',
     path: `/patients/${MAYA_ID}/correct-step`,
     charts: [longName],
-    steps: (phone) => phone.press('Current step'),
+    steps: tapping('Current step'),
   },
-  { name: 'patient-unlink', path: edit, charts: [maya], steps: (phone) => phone.press('Unlink') },
-  { name: 'patient-delete', path: edit, charts: [maya], steps: (phone) => phone.press('Delete') },
+  { name: 'patient-unlink', path: edit, charts: [maya], steps: tapping('Unlink') },
+  { name: 'patient-delete', path: edit, charts: [maya], steps: tapping('Delete') },
   { name: 'patient-link-later', path: choosePlan, charts: [aChart()] },
   { name: 'patient-choose-plan', path: choosePlan, charts: [unlinked] },
 ];

@@ -1,31 +1,27 @@
-import type { Chart } from '@smidgen/core';
-import { MAYA_ID, aChart, aClinicPlan, aMedication, dailyDoses } from '../../samples';
+import type { PatientChart } from '@smidgen/core';
+import {
+  aChart,
+  aClinicPlan,
+  ALBUTEROL,
+  aMedication,
+  CETIRIZINE,
+  dailyDoses,
+  epinephrineAt,
+  MAYA_ID,
+  openReactionAt,
+  reactionAt,
+} from '../../samples';
 import { tapping, type Scene } from '../scene';
 
 const now = new Date(2027, 0, 7, 19, 22);
 const entries = dailyDoses(5, new Date(2027, 0, 7, 19, 4));
 
 const injector = aMedication({ name: 'Auto-injector' });
-const cetirizine = aMedication({
-  kind: 'antihistamine',
-  name: 'Cetirizine',
-  dose: 5,
-  unit: 'mL',
-  route: 'oral',
-  strength: '1 mg/mL',
-});
-const inhaler = aMedication({
-  kind: 'inhaler',
-  name: 'Albuterol',
-  dose: 2,
-  unit: 'puff',
-  route: 'inhaled',
-  expiresOn: '2027-01-31',
-});
+const inhaler = { ...ALBUTEROL, expiresOn: '2027-01-31' };
 
 const maya = aChart({
   entries,
-  clinicPlan: aClinicPlan({ medications: [injector, cetirizine] }),
+  clinicPlan: aClinicPlan({ medications: [injector, CETIRIZINE] }),
   ownMedications: [inhaler, aMedication({ name: 'School injector', expiresOn: '2027-11-30' })],
 });
 
@@ -37,7 +33,17 @@ const longNames = aChart({
   ],
 });
 
-function at(screen: string, chart: Chart = maya): Omit<Scene, 'name'> {
+const misentered = aChart({
+  ownMedications: [aMedication({ name: 'Auto-injector', dose: 3, unit: 'mL', route: 'oral' })],
+});
+
+function afterEpinephrine(entryAt: typeof reactionAt, time: Date): PatientChart {
+  const actionsDone = [epinephrineAt(time)];
+  const reaction = entryAt(time, { tier: 'severe', symptoms: ['wheeze'], actionsDone });
+  return aChart({ ...maya, entries: [...entries, reaction] });
+}
+
+function at(screen: string, chart: PatientChart = maya): Omit<Scene, 'name'> {
   return { now, charts: [chart], path: `/patients/${MAYA_ID}/${screen}` };
 }
 
@@ -62,26 +68,17 @@ export const scenes: Scene[] = [
   { name: 'guide-timer', ...at('reaction'), steps: tapping(...GIVE_EPINEPHRINE) },
   {
     name: 'guide-second-dose',
-    ...at('reaction'),
-    prepare: ({ actions }) => {
-      const doneAt = new Date(2027, 0, 7, 19, 15).toISOString();
-      return actions.setPatientLocal(MAYA_ID, {
-        openReaction: {
-          id: 'open-reaction',
-          startedAt: doneAt,
-          symptoms: ['wheeze'],
-          tierReached: 'severe',
-          actionsDone: [
-            {
-              actionId: 'guide-epinephrine',
-              text: 'Gave epinephrine 0.15 mg',
-              medicationKind: 'epinephrine',
-              doneAt,
-            },
-          ],
-        },
-      });
-    },
+    ...at('reaction', afterEpinephrine(openReactionAt, new Date(2027, 0, 7, 19, 15))),
+  },
+  {
+    name: 'guide-symptoms-return',
+    ...at('reaction', afterEpinephrine(reactionAt, new Date(2027, 0, 7, 19, 8))),
+    steps: tapping('Itchy skin'),
+  },
+  {
+    name: 'guide-other-medicines',
+    ...at('reaction?symptom=itchy_mouth'),
+    steps: tapping('Mark given: Albuterol'),
   },
   {
     name: 'guide-crew-summary',
@@ -107,8 +104,10 @@ export const scenes: Scene[] = [
     steps: tapping('Pick symptoms', 'A few hives', 'That’s all', 'Gave Cetirizine'),
   },
   { name: 'medications', ...at('medications') },
+  { name: 'medications-to-correct', ...at('medications', misentered) },
   { name: 'medications-empty', ...at('medications', aChart()) },
   { name: 'medications-add', ...at('medications/new', aChart()) },
   { name: 'medications-errors', ...at('medications/new'), steps: tapping('Save medicine') },
   { name: 'action-plan', ...at('action-plan') },
+  { name: 'action-plan-mild', ...at('action-plan'), steps: tapping('Mild') },
 ];

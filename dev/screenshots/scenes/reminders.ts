@@ -1,16 +1,26 @@
-import { MAYA_ID, aChart, aReminder } from '../../samples';
-import type { Scene } from '../scene';
+import { MAYA_ID, aChart, aReminder, local, pausedAt, takenAt } from '../../samples';
+import { tapping, type Scene } from '../scene';
 
 const path = `/patients/${MAYA_ID}/reminders`;
-const charts = [
-  aChart({ reminders: [aReminder('19:00'), aReminder('08:00', { enabled: false })] }),
-];
+const reminders = [aReminder('19:00'), aReminder('08:00', { enabled: false })];
+const charts = [aChart({ reminders })];
 
 export const scenes: Scene[] = [
   { name: 'reminders', path, charts },
   { name: 'reminders-empty', path, charts: [aChart()] },
+  { name: 'reminders-first', path: `/patients/${MAYA_ID}/first-reminder`, charts: [aChart()] },
+  {
+    name: 'reminders-dosed',
+    path,
+    charts: [aChart({ reminders, entries: [takenAt(local('Thu 18:00'))] })],
+  },
+  {
+    name: 'reminders-paused',
+    path,
+    charts: [aChart({ reminders, entries: [pausedAt(local('Thu 09:00'))] })],
+  },
   { name: 'reminders-denied', path, charts, notifications: 'denied' },
-  { name: 'reminders-edit', path, charts, steps: (phone) => phone.press('Edit the 7:00') },
+  { name: 'reminders-edit', path, charts, steps: tapping('Edit the 7:00') },
   {
     name: 'reminders-duplicate',
     path,
@@ -22,10 +32,5 @@ export const scenes: Scene[] = [
       await phone.see('already a reminder');
     },
   },
-  {
-    name: 'reminders-help',
-    path,
-    charts,
-    steps: (phone) => phone.press('Reminders arriving late?'),
-  },
+  { name: 'reminders-help', path, charts, steps: tapping('Reminders arriving late?') },
 ];

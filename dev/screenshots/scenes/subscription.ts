@@ -1,6 +1,6 @@
 import { addDays, addHours, subDays } from 'date-fns';
 import { setSubscription } from '../../local-api/seed';
-import { MAYA_ID, aChart, aClinicPlan, dailyDoses, pausedAt } from '../../samples';
+import { MAYA_ID, aChart, aClinicPlan, dailyDoses, lowerDoseAt, pausedAt } from '../../samples';
 import { DEFAULT_NOW } from '../../situation/situation';
 import { tapping, type Scene } from '../scene';
 
@@ -11,13 +11,10 @@ const charts = [aChart({ entries: dailyDoses(12, subDays(DEFAULT_NOW, 1)) })];
 export const scenes: Scene[] = [
   { name: 'subscription-none', path, subscription: 'none' },
   { name: 'subscription-trial', path, subscription: 'trial' },
+  { name: 'subscription-active', path },
   { name: 'subscription-past-due', path, subscription: 'past_due' },
   { name: 'subscription-cancelled', path, subscription: 'cancelled' },
-  {
-    name: 'subscription-manage',
-    path,
-    steps: tapping('Manage subscription', 'Monthly'),
-  },
+  { name: 'subscription-manage', path, steps: tapping('Manage subscription', 'Monthly') },
   {
     name: 'subscription-cancelling',
     path,
@@ -28,6 +25,12 @@ export const scenes: Scene[] = [
     name: 'lock-patient-paused',
     path: mayaHome,
     charts: [aChart({ clinicPlan: aClinicPlan(), entries: [pausedAt(subDays(DEFAULT_NOW, 1))] })],
+    subscription: 'past_due',
+  },
+  {
+    name: 'lock-patient-lower-dose',
+    path: mayaHome,
+    charts: [aChart({ clinicPlan: aClinicPlan(), entries: [lowerDoseAt(DEFAULT_NOW)] })],
     subscription: 'past_due',
   },
   { name: 'lock-other-screen', path: '/add-patient', subscription: 'past_due' },
@@ -45,11 +48,9 @@ export const scenes: Scene[] = [
     charts,
     online: false,
     async prepare({ services, actions }) {
-      services.network.setOnline(true);
       services.clock.moveTo(addHours(DEFAULT_NOW, -50));
       await actions.refreshSubscription();
       services.clock.moveTo(DEFAULT_NOW);
-      services.network.setOnline(false);
     },
   },
 ];
