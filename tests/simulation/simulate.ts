@@ -1,6 +1,6 @@
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
-import { failureOf, storyOf } from './harness/report';
+import { failureOf, traceOf } from './harness/report';
 import { runSchedule } from './harness/schedule';
 
 const USAGE = 'Usage: npm run simulate -- [--schedules 200] [--from 1], or -- --seed N';
@@ -27,7 +27,7 @@ function readOptions(): z.infer<typeof optionsSchema> {
 async function replay(seed: number): Promise<boolean> {
   const result = await runSchedule(seed);
   const passed = result.problems.length === 0;
-  console.log(storyOf(result));
+  console.log(traceOf(result));
   console.log(`Seed ${seed} ${passed ? 'passed' : 'failed'}.`);
   return passed;
 }

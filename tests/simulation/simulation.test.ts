@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { replyOf } from './harness/api';
-import { failureOf, storyOf } from './harness/report';
+import { failureOf, traceOf } from './harness/report';
 import { runSchedule, type Sabotage } from './harness/schedule';
 
 const QUICK_SEEDS = Array.from({ length: 20 }, (_, index) => index + 1);
@@ -11,11 +11,11 @@ test.each(QUICK_SEEDS)('nothing is lost and both phones agree, with seed %i', as
   expect(result.problems, failureOf(result)).toEqual([]);
 });
 
-test('a seed tells the same story each time', async () => {
+test('a seed gives the same trace each time', async () => {
   const first = await runSchedule(1);
   const second = await runSchedule(1);
 
-  expect(storyOf(second)).toBe(storyOf(first));
+  expect(traceOf(second)).toBe(traceOf(first));
 });
 
 describe('with sync broken on purpose', () => {
@@ -34,13 +34,20 @@ describe('with sync broken on purpose', () => {
   };
 
   /** As if the phone took a push for stored once it had tried to send it. */
-  const acknowledgedUnheard: Sabotage = (fetch) => async (address, init) => {
+  const falseAcknowledgement: Sabotage = (fetch) => async (address, init) => {
     if (init.method !== 'POST' || !address.endsWith('/sync')) return fetch(address, init);
 
     const stored = { outcome: 'stored', serverTime: '2027-01-01T00:00:00.000Z' };
     const results = JSON.parse(init.body).records.map(() => stored);
     const reply = await fetch(address, init).catch(() => null);
     return reply?.ok ? reply : replyOf(200, JSON.stringify({ results }));
+  };
+
+  /** As if the server took the later version whole. */
+  const editsLeftOut: Sabotage = (fetch) => (address, init) => {
+    const withoutEdits = (key, value) => (key === 'edits' ? undefined : value);
+    const body = init.body && JSON.stringify(JSON.parse(init.body, withoutEdits));
+    return fetch(address, { ...init, body });
   };
 
   async function quickRunReports(problem: RegExp, sabotage: Sabotage) {
@@ -55,7 +62,11 @@ describe('with sync broken on purpose', () => {
     expect(await quickRunReports(/^phone . lacks entry/, cursorAheadOfPage)).toBe(true);
   });
 
+  test('a record replaced whole is caught, as a lost change', async () => {
+    expect(await quickRunReports(/^the change that only phone . made/, editsLeftOut)).toBe(true);
+  });
+
   test('a false acknowledgement is caught, as an entry that the server lacks', async () => {
-    expect(await quickRunReports(/^the server lacks entry/, acknowledgedUnheard)).toBe(true);
+    expect(await quickRunReports(/^the server lacks entry/, falseAcknowledgement)).toBe(true);
   });
 });

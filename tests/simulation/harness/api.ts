@@ -1,9 +1,10 @@
-import { answerErrors } from '@smidgen/api/src/middleware/answer-errors';
-import { createAuthRouter } from '@smidgen/api/src/routes/auth';
-import { createLinkRouter } from '@smidgen/api/src/routes/links';
-import { createSyncRouter } from '@smidgen/api/src/routes/sync';
-import type { Services } from '@smidgen/api/src/services/services';
-import type { Fetch } from '@smidgen/mobile/src/services/api-request';
+import { errorHandler } from '@smidgen/api/src/http/error-handler';
+import { createAccountRouter } from '@smidgen/api/src/family/routes/account';
+import { createAuthRouter } from '@smidgen/api/src/family/routes/auth';
+import { createLinkRouter } from '@smidgen/api/src/family/routes/links';
+import { createSyncRouter } from '@smidgen/api/src/family/routes/sync';
+import type { Services } from '@smidgen/api/src/services';
+import type { Fetch } from '@smidgen/mobile/src/services/api/request';
 import { Router } from 'express';
 
 /** As much of a `Response` as the API client reads. */
@@ -16,8 +17,9 @@ export function fetchFromRouters(services: Services): Fetch {
   const routes = Router().use(
     createSyncRouter(services),
     createAuthRouter(services),
+    createAccountRouter(services),
     createLinkRouter(services),
-    answerErrors(services.logger),
+    errorHandler(services.logger),
   );
 
   return (address, { method, headers, body }) =>
@@ -33,8 +35,9 @@ export function fetchFromRouters(services: Services): Fetch {
       const responseWith = (status: number) => ({
         status: responseWith,
         set: () => {},
+        setHeader: () => {},
         json: (answer: unknown) => resolve(replyOf(status, JSON.stringify(answer))),
-        end: () => resolve(replyOf(status)),
+        end: (text?: string) => resolve(replyOf(status, text)),
       });
       routes(request, responseWith(200), () => reject(new Error(`No route for ${pathname}.`)));
     });

@@ -1,22 +1,18 @@
 import {
-  EPINEPHRINE_DEVICES,
   STANDARD_STEPS,
   TIER_LEVELS,
   acknowledgeMissedDays,
   actionPlanInForce,
-  addMedication,
   addNote,
   canEdit,
   clearHold,
   completeCheck,
-  currentPlan,
+  confirmDoseDay,
+  activeTreatment,
   dayOf,
-  deviceMedication,
   doseGate,
   editDose,
-  editMedication,
   editNote,
-  editPatient,
   editReaction,
   logDose,
   lowerSteps,
@@ -28,135 +24,142 @@ import {
   recordStepDown,
   recordUpDose,
   removeEntry,
-  removeMedication,
   removeReminder,
   resultInForce,
   saveReminder,
   upDoseStatus,
-  type Chart,
+  type PatientChart,
   type Decision,
   type DoseInput,
-  type Moment,
+  type RuleContext,
   type PastReaction,
-  type Plan,
+  type ActiveTreatment,
+  type StepFood,
 } from '@smidgen/core';
+import { aPhoneState, anAmount } from '@smidgen/dev/samples';
 import { subMinutes } from 'date-fns/subMinutes';
 import type { Random } from './random';
 
-/** Fills in one of the app's forms at random, and hands it to the rule that the screen would. */
-export type Form = (chart: Chart, moment: Moment, random: Random) => Decision;
-
-/** No two are alike, so each version of an entry can be told from every other. */
-function aNote(random: Random): string {
-  return `Note ${random.serial()}`;
-}
+/**
+ * Fills in one of the app's forms at random, and hands it to the rule that the screen would.
+ * `shown` is the chart that the form was opened on.
+ */
+export type Form = (
+  chart: PatientChart,
+  context: RuleContext,
+  random: Random,
+  shown: PatientChart,
+) => Decision;
 
 /** Far enough back that an edit can move an entry to another day, month or year. */
 function aRecentTime(now: Date, random: Random): Date {
   return subMinutes(now, random.pick([0, 5, 90, 20 * 60]));
 }
 
-function aDose(now: Date, random: Random): DoseInput {
+function aDose(foods: StepFood[], now: Date, random: Random): DoseInput {
   const givenAt = aRecentTime(now, random);
-  return { takenMg: random.integer(1, 40), givenAt, note: aNote(random), confirmedAbove: true };
+  const amounts = foods.map((food) => anAmount(random.integer(1, 40), food));
+  return { amounts, givenAt, note: random.note(), isConfirmed: true };
 }
 
-function aReaction(chart: Chart, now: Date, random: Random): PastReaction {
+function aReaction(chart: PatientChart, now: Date, random: Random): PastReaction {
   const tier = actionPlanInForce(chart).plan.tiers[random.pick(TIER_LEVELS)];
   return {
     startedAt: aRecentTime(now, random),
     symptoms: [random.pick(tier.symptoms)],
     actionsDone: [],
     outcome: 'settled',
-    note: aNote(random),
+    note: random.note(),
   };
 }
 
-function checkAndDose(chart: Chart, plan: Plan, moment: Moment, random: Random): Decision {
-  const answers = new Map(plan.protocol.rules.map(({ id }) => [id, random.chance(0.05)]));
-  const check = completeCheck(chart, answers, moment.now);
-  if (resultInForce(check, chart, moment.now)?.kind === 'defer') {
-    return recordDeferral(chart, check, moment);
-  }
-  return logDose(chart, { ...aDose(moment.now, random), check }, moment);
+function checkAndDose(
+  chart: PatientChart,
+  treatment: ActiveTreatment,
+  context: RuleContext,
+  random: Random,
+): Decision {
+  const answers = new Map(treatment.protocol.rules.map(({ id }) => [id, random.chance(0.05)]));
+  const safetyCheck = completeCheck(chart, answers, context);
+  const checked = { ...chart, phone: aPhoneState({ ...chart.phone, safetyCheck }) };
+  if (resultInForce(checked, context.now)?.kind === 'defer')
+    return recordDeferral(checked, context);
+  return logDose(checked, aDose(treatment.step.foods, context.now, random), context);
 }
 
 /** Logs today's dose, or does what the app offers in its place. */
-export const dose: Form = (chart, moment, random) => {
-  const { now } = moment;
+export const dose: Form = (chart, context, random) => {
+  const { now } = context;
   const gate = doseGate(chart, now);
-  const note = aNote(random);
+  const note = random.note();
   switch (gate.kind) {
     case 'open':
-      return checkAndDose(chart, gate.plan, moment, random);
+      return checkAndDose(chart, gate.treatment, context, random);
+    case 'dose_in_doubt':
+      return confirmDoseDay(
+        chart,
+        random.pick([gate.doubt.originalDay, gate.doubt.dose.day]),
+        context,
+      );
     case 'already_taken':
-      return recordExtraDose(chart, { givenAt: now, note }, moment);
+      return recordExtraDose(chart, { givenAt: now, note }, context);
     case 'on_hold': {
       const holdKeys = gate.hold.keys;
-      return clearHold(chart, { basis: 'allergist_cleared', holdKeys, note }, moment);
+      return clearHold(chart, { basis: 'allergist_cleared', holdKeys, note }, context);
     }
     case 'contact_allergist':
-      return acknowledgeMissedDays(chart, moment);
+      return acknowledgeMissedDays(chart, context);
     case 'no_plan':
-      return step(chart, moment, random);
+      return step(chart, context, random);
     default:
-      return givenDose(chart, moment, random);
+      return givenDose(chart, context, random);
   }
 };
 
-const givenDose: Form = (chart, moment, random) =>
-  recordGivenDose(chart, { ...aDose(moment.now, random), check: null }, moment);
+const givenDose: Form = (chart, context, random) => {
+  const foods = activeTreatment(chart)?.step.foods ?? [];
+  return recordGivenDose(chart, aDose(foods, context.now, random), context);
+};
 
-export const reaction: Form = (chart, moment, random) =>
-  recordPastReaction(chart, aReaction(chart, moment.now, random), moment);
+export const reaction: Form = (chart, context, random) =>
+  recordPastReaction(chart, aReaction(chart, context.now, random), context);
 
 /** Edits or deletes the latest entry that allows it, so both phones often pick the same one. */
-export const correction: Form = (chart, moment, random) => {
-  const { now } = moment;
+export const correction: Form = (chart, context, random) => {
+  const { now } = context;
   const entry = chart.entries.findLast((it) => canEdit(it, now));
-  if (!entry) return random.pick([givenDose, reaction])(chart, moment, random);
+  if (!entry) return random.pick([givenDose, reaction])(chart, context, random);
 
   const entryId = entry.id;
-  if (random.chance(0.1)) return removeEntry(chart, entryId, moment);
-  if (random.chance(0.1)) return addNote(chart, { entryId, note: aNote(random) }, moment);
-  if (entry.kind === 'dose') return editDose(chart, { ...aDose(now, random), entryId }, moment);
+  if (random.chance(0.1)) return removeEntry(chart, entryId, context);
+  if (random.chance(0.1)) return addNote(chart, { entryId, note: random.note() }, context);
+  if (entry.kind === 'dose')
+    return editDose(chart, { ...aDose(entry.foods, now, random), entryId }, context);
   if (entry.kind === 'reaction') {
-    return editReaction(chart, { ...aReaction(chart, now, random), entryId }, moment);
+    return editReaction(chart, { ...aReaction(chart, now, random), entryId }, context);
   }
-  return editNote(chart, { entryId, note: aNote(random) }, moment);
+  return editNote(chart, { entryId, note: random.note() }, context);
 };
 
-export const step: Form = (chart, moment, random) => {
-  const { now } = moment;
-  const plan = currentPlan(chart);
-  if (!plan) {
+export const step: Form = (chart, context, random) => {
+  const { now } = context;
+  const treatment = activeTreatment(chart);
+  if (!treatment) {
     const pick = { stepId: random.pick(STANDARD_STEPS).id, stepSince: dayOf(now) };
-    return pickStandardStep(chart, pick, moment);
+    return pickStandardStep(chart, pick, context);
   }
 
-  const note = aNote(random);
-  const upDose = upDoseStatus(chart, plan, now);
+  const note = random.note();
+  const upDose = upDoseStatus(chart, treatment, now);
   if (upDose.kind === 'ready') {
-    return recordUpDose(chart, { toStepId: upDose.next.id, givenAt: now, note }, moment);
+    return recordUpDose(chart, { toStepId: upDose.next.id, givenAt: now, note }, context);
   }
-  return recordStepDown(chart, { toStepId: lowerSteps(plan).at(-1)?.id, note }, moment);
+  return recordStepDown(chart, { toStepId: lowerSteps(treatment).at(-1)?.id, note }, context);
 };
 
-export const medication: Form = (chart, moment, random) => {
-  const own = random.pick(chart.ownMedications);
-  if (!own) return addMedication(chart, deviceMedication(random.pick(EPINEPHRINE_DEVICES)), moment);
-  if (random.chance(0.3)) return removeMedication(chart, own.id, moment);
-  return editMedication(chart, { ...own, name: `Injector ${random.serial()}` });
-};
-
-export const reminder: Form = (chart, moment, random) => {
+export const reminder: Form = (chart, context, random) => {
   const id = random.pick(chart.reminders)?.id;
-  if (id && random.chance(0.3)) return removeReminder(chart, id, moment);
+  if (id && random.chance(0.3)) return removeReminder(chart, id, context);
   const timeOfDay = `${random.integer(10, 23)}:${random.integer(10, 59)}`;
-  return saveReminder(chart, { id, timeOfDay, enabled: true }, moment);
-};
-
-export const details: Form = (chart, _moment, random) => {
-  const { name, birthDate, weightKg } = chart.patient;
-  return editPatient(chart, { name, birthDate, weightKg: weightKg + random.integer(1, 2) });
+  return saveReminder(chart, { id, timeOfDay, enabled: true }, context);
 };

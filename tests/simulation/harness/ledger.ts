@@ -1,23 +1,23 @@
-import { keyOf } from '@smidgen/api/src/services/sync/record-key';
-import type { ServerChange } from '@smidgen/api/src/services/sync/write-as-server';
-import type { Chart } from '@smidgen/core';
+import { recordKey, type PatientChart, type RecordContent } from '@smidgen/core';
 import { recordsOf } from '@smidgen/dev/samples';
 
 /** One version of one record. */
 export interface Save {
   by: string;
   key: string;
-  change: ServerChange;
+  change: RecordContent;
   /** The version that its author saw and edited. */
-  replaces: ServerChange | undefined;
+  replaces: RecordContent | undefined;
+  /** The version that the form was filled in from, which a pull may have replaced since. */
+  openedOn: RecordContent | undefined;
   /** A screen said "saved". If the app was killed first, the save may be there or not. */
   confirmed: boolean;
 }
 
-/** What people asked for and were told. It is kept apart from the product, to judge it by. */
+/** What people asked for and were told. It is kept apart from the product, so that it can check it. */
 export class Ledger {
-  /** Each holds the saves of one press of a button. */
-  readonly presses: Save[][] = [];
+  /** Each holds what one user action saved. */
+  readonly actions: Save[][] = [];
   readonly patientsAskedToDelete = new Set<string>();
   /** By patient id: the phone that said "deleted". */
   readonly patientsDeleted = new Map<string, string>();
@@ -30,14 +30,20 @@ export class Ledger {
     return this.savesByKey.get(key) ?? [];
   }
 
-  begin(by: string, changes: ServerChange[], seen?: Chart): Save[] {
-    const seenRecords = seen ? recordsOf(seen) : [];
+  begin(by: string, changes: RecordContent[], seen?: PatientChart, shown?: PatientChart): Save[] {
     const saves = changes.map((change) => {
-      const key = keyOf(change);
-      const replaces = seenRecords.find((record) => keyOf(record) === key);
-      return { by, key, change, replaces, confirmed: false };
+      const key = recordKey(change);
+      const versionIn = (chart) => chart && recordsOf(chart).find((it) => recordKey(it) === key);
+      return {
+        by,
+        key,
+        change,
+        replaces: versionIn(seen),
+        openedOn: versionIn(shown),
+        confirmed: false,
+      };
     });
-    this.presses.push(saves);
+    this.actions.push(saves);
     for (const save of saves) this.savesByKey.set(save.key, [...this.historyOf(save.key), save]);
     return saves;
   }

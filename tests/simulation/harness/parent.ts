@@ -3,7 +3,7 @@ import {
   newPatient,
   newStandardChart,
   shiftDay,
-  type Chart,
+  type PatientChart,
   type Patient,
 } from '@smidgen/core';
 import { refusalOf, type Outcome } from '@smidgen/mobile/src/store/outcome';
@@ -13,7 +13,7 @@ import type { Save } from './ledger';
 import type { Phone } from './phone';
 import type { World } from './world';
 
-/** What an action answers when its code has thrown. */
+/** What an action returns when its code has thrown. */
 const UNEXPECTED_ERROR = refusalOf(new Error()).message;
 
 const DAY_MINUTES = 24 * 60;
@@ -36,17 +36,22 @@ export class Parent {
     else await this.pickActivity()(this);
   }
 
-  async fillIn(form: Form): Promise<void> {
+  /** If the parent is slow, a sync runs while the form is open. */
+  async fillIn(form: Form, { isSlow = false } = {}): Promise<void> {
     const { ledger, random } = this.world;
     const { name, store } = this.phone;
-    const { patient } = this.pickChart();
+    const shown = this.pickChart();
+    const { buckets } = store.getState().patients.find(({ chart }) => chart === shown);
+    const openedOn = isSlow ? [...buckets.values()] : undefined;
+    if (isSlow) await store.actions.syncRecords();
 
     let saves: Save[] = [];
-    const saving = store.actions.record(patient.id, (chart, moment) => {
-      const decision = form(chart, moment, random);
-      if (decision.ok) saves = ledger.begin(name, decision.changes, chart);
-      for (const { change } of saves) this.tell(`saves ${JSON.stringify(change)}`);
-      return decision;
+    const saving = store.actions.record(shown.patient.id, (chart, context) => {
+      const decision = form(chart, context, random, isSlow ? shown : chart);
+      if (decision.ok)
+        saves = ledger.begin(name, decision.changes, chart, isSlow ? shown : undefined);
+      for (const { change } of saves) this.log(`saves ${JSON.stringify(change)}`);
+      return { ...decision, openedOn };
     });
     if ((await this.attempt(`${form.name} form`, saving)).ok) ledger.confirm(saves);
   }
@@ -67,31 +72,31 @@ export class Parent {
 
   sync(): Promise<Outcome> {
     const { actions } = this.phone.store;
-    void actions.recordMissedDays();
+    void actions.updateLog();
     return this.attempt('sync', actions.syncNow());
   }
 
-  switchSignal(): void {
-    const { signal } = this.phone;
-    signal.setOnline(!signal.isOnline());
-    this.tell(signal.isOnline() ? 'is online' : 'is offline');
+  toggleOnline(): void {
+    const { connection } = this.phone;
+    connection.setOnline(!connection.isOnline());
+    this.log(connection.isOnline() ? 'is online' : 'is offline');
   }
 
   setClock(): void {
     const { phone, world } = this;
     const error = world.random.pick([-1, 1]) * world.random.pick(CLOCK_ERRORS_MINUTES);
     phone.clockErrorMinutes = phone.clockErrorMinutes === 0 ? error : 0;
-    this.tell(`has its clock at ${phone.now().toISOString()}`);
+    this.log(`has its clock at ${phone.now().toISOString()}`);
   }
 
   private async startFromEmptyList(): Promise<void> {
-    this.phone.signal.setOnline(true);
+    this.phone.connection.setOnline(true);
     const { ok } = await this.sync();
     if (ok && this.phone.charts.length === 0) await this.addPatient();
   }
 
   /** Mostly the first patient's, so that the two phones get in each other's way. */
-  private pickChart(): Chart {
+  private pickChart(): PatientChart {
     const { charts } = this.phone;
     return this.world.random.chance(0.7) ? charts[0] : this.world.random.pick(charts);
   }
@@ -122,21 +127,24 @@ export class Parent {
 
   private async link(patient: Patient): Promise<void> {
     const code = this.clinic.issueCode(patient);
-    const linking = this.phone.store.actions.redeemLinkCode(code, patient);
+    const linking = this.phone.store.actions.redeemLinkCode(code, patient, {
+      confirmedName: true,
+      confirmedSecondLink: true,
+    });
     await this.attempt(`link patient ${patient.id}`, linking);
   }
 
   private async attempt(what: string, action: Promise<Outcome>): Promise<Outcome> {
-    this.tell(`${what}…`);
+    this.log(`${what}…`);
     const outcome = await action;
-    this.tell(`${what}: ${outcome.ok ? 'done' : outcome.message}`);
+    this.log(`${what}: ${outcome.ok ? 'done' : outcome.message}`);
     if (!outcome.ok && outcome.message === UNEXPECTED_ERROR) {
       this.world.report(`${this.phone.name} threw an error in: ${what}`);
     }
     return outcome;
   }
 
-  private tell(what: string): void {
-    this.world.tell(this.phone.name, what);
+  private log(what: string): void {
+    this.world.log(this.phone.name, what);
   }
 }

@@ -1,15 +1,16 @@
-import type { Chart, Credentials } from '@smidgen/core';
+import type { PatientChart, Credentials } from '@smidgen/core';
 import { LONG_AGO } from '@smidgen/dev/samples';
 import { createFakeBilling } from '@smidgen/dev/stand-ins/fake-billing';
 import { createMemoryStorage } from '@smidgen/dev/stand-ins/memory-storage';
 import { createNetworkSwitch, type NetworkSwitch } from '@smidgen/dev/stand-ins/network-switch';
 import { createStoredTokens } from '@smidgen/dev/stand-ins/stored-tokens';
-import { createApiClient } from '@smidgen/mobile/src/services/api-client';
-import type { Fetch } from '@smidgen/mobile/src/services/api-request';
-import { createBilling } from '@smidgen/mobile/src/services/billing';
-import type { KeyValueStorage } from '@smidgen/mobile/src/services/storage';
-import { createAppStore, type AppStore } from '@smidgen/mobile/src/store/app-store';
-import type { StoredRecord } from '@smidgen/mobile/src/store/disk/stored-record';
+import { createApiClient } from '@smidgen/mobile/src/services/api/client';
+import type { Fetch } from '@smidgen/mobile/src/services/api/request';
+import { createBilling } from '@smidgen/mobile/src/services/api/billing';
+import type { KeyValueStorage } from '@smidgen/mobile/src/services/device/storage';
+import { createErrorReporter } from '@smidgen/mobile/src/services/error-reporter';
+import { createRootStore, type RootStore } from '@smidgen/mobile/src/store/root-store';
+import type { StoredRecord } from '@smidgen/mobile/src/storage/stored-record';
 import { addMinutes } from 'date-fns/addMinutes';
 import { watchScreens } from './watch-screens';
 import type { World } from './world';
@@ -23,15 +24,15 @@ const forever = () => new Promise<never>(() => {});
 
 /** The real store, sync and API client, in an app that can be killed beside any write. */
 export class Phone {
-  readonly signal: NetworkSwitch;
+  readonly connection: NetworkSwitch;
   clockErrorMinutes = 0;
-  store: AppStore;
+  store: RootStore;
 
   private storage = createMemoryStorage();
   private keychain = createMemoryStorage();
   private run: Run = { isAlive: false };
   private opening: Promise<void>;
-  private onShown: (charts: Chart[]) => void;
+  private onShown: (charts: PatientChart[]) => void;
 
   constructor(
     readonly name: string,
@@ -39,7 +40,7 @@ export class Phone {
     private account: { apiUrl: string; login: Credentials },
     fetch: Fetch,
   ) {
-    this.signal = createNetworkSwitch(fetch);
+    this.connection = createNetworkSwitch(fetch);
     this.onShown = watchScreens(world, name);
   }
 
@@ -47,13 +48,15 @@ export class Phone {
     return addMinutes(this.world.clock.now(), this.clockErrorMinutes);
   }
 
-  get charts(): Chart[] {
+  get charts(): PatientChart[] {
     return this.store.getState().patients.map(({ chart }) => chart);
   }
 
   get records(): StoredRecord[] {
-    const pages = this.store.getState().patients.flatMap((patient) => [...patient.pages.values()]);
-    return pages.flatMap((page) => [...page.values()]);
+    const buckets = this.store
+      .getState()
+      .patients.flatMap((patient) => [...patient.buckets.values()]);
+    return buckets.flatMap((bucket) => [...bucket.values()]);
   }
 
   /** Starts the app unless it is running, and signs in if it asks. */
@@ -66,26 +69,27 @@ export class Phone {
   }
 
   kill(): void {
-    this.world.tell(this.name, 'is killed');
+    this.world.log(this.name, 'is killed');
     this.run.isAlive = false;
   }
 
   private start(): Promise<void> {
-    this.world.tell(this.name, 'starts');
+    this.world.log(this.name, 'starts');
     const run = { isAlive: true };
     const api = createApiClient({
       baseUrl: this.account.apiUrl,
-      fetch: (url, init) => whileAlive(run, () => this.signal.fetch(url, init)),
+      fetch: (url, init) => whileAlive(run, () => this.connection.fetch(url, init)),
       tokens: createStoredTokens(this.killable(this.keychain, run)),
     });
     const billing = createFakeBilling(createBilling(api), this.world.clock);
     billing.setState('active', { unlockedSince: LONG_AGO });
-    const store = createAppStore({
+    const store = createRootStore({
       api,
       billing,
       storage: this.killable(this.storage, run),
       clock: { now: () => this.now() },
       newId: () => this.world.random.uuid(),
+      errors: createErrorReporter({ storage: createMemoryStorage(), clock: this, appVersion: '' }),
       locale: { timeZone: process.env.TZ },
     });
 
@@ -93,7 +97,7 @@ export class Phone {
       if (state.patients !== previous.patients) this.onShown(this.charts);
       // In place of `keepUpToDate`, whose timers run on real time.
       if (state.account && !previous.account) void store.actions.syncNow();
-      if (state.changeCount !== previous.changeCount) void store.actions.syncRecords();
+      if (state.syncRequestCount !== previous.syncRequestCount) void store.actions.syncRecords();
     });
     this.run = run;
     this.store = store;
@@ -113,15 +117,15 @@ export class Phone {
 
   private async write(run: Run, what: string, change: () => Promise<void>): Promise<void> {
     const { random, scheduler } = this.world;
-    const riskKill = async () => {
+    const maybeKill = async () => {
       if (random.chance(this.world.faultChances.kill)) this.kill();
     };
 
     await scheduler.waitForTurn();
-    await whileAlive(run, riskKill);
+    await whileAlive(run, maybeKill);
     await change();
-    this.world.tell(this.name, what);
-    await whileAlive(run, riskKill);
+    this.world.log(this.name, what);
+    await whileAlive(run, maybeKill);
   }
 }
 

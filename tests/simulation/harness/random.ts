@@ -39,6 +39,11 @@ export class Random {
     return this.serials;
   }
 
+  /** No two are alike, so each version of an entry can be told from every other. */
+  note(): string {
+    return `Note ${this.serial()}`;
+  }
+
   uuid(): string {
     return `00000000-0000-4000-8000-${String(this.serial()).padStart(12, '0')}`;
   }

@@ -3,9 +3,9 @@ import type { Result } from './schedule';
 const UUID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 
 /** Ids become #1, #2 and so on. That reads better, and the server's own ids differ in each run. */
-export function storyOf({ story }: Result): string {
+export function traceOf({ trace }: Result): string {
   const numbers = new Map<string, number>();
-  return story.join('\n').replace(UUID, (id) => {
+  return trace.join('\n').replace(UUID, (id) => {
     if (!numbers.has(id)) numbers.set(id, numbers.size + 1);
     return `#${numbers.get(id)}`;
   });

@@ -6,15 +6,17 @@ import {
   aChart,
   aClinicPlan,
   aStandardPlan,
+  aThreeFoodProtocol,
   dailyDoses,
   recordsOf,
 } from '@smidgen/dev/samples';
-import type { Fetch } from '@smidgen/mobile/src/services/api-request';
+import { signedOutError } from '@smidgen/mobile/src/services/api/error';
+import type { Fetch } from '@smidgen/mobile/src/services/api/request';
 import { addMinutes, addSeconds, parseISO } from 'date-fns';
+import { activityPicker } from './activities';
 import { fetchFromRouters } from './api';
 import { Clinic } from './clinic';
 import { finalProblems } from './final-checks';
-import { habitsOf } from './habits';
 import { Network } from './network';
 import { Parent } from './parent';
 import { Phone } from './phone';
@@ -29,7 +31,7 @@ const BUSY_DAYS = ['2026-12-24', '2026-12-31', '2027-01-01', '2027-01-02', '2027
 
 export interface Result {
   seed: number;
-  story: string[];
+  trace: string[];
   problems: string[];
 }
 
@@ -41,7 +43,7 @@ export async function runSchedule(seed: number, sabotage: Sabotage = (it) => it)
   const server = await startMemoryServer({ now: world.clock.now });
   await play(world, server, sabotage).catch((error) => world.report(error.stack));
   await server.close();
-  return { seed, story: world.story, problems: [...world.problems] };
+  return { seed, trace: world.trace, problems: [...world.problems] };
 }
 
 async function play(world: World, server: MemoryServer, sabotage: Sabotage): Promise<void> {
@@ -53,26 +55,26 @@ async function play(world: World, server: MemoryServer, sabotage: Sabotage): Pro
     const fetch = sabotage((url, init) => network.fetch(name, url, init));
     return new Phone(name, world, account, fetch);
   });
-  const pickActivity = habitsOf(random);
+  const pickActivity = activityPicker(random);
   const parents = phones.map((phone) => new Parent(world, phone, clinic, pickActivity));
 
-  // Some bugs need a storm of faults, and others a long calm before one.
+  // Some bugs need many faults together, and others a long run with none.
   world.faultChances = {
     request: random.pick([0.03, 0.15, 0.4]),
     kill: random.pick([0.003, 0.02, 0.06]),
   };
   for (const day of BUSY_DAYS) {
     clock.moveTo(addMinutes(parseISO(day), random.integer(0, 23 * 60)));
-    await playBusySpell(world, network, parents, clinic);
+    await playDay(world, network, parents, clinic);
   }
 
-  await settle(world, network, phones);
+  await syncUntilSettled(world, network, phones);
 
   const { tables } = accountIn(server.memory, account.id);
   for (const problem of finalProblems(world.ledger, tables, phones)) world.report(problem);
 }
 
-/** Maya is in standard mode, and Theo is linked to the clinic. */
+/** Maya is in standard mode, and Theo is on three foods with the clinic. */
 async function addFamily({ clock, ledger, random }: World, { services, url }: MemoryServer) {
   // Now and then the log is longer than start reads, or than one page of a pull.
   const loggedDays = random.weighted([
@@ -87,7 +89,7 @@ async function addFamily({ clock, ledger, random }: World, { services, url }: Me
   const theo = aChart({
     patient: THEO,
     addedAt: clock.now(),
-    clinicPlan: aClinicPlan({ stepSince: '2026-12-01' }),
+    clinicPlan: aClinicPlan({ protocol: aThreeFoodProtocol(), stepSince: '2026-12-01' }),
   });
 
   const records = [maya, theo].flatMap(recordsOf);
@@ -97,11 +99,11 @@ async function addFamily({ clock, ledger, random }: World, { services, url }: Me
 }
 
 /** A few things happen within minutes, often before the sync of the last one has ended. */
-async function playBusySpell(world: World, network: Network, parents: Parent[], clinic: Clinic) {
+async function playDay(world: World, network: Network, parents: Parent[], clinic: Clinic) {
   const { clock, random, scheduler } = world;
   for (let left = random.pick([0, 0, 2, 10, 20]); left > 0; left -= 1) {
     clock.moveTo(addSeconds(clock.now(), random.integer(1, 120)));
-    network.releaseStragglers(0.3);
+    network.deliverDelayed(0.3);
 
     if (random.chance(0.1)) await clinic.doSomething();
     const parent = random.pick(parents);
@@ -113,26 +115,29 @@ async function playBusySpell(world: World, network: Network, parents: Parent[], 
 }
 
 /** With no more faults, the phones sync until neither has anything left to tell the other. */
-async function settle(world: World, network: Network, phones: Phone[]): Promise<void> {
+async function syncUntilSettled(world: World, network: Network, phones: Phone[]): Promise<void> {
   const { scheduler } = world;
-  world.tell('everyone', 'the faults stop');
+  world.log('everyone', 'the faults stop');
   world.faultChances = { request: 0, kill: 0 };
-  network.releaseStragglers(1);
+  network.deliverDelayed(1);
   await scheduler.runUntilQuiet();
 
   // What one phone sends may make the other record a Missed day, so it takes a few turns.
-  for (const phone of [...phones, ...phones]) await syncInPeace(scheduler, phone);
+  for (const phone of [...phones, ...phones]) await syncWithoutFaults(scheduler, phone);
   for (const phone of phones) {
     // So that the checks see what is on its disk.
     phone.kill();
-    await syncInPeace(scheduler, phone);
+    await syncWithoutFaults(scheduler, phone);
   }
 }
 
-async function syncInPeace(scheduler: Scheduler, phone: Phone): Promise<void> {
+async function syncWithoutFaults(scheduler: Scheduler, phone: Phone): Promise<void> {
   const openAndSync = () => phone.open().then(() => phone.store.actions.syncRecords());
-  phone.signal.setOnline(true);
+  phone.connection.setOnline(true);
+  if ((await scheduler.finish(openAndSync())).message !== signedOutError().message) return;
+
+  // A late repeat of a refresh looks like a stolen token, and ends the session. While a reaction
+  // is open, the app waits for its user to sign out.
+  await scheduler.finish(phone.store.actions.signOut());
   await scheduler.finish(openAndSync());
-  // A late repeat of a refresh looks like a stolen token, and signs the phone out.
-  if (!phone.store.getState().account) await scheduler.finish(openAndSync());
 }

@@ -34,7 +34,7 @@ export class Scheduler {
 
   async runUntilQuiet(): Promise<void> {
     await this.runSteps(MOST_STEPS);
-    if (this.waiting.length > 0) throw new Error('The phones never came to rest.');
+    if (this.waiting.length > 0) throw new Error('The phones never stopped working.');
   }
 
   async finish<Result>(work: Promise<Result>): Promise<Result> {

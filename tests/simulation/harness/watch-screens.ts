@@ -1,4 +1,9 @@
-import { mostSeriousHoldCause, type Chart, type HoldCause, type Reaction } from '@smidgen/core';
+import {
+  mostSeriousHoldCause,
+  type PatientChart,
+  type HoldCause,
+  type Reaction,
+} from '@smidgen/core';
 import type { World } from './world';
 
 export function holdsAtLeast({ holdCause }: Reaction, cause: HoldCause | null): boolean {
@@ -6,7 +11,7 @@ export function holdsAtLeast({ holdCause }: Reaction, cause: HoldCause | null): 
 }
 
 /** Reports what a phone must never show, even for a moment. Call the result at each change. */
-export function watchScreens(world: World, phoneName: string): (charts: Chart[]) => void {
+export function watchScreens(world: World, phoneName: string): (charts: PatientChart[]) => void {
   const holdsShown = new Map<string, HoldCause | null>();
 
   return (charts) => {
@@ -18,7 +23,8 @@ export function watchScreens(world: World, phoneName: string): (charts: Chart[])
         if (!holdsAtLeast(reaction, holdsShown.get(reaction.id) ?? null)) {
           world.report(`${phoneName} has lowered the hold of reaction ${reaction.id}`);
         }
-        holdsShown.set(reaction.id, reaction.holdCause);
+        // While it is open, an Undo may lower its hold.
+        holdsShown.set(reaction.id, reaction.openUntil ? null : reaction.holdCause);
       }
     }
   };

@@ -11,7 +11,7 @@ export class World {
   readonly clock: MovableClock;
   readonly ledger = new Ledger();
   /** All that happened, a line each. */
-  readonly story: string[] = [];
+  readonly trace: string[] = [];
   readonly problems = new Set<string>();
   /** The chance that a request goes wrong, and that the app is killed beside a write. */
   faultChances = { request: 0, kill: 0 };
@@ -19,16 +19,16 @@ export class World {
   constructor(seed: number) {
     this.random = new Random(seed);
     this.scheduler = new Scheduler(this.random);
-    // The phone keeps a page for each month and each year, so every schedule crosses New Year.
+    // The phone keeps a bucket for each month and each year, so every schedule crosses New Year.
     this.clock = createMovableClock(new Date(2026, 11, 23, 12), { frozen: true });
   }
 
-  tell(who: string, what: string): void {
-    this.story.push(`${this.clock.now().toISOString()}  ${who}: ${what}`);
+  log(who: string, what: string): void {
+    this.trace.push(`${this.clock.now().toISOString()}  ${who}: ${what}`);
   }
 
   report(problem: string): void {
-    if (!this.problems.has(problem)) this.tell('PROBLEM', problem);
+    if (!this.problems.has(problem)) this.log('PROBLEM', problem);
     this.problems.add(problem);
   }
 }
