@@ -1,4 +1,11 @@
-import { newEntryBase, saveEntries } from '@smidgen/core';
+import {
+  doseQuestion,
+  howItWent,
+  logItems,
+  newEntryBase,
+  recordDoseOutcome,
+  saveEntries,
+} from '@smidgen/core';
 import { MAYA_ID, aChart, reactionAt, takenAt } from '@smidgen/dev/samples';
 import { createMovableClock } from '@smidgen/dev/stand-ins/movable-clock';
 import { addMinutes, subHours } from 'date-fns';
@@ -196,6 +203,47 @@ describe('when both phones change the weight', () => {
     await syncInTurn(other, phone);
 
     expect(replacedOn(phone)).toEqual([]);
+  });
+});
+
+describe('when one parent answers "Spat it out", and the other "Fine" before hearing of it', () => {
+  const answer = (phone, outcome) =>
+    phone.actions.record(MAYA_ID, (chart, context) =>
+      recordDoseOutcome(chart, { doseId: dose.id, outcome }, context),
+    );
+  const answerOn = (phone) => doseQuestion(phone.chart, addMinutes(NOW, 5)).answer.outcome;
+  const clinicRows = (entries) => logItems(aChart({ entries }), NOW, 'clinic').map(howItWent);
+
+  async function afterBothAnswers() {
+    const family = await twoPhones();
+    const { phone, other, clock } = family;
+    await answer(phone, 'spat_out');
+    clock.moveTo(addMinutes(NOW, 1));
+    await answer(other, 'fine');
+    await syncInTurn(phone, other, phone);
+    return family;
+  }
+
+  test('both phones say that it was spat out', async () => {
+    const { phone, other } = await afterBothAnswers();
+
+    expect([phone, other].map(answerOn)).toEqual(['spat_out', 'spat_out']);
+  });
+
+  test('the clinic reads that it was spat out', async () => {
+    const { serverLog } = await afterBothAnswers();
+
+    expect(clinicRows(await serverLog())).toEqual(['Spat it out']);
+  });
+
+  test('a parent who has seen that answer can still correct it', async () => {
+    const { phone, other, serverLog } = await afterBothAnswers();
+
+    await answer(other, 'fine');
+    await syncInTurn(other, phone);
+
+    expect(answerOn(phone)).toBe('fine');
+    expect(clinicRows(await serverLog())).toEqual(['Fine']);
   });
 });
 

@@ -2,6 +2,7 @@ export * from './advice';
 export * from './clock-ahead';
 export * from './intake';
 export {
+  countedAnswer,
   countedDoses,
   doseAnswers,
   doseOn,

@@ -136,24 +136,41 @@ export function isLogIncomplete({ phone }: PatientChart): boolean {
   return phone !== undefined && (phone.logUnreadable || phone.needsUpdate);
 }
 
-/** The latest answer to "How did it go?" for each dose, by the id of its record that counts. */
-export function doseAnswers(entries: Entry[]): Map<string, EntryOf<'dose_outcome'>> {
+type DoseAnswer = EntryOf<'dose_outcome'>;
+
+/**
+ * The answers to "How did it go?" that nobody has changed, by the id of the dose's record that
+ * counts. A dose has several where two phones each answered before hearing from the other.
+ */
+export function doseAnswers(entries: Entry[]): Map<string, DoseAnswer[]> {
   const doses = entries.filter((entry) => entry.kind === 'dose');
   const duplicates = doses.filter(({ duplicateOf }) => duplicateOf !== null);
   const keptIds = new Map(duplicates.map(({ id, duplicateOf }) => [id, duplicateOf]));
   const repeats = repeatedOfficeDoses(doses);
 
-  const answers = new Map<string, EntryOf<'dose_outcome'>>();
+  const answers = new Map<string, DoseAnswer[]>();
   for (const entry of entries) {
     if (entry.kind !== 'dose_outcome' || entry.removedAt !== null) continue;
-    const doseId = keptIds.get(entry.doseId) ?? entry.doseId;
-    answers.set(repeats.get(doseId)?.id ?? doseId, entry);
+    const keptId = keptIds.get(entry.doseId) ?? entry.doseId;
+    const doseId = repeats.get(keptId)?.id ?? keptId;
+    const ofDose = answers.get(doseId) ?? [];
+    ofDose.push(entry);
+    answers.set(doseId, ofDose);
   }
   return answers;
 }
 
+/** Whoever saw that a dose was not all eaten outweighs whoever saw nothing wrong. */
+export function countedAnswer(answers: DoseAnswer[] = []): DoseAnswer | undefined {
+  return answers.findLast(isUnfinished) ?? answers.at(-1);
+}
+
+function isUnfinished({ outcome }: DoseAnswer): boolean {
+  return outcome !== 'fine';
+}
+
 /** The ids of the doses that were spat out or eaten in part. `entries` include the removed ones. */
 export function unfinishedDoseIds(entries: Entry[]): Set<string> {
-  const unfinished = [...doseAnswers(entries)].filter(([, { outcome }]) => outcome !== 'fine');
+  const unfinished = [...doseAnswers(entries)].filter(([, answers]) => answers.some(isUnfinished));
   return new Set(unfinished.map(([doseId]) => doseId));
 }

@@ -43,11 +43,11 @@ function parentIds(entries: Entry[]): (entry: Entry) => string | undefined {
   return (entry) => {
     if (entry.kind === 'dose') return entry.duplicateOf ?? repeats.get(entry.id)?.id;
     if (entry.kind === 'reaction') return entry.duplicateOf ?? undefined;
+    if (entry.kind === 'dose_outcome') return entry.doseId;
     if (entry.removedAt) return undefined;
     switch (entry.kind) {
       case 'added_note':
         return entry.entryId;
-      case 'dose_outcome':
       case 'visit':
         return entry.doseId ?? undefined;
       case 'step_change':

@@ -1,4 +1,11 @@
-import { doseAnswers, doseBlocks, lastIntake, latestDose, newEntryBase } from '../dosing';
+import {
+  countedAnswer,
+  doseAnswers,
+  doseBlocks,
+  lastIntake,
+  latestDose,
+  newEntryBase,
+} from '../dosing';
 import {
   refuse,
   saveEntries,
@@ -10,6 +17,7 @@ import {
   type PatientChart,
   type RuleContext,
 } from '../model';
+import { instantOf } from '../time';
 
 /** "How did it go?", with what has been said so far. */
 export interface DoseQuestion {
@@ -32,7 +40,7 @@ export function doseQuestion(chart: PatientChart, now: Date): DoseQuestion | nul
 
   return {
     dose,
-    answer: doseAnswers(chart.entries).get(dose.id),
+    answer: countedAnswer(doseAnswers(chart.entries).get(dose.id)),
     reaction: chart.entries
       .filter(isKept)
       .filter((entry) => entry.kind === 'reaction')
@@ -40,7 +48,7 @@ export function doseQuestion(chart: PatientChart, now: Date): DoseQuestion | nul
   };
 }
 
-/** The dose keeps its amount and status. A later answer takes the place of an earlier one. */
+/** The dose keeps its amount and status. The answer replaces those that this phone knows of. */
 export function recordDoseOutcome(
   chart: PatientChart,
   { doseId, outcome }: { doseId: string; outcome: DoseOutcome },
@@ -50,5 +58,9 @@ export function recordDoseOutcome(
     return refuse('That dose is no longer in the log.');
   }
   const base = newEntryBase(chart.patient.id, context);
-  return saveEntries({ ...base, kind: 'dose_outcome', doseId, outcome });
+  const earlier = doseAnswers(chart.entries).get(doseId) ?? [];
+  return saveEntries(
+    { ...base, kind: 'dose_outcome', doseId, outcome },
+    ...earlier.map((answer) => ({ ...answer, removedAt: instantOf(context.now) })),
+  );
 }

@@ -107,13 +107,13 @@ describe('an order of 50% for 2 doses', () => {
   });
 
   test.each([
-    [['spat_out'], '50%, 1 of 2'],
-    [['spat_out', 'fine'], '50%, 2 of 2'],
-  ])('after a dose that was answered with %j, gives %s', (outcomes, expected) => {
+    ['spat_out', '50%, 1 of 2'],
+    ['fine', '50%, 2 of 2'],
+  ])('after a dose that was answered with %s, gives %s', (outcome, expected) => {
     const dose = reducedAt(at('Mon 19:00'));
-    const answers = outcomes.map((outcome) => doseOutcomeAt(at('Mon 19:05'), dose, outcome));
+    const answer = doseOutcomeAt(at('Mon 19:05'), dose, outcome);
 
-    expect(lowerDoseOn('Tue', [order, dose, ...answers])).toBe(expected);
+    expect(lowerDoseOn('Tue', [order, dose, answer])).toBe(expected);
   });
 
   test('is not used up by a dose whose second entry says that it was spat out', () => {

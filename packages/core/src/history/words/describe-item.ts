@@ -1,5 +1,5 @@
 import { plannedAmounts, takenAmounts, type FoodAmount } from '../../amounts';
-import { isWarningFlag } from '../../dosing';
+import { countedAnswer, isWarningFlag } from '../../dosing';
 import type { DoseOutcome, Entry } from '../../model';
 import { onsetText } from '../../reaction';
 import type { Formats } from '../../time';
@@ -53,9 +53,10 @@ export function givenAmounts({ entry, isUpDose }: LogItem): FoodAmount[] {
   return entry.kind === 'step_change' && isUpDose ? plannedAmounts(entry.to) : [];
 }
 
-/** The latest answer to "How did it go?". */
+/** The answer to "How did it go?". */
 function outcomeOf({ related }: LogItem): DoseOutcome | undefined {
-  return related.findLast((it) => it.kind === 'dose_outcome')?.outcome;
+  const answers = related.filter((it) => it.kind === 'dose_outcome');
+  return countedAnswer(answers.filter(({ removedAt }) => removedAt === null))?.outcome;
 }
 
 /** True unless someone has said otherwise. */
