@@ -1,12 +1,12 @@
-import { WorkSans_400Regular } from '@expo-google-fonts/work-sans/400Regular';
-import { WorkSans_500Medium } from '@expo-google-fonts/work-sans/500Medium';
-import { WorkSans_600SemiBold } from '@expo-google-fonts/work-sans/600SemiBold';
-import { WorkSans_700Bold } from '@expo-google-fonts/work-sans/700Bold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
+import WorkSans_400Regular from '../../assets/fonts/WorkSans_400Regular.ttf';
+import WorkSans_500Medium from '../../assets/fonts/WorkSans_500Medium.ttf';
+import WorkSans_600SemiBold from '../../assets/fonts/WorkSans_600SemiBold.ttf';
+import WorkSans_700Bold from '../../assets/fonts/WorkSans_700Bold.ttf';
 import type { Services } from '../services/services';
 import { AppProviders } from './AppProviders';
 
