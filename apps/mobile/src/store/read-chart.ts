@@ -52,7 +52,10 @@ export async function readChart(
     patient,
     standardPlan: records.find((record) => record.type === 'standardPlan')?.data ?? null,
     clinicPlan: records.find((record) => record.type === 'clinicPlan')?.data ?? null,
-    ownMedications: withoutRemoved(records.filter((record) => record.type === 'medication')),
+    ownMedications: records
+      .filter((record) => record.type === 'medication')
+      .map(({ data }) => data)
+      .filter(({ removedAt }) => removedAt === null),
     reminders: records.filter((record) => record.type === 'reminder').map(({ data }) => data),
     entries,
     unlockedSince,
@@ -110,10 +113,4 @@ async function readRecentEntries(
     if (doses.filter(({ day }) => day < firstRecentDay).length >= RECENT_DOSES) break;
   }
   return recent.sort(byTime);
-}
-
-function withoutRemoved<Data extends { removedAt: Instant | null }>(
-  records: { data: Data }[],
-): Data[] {
-  return records.map(({ data }) => data).filter(({ removedAt }) => removedAt === null);
 }

@@ -38,8 +38,7 @@ function isDayEntry(entry: Entry): entry is DayEntry {
 }
 
 /** Later by more than two right clocks can differ. */
-export /** Later by more than two clocks may differ. */
-function isWellAfter(time: Instant | Date, other: Instant | Date): boolean {
+export function isWellAfter(time: Instant | Date, other: Instant | Date): boolean {
   return new Date(time) > addHours(other, TOLERANCE_HOURS);
 }
 

@@ -39,6 +39,10 @@ export function wasGivenAtHome(intake: Intake): boolean {
   return intake.kind === 'extra_dose' || (intake.kind === 'dose' && intake.place === 'home');
 }
 
+export function isAboveAdvice(intake: Intake): boolean {
+  return intake.kind === 'dose' && intake.foods.some((food) => food.takenMg > food.advisedMg);
+}
+
 /** Each dose, extra dose and up-dose, in the order of `entries`. */
 export function intakesIn(entries: Entry[]): Intake[] {
   const repeats = repeatedOfficeDoses(entries);

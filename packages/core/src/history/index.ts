@@ -1,9 +1,9 @@
 export { describeEntry, describeStep, isTitledBySymptom, stepsDone } from './words/describe-entry';
 export * from './words/describe-graph';
 export * from './words/describe-item';
+export * from './words/describe-removal';
 export * from './current-streak';
 export * from './dose-graph';
-export * from './entry-actions';
 export * from './words/entry-flags';
 export * from './words/entry-labels';
 export * from './words/entry-story';

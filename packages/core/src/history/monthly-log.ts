@@ -96,17 +96,10 @@ export function itemsSince(log: MonthlyLog, from: Month | undefined, now: Date):
   return items.filter(({ entry }) => !from || monthOf(entry.day) >= from);
 }
 
-export interface LatestItems {
+interface LatestItems {
   /** Newest first. */
   items: LogItem[];
   hasMore: boolean;
-}
-
-/** Where to begin in search of something recent: 2 months back, then 4, 8 and so on. */
-export function wideningStarts({ months }: MonthlyLog): Month[] {
-  const starts = [];
-  for (let count = 2; count < months.length; count *= 2) starts.push(months.at(-count));
-  return starts.filter((month) => month !== undefined);
 }
 
 /** At least `count` items, if the log has as many. */
@@ -118,8 +111,8 @@ export function latestItems(
   const matchingSince = (from?: Month): LogItem[] =>
     itemsSince(log, from, now).filter((item) => matchesFilter(item, filter));
 
-  for (const from of wideningStarts(log)) {
-    const items = matchingSince(from);
+  for (let monthsBack = 2; monthsBack < log.months.length; monthsBack *= 2) {
+    const items = matchingSince(log.months.at(-monthsBack));
     if (items.length >= count) return { items, hasMore: true };
   }
   return { items: matchingSince(), hasMore: false };

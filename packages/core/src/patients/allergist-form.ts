@@ -14,6 +14,7 @@ import {
   type RuleContext,
 } from '../model';
 import { phoneSchema } from '../portal/clinic';
+import { DAY_HAS_PASSED } from '../time';
 
 interface AllergistFormValues {
   allergist: Allergist;
@@ -38,7 +39,7 @@ export function allergistFormSchema(today: Day): z.ZodType<AllergistDetails, All
       .transform((allergist) => (allergist.name || allergist.phone ? allergist : null)),
     appointment: z
       .object({
-        day: daySchema.refine((day) => day >= today, 'Choose today or a later day.').nullable(),
+        day: daySchema.refine((day) => day >= today, DAY_HAS_PASSED).nullable(),
         timeOfDay: timeOfDaySchema.nullable(),
       })
       .transform(({ day, timeOfDay }) => (day === null ? null : { day, timeOfDay })),

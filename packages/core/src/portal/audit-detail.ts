@@ -1,14 +1,14 @@
 import { plannedAmounts } from '../amounts';
-import { describeEntry, describeStep } from '../history';
+import { createExportFormats, describeEntry, describeStep } from '../history';
 import { TIER_LEVELS, type ActionPlan, type ClinicPlan, type Entry, type Protocol } from '../model';
 import { TIER_LABELS, medicationText, symptomsText } from '../reaction';
-import { countOf, createFormats } from '../time';
+import { countOf } from '../time';
 import type { RecordContent } from '../wire';
 import type { IssuedLinkCode } from './link-codes';
 
 // The audit list says what was set. It keeps no note, since a note can name the patient.
 
-const formats = createFormats({ locale: 'en-US', decimalMark: '.' });
+const formats = createExportFormats();
 
 function protocolLines(protocol: Protocol): string[] {
   const steps = protocol.steps.map((step) => {

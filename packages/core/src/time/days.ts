@@ -67,3 +67,5 @@ export function timeOnDay(day: Day, timeOfDay: string, now: Date): Date {
     minutes: fields.getUTCMinutes(),
   });
 }
+
+export const DAY_HAS_PASSED = 'Choose today or a later day.';

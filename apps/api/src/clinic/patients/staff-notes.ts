@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
 import {
+  DAY_HAS_PASSED,
   dayOf,
   instantOf,
   type FollowUp,
@@ -25,7 +26,7 @@ export async function saveStaffNote(
   { requestId, ...note }: StaffNoteRequest,
 ): Promise<void> {
   if (note.followUpOn !== null && note.followUpOn < dayOf(now)) {
-    throw invalidInput('Choose today or a later day.', 'followUpOn');
+    throw invalidInput(DAY_HAS_PASSED, 'followUpOn');
   }
 
   const { staff } = context;

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { activeTreatment, noteSchema, recordStepDown } from '@smidgen/core';
+import { CHOOSE_LOWER_STEP, activeTreatment, noteSchema, recordStepDown } from '@smidgen/core';
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -23,7 +23,7 @@ import { useFormats } from '../../services/use-formats';
 import { lowerStepChoices, stepLabel, TICK_TO_CONFIRM } from './step-words';
 
 const formSchema = z.object({
-  toStepId: z.string().min(1, 'Choose a lower step.'),
+  toStepId: z.string().min(1, CHOOSE_LOWER_STEP),
   note: noteSchema,
   prescribed: z.boolean().refine(Boolean, TICK_TO_CONFIRM),
 });

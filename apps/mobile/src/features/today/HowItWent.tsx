@@ -2,8 +2,8 @@ import {
   dayOf,
   DOSE_OUTCOME_LABELS,
   entryTime,
+  reactionLevelText,
   symptomsText,
-  TIER_LABELS,
   TIER_TONES,
   type DoseQuestion,
 } from '@smidgen/core';
@@ -44,7 +44,7 @@ export function HowItWent({ question, onChange }: HowItWentProps): ReactElement 
         <Row
           icon="alert"
           tone={TIER_TONES[reaction.tier]}
-          title={`${TIER_LABELS[reaction.tier]} reaction at ${entryTime(reaction, formats)}`}
+          title={`${reactionLevelText(reaction.tier)} at ${entryTime(reaction, formats)}`}
           subtitle={symptomsText(reaction.symptoms)}
           onPress={() => open('entries/[entryId]', { entryId: reaction.id })}
           trailing={!shownAnswer && changeButton('Add')}

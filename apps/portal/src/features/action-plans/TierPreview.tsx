@@ -1,9 +1,9 @@
 import {
-  TIER_LABELS,
   guideSteps,
   listText,
   needsCallButton,
   otherMedicineSteps,
+  reactionLevelText,
   type GuideStep,
   type Medication,
   type TierLevel,
@@ -30,7 +30,7 @@ export function TierPreview({ tier, medications }: Props): ReactElement {
   const others = otherMedicineSteps(steps, medications, formats.decimalMark);
 
   return (
-    <Preview title={`${TIER_LABELS[tier]} reaction`}>
+    <Preview title={reactionLevelText(tier)}>
       <ol>
         {steps.map((step) => (
           <li key={step.id}>

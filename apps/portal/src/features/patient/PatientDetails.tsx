@@ -1,4 +1,4 @@
-import type { LinkedPatient } from '@smidgen/core';
+import { joinFacts, type LinkedPatient } from '@smidgen/core';
 import type { ReactElement } from 'react';
 import { DialogButton } from '../../components/dialogs/DialogButton';
 import { formats } from '../../formats';
@@ -16,7 +16,7 @@ export function PatientDetails({ patient }: { patient: LinkedPatient }): ReactEl
 
   return (
     <>
-      {facts.filter(Boolean).join(' · ')}
+      {joinFacts(...facts)}
       {parentName && parentPhone ? ', ' : ' · '}
       {parentPhone ? (
         <a className="one-line" href={`tel:${parentPhone.replace(/[^\d+]/g, '')}`}>

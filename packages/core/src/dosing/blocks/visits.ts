@@ -7,7 +7,7 @@ import {
   type PatientChart,
   type RuleContext,
 } from '../../model';
-import { dayOf } from '../../time';
+import { DAY_HAS_PASSED, dayOf } from '../../time';
 import { isUpDose } from '../intake';
 import { entriesInForce, newEntryBase } from '../log';
 import { activeTreatment } from '../treatment/active-treatment';
@@ -70,7 +70,7 @@ export function setNextVisit(
 ): Decision {
   if (activeTreatment(chart)?.mode === 'clinic') return refuse('Your clinic sets the next visit.');
   if (appointment && appointment.day < dayOf(context.now)) {
-    return refuse('Choose today or a later day.', 'day');
+    return refuse(DAY_HAS_PASSED, 'day');
   }
   const base = newEntryBase(chart.patient.id, context);
   return saveEntries({ ...base, kind: 'next_visit', appointment });

@@ -1,14 +1,15 @@
 import { addHours } from 'date-fns/addHours';
 import type { Deferral, Instant, PatientChart } from '../../model';
-import { dayOf, inZoneOf, instantOf, shiftDay, startOfDayAt, timeOnDay } from '../../time';
+import { dayOf, inZoneOf, instantOf, shiftDay, startOfDayAt } from '../../time';
 import { lastIntake, type Intake } from '../intake';
+import { startOfNextDay } from '../advice/time-of-day';
 
 export const MIN_HOURS_BETWEEN_DOSES = 12;
 
 /** A skip lasts until its day is over here too, since the family may have flown west. */
 export function endOfDeferral({ day, endsAt, skipReason }: Deferral, now: Date): Instant {
   if (skipReason === null || day !== dayOf(now)) return endsAt;
-  const midnight = instantOf(timeOnDay(shiftDay(day, 1), '00:00', now));
+  const midnight = instantOf(startOfNextDay(now));
   return endsAt > midnight ? endsAt : midnight;
 }
 

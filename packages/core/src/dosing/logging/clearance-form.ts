@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { asciiDigits } from '../../amounts';
 import { LIMITS, lowerDoseStageSchema, noteSchema } from '../../model';
+import { CHOOSE_LOWER_STEP } from '../treatment/standard-steps';
 
 function typedWholeNumber(schema: z.ZodInt): z.ZodType<number, string> {
   return z
@@ -20,7 +21,7 @@ const typedStageSchema = z.object({
 export const clearanceFormSchema = z.object({
   isLower: z.boolean().nullable().pipe(z.boolean('Choose Yes or No.')),
   stages: z.array(typedStageSchema).max(LIMITS.lowerDoseStages),
-  toStepId: z.string().min(1, 'Choose a lower step.').nullable(),
+  toStepId: z.string().min(1, CHOOSE_LOWER_STEP).nullable(),
   note: noteSchema,
 });
 export type ClearanceFormValues = z.input<typeof clearanceFormSchema>;

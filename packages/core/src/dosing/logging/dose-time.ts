@@ -40,11 +40,7 @@ export function earliestDoseTime(chart: PatientChart, enteredAt: Date): Date {
   return min([subHours(enteredAt, BACKDATE_HOURS), ...missedDayStarts]);
 }
 
-export function timeRefusal(
-  givenAt: Date,
-  now: Date,
-  earliest: Date = subHours(now, BACKDATE_HOURS),
-): Refusal | null {
+export function timeRefusal(givenAt: Date, now: Date, earliest: Date): Refusal | null {
   if (givenAt > now) return refuse('That time is still to come.', 'givenAt');
   if (givenAt >= earliest) return null;
   return refuse(`Only a dose from the past ${BACKDATE_HOURS} hours can be recorded.`, 'givenAt');

@@ -1,7 +1,7 @@
 import { differenceInHours } from 'date-fns/differenceInHours';
 import type { PatientChart } from '../../model';
 import { dayOf } from '../../time';
-import { recentIntakes, wasGivenAtHome, type Intake } from '../intake';
+import { isAboveAdvice, recentIntakes, wasGivenAtHome, type Intake } from '../intake';
 import { doubleDoseDays } from '../log';
 import { doseFlags, type LogFlag } from '../logging/dose-flags';
 import { MIN_HOURS_BETWEEN_DOSES } from '../blocks/waits';
@@ -50,8 +50,4 @@ export function recentUnplannedDose(chart: PatientChart, now: Date): Intake | nu
 
   const flags = doseFlags(chart, now).get(last.id) ?? [];
   return flags.some((flag) => AGAINST_ADVICE.includes(flag)) ? last : null;
-}
-
-function isAboveAdvice(intake: Intake): boolean {
-  return intake.kind === 'dose' && intake.foods.some((food) => food.takenMg > food.advisedMg);
 }

@@ -49,6 +49,8 @@ export function upDoseStatus(
   return { kind: 'ready', from, next };
 }
 
+export const CHOOSE_LOWER_STEP = 'Choose a lower step.';
+
 export function lowerSteps(treatment: ActiveTreatment): NumberedStep[] {
   return treatment.steps.filter((step) => isLowerStep(step, treatment.step));
 }
@@ -160,7 +162,7 @@ export function recordStepDown(
   if (treatment?.mode !== 'standard') return refuse(PLAN_CHANGED);
 
   const to = lowerSteps(treatment).find(({ id }) => id === input.toStepId);
-  if (!to) return refuse('Choose a lower step.', 'toStepId');
+  if (!to) return refuse(CHOOSE_LOWER_STEP, 'toStepId');
 
   const changes = moveStep(chart, treatment, { to, at: context.now, note: input.note }, context);
   return { ok: true, changes };

@@ -2,6 +2,7 @@ import type { LogFlag } from '../../dosing';
 import { holdCauseOf } from '../../reaction';
 import type { EntryTone } from './entry-words';
 import { reactedAtVisit, type LogItem } from '../log-items';
+import { reactionLevelText } from '../reaction-levels';
 
 export interface EntryFlag {
   label: string;
@@ -28,9 +29,7 @@ export function entryFlags(item: LogItem): EntryFlag[] {
   const { entry } = item;
   const flags = item.doseFlags.map((flag) => DOSE_FLAG_WORDS[flag]);
   if (item.sharesDayWithDose) flags.unshift({ label: 'Two doses in one day', tone: 'warning' });
-  if (reactedAtVisit(item)) {
-    flags.push({ label: 'Reacted at the clinic', tone: 'warning' });
-  }
+  if (reactedAtVisit(item)) flags.push({ label: reactionLevelText('at_clinic'), tone: 'warning' });
   if (item.isStillOpen) flags.push({ label: 'Still open', tone: 'danger' });
   if (entry.kind === 'reaction' && holdCauseOf(entry) === 'epinephrine') {
     flags.push({ label: 'Epinephrine used', tone: 'danger' });

@@ -3,7 +3,9 @@ import {
   countedDoses,
   doseFlags,
   doubleDoseDays,
+  isAboveAdvice,
   unexcusedMissedEntries,
+  wasGivenAtHome,
   type LogFlag,
 } from '../../dosing';
 import { RECENT_DAYS, type Day, type Deferral, type Dose, type Entry } from '../../model';
@@ -39,9 +41,7 @@ export function doseAlerts(facts: AlertFacts, now: Date): (PatientAlert | null)[
     ...doses.filter(({ day }) => doubleDays.has(day)),
     ...extras.filter(({ circumstance }) => circumstance === 'second_dose'),
   ];
-  const excessive = doses.filter(
-    ({ place, foods }) => place === 'home' && foods.some((it) => it.takenMg > it.advisedMg),
-  );
+  const excessive = doses.filter(wasGivenAtHome).filter(isAboveAdvice);
   const againstAdvice = [
     ...flagged('told_to_defer', 'during_deferral', 'during_hold'),
     // The second of two doses in a day has its own alert.

@@ -1,11 +1,11 @@
 import {
   CAUTION_SPACING_HOURS,
   COMMON_SPACING_HOURS,
+  reactionLevelText,
   reasonsText,
   sinceLastDose,
   SKIP_REASON_LABELS,
   symptomsText,
-  TIER_LABELS,
   wasGivenAtHome,
   type Deferral,
   type DoseSpacing,
@@ -42,7 +42,7 @@ function giverText(intake: Intake): string {
 function eventText(event: Deferral | Reaction, when: string): string {
   if (event.kind === 'reaction') {
     const symptoms = symptomsText(event.symptoms).toLowerCase();
-    return `${TIER_LABELS[event.tier]} reaction ${when}${symptoms && `: ${symptoms}`}`;
+    return `${reactionLevelText(event.tier)} ${when}${symptoms && `: ${symptoms}`}`;
   }
   return event.skipReason
     ? `Skipped ${when}: ${SKIP_REASON_LABELS[event.skipReason].toLowerCase()}`

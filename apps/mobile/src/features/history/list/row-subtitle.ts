@@ -2,6 +2,7 @@ import {
   authorOf,
   dayOf,
   daysBetween,
+  entryTime,
   howItWent,
   inZoneOf,
   isTitledBySymptom,
@@ -36,10 +37,8 @@ export function rowSubtitle(item: LogItem, context: RowContext): string {
   return joinFacts(...parts);
 }
 
-function whenText(
-  { kind, day, deviceTime, utcOffsetMinutes }: Entry,
-  { now, formats }: RowContext,
-): string {
+function whenText(entry: Entry, { now, formats }: RowContext): string {
+  const { kind, day } = entry;
   const daysAgo = daysBetween(day, dayOf(now));
   const isThisWeek = daysAgo >= 0 && daysAgo < 7;
   const date = isThisWeek
@@ -47,7 +46,7 @@ function whenText(
     : `${formats.shortWeekday(day)} ${formats.shortDate(day)}`;
   // A Missed entry's time is its deadline, which says nothing about the patient.
   if (kind === 'missed') return date;
-  return `${date}${isThisWeek ? '' : ','} ${formats.timeAt(deviceTime, utcOffsetMinutes)}`;
+  return `${date}${isThisWeek ? '' : ','} ${entryTime(entry, formats)}`;
 }
 
 /** With one phone, "Family" would say nothing. */

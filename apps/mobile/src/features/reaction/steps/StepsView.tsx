@@ -1,9 +1,9 @@
 import {
   SYMPTOMS_RETURN_HOURS,
-  TIER_LABELS,
   epinephrineDoses,
   medicineLines,
   needsCallButton,
+  reactionLevelText,
   symptomLines,
 } from '@smidgen/core';
 import type { OpenReaction, TierLevel } from '@smidgen/core';
@@ -91,7 +91,7 @@ export function StepsView({ guide, open, tier, notice, onEnd }: StepsViewProps):
 
   return (
     <Screen
-      title={`${TIER_LABELS[tier]} reaction`}
+      title={reactionLevelText(tier)}
       subtitle={`${guide.who} · since ${formats.when(open.startedAt, now)}`}
       onBack={guide.showSymptoms}
       scroll={false}

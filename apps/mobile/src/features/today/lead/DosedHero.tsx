@@ -10,7 +10,7 @@ import {
   type Formats,
 } from '@smidgen/core';
 import type { ReactElement } from 'react';
-import { Button, Hero, StatusBadge, Text, TextBesidePicture } from '../../../components';
+import { Button, Hero, Hint, StatusBadge, Text, TextBesidePicture } from '../../../components';
 import { useOpenScreen } from '../../../hooks/patient-routes';
 import { useFormats } from '../../../services/use-formats';
 import { useChart, useEntrySync } from '../../../store';
@@ -68,9 +68,7 @@ export function DosedHero({ treatment, dose, now }: DosedHeroProps): ReactElemen
             : homeHeadline(times, formats, now)}
         </Text>
         {lines.map((line) => (
-          <Text key={line} variant="hint" color="quiet">
-            {line}
-          </Text>
+          <Hint key={line}>{line}</Hint>
         ))}
       </TextBesidePicture>
       <NextDosePreview treatment={treatment} dose={dose} now={now} />

@@ -1,5 +1,6 @@
 import {
   isSameName,
+  joinFacts,
   plannedAmount,
   type ClinicPlan,
   type Protocol,
@@ -39,9 +40,7 @@ function laddersIn({ steps }: Protocol, sourceId: string, sourceName: string): L
 function startingAmounts(ladder: StepFood[]): LadderOption[] {
   return ladder.map((food, index) => ({
     value: String(index),
-    label: [formats.amount(food.plannedMg), formats.measure(plannedAmount(food))]
-      .filter(Boolean)
-      .join(' · '),
+    label: joinFacts(formats.amount(food.plannedMg), formats.measure(plannedAmount(food))),
     ladder: ladder.slice(index),
   }));
 }

@@ -1,5 +1,6 @@
 import {
   doseOn,
+  entryTime,
   firstName,
   recordVisit,
   takenAmounts,
@@ -76,8 +77,7 @@ function DoseFields({ patient }: { patient: LinkedPatient }): ReactElement {
       {sameDayDose && (wasAtHome || sameDayDose.status !== 'taken') && (
         <Notice tone="caution" role="alert">
           The family logged {formats.dose(takenAmounts(sameDayDose))}{' '}
-          {wasAtHome ? 'at home' : 'at the clinic'} that day, at{' '}
-          {formats.timeAt(sameDayDose.deviceTime, sameDayDose.utcOffsetMinutes)}.
+          {wasAtHome ? 'at home' : 'at the clinic'} that day, at {entryTime(sameDayDose, formats)}.
         </Notice>
       )}
     </>

@@ -1,5 +1,6 @@
 import {
   fromMg,
+  joinFacts,
   plannedAmount,
   stepName,
   unitFor,
@@ -48,7 +49,7 @@ function PlannedFood({ food, isAlone }: { food: StepFood; isAlone: boolean }): R
         unit={unit}
         size={isAlone ? 'large' : 'small'}
       />
-      <Hint>{facts.filter(Boolean).join(' · ')}</Hint>
+      <Hint>{joinFacts(...facts)}</Hint>
     </div>
   );
 }

@@ -1,6 +1,6 @@
 import { aChart, aClinicPlan, deferredAt, reactionAt, takenAt } from '@smidgen/dev/samples';
 import { expect, test } from 'vitest';
-import { describeRemoval } from './entry-actions';
+import { describeRemoval } from './describe-removal';
 
 const at = (time) => new Date(`2027-01-${time}`);
 const removalOf = (entry, chart = aChart()) =>

@@ -1,7 +1,7 @@
-import { activeTreatment } from '../dosing';
-import type { PatientChart } from '../model';
-import { instantOf } from '../time';
-import type { LogItem } from './log-items';
+import { activeTreatment } from '../../dosing';
+import type { PatientChart } from '../../model';
+import { instantOf } from '../../time';
+import type { LogItem } from '../log-items';
 
 /** What follows from deleting an entry, for the confirmation. */
 export function describeRemoval(item: LogItem, chart: PatientChart, now: Date): string {
