@@ -1,5 +1,5 @@
 import { LIMITS, STANDARD_ACTION_PLAN, actionPlanHtml, createFormats } from '@smidgen/core';
-import { aChart, aClinicPlan, aMedication, aThreeFoodProtocol } from '@smidgen/dev/samples';
+import { ALBUTEROL, CETIRIZINE, aClinicPlan, theLongestChart } from '@smidgen/dev/samples';
 import { expect, signedOutTest as test } from '../harness';
 
 const NAME = '<b>Maximiliana</b> Wolfeschlegelstein-Hausenbergerdorff Marie';
@@ -14,18 +14,38 @@ function fullTier({ symptoms }) {
   return { symptoms, actions };
 }
 
-const { mild, moderate, severe } = STANDARD_ACTION_PLAN.tiers;
+function withMoreMedicines({ symptoms, actions }) {
+  const added = ['inhaler', 'antihistamine', 'other'].map((medicationKind) => ({
+    ...actions[0],
+    id: medicationKind,
+    text: 'Give this once the steps above are done',
+    detail: 'Only if they are awake and can swallow.',
+    role: 'medication',
+    medicationKind,
+  }));
+  return { symptoms, actions: [...actions, ...added] };
+}
+
+function planWithEachTier(change) {
+  const { mild, moderate, severe } = STANDARD_ACTION_PLAN.tiers;
+  const tiers = { mild: change(mild), moderate: change(moderate), severe: change(severe) };
+  return { ...STANDARD_ACTION_PLAN, tiers };
+}
+
 const PLANS = {
   'the standard plan': null,
-  'a plan with every tier full': {
-    ...STANDARD_ACTION_PLAN,
-    tiers: { mild: fullTier(mild), moderate: fullTier(moderate), severe: fullTier(severe) },
-  },
+  'a plan with many medicines': planWithEachTier(withMoreMedicines),
+  'a plan with every tier full': planWithEachTier(fullTier),
 };
 
 async function show(page, actionPlan) {
-  const plan = { actionPlan, protocol: aThreeFoodProtocol(), medications: [aMedication()] };
-  const chart = aChart({ patient: { name: NAME }, clinicPlan: aClinicPlan(plan) });
+  const { patient, clinicPlan, ...rest } = theLongestChart();
+  const medications = [...clinicPlan.medications, CETIRIZINE, ALBUTEROL];
+  const chart = {
+    ...rest,
+    patient: { ...patient, name: NAME },
+    clinicPlan: { ...clinicPlan, actionPlan, medications },
+  };
   const formats = createFormats({ locale: 'en-US', decimalMark: '.' });
   await page.goto('about:blank');
   await page.setContent(actionPlanHtml(chart, '911', new Date('2027-01-07T20:00'), formats));
@@ -39,6 +59,15 @@ for (const [name, actionPlan] of Object.entries(PLANS)) {
 
     expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(1);
   });
+
+  test(`${name} has steps large enough to read`, async ({ page }) => {
+    await show(page, actionPlan);
+
+    const step = page.getByRole('listitem').last();
+    const sizePx = await step.evaluate((it) => parseFloat(getComputedStyle(it).fontSize));
+
+    expect(sizePx).toBeGreaterThanOrEqual(10);
+  });
 }
 
 test('the page has the child, foods, symptoms, doses, numbers, date and disclaimer', async ({
@@ -48,7 +77,7 @@ test('the page has the child, foods, symptoms, doses, numbers, date and disclaim
 
   for (const words of [
     NAME,
-    'Peanut, Cashew and Egg',
+    'Peanut, Cashew, Egg, Milk and Sesame',
     'Throat tightness',
     'Use epinephrine 0.15 mg now',
     'Call 911',

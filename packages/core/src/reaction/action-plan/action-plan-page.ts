@@ -6,8 +6,10 @@ import { weightText } from '../../patients/weight';
 import { dayOf, type Formats } from '../../time';
 import { actionPlanInForce } from '../guide/action-plan-in-force';
 import { treatedFoodsText } from '../guide/crew-summary';
+import type { GuideStep } from '../guide/guide-steps';
 import { TIERS_SEVERE_FIRST } from '../guide/triage';
 import { TIER_LABELS } from '../labels';
+import { inTwoColumns, textSizePx } from './page-layout';
 import { tierForReading, type TierForReading } from './plan-for-reading';
 import { stylesheetFor } from './stylesheet';
 
@@ -29,11 +31,17 @@ export function actionPlanHtml(
       <head>
         <meta charset="utf-8" />
         <title>Allergy action plan for ${chart.patient.name}</title>
-        ${stylesheetFor(tiers)}
+        ${stylesheetFor(textSizePx(tiers))}
       </head>
       <body>
-        <header>${patientSection(chart, formats)} ${phoneSection(chart, emergencyNumber)}</header>
-        ${tiers.map(tierSection)}
+        <header>
+          <div>
+            <p class="label">Allergy action plan</p>
+            <h1>${chart.patient.name}</h1>
+          </div>
+          <p class="emergency">Emergency <b>${emergencyNumber}</b></p>
+        </header>
+        ${patientFacts(chart, formats)} ${tiers.map(tierSection)}
         <p class="blank"><b>Parent or guardian, and phone</b></p>
         <footer>
           <p>
@@ -46,44 +54,40 @@ export function actionPlanHtml(
     </html>`.markup;
 }
 
-function patientSection(chart: PatientChart, formats: Formats): Html {
-  const { name, birthDate, weightKg } = chart.patient;
+function patientFacts(chart: PatientChart, formats: Formats): Html {
+  const { birthDate, weightKg } = chart.patient;
   const weight = weightKg === null ? '' : ` · ${weightText(weightKg, formats.decimalMark)}`;
   const foods = treatedFoodsText(chart);
-  return html`<div class="patient">
-    <p class="label">Allergy action plan</p>
-    <h1>${name}</h1>
-    <p class="quiet">Born ${formats.date(birthDate)}${weight}</p>
-    ${foods && html`<p>In treatment for allergy to <b>${foods}</b>. There may be other allergies.</p>`}
-  </div>`;
-}
-
-function phoneSection(chart: PatientChart, emergencyNumber: string): Html {
   const allergist = allergistContact(chart);
-  return html`<div class="phones">
-    <p class="emergency">Emergency <b>${emergencyNumber}</b></p>
-    ${allergist ? html`<p>For advice, call ${allergist.name}<br /><b>${allergist.phone}</b></p>` : ''}
-  </div>`;
+  return html`<p class="quiet">Born ${formats.date(birthDate)}${weight}</p>
+    ${foods && html`<p>In treatment for allergy to <b>${foods}</b>. There may be other allergies.</p>`}
+    ${allergist ? html`<p>For advice, call ${allergist.name}: <b>${allergist.phone}</b></p>` : ''}`;
 }
 
 function tierSection({ level, steps, signs }: TierForReading & { level: TierLevel }): Html {
+  const signLines = signs.map(({ label, text }) => html`<p><b>${label}:</b> ${text}</p>`);
   return html`<section class="${level}">
     <div class="signs">
-      <h2>${TIER_LABELS[level]}</h2>
-      <p class="label">If you see any of these</p>
-      ${signs.map(({ label, text }) => html`<p><b>${label}:</b> ${text}</p>`)}
+      <h2>${TIER_LABELS[level]} <span class="label">If you see any of these</span></h2>
+      <div class="columns">
+        ${inTwoColumns(signLines).map((lines) => html`<div>${lines}</div>`)}
+      </div>
     </div>
-    <ol>
-      ${steps.map(
-        ({ title, medicine, detail }) =>
-          html`<li>
-            <p><b>${title}</b></p>
-            <p>${medicine}</p>
-            <p class="quiet detail">${detail}</p>
-          </li>`,
-      )}
-    </ol>
+    <div class="steps columns">${inTwoColumns(steps).map(stepList)}</div>
   </section>`;
+}
+
+function stepList(steps: GuideStep[]): Html {
+  return html`<ol>
+    ${steps.map(
+      ({ title, medicine, detail }) =>
+        html`<li>
+          <p><b>${title}</b></p>
+          <p>${medicine}</p>
+          <p class="quiet detail">${detail}</p>
+        </li>`,
+    )}
+  </ol>`;
 }
 
 function sourceText(chart: PatientChart): string {

@@ -1,47 +1,11 @@
 import { COLORS } from '@smidgen/theme';
 import { html, type Html } from '../../history/visit-summary/html';
-import type { TierForReading } from './plan-for-reading';
+import { LINE_HEIGHT, STEP_GAP, STEP_INDENT } from './page-layout';
 
 const colors = COLORS.light;
 
-// iOS's Letter page is the smallest that the plan must fit: about 765 by 990 px. These are what
-// it leaves for the tiers, once the longest heading and the footer have their room.
-const TIERS_HEIGHT_PX = 740;
-const SIGNS_WIDTH_PX = 265;
-const STEPS_WIDTH_PX = 330;
-
-const TEXT_SIZES_PX = [15, 14, 13, 12, 11, 10, 9, 8];
-const SMALLEST_TEXT_PX = 7;
-const LINE_HEIGHT = 1.3;
-/** The average letter's width, as a share of the text's size. */
-const LETTER_WIDTH = 0.5;
-
-function estimatedHeightPx({ signs, steps }: TierForReading, sizePx: number): number {
-  const linesOf = (texts: string[], widthPx: number): number =>
-    texts.reduce(
-      (sum, text) => sum + Math.ceil((text.length * sizePx * LETTER_WIDTH) / widthPx),
-      0,
-    );
-
-  const signTexts = signs.map(({ label, text }) => `${label}: ${text}`);
-  const stepTexts = steps.flatMap(({ title, medicine, detail }) => [title, medicine, detail]);
-  const [headingLines, gapLines, paddingLines] = [2.5, 0.4, 1.2];
-  const lines = Math.max(
-    linesOf(signTexts, SIGNS_WIDTH_PX) + headingLines,
-    linesOf(stepTexts, STEPS_WIDTH_PX) + gapLines * steps.length,
-  );
-  return (lines + paddingLines) * sizePx * LINE_HEIGHT;
-}
-
-/** No step may be cut short, so a longer plan gets smaller type, and a huge one a second page. */
-function textSizePx(tiers: TierForReading[]): number {
-  const fits = (sizePx: number): boolean =>
-    tiers.reduce((sum, tier) => sum + estimatedHeightPx(tier, sizePx), 0) <= TIERS_HEIGHT_PX;
-  return TEXT_SIZES_PX.find(fits) ?? SMALLEST_TEXT_PX;
-}
-
 // iOS prints no margins from `@page`, so the body has them.
-export function stylesheetFor(tiers: TierForReading[]): Html {
+export function stylesheetFor(textSizePx: number): Html {
   return html`<style>
     @page {
       margin: 0;
@@ -54,7 +18,7 @@ export function stylesheetFor(tiers: TierForReading[]): Html {
       margin: 0;
     }
     body {
-      padding: 32px 40px 0;
+      padding: 28px 40px 0;
       font-family: -apple-system, Roboto, Helvetica, Arial, sans-serif;
       font-size: 12px;
       line-height: ${LINE_HEIGHT};
@@ -65,24 +29,20 @@ export function stylesheetFor(tiers: TierForReading[]): Html {
     }
     header {
       display: flex;
-      align-items: flex-start;
+      align-items: center;
+      justify-content: space-between;
       gap: 20px;
+      margin-bottom: 2px;
     }
     h1 {
-      font-size: 24px;
+      font-size: 22px;
       line-height: 1.15;
     }
-    .patient {
-      flex: 1;
-    }
-    .patient .label {
+    header .label {
       color: ${colors.action};
     }
-    .phones {
-      max-width: 32%;
-      text-align: right;
-    }
     .emergency {
+      white-space: nowrap;
       color: ${colors.emergency};
       font-size: 14px;
     }
@@ -103,12 +63,11 @@ export function stylesheetFor(tiers: TierForReading[]): Html {
       white-space: pre-line;
     }
     section {
-      display: flex;
-      margin-top: 10px;
+      margin-top: 8px;
       border: 1.5px solid var(--ink);
       border-radius: 12px;
       overflow: hidden;
-      font-size: ${textSizePx(tiers)}px;
+      font-size: ${textSizePx}px;
       break-inside: avoid;
     }
     .severe {
@@ -125,26 +84,34 @@ export function stylesheetFor(tiers: TierForReading[]): Html {
     }
     h2 {
       color: var(--ink);
-      font-size: 1.5em;
+      font-size: 1.4em;
+    }
+    h2 .label {
+      margin-left: 0.6em;
+      color: ${colors.text};
+      font-size: 0.6em;
     }
     .signs {
-      flex: 0 0 ${SIGNS_WIDTH_PX}px;
-      padding: 0.7em 14px;
+      padding: 0.4em 14px 0.5em;
       background: var(--fill);
     }
-    .signs .label {
-      margin-bottom: 0.3em;
+    .columns {
+      display: grid;
+      grid-template-columns: 1fr 1fr;
+      gap: 16px;
+    }
+    .steps {
+      padding: 0.6em 14px 0.1em;
+      counter-reset: step;
     }
     ol {
-      flex: 1;
-      padding: 0.5em 14px;
+      padding: 0;
       list-style: none;
-      counter-reset: step;
     }
     li {
       position: relative;
-      margin: 0.5em 0;
-      padding-left: 2.1em;
+      margin-bottom: ${STEP_GAP}em;
+      padding-left: ${STEP_INDENT}em;
       counter-increment: step;
     }
     li::before {
@@ -160,18 +127,18 @@ export function stylesheetFor(tiers: TierForReading[]): Html {
       line-height: 1.5;
       text-align: center;
     }
-    .severe li:first-child b {
+    .severe ol:first-child li:first-child b {
       font-size: 1.3em;
       line-height: 1;
       color: var(--ink);
     }
     .blank {
-      margin-top: 24px;
+      margin-top: 16px;
       padding-bottom: 3px;
       border-bottom: 1px solid ${colors.outline};
     }
     footer {
-      margin-top: 10px;
+      margin-top: 6px;
       font-size: 10px;
     }
   </style>`;
