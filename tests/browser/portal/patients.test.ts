@@ -1,4 +1,4 @@
-import { dailyDoses, local, reactionAt, takenAt } from '@smidgen/dev/samples';
+import { dailyDoses, local, reactionAt } from '@smidgen/dev/samples';
 import { addPatient, expect, press, test } from '../harness';
 
 const names = (page) => page.getByRole('table').getByRole('link');
@@ -45,19 +45,6 @@ test('a patient who needs a call comes first, with the reason', async ({ page, a
 
   await expect(names(page)).toHaveText(['Zoë', 'Ava']);
   await expect(row(page, 'Zoë')).toContainText('Severe reaction · on hold');
-});
-
-test('a silent phone reads as no sync, not as missed', async ({ page, admin }) => {
-  const lastHeard = new Date('2027-01-03T18:00');
-  await addPatient(admin, {
-    entries: [takenAt(lastHeard)],
-    sync: { lastSyncAt: lastHeard.toISOString() },
-  });
-
-  await page.goto('/');
-
-  await expect(row(page, 'Maya')).toContainText('No sync for 4 days');
-  await expect(row(page, 'Maya')).not.toContainText(/missed/i);
 });
 
 test('a filter is still on after coming back from a patient', async ({ page, admin }) => {

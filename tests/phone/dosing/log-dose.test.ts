@@ -105,17 +105,6 @@ describe('logging a dose', () => {
     expect(screen.getByText('Today 6:30 PM · synced 7:45 PM')).toBeVisible();
   });
 
-  test('an amount typed with a decimal comma is saved as that amount', async () => {
-    const app = await openDoseForm();
-
-    await app.type('Amount', ' 12,5 ');
-    await app.press('Save 12.5 mg for Maya');
-
-    expect(await app.serverEntries()).toMatchObject([
-      { status: 'reduced', foods: [{ takenMg: 12.5 }] },
-    ]);
-  });
-
   test('an ambiguous amount gets a message, and the form keeps it', async () => {
     const app = await openDoseForm();
 

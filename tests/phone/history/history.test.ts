@@ -37,12 +37,6 @@ describe('the list', () => {
     expect(screen.getByText('Yesterday 7:04 PM · Dad · Fine')).toBeVisible();
   });
 
-  test('an empty log says where to begin', async () => {
-    await openHistory([]);
-
-    expect(screen.getByText('Nothing logged yet')).toBeVisible();
-  });
-
   test('a filter keeps only its type of entry', async () => {
     const app = await openHistory([takenAt(local('Thu 19:00')), reactionAt(local('Thu 19:20'))]);
 

@@ -115,14 +115,12 @@ test('each open reaction has a way into its guide', async () => {
   );
 });
 
-describe('the Reaction button', () => {
-  test('opens the standard guide with no patient and no subscription', async () => {
-    const app = await openApp({ subscription: 'none' });
+test('the Reaction button opens the standard guide with no patient and no subscription', async () => {
+  const app = await openApp({ subscription: 'none' });
 
-    await app.press('Reaction');
+  await app.press('Reaction');
 
-    expect(screen.getByText('Throat tightness')).toBeVisible();
-  });
+  expect(screen.getByText('Throat tightness')).toBeVisible();
 });
 
 describe('the free month', () => {

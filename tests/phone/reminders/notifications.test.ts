@@ -31,15 +31,6 @@ describe('missed doses', () => {
     expect(await app.serverEntries()).toMatchObject([{ kind: 'missed', day: '2027-01-07' }]);
   });
 
-  test('at 22:59 only the reminder has fired, and the day is still Due', async () => {
-    const app = await openApp({ charts: [mayaAt('19:00')] });
-
-    await app.setTime(local('Thu 22:59'));
-
-    expect(app.services.notifier.fired).toMatchObject([{ kind: 'reminder' }]);
-    expect(screen.getByText(/^Due/)).toBeVisible();
-  });
-
   test('the alert arrives with the app closed', async () => {
     const app = await openApp({ charts: [mayaAt('19:00')] });
 

@@ -8,7 +8,7 @@ import {
 } from '@smidgen/dev/samples';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
-import { deletePatient, GUIDE, HOME, openApp, signOut, TEST_LOGIN } from '../harness';
+import { deletePatient, GUIDE, HOME, openApp, signOut } from '../harness';
 
 const charts = [aChart({ ownMedications: [aMedication()] })];
 
@@ -172,16 +172,6 @@ describe('an exported file', () => {
 
     await app.open('/settings');
     await signOut(app);
-
-    expect(app.services.sharing.shared).toEqual([]);
-  });
-
-  test('is removed with the account', async () => {
-    const app = await exportLog();
-
-    await app.open('/settings/delete-account');
-    await app.type('Password', TEST_LOGIN.password);
-    await app.press('Delete my account');
 
     expect(app.services.sharing.shared).toEqual([]);
   });

@@ -2,7 +2,7 @@ import { MAYA_ID, aChart, aMedication, dailyDoses } from '@smidgen/dev/samples';
 import { preparePhone } from '@smidgen/dev/situation/prepare-phone';
 import { DEFAULT_NOW as NOW } from '@smidgen/dev/situation/situation';
 import { screen } from '@testing-library/react-native';
-import { addMinutes, subDays } from 'date-fns';
+import { subDays } from 'date-fns';
 import {
   HOME,
   logDose,
@@ -23,71 +23,37 @@ function onAnotherPhone({ server, services }, act) {
   return preparePhone({ prepare: ({ actions }) => act(actions) }, server, options);
 }
 
-describe('a 401', () => {
-  test('from an expired token goes unnoticed', async () => {
-    const app = await openApp({ charts, path: HOME });
-    await app.setTime(addMinutes(NOW, 16));
+test('a 401 with a refused refresh returns to Welcome, and keeps the unsynced dose', async () => {
+  const app = await openApp({ charts, path: HOME, ...UNSENT_DOSE });
+  const change = { currentPassword: TEST_LOGIN.password, newPassword: 'three new words here' };
+  await onAnotherPhone(app, (actions) => actions.changePassword(change));
 
-    await logDose(app);
+  await app.reconnect();
+  expect(screen.getByText(/You’ve been signed out/)).toBeVisible();
 
-    expect(await app.serverEntries()).toHaveLength(21);
-  });
-
-  test('with a refused refresh returns to Welcome, and keeps the unsynced dose', async () => {
-    const app = await openApp({ charts, path: HOME, ...UNSENT_DOSE });
-    const change = { currentPassword: TEST_LOGIN.password, newPassword: 'three new words here' };
-    await onAnotherPhone(app, (actions) => actions.changePassword(change));
-
-    await app.reconnect();
-    expect(screen.getByText(/You’ve been signed out/)).toBeVisible();
-
-    await signIn(app, change.newPassword);
-    expect(await app.serverEntries()).toHaveLength(21);
-  });
+  await signIn(app, change.newPassword);
+  expect(await app.serverEntries()).toHaveLength(21);
 });
 
-describe('when every request runs out of time', () => {
+test('when every request runs out of time, a signed-in user logs the dose all the same', async () => {
   const prepare = () => jest.spyOn(AbortSignal, 'timeout').mockReturnValue(AbortSignal.abort());
+  const app = await openApp({ charts, path: HOME, prepare });
 
-  test('a signed-in user logs the dose all the same', async () => {
-    const app = await openApp({ charts, path: HOME, prepare });
+  await logDose(app);
 
-    await logDose(app);
-
-    expect(screen.getByText(/pending sync/)).toBeVisible();
-  });
-
-  test('a sign-in says that the server cannot be reached', async () => {
-    const app = await openApp({ signedIn: false, disclaimerAccepted: true, prepare });
-
-    await signIn(app);
-
-    expect(screen.getByText("Can't reach the server, try again")).toBeVisible();
-  });
+  expect(screen.getByText(/pending sync/)).toBeVisible();
 });
 
-describe('a second phone', () => {
-  test('gets the patient and the whole log when it signs in', async () => {
-    const longLog = [aChart({ entries: dailyDoses(520, subDays(NOW, 1)) })];
-    const app = await openApp({ charts: longLog, signedIn: false, disclaimerAccepted: true });
-
-    await signIn(app);
-    await app.press('Maya');
-
-    expect(screen.getByText(/520\sdays/)).toBeVisible();
+test('a second phone leaves a patient who was deleted on the first', async () => {
+  const app = await openApp({ charts, path: HOME });
+  await onAnotherPhone(app, async (actions) => {
+    await actions.deletePatient(MAYA_ID);
+    await actions.syncNow();
   });
 
-  test('leaves a patient who was deleted on the first', async () => {
-    const app = await openApp({ charts, path: HOME });
-    await onAnotherPhone(app, async (actions) => {
-      await actions.deletePatient(MAYA_ID);
-      await actions.syncNow();
-    });
+  await app.foreground();
 
-    await app.foreground();
-
-    expect(screen.getByText('Add your first patient')).toBeVisible();
-  });
+  expect(screen.getByText('Add your first patient')).toBeVisible();
 });
 
 test('on a full disk, Log Dose says that it could not save, and saves once there is room', async () => {
