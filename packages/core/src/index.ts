@@ -2,6 +2,7 @@ export * from './access';
 export * from './amounts';
 export * from './clinical';
 export * from './dosing';
+export * from './group-by';
 export * from './history';
 export * from './merge';
 export * from './model';

@@ -1,4 +1,5 @@
 import {
+  groupBy,
   knownSubscriptionSchema,
   patientIdOf,
   type KnownSubscription,
@@ -113,15 +114,10 @@ export class AccountStorage {
 
   /** Saves records that do not depend on each other, with one write for each bucket. */
   async saveEach(records: StoredRecord[]): Promise<void> {
-    const groups = new Map<string, { patientId: string; records: StoredRecord[] }>();
-    for (const stored of records) {
-      const patientId = patientIdOf(stored.record);
-      const name = `${patientId}/${bucketNameOf(stored.record)}`;
-      const group = groups.get(name) ?? { patientId, records: [] };
-      group.records.push(stored);
-      groups.set(name, group);
+    for (const [patientId, ofPatient] of groupBy(records, ({ record }) => patientIdOf(record))) {
+      const buckets = groupBy(ofPatient, ({ record }) => bucketNameOf(record));
+      for (const ofBucket of buckets.values()) await this.forPatient(patientId).save(ofBucket);
     }
-    for (const group of groups.values()) await this.forPatient(group.patientId).save(group.records);
   }
 
   async saveProgress(change: Partial<PullProgress>): Promise<void> {

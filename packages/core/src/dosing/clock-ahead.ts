@@ -2,7 +2,7 @@ import { addHours } from 'date-fns/addHours';
 import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
 import { min } from 'date-fns/min';
 import { subMilliseconds } from 'date-fns/subMilliseconds';
-import { groupBy } from '../history/group-by';
+import { groupBy } from '../group-by';
 import {
   isLoggedDose,
   saveEntries,

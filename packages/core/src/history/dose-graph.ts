@@ -3,7 +3,7 @@ import { fromMg, unitFor, type DoseUnit, type FoodAmount } from '../amounts';
 import { firstDayOfLog, intakeAmounts, intakesIn } from '../dosing';
 import type { Day, Entry, Instant, PatientChart, StepFood } from '../model';
 import { dayOf, daysBetween, shiftDay } from '../time';
-import { groupBy } from './group-by';
+import { groupBy } from '../group-by';
 import { isAnyReaction, worstLevel, type AnyReaction, type ReactionLevel } from './reaction-levels';
 
 export const GRAPH_RANGES = ['month', 'quarter', 'all'] as const;

@@ -1,6 +1,6 @@
 import { repeatedOfficeDoses } from '../dosing';
 import { byTime, type Entry } from '../model';
-import { groupBy } from './group-by';
+import { groupBy } from '../group-by';
 
 /** The entries that record one event. */
 interface EntryGroup {

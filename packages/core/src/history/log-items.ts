@@ -12,7 +12,7 @@ import {
 import type { Entry, EntryOf, PatientChart, Reaction } from '../model';
 import { isStillOpen } from '../reaction';
 import { groupEntries } from './entry-groups';
-import { groupBy } from './group-by';
+import { groupBy } from '../group-by';
 
 /** One event as a reader sees it: its entry, with what the rest of the log says about it. */
 export interface LogItem {

@@ -1,7 +1,7 @@
 import { countDays, dayStatuses, firstDayOfLog, type DayCounts, type DayStatus } from '../dosing';
 import { withWholeLog, type Day } from '../model';
 import { dayOf, daysFromTo, shiftDay } from '../time';
-import { groupBy } from './group-by';
+import { groupBy } from '../group-by';
 import { chartForMonths, firstDayOf, nextMonth, type Month, type MonthlyLog } from './monthly-log';
 import { isAnyReaction, worstLevel, type ReactionLevel } from './reaction-levels';
 

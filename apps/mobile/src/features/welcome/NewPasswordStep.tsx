@@ -68,9 +68,7 @@ export function NewPasswordStep({ email, onBack }: NewPasswordStepProps): ReactE
         icon="mail-outline"
         title="Check your email"
         email={email}
-        message={
-          'If this address has an account, the code goes there. Use the newest one within 15 minutes.'
-        }
+        message="If this address has an account, the code goes there. Use the newest one within 15 minutes."
       />
       <FormTextField control={form.control} name="code" label="Code" {...CODE_INPUT} />
       <FormTextField
