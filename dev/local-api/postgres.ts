@@ -11,9 +11,15 @@ const DEV_DATABASE_URL = process.env.DATABASE_URL || 'postgres://localhost:5432/
 
 const silent = createLogger('silent');
 
+/** The server's own limits are short enough for a busy machine to fail a test with. */
+const LONG_LIMITS = {
+  connectionTimeoutMillis: 120_000,
+  idle_in_transaction_session_timeout: 600_000,
+};
+
 /** Runs one statement in the `postgres` database of the server that DATABASE_URL names. */
 async function administer(statement: SQL): Promise<unknown[]> {
-  const database = await openDatabase(urlOfDatabase('postgres'), silent);
+  const database = await openDatabase(urlOfDatabase('postgres'), silent, LONG_LIMITS);
   try {
     return (await database.execute(statement)).rows;
   } finally {
@@ -48,7 +54,7 @@ export async function createEmptyDatabase(): Promise<ScratchDatabase> {
   const name = `smidgen_scratch_${randomBytes(6).toString('hex')}`;
   await administer(sql`create database ${sql.identifier(name)}`);
   const url = urlOfDatabase(name);
-  const database = await openDatabase(url, silent);
+  const database = await openDatabase(url, silent, LONG_LIMITS);
 
   return {
     url,

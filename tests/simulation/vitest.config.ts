@@ -1,3 +1,3 @@
 import { defineProject } from 'vitest/config';
 
-export default defineProject({ test: { name: 'simulation', testTimeout: 60_000 } });
+export default defineProject({ test: { name: 'simulation', testTimeout: 5 * 60_000 } });

@@ -52,9 +52,9 @@ test('a plan that the clinic changes replaces the one on the phone', async () =>
 });
 
 test('a page that timed out is given twice as long', async () => {
-  const { phone } = await aFamily();
   onTestFinished(() => void vi.restoreAllMocks());
   const stopwatch = vi.spyOn(performance, 'now').mockReturnValue(0);
+  const { phone } = await aFamily();
   const timeout = vi.spyOn(AbortSignal, 'timeout');
   phone.interceptNext('GET /sync', () => {
     stopwatch.mockReturnValue(10_000);

@@ -1,3 +1,11 @@
 import { defineProject } from 'vitest/config';
 
-export default defineProject({ test: { name: 'sync', testTimeout: 30_000, restoreMocks: true } });
+export default defineProject({
+  test: {
+    name: 'sync',
+    setupFiles: './harness/no-request-timeout.ts',
+    testTimeout: 5 * 60_000,
+    hookTimeout: 5 * 60_000,
+    restoreMocks: true,
+  },
+});

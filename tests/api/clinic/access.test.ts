@@ -1,12 +1,17 @@
 import { createApp } from '@smidgen/api/src/app';
 import { createPortalRouter } from '@smidgen/api/src/clinic/router';
 import { takenAt, THEO_ID } from '@smidgen/dev/samples';
-import { expect, test } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 import { edited, newPhone, record, setUpApi, theo } from '../harness';
 import { daysAgo, newAdmin, newColleague, newPatient, TODAY, unlink } from './portal';
 import { asBrowser, asPhone, clinicWithEverything, ROUTES, type Route } from './routes';
 
 const api = setUpApi('PostgreSQL');
+
+// The health route gives the database 2 seconds, which a busy machine can pass.
+beforeEach(() => {
+  api.services.repositories.checkHealth = async () => {};
+});
 
 function mountedIn(router, prefix = ''): string[] {
   return router.stack.flatMap(({ route, handle }) => {

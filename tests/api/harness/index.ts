@@ -6,3 +6,4 @@ export * from './processes';
 export * from './queries';
 export * from './samples';
 export * from './tables';
+export * from './time-limits';

@@ -8,7 +8,7 @@ export function untilWaitingForLocks(database: Database, connections: number) {
     );
     return rowCount;
   }
-  return expect.poll(waitingCount, { timeout: 20_000 }).toBe(connections);
+  return expect.poll(waitingCount).toBe(connections);
 }
 
 /** Stalls every write that needs this table, so that a test can act in the middle of a push. */

@@ -1,6 +1,6 @@
 import { createSmtpMailer } from '@smidgen/api/src/mailer';
 import { expect, test, vi } from 'vitest';
-import { newPhone, post, setUpApi } from '../harness';
+import { newPhone, post, setUpApi, withLongMailLimits } from '../harness';
 import { startTcpServer } from '../harness/silent-servers';
 
 const email = 'dana@example.com';
@@ -15,22 +15,21 @@ const refuses = (socket) => {
 const neverGreets = () => {};
 const hangsAfterGreeting = (socket) => socket.write('220 Ready\r\n');
 
-async function sendMailTo(behave) {
-  const port = await startTcpServer(behave);
-  api.services.mailer = createSmtpMailer(`smtp://127.0.0.1:${port}`, 'hello@smidgen.example');
+const mailServerThat = async (behave) => `smtp://127.0.0.1:${await startTcpServer(behave)}`;
+
+function sendMailTo(smtpUrl) {
+  api.services.mailer = createSmtpMailer(smtpUrl, 'hello@smidgen.example');
 }
 
 const mailFailures = () => api.logLines.filter((line) => line.includes('mail not sent'));
 
 test('a refusal is logged without the address, and a reset request is answered as usual', async () => {
-  await sendMailTo(refuses);
+  sendMailTo(withLongMailLimits(await mailServerThat(refuses)));
   await newPhone(api, { email });
 
   await post(api, '/auth/reset-request', { email }).expect(204);
 
-  await expect
-    .poll(mailFailures, { timeout: 20_000 })
-    .toEqual([expect.stringContaining('EENVELOPE')]);
+  await expect.poll(mailFailures).toEqual([expect.stringContaining('EENVELOPE')]);
   expect(api.logLines.join('')).not.toContain(email);
 });
 
@@ -53,7 +52,7 @@ test.each([
 ])(
   'a signed-in user who asks for a code is told when the mail server %s',
   async (_name, behave) => {
-    await sendMailTo(behave);
+    sendMailTo(await mailServerThat(behave));
     const phone = await newPhone(api);
 
     const { body } = await phone.post('/account/email-code').expect(502);

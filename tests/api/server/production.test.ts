@@ -7,6 +7,7 @@ import {
   lastMailedCode,
   maya,
   newPhone,
+  patiently,
   phoneOf,
   post,
   runToEnd,
@@ -98,10 +99,18 @@ describe('the production server', () => {
 
     await post(server, '/auth/reset-request', { email }).expect(204);
 
-    await expect.poll(() => server.sentMail, { timeout: 20_000 }).toMatchObject([{ to: email }]);
+    await expect.poll(() => server.sentMail).toMatchObject([{ to: email }]);
     expect(server.sentMail[0].from).toContain('hello@smidgen.example');
     const code = lastMailedCode(server);
     await post(server, '/auth/reset-confirm', { email, code, password }).expect(204);
+  });
+
+  test('reports good health while its database answers', async () => {
+    const server = await startServer(api.databaseUrl);
+
+    const { body } = await patiently(() => request(server.url).get('/health').expect(200));
+
+    expect(body).toEqual({ status: 'ok' });
   });
 
   test('reports ill health once its database is gone', async () => {
@@ -128,7 +137,7 @@ describe('the production server', () => {
         );
 
     const stopped = server.stop('SIGTERM');
-    await expect.poll(isListening, { timeout: 20_000 }).toBe(false);
+    await expect.poll(isListening).toBe(false);
     await stall.release();
 
     expect(await pushed).toMatchObject([{ outcome: 'stored' }]);

@@ -58,5 +58,5 @@ test('the server prunes by itself', async () => {
 
   await startServer(api.databaseUrl);
 
-  await expect.poll(() => rowsIn('device_sessions'), { timeout: 20_000 }).toBe(0);
+  await expect.poll(() => rowsIn('device_sessions')).toBe(0);
 });

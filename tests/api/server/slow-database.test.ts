@@ -10,9 +10,11 @@ import {
   aDose,
   maya,
   newPhone,
+  patiently,
   phoneOf,
   setUpApi,
   startServer,
+  startWithRealLimits,
   times,
   untilWaitingForLocks,
 } from '../harness';
@@ -22,14 +24,12 @@ const api = setUpApi('PostgreSQL', () => ({ now: () => new Date() }));
 const POOL_SIZE = 10;
 const UNAVAILABLE = { status: 503, body: { code: 'database_unavailable' } };
 
-const startWithRealLimits = (url) => startServer(url, { DATABASE_URL: url });
-
 describe('with a database that has gone silent', () => {
   async function silencedServer() {
     const proxy = await startDatabaseProxy(api.databaseUrl);
     const server = await startWithRealLimits(proxy.url);
     const phone = phoneOf(server, await newPhone(api, { records: [maya] }));
-    await phone.pull();
+    await patiently(() => phone.pull());
     proxy.goSilent();
     return { server, phone, proxy };
   }
@@ -51,10 +51,11 @@ describe('with a database that has gone silent', () => {
   test('the server works again by itself once the database does', async () => {
     const { phone, proxy } = await silencedServer();
     await Promise.all(times(POOL_SIZE, () => phone.get('/sync')));
+    const dose = aDose();
 
     proxy.recover();
 
-    await vi.waitFor(() => phone.push(aDose()), { timeout: 40_000 });
+    await patiently(() => phone.push(dose));
     expect(await storedEntries(api.services, phone.account.id)).toHaveLength(1);
   });
 

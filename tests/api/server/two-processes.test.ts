@@ -1,11 +1,12 @@
 import { storedEntries } from '@smidgen/dev/local-api/seed';
-import { beforeEach, describe, expect, test, vi } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import {
   aDose,
   dataIn,
   edited,
   maya,
   newPhone,
+  patiently,
   phoneOf,
   post,
   setUpApi,
@@ -18,8 +19,6 @@ const WRITERS = 8;
 const PUSHES_EACH = 25;
 
 const idsOf = (entries) => entries.map(({ id }) => id).sort();
-/** Tries again after a 503, as a phone does. */
-const patiently = (action) => vi.waitFor(action, { timeout: 20_000 });
 
 /** A lone new entry is written by one statement, and anything else by a transaction. */
 const KINDS_OF_PUSH = [

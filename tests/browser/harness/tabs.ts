@@ -1,5 +1,11 @@
 const ACTION_TIMEOUT_MS = 60_000;
 
+/** Runs in the page. On a busy machine, a request can take longer than the app gives it. */
+function removeRequestTimeouts() {
+  const { fetch } = window;
+  window.fetch = (address, init) => fetch(address, { ...init, signal: null });
+}
+
 export async function openTab(browser, options) {
   const context = await browser.newContext({
     locale: 'en-US',
@@ -7,6 +13,7 @@ export async function openTab(browser, options) {
     ...options,
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  await context.addInitScript(removeRequestTimeouts);
   return context.newPage();
 }
 

@@ -22,7 +22,14 @@ const POOL_OPTIONS: PoolConfig = {
   options: '-c jit=off -c join_collapse_limit=1',
 };
 
-export type TimeLimits = Pick<PoolConfig, 'lock_timeout' | 'statement_timeout' | 'query_timeout'>;
+export type TimeLimits = Pick<
+  PoolConfig,
+  | 'connectionTimeoutMillis'
+  | 'idle_in_transaction_session_timeout'
+  | 'lock_timeout'
+  | 'statement_timeout'
+  | 'query_timeout'
+>;
 
 /**
  * In milliseconds, each under the 10 seconds that a phone waits. PostgreSQL enforces the first
