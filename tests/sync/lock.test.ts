@@ -1,5 +1,6 @@
+import { doseGate } from '@smidgen/core';
 import { THEO, aChart, reactionAt, recordsOf, takenAt } from '@smidgen/dev/samples';
-import { addDays } from 'date-fns';
+import { addDays, addHours } from 'date-fns';
 import { describe, expect, test } from 'vitest';
 import { NOW, aFamily } from './harness';
 
@@ -62,6 +63,8 @@ test('the days that a lapse locked are not recorded as missed afterwards', async
     clock.moveTo(addDays(NOW, day));
     await phone.save(takenAt(clock.now()));
   }
+  clock.moveTo(addDays(NOW, 4));
+  await phone.actions.refreshSubscription();
 
   clock.moveTo(addDays(NOW, 6));
   phone.services.billing.failing = false;
@@ -69,4 +72,16 @@ test('the days that a lapse locked are not recorded as missed afterwards', async
   await phone.actions.updateLog();
 
   expect(phone.log.map(({ kind }) => kind)).toEqual(['dose', 'dose', 'dose', 'dose']);
+});
+
+test('two missed days still count where the last call before them had failed', async () => {
+  const { phone, clock } = await aFamily({ charts: [aChart({ entries: [takenAt(NOW)] })] });
+  phone.services.billing.failing = true;
+  await phone.actions.refreshSubscription();
+
+  clock.moveTo(addHours(NOW, 73));
+  await phone.restart();
+  await phone.actions.syncNow();
+
+  expect(doseGate(phone.chart, clock.now()).kind).toBe('contact_allergist');
 });

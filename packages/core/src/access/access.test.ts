@@ -21,6 +21,7 @@ function known(facts = {}) {
 }
 
 const failing = withFailedCall(known(), CONFIRMED);
+const foundLocked = (failed) => withFailedCall(failed, addMinutes(LAPSE, 1));
 
 test.each([
   ['trial', null],
@@ -95,14 +96,18 @@ test.each([
 
 test('after a lapse, logging counts as unlocked from when Billing answered again', () => {
   const answered = addHours(LAPSE, 30);
-  const recovered = confirmSubscription(failing, failing.subscription, answered);
+  const recovered = confirmSubscription(foundLocked(failing), failing.subscription, answered);
   const later = confirmSubscription(recovered, failing.subscription, addHours(answered, 5));
 
   expect(accessAt(later, addHours(answered, 5)).unlockedSince).toBe(answered.toISOString());
 });
 
 test('a lapse under a clock set ahead does not end in the future once it is set back', () => {
-  const ahead = confirmSubscription(failing, failing.subscription, addHours(LAPSE, 1000));
+  const ahead = confirmSubscription(
+    foundLocked(failing),
+    failing.subscription,
+    addHours(LAPSE, 1000),
+  );
   const back = confirmSubscription(ahead, failing.subscription, CONFIRMED);
 
   expect(accessAt(back, CONFIRMED).unlockedSince).toBe(CONFIRMED.toISOString());
@@ -115,7 +120,7 @@ test('the start of the last lock is known after it has ended', () => {
 });
 
 test('a lapse is not taken to have begun with an old lock', () => {
-  const lapsed = withFailedCall(known(OLD_LOCK), CONFIRMED);
+  const lapsed = foundLocked(withFailedCall(known(OLD_LOCK), CONFIRMED));
   const answered = addHours(LAPSE, 1);
   const confirmed = confirmSubscription(lapsed, lapsed.subscription, answered);
 

@@ -13,13 +13,15 @@ export const knownSubscriptionSchema = z
     confirmedAt: instantSchema,
     /** The first call that failed since Billing last answered. */
     firstFailedAt: instantSchema.nullable().default(null),
-    /** Release 1.0 stored this in place of `firstFailedAt`. */
+    /** A call failed after the 3 days too, so someone opened the app and found it locked. */
+    wasFoundLocked: z.boolean().default(false),
+    /** Release 1.0 stored this in place of those two. */
     lastCallFailed: z.boolean().optional(),
     /** The server knows nothing of a lapse, and the days that it locked must not count as missed. */
     lapseEndedAt: instantSchema.nullable(),
   })
   .transform(({ lastCallFailed, ...known }) =>
-    lastCallFailed ? { ...known, firstFailedAt: known.confirmedAt } : known,
+    lastCallFailed ? { ...known, firstFailedAt: known.confirmedAt, wasFoundLocked: true } : known,
   );
 export type KnownSubscription = z.infer<typeof knownSubscriptionSchema>;
 
@@ -39,7 +41,8 @@ function notAfter(time: Instant | null, now: Date): Instant | null {
 }
 
 export function withFailedCall(known: KnownSubscription, now: Date): KnownSubscription {
-  return { ...known, firstFailedAt: notAfter(known.firstFailedAt, now) ?? instantOf(now) };
+  const firstFailedAt = notAfter(known.firstFailedAt, now) ?? instantOf(now);
+  return { ...known, firstFailedAt, wasFoundLocked: hasLapsed(known, now) };
 }
 
 export function confirmSubscription(
@@ -48,7 +51,9 @@ export function confirmSubscription(
   now: Date,
 ): KnownSubscription {
   const confirmedAt = instantOf(now);
-  const confirmed = { subscription, confirmedAt, firstFailedAt: null };
-  if (previous && hasLapsed(previous, now)) return { ...confirmed, lapseEndedAt: confirmedAt };
+  const confirmed = { subscription, confirmedAt, firstFailedAt: null, wasFoundLocked: false };
+  // A lapse that began and ended with the app closed kept nobody from logging.
+  const endsLock = previous?.wasFoundLocked && hasLapsed(previous, now);
+  if (endsLock) return { ...confirmed, lapseEndedAt: confirmedAt };
   return { ...confirmed, lapseEndedAt: notAfter(previous?.lapseEndedAt ?? null, now) };
 }
