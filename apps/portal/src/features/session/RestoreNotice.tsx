@@ -32,7 +32,8 @@ export function RestoreNotice(): ReactElement | null {
     >
       Smidgen was restored from a backup on {formats.date(dayOf(new Date(restoredAt)))}. Orders
       given since that backup are lost, and staff and patients who had left may be back. A phone
-      that had a lost order tells its family to call you before the next dose.
+      that had a lost order says to call you before the next dose. Any other phone goes on with the
+      plan shown here.
     </Notice>
   );
 }

@@ -131,5 +131,5 @@ const CHANGE_NAMES: Record<RestoreChange, string> = {
 /** Why dosing is held after a restore from backup. */
 function restoreMessage(changes: RestoreChange[]): string {
   const changed = listText(changes.map((change) => CHANGE_NAMES[change]));
-  return `Smidgen’s server was restored from a backup, which changed ${changed}. What this phone shows may no longer be what the clinic ordered, so ask them first.`;
+  return `Smidgen’s server was restored from a backup, which changed ${changed}. What this phone shows may no longer be what the clinic ordered, so ask them first. Other phones may not show this, so tell anyone else who gives doses.`;
 }
