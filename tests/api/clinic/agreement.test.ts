@@ -115,3 +115,15 @@ test('the list’s row is the one that the rules give for the whole log', async 
   });
   await fc.assert(agrees, { seed: 7, numRuns: 40 });
 });
+
+test('a visit’s dose that was recorded twice does not bring back an old lower dose', async () => {
+  const officeDoses = ['clinic', 'family'].map((author) =>
+    takenAt(daysAgo(20), { author, place: 'clinic' }),
+  );
+  const entries = [lowerDoseAt(daysAgo(90)), ...dailyDoses(60, daysAgo(21)), ...officeDoses];
+  const { staff } = await newPatient(api, { entries });
+
+  const { rows } = await staff.read('/patients');
+
+  expect(rows[0].alerts.map(({ kind }) => kind)).not.toContain('lower_dose');
+});

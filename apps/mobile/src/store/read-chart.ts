@@ -1,6 +1,6 @@
 import {
   byTime,
-  isLoggedDose,
+  countedDoses,
   monthOf,
   outdatedCutoff,
   RECENT_DAYS,
@@ -109,7 +109,7 @@ async function readRecentEntries(
   for (const name of patientStorage.bucketNames(LOG_BUCKETS)) {
     const month = entriesOf(await patientStorage.read([name]));
     recent.unshift(...month);
-    const doses = recent.filter(isLoggedDose);
+    const doses = countedDoses(recent);
     if (doses.filter(({ day }) => day < firstRecentDay).length >= RECENT_DOSES) break;
   }
   return recent.sort(byTime);

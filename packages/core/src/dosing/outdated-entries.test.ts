@@ -14,6 +14,7 @@ import {
   releasedAt,
   removed,
   resumedAt,
+  takenAt,
 } from '@smidgen/dev/samples';
 import { addDays, subDays } from 'date-fns';
 import fc from 'fast-check';
@@ -88,6 +89,15 @@ test('of old orders, only the latest stays', () => {
   const latest = lowerDoseAt(daysAgo(60));
 
   expect(keptOf([lowerDoseAt(daysAgo(90)), latest])).toEqual([latest]);
+});
+
+test('a visit’s dose that was recorded twice does not bring back an old lower dose', () => {
+  const officeDoses = ['clinic', 'family'].map((author) =>
+    takenAt(daysAgo(20), { author, place: 'clinic' }),
+  );
+  const entries = [lowerDoseAt(daysAgo(90)), ...dailyDoses(60, daysAgo(21)), ...officeDoses];
+
+  expect(lowerDoseInForce(recentChart(aChart({ entries }), NOW), NOW)).toBeNull();
 });
 
 const visitIn = (days) => (time) =>

@@ -9,6 +9,7 @@ import {
 } from '../model';
 import { dayOf, shiftDay } from '../time';
 import { holdsIn } from './blocks/holds';
+import { countedDoses } from './log';
 
 /** An entry of these kinds is over once its author has made the next. */
 const REPLACED_BY_THE_NEXT: EntryKind[] = ['next_visit', 'lower_dose', 'pause', 'resume'];
@@ -46,7 +47,7 @@ function replacedOrders(entries: Entry[]): Entry[] {
 
 /** Only an entry from before this day can be outdated on `day`. Empty while the log is too short. */
 export function outdatedCutoff(entries: Entry[], day: Day): Day {
-  const doses = entries.filter((it) => it.kind === 'dose' && !it.removedAt && it.day < day);
+  const doses = countedDoses(entries).filter((dose) => dose.day < day);
   return doses.at(-RECENT_DOSES)?.day ?? '';
 }
 

@@ -1,12 +1,5 @@
-import { outdatedCutoff, withoutOutdatedEntries } from '../dosing';
-import {
-  byTime,
-  isLoggedDose,
-  RECENT_DOSES,
-  type Day,
-  type Entry,
-  type PatientChart,
-} from '../model';
+import { countedDoses, outdatedCutoff, withoutOutdatedEntries } from '../dosing';
+import { byTime, RECENT_DOSES, type Day, type Entry, type PatientChart } from '../model';
 import { shiftDay } from '../time';
 import { matchesFilter, type LogFilter } from './log-filter';
 import { logItems, loneItem, type LogItem } from './log-items';
@@ -71,7 +64,7 @@ function untilEnoughDoses(log: MonthlyLog, months: Month[]): Entry[] {
     if (doseCount >= RECENT_DOSES) break;
     const entries = log.entriesIn(month);
     read.push(entries);
-    doseCount += entries.filter(isLoggedDose).length;
+    doseCount += countedDoses(entries).length;
   }
   return read.flat();
 }

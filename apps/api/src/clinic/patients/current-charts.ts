@@ -42,6 +42,7 @@ function firstTimeNeeded({ plan }: Link, now: Date): Date {
 /**
  * The entries that a patient's row is computed from, oldest first, by link id. They begin
  * `RECENT_DOSES` doses before the recent days, which `doseFlags` needs to flag those days' doses.
+ * Only doses at home are counted, since one at the clinic may have been recorded twice.
  */
 export async function findRecentEntries(
   database: Queryable,
@@ -69,6 +70,7 @@ export async function findRecentEntries(
     left join lateral (
       select device_time as time from log_entries
       where ${ofPatient} and kind = 'dose' and removed_at is null
+        and data ->> 'place' is distinct from 'clinic'
         and device_time < ${startOfRecentDays(now)}
       order by device_time desc
       offset ${RECENT_DOSES - 1} limit 1
