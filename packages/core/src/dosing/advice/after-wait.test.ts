@@ -1,4 +1,13 @@
-import { aChart, aReminder, at, reactionAt, takenAt } from '@smidgen/dev/samples';
+import {
+  aChart,
+  aClinicPlan,
+  aThreeFoodProtocol,
+  aReminder,
+  at,
+  reactionAt,
+  takenAt,
+  THREE_FOOD_STEP,
+} from '@smidgen/dev/samples';
 import { addHours } from 'date-fns';
 import { expect, test } from 'vitest';
 import { afterWait } from './after-wait';
@@ -16,6 +25,16 @@ test.each([
   ['Thu 19:00', 'by_its_end'],
 ])('after Monday’s dose, 24 hours from %s bring a hold: %s', (time, hold) => {
   expect(afterDeferralAt(time).hold).toBe(hold);
+});
+
+test('a food that was left out is named as the cause of the coming hold', () => {
+  const clinicPlan = aClinicPlan({ protocol: aThreeFoodProtocol() });
+  const entries = [
+    takenAt(at('Mon 18:00'), { step: THREE_FOOD_STEP }),
+    takenAt(at('Wed 18:00'), { step: THREE_FOOD_STEP, takenMg: { egg: 0 } }),
+  ];
+
+  expect(afterDeferralAt('Thu 19:00', { clinicPlan, entries }).leftOutFoods).toEqual(['Egg']);
 });
 
 test('a hold that has already begun is not told as a coming one', () => {

@@ -2,6 +2,7 @@ import { startOfMinute } from 'date-fns/startOfMinute';
 import type { PatientChart } from '../../model';
 import { dayOf, timeOnDay } from '../../time';
 import { doseBlocks } from '../blocks/dose-blocks';
+import type { Hold } from '../blocks/holds';
 import { isLateForDose, isSmallHours, startOfNextDay, usualTimeOfDay } from './time-of-day';
 
 /** What a deferral or a skipped day will mean for the next dose. */
@@ -13,16 +14,23 @@ export interface AfterWait {
   endsLate: boolean;
   /** When the days with no dose will bring a hold: by the wait's end, or unless its last day is dosed. */
   hold: 'by_its_end' | 'unless_dosed_that_day' | null;
+  /** The foods that bring that hold by having been left out while others were given. */
+  leftOutFoods: string[];
 }
 
-function isHeldAt(chart: PatientChart, time: Date): boolean {
-  return doseBlocks(chart, time).some(({ kind }) => kind === 'on_hold');
+function holdAt(chart: PatientChart, time: Date): Hold | undefined {
+  return doseBlocks(chart, time).find((block) => block.kind === 'on_hold')?.hold;
 }
 
-function comingHold(chart: PatientChart, until: Date, now: Date): AfterWait['hold'] {
-  if (isHeldAt(chart, now)) return null;
-  if (isHeldAt(chart, until)) return 'by_its_end';
-  return isHeldAt(chart, startOfNextDay(until)) ? 'unless_dosed_that_day' : null;
+function comingHold(
+  chart: PatientChart,
+  until: Date,
+  now: Date,
+): Pick<AfterWait, 'hold' | 'leftOutFoods'> {
+  const nextDayHold = holdAt(chart, startOfNextDay(until));
+  if (!nextDayHold || holdAt(chart, now)) return { hold: null, leftOutFoods: [] };
+  const hold = holdAt(chart, until) ? 'by_its_end' : 'unless_dosed_that_day';
+  return { hold, leftOutFoods: nextDayHold.foods };
 }
 
 /** `until` is in the zone of `now`. */
@@ -34,6 +42,6 @@ export function afterWait(chart: PatientChart, until: Date, now: Date): AfterWai
     until,
     outlastedDoseTime: isOutlasted ? doseTime : null,
     endsLate: isLateForDose(until) && !isSmallHours(until),
-    hold: comingHold(chart, until, now),
+    ...comingHold(chart, until, now),
   };
 }
