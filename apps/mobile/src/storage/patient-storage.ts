@@ -157,7 +157,7 @@ export class PatientStorage {
     await this.flushJournal().catch(() => null);
   }
 
-  /** Removes synced records from the loaded buckets, with one write for each bucket. */
+  /** Removes records from the loaded buckets, with one write for each bucket. */
   async removeWhere(isUnwanted: (record: SyncRecord) => boolean): Promise<void> {
     await this.flushJournal();
     for (const [name, bucket] of this.loadedBuckets) {
@@ -168,7 +168,9 @@ export class PatientStorage {
       await this.writeBucket(name, kept);
       this.loadedBuckets = new Map(this.loadedBuckets).set(name, kept);
       for (const key of bucket.keys()) {
-        if (!kept.has(key)) this.recordsByKey.delete(key);
+        if (kept.has(key)) continue;
+        this.recordsByKey.delete(key);
+        this.unsyncedByKey.delete(key);
       }
       this.saveCount += 1;
     }

@@ -1,4 +1,10 @@
-import { instantOf, mayEndBlock, patientIdOf, type PullResponse } from '@smidgen/core';
+import {
+  instantOf,
+  mayEndBlock,
+  missedEntriesInDoubt,
+  patientIdOf,
+  type PullResponse,
+} from '@smidgen/core';
 import type { AccountStorage } from '../storage/account-storage';
 import { PLAN_BUCKET } from '../storage/names';
 import type { StoredRecord } from '../storage/stored-record';
@@ -76,10 +82,30 @@ async function storePage(storage: AccountStorage, page: PullResponse, now: Date)
   for (const id of page.deletedPatientIds) await storage.markDeleted(id, 'synced');
 
   await markPartlyDownloaded(storage, patientIds);
+  if (page.hasOtherPhones) await dropMissedEntriesInDoubt(storage, records, now);
   const changed = recordsToStore(records, storage);
   await markOrdersReceived(storage, changed, now);
   await storage.saveEach(changed);
   return isComplete;
+}
+
+async function dropMissedEntriesInDoubt(
+  storage: AccountStorage,
+  pulled: StoredRecord[],
+  now: Date,
+): Promise<void> {
+  for (const [patientId, patient] of storage.patients) {
+    const neverSent = patient.unsynced().filter(({ serverTime }) => serverTime === null);
+    const unsent = neverSent.map(({ record }) => record);
+    if (unsent.length === 0) continue;
+
+    const received = recordsToStore(pulled, storage)
+      .map(({ record }) => record)
+      .filter((record) => patientIdOf(record) === patientId);
+    const ids = missedEntriesInDoubt(unsent, received, now).map(({ id }) => id);
+    if (ids.length === 0) continue;
+    await patient.removeWhere(({ type, data }) => type === 'entry' && ids.includes(data.id));
+  }
 }
 
 async function markOrdersReceived(

@@ -20,6 +20,7 @@ export { MISSED_AFTER_HOURS } from './missed/delays';
 export { mayEndBlock } from './missed/late-orders';
 export { unacknowledgedMissedDays, unexcusedMissedEntries } from './missed/missed-days';
 export { recordMissedDays } from './missed/record-missed';
+export { missedEntriesInDoubt } from './missed/unsent-missed';
 export * from './notifications/notifications';
 export * from './notifications/reminders';
 export * from './outdated-entries';

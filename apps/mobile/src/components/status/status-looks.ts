@@ -8,6 +8,7 @@ export const STATUS_LOOKS: Record<TodayStatus, { tone: Tone; icon?: IconName }> 
   reduced: { tone: 'good', icon: 'arrow-down' },
   partial: { tone: 'good', icon: 'contrast' },
   clinic: { tone: 'clinic', icon: 'business' },
+  extra: { tone: 'warning', icon: 'add' },
   kept_dosing: { tone: 'neutral', icon: 'checkmark' },
   deferred: { tone: 'caution', icon: 'pause' },
   missed: { tone: 'danger', icon: 'close' },

@@ -7,6 +7,7 @@ import {
 } from '@smidgen/core';
 import type { IconType } from 'react-icons';
 import {
+  IoAdd,
   IoArrowDown,
   IoBusiness,
   IoCheckmark,
@@ -34,6 +35,7 @@ export const STATUS_TONES: Record<PortalTodayStatus, Tone> = {
   visit_today: 'clinic',
   deferred: 'caution',
   too_soon: 'caution',
+  extra: 'warning',
   held: 'warning',
   paused: 'warning',
   call_allergist: 'warning',
@@ -57,6 +59,7 @@ export const DAY_ICONS: Record<PortalDayStatus, IconType | null> = {
   reduced: IoArrowDown,
   partial: IoContrast,
   clinic: IoBusiness,
+  extra: IoAdd,
   kept_dosing: IoEllipsisHorizontal,
   deferred: IoPause,
   missed: IoClose,

@@ -3,9 +3,9 @@ import isEqual from 'fast-deep-equal';
 import { plannedAmounts, reducedAmount, type FoodAmount, type ReducedAmount } from '../../amounts';
 import type { PatientChart, Dose, Entry, StepCopy, StepFood } from '../../model';
 import { dayOf, inZoneOf, instantOf } from '../../time';
-import { doseOn, entriesInForce } from '../log';
+import { chartAsOf, doseOn, entriesInForce } from '../log';
 import type { ActiveTreatment } from '../treatment/active-treatment';
-import { withoutUndoneSteps } from '../treatment/step-changes';
+import { earlierStep } from '../treatment/step-changes';
 import type { LowerDose } from './courses';
 import { lowerDoseInForce } from './lower-dose';
 import { resultInForce } from './safety-check';
@@ -132,13 +132,6 @@ function isBetween(time: Date, now: Date): (entry: Entry) => boolean {
   return ({ deviceTime }) => deviceTime > from && deviceTime <= to;
 }
 
-/** The step before the first change since that time, if there has been one. */
-function earlierStep(chart: PatientChart, time: Date, now: Date): StepCopy | undefined {
-  return entriesInForce(withoutUndoneSteps(chart.entries), now)
-    .filter((entry) => entry.kind === 'step_change')
-    .find(isBetween(time, now))?.from;
-}
-
 /** People recall a time only roughly, so a reduction from up to this long after it applies too. */
 const RECALL_MARGIN_HOURS = 1;
 
@@ -157,7 +150,7 @@ export function givenDoseAdvice(
   const time = inZoneOf(givenAt, now);
   const cameLater = isBetween(time, now);
   const chartThen = { ...chart, entries: chart.entries.filter((entry) => !cameLater(entry)) };
-  const step = earlierStep(chart, time, now) ?? treatment.step;
+  const step = earlierStep(chartAsOf(chart, now).entries, time) ?? treatment.step;
   const advice = adviceOn(step, chartThen, resultAround(chart, time), time);
   return { ...advice, flags: ['unchecked', ...advice.flags] };
 }
@@ -170,7 +163,7 @@ export function checkedDoseAdvice(
   now: Date,
 ): DoseAdvice {
   const isToday = dayOf(inZoneOf(givenAt, now)) === dayOf(now);
-  if (!isToday || earlierStep(chart, givenAt, now)) {
+  if (!isToday || earlierStep(chartAsOf(chart, now).entries, givenAt)) {
     return givenDoseAdvice(chart, treatment, givenAt, now);
   }
   const questionCount = treatment.protocol.rules.length;

@@ -84,6 +84,13 @@ test('another phone’s dose shows that the family knew of a resume', () => {
   expect(missedDays({ entries, received: 'Thu 09:00' })).toEqual([WEDNESDAY]);
 });
 
+test('a dose that staff recorded does not show that any phone knew of a resume', () => {
+  const officeDose = takenAt(at('Tue 11:00'), { author: 'clinic', place: 'clinic' });
+  const entries = [...pauseEndedOnTuesday, officeDose];
+
+  expect(missedDays({ entries, received: 'Thu 09:00' })).toEqual([]);
+});
+
 test('the hold for empty days still counts from the order itself', () => {
   const times = { received: 'Sat 09:00', now: 'Sun 09:00' };
 

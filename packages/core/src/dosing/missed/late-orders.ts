@@ -11,46 +11,63 @@ import type { RecordContent } from '../../wire';
 
 // Nothing wakes a phone when the clinic lets dosing go on. It says "no dose" until its next sync.
 
-const RELEASING_KINDS: EntryKind[] = ['clearance', 'pause', 'resume', 'next_visit'];
+const RELEASING_KINDS: EntryKind[] = [
+  'clearance',
+  'pause',
+  'resume',
+  'next_visit',
+  'step_change',
+  'dose',
+];
 
 function isRelease({ author, kind }: Entry): boolean {
   return author === 'clinic' && RELEASING_KINDS.includes(kind);
 }
 
-/** Whether it can end a hold or a pause, move a visit, or raise the days that bring a hold. */
+/** Whether it can end a hold or a pause, move a visit, drop a food or raise the hold limit. */
 export function mayEndBlock(record: RecordContent): boolean {
   return record.type === 'entry' ? isRelease(record.data) : record.type === 'clinicPlan';
 }
 
-/**
- * The chart with each such order dated when the family knew of it: when this phone received it, or
- * at their next dose if that was sooner.
- */
+/** The family knew of an order when this phone received it, or at the next dose that they logged. */
+function knownAtLookup(entries: Entry[], receivedAt: Instant): (orderedAt: Instant) => Instant {
+  const doses = entries.filter(isLoggedDose).filter(({ author }) => author === 'family');
+  const doseTimes = doses.map(({ deviceTime }) => deviceTime);
+  const timesInformed = [...doseTimes, receivedAt].filter((time) => time <= receivedAt);
+  return (orderedAt) => timesInformed.find((time) => time >= orderedAt) ?? orderedAt;
+}
+
+/** The entries with each order that can end a block dated when the family knew of it. */
+export function entriesAsFamilyKnewThem(entries: Entry[], receivedAt: Instant): Entry[] {
+  const knownAt = knownAtLookup(entries, receivedAt);
+  // The last pause can shorten the one before it, which the family is taken to have known of.
+  const lastPauseOrder = entries.findLast(({ kind }) => kind === 'pause' || kind === 'resume');
+  const isEarlierPause = (entry: Entry): boolean =>
+    entry.kind === 'pause' && entry !== lastPauseOrder;
+
+  const asKnown = entries.map((entry) => {
+    if (!isRelease(entry) || isEarlierPause(entry)) return entry;
+    // A dose stays on the day that it was given, and ends a hold from when it was recorded.
+    if (entry.kind === 'dose') return { ...entry, createdAt: knownAt(entry.createdAt) };
+    const deviceTime = knownAt(entry.deviceTime);
+    return { ...entry, deviceTime, day: dayAtOffset(deviceTime, entry.utcOffsetMinutes) };
+  });
+  return asKnown.sort(byTime);
+}
+
+/** The same for a whole chart, in which a raised hold limit can end a block too. */
 export function chartAsFamilyKnewIt(chart: PatientChart, now: Date): PatientChart {
   const receivedAt = chart.phone?.ordersReceivedAt;
   if (!receivedAt || receivedAt > instantOf(now) || !chart.clinicPlan) return chart;
 
-  const doseTimes = chart.entries.filter(isLoggedDose).map(({ deviceTime }) => deviceTime);
-  const timesInformed = [...doseTimes, receivedAt].filter((time) => time <= receivedAt);
-  const knownAt = (orderedAt: Instant): Instant =>
-    timesInformed.find((time) => time >= orderedAt) ?? orderedAt;
-
-  // The last pause can shorten the one before it, which the family is taken to have known of.
-  const lastPauseOrder = chart.entries.findLast(
-    ({ kind }) => kind === 'pause' || kind === 'resume',
-  );
-  const isEarlierPause = (entry: Entry): boolean =>
-    entry.kind === 'pause' && entry !== lastPauseOrder;
-
-  const entries = chart.entries.map((entry) => {
-    if (!isRelease(entry) || isEarlierPause(entry)) return entry;
-    const deviceTime = knownAt(entry.deviceTime);
-    return { ...entry, deviceTime, day: dayAtOffset(deviceTime, entry.utcOffsetMinutes) };
-  });
+  const knownAt = knownAtLookup(chart.entries, receivedAt);
   const earlierHoldLimits = chart.clinicPlan.earlierHoldLimits.map(({ days, until }) => ({
     days,
     until: knownAt(until),
   }));
-  const clinicPlan = { ...chart.clinicPlan, earlierHoldLimits };
-  return { ...chart, entries: entries.sort(byTime), clinicPlan };
+  return {
+    ...chart,
+    entries: entriesAsFamilyKnewThem(chart.entries, receivedAt),
+    clinicPlan: { ...chart.clinicPlan, earlierHoldLimits },
+  };
 }

@@ -1,4 +1,5 @@
 import { min } from 'date-fns/min';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 import {
   byTime,
   saveEntries,
@@ -19,7 +20,7 @@ import {
   utcOffsetOf,
 } from '../../time';
 import { entriesInForce, isLogIncomplete, newEntryBase } from '../log';
-import { pastHoldLimits, wasOnHoldAt } from '../blocks/hold-limits';
+import { possibleHoldEnds, wasOnHoldAt } from '../blocks/hold-limits';
 import { holdAfterDays, unclearedGap } from '../blocks/holds';
 import type { Span } from '../blocks/spans';
 import { activeTreatment, stepCopy } from '../treatment/active-treatment';
@@ -41,19 +42,19 @@ function timeWithoutPlan(chart: PatientChart): Span[] {
   return until ? [{ from, until }] : [];
 }
 
-/** Raising the limit ends a hold with no clearance. This is the part of that day still on hold. */
-function timeHeldByOldLimit(chart: PatientChart, day: Day, now: Date): Span[] {
-  return pastHoldLimits(chart)
-    .map(({ until }) => inZoneOf(until, now))
-    .filter((change) => dayOf(change) === day && wasOnHoldAt(chart, change))
-    .map((change) => ({ from: instantOf(timeOnDay(day, '00:00', now)), until: instantOf(change) }));
+/** Where a hold ended that day with no clearance, the part of the day that was still on hold. */
+function timeInLapsedHold(chart: PatientChart, day: Day, now: Date): Span[] {
+  return possibleHoldEnds(chart)
+    .map((end) => inZoneOf(end, now))
+    .filter((end) => dayOf(end) === day && wasOnHoldAt(chart, subMilliseconds(end, 1)))
+    .map((end) => ({ from: instantOf(timeOnDay(day, '00:00', now)), until: instantOf(end) }));
 }
 
 /** The blocks that have no entry in the log: a lock, a time with no plan, and a hold that lapsed. */
 function unloggedBlocks(chart: PatientChart, day: Day, now: Date): Span[] {
   const { lockedSince, unlockedSince } = chart;
   const lock = lockedSince ? [{ from: lockedSince, until: unlockedSince }] : [];
-  return [...lock, ...timeWithoutPlan(chart), ...timeHeldByOldLimit(chart, day, now)];
+  return [...lock, ...timeWithoutPlan(chart), ...timeInLapsedHold(chart, day, now)];
 }
 
 /**

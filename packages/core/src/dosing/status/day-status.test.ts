@@ -5,6 +5,7 @@ import {
   byMonth,
   dailyDoses,
   deferredAt,
+  entryBaseAt,
   missedAt,
   pausedAt,
   reactionAt,
@@ -57,6 +58,13 @@ test('a day is not Missed once the phone learns that the clinic had paused it', 
   const chart = aChart({ entries: [...weekToMonday, pausedAt(at('Tue 09:00')), missed] });
 
   expect(dayStatuses(chart, at('Wed 09:00'))('2027-01-05')).toBe('held');
+});
+
+test.each(['Tue 22:00', 'Wed 09:00'])('a day with only an extra dose says so at %s', (time) => {
+  const givenAnyway = { ...entryBaseAt(at('Tue 19:00')), kind: 'extra_dose' };
+  const chart = aChart({ entries: [deferredAt(at('Mon 21:00')), givenAnyway] });
+
+  expect(dayStatuses(chart, at(time))('2027-01-05')).toBe('extra');
 });
 
 test('today is not Due while part of the log can’t be read', () => {

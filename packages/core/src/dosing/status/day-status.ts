@@ -1,4 +1,4 @@
-import type { Day, Dose, Entry, PatientChart } from '../../model';
+import type { Day, Dose, Entry, EntryKind, PatientChart } from '../../model';
 import { dayOf, daysFromTo, shiftDay, timeOnDay } from '../../time';
 import { dayAdded, entriesInForce } from '../log';
 import { unexcusedMissedEntries } from '../missed/missed-days';
@@ -8,16 +8,17 @@ import { gaveFood } from '../blocks/gaps';
 import { holdAfterDaysAt } from '../blocks/hold-limits';
 import { clearedDays } from '../blocks/holds';
 import { daysInPeriods, keptDosingDays, noDosePeriods } from '../blocks/no-dose-periods';
+import { stepChanges, withoutUndoneSteps } from '../treatment/step-changes';
 
 const DOSED_STATUSES = ['taken', 'reduced', 'partial', 'clinic'] as const;
 export type DosedStatus = (typeof DOSED_STATUSES)[number];
 
 /**
- * A day is `kept_dosing` where the family said afterwards that it was dosed, and `none` where it
- * has no dose and nothing more can be said, as before the patient was added.
+ * A day is `extra` where it has only an extra dose, and `kept_dosing` where the family said
+ * afterwards that it was dosed. It is `none` where nothing can be said, as before the patient was added.
  */
 export type DayStatus =
-  DosedStatus | 'kept_dosing' | 'deferred' | 'missed' | 'held' | 'due' | 'none';
+  DosedStatus | 'extra' | 'kept_dosing' | 'deferred' | 'missed' | 'held' | 'due' | 'none';
 
 export function isDosed(status: string): status is DosedStatus {
   return DOSED_STATUSES.some((dosed) => dosed === status);
@@ -44,14 +45,20 @@ function daysAfterBreak(chart: PatientChart, entries: Entry[], now: Date): (day:
   const added = dayAdded(chart, now) ?? dayOf(now);
   const cleared = new Set([added, ...clearedDays(entries, dayOf(now))]);
   const dosesByDay = latestDoseByDay(entries);
+  const changes = stepChanges({ ...chart, entries: withoutUndoneSteps(chart.entries) });
 
   return (day) => {
     const limit = holdAfterDaysAt(chart, timeOnDay(day, '00:00', now));
     const daysBefore = daysFromTo(shiftDay(day, -limit), shiftDay(day, -1));
     if (day <= added || daysBefore.some((before) => cleared.has(before))) return false;
     const doses = daysBefore.flatMap((before) => dosesByDay.get(before) ?? []);
-    const foods = doses[0]?.foods;
-    return !foods || foods.some(({ id }) => !doses.some((dose) => gaveFood(dose, id)));
+    const leftOut = doses[0]?.foods.filter(({ id }) => !doses.some((dose) => gaveFood(dose, id)));
+    if (!leftOut) return true;
+
+    // A food that the clinic dropped in those days holds nothing.
+    const foods =
+      changes.findLast((change) => daysBefore.includes(change.day))?.to.foods ?? leftOut;
+    return leftOut.some(({ id }) => foods.some((food) => food.id === id));
   };
 }
 
@@ -60,14 +67,18 @@ function latestDoseByDay(entries: Entry[]): Map<Day, Dose> {
   return new Map(doses.map((dose) => [dose.day, dose]));
 }
 
+function daysWith(kind: EntryKind, entries: Entry[]): Set<Day> {
+  return new Set(entries.filter((entry) => entry.kind === kind).map(({ day }) => day));
+}
+
 /** Reads the log once, and then gives the status of any day. */
 export function dayStatuses(chart: PatientChart, now: Date): (day: Day) => DayStatus {
   const today = dayOf(now);
   const added = dayAdded(chart, now) ?? today;
   const entries = entriesInForce(chart.entries, now);
   const dosesByDay = latestDoseByDay(entries);
-  const deferrals = entries.filter(({ kind }) => kind === 'deferral');
-  const deferralDays = new Set(deferrals.map(({ day }) => day));
+  const extraDoseDays = daysWith('extra_dose', entries);
+  const deferralDays = daysWith('deferral', entries);
   const missedDays = new Set(unexcusedMissedEntries(entries, now).map(({ day }) => day));
 
   const periods = noDosePeriods(entries);
@@ -81,6 +92,7 @@ export function dayStatuses(chart: PatientChart, now: Date): (day: Day) => DaySt
     if (day > today) return 'none';
     const dose = dosesByDay.get(day);
     if (dose) return dosedStatus(dose);
+    if (extraDoseDays.has(day)) return 'extra';
     if (deferralDays.has(day)) return 'deferred';
     if (missedDays.has(day)) return 'missed';
     if (day === today) return (statusToday ??= emptyTodayStatus(chart, now));

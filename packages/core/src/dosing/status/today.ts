@@ -16,6 +16,7 @@ export const STATUS_LABELS: Record<TodayStatus, string> = {
   reduced: 'Reduced',
   partial: 'Partly given',
   clinic: 'At the clinic',
+  extra: 'Extra dose',
   kept_dosing: 'Not logged',
   none: 'No dose',
   reaction_open: 'Reaction',

@@ -1,4 +1,5 @@
-import type { Entry, EntryOf, PatientChart } from '../../model';
+import type { Entry, EntryOf, PatientChart, StepCopy } from '../../model';
+import { instantOf } from '../../time';
 
 export type StepChange = EntryOf<'step_change'>;
 
@@ -11,6 +12,14 @@ export function stepChanges({ entries }: PatientChart): StepChange[] {
 
 export function latestStepChange(chart: PatientChart): StepChange | undefined {
   return stepChanges(chart).at(-1);
+}
+
+/** The step at that time, if it has been changed since. */
+export function earlierStep(entries: Entry[], time: Date): StepCopy | undefined {
+  const instant = instantOf(time);
+  return withoutUndoneSteps(entries)
+    .filter((entry) => entry.kind === 'step_change')
+    .find(({ deviceTime, removedAt }) => removedAt === null && deviceTime > instant)?.from;
 }
 
 /**

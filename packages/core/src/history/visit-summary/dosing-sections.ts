@@ -14,6 +14,7 @@ const DAY_SIGNS: Record<DayStatus | 'unknown', { sign: string; label: string } |
   reduced: { sign: 'R', label: 'Reduced' },
   partial: { sign: 'P', label: 'Partly given' },
   clinic: { sign: 'C', label: 'At the clinic' },
+  extra: { sign: 'E', label: 'Extra dose' },
   deferred: { sign: 'D', label: 'Deferred' },
   missed: { sign: 'M', label: 'Missed' },
   held: { sign: 'H', label: 'On hold' },

@@ -143,6 +143,7 @@ export const STYLESHEET = html`<style>
   .deferred {
     background: ${colors.cautionFill};
   }
+  .extra,
   .held {
     background: ${colors.warningFill};
   }

@@ -1,0 +1,39 @@
+import { byTime, type Entry, type Missed } from '../../model';
+import { dayOf, instantOf } from '../../time';
+import type { RecordContent } from '../../wire';
+import { delayedByLog } from './delays';
+import { entriesAsFamilyKnewThem } from './late-orders';
+
+function entriesAmong(records: RecordContent[]): Entry[] {
+  return records.flatMap((record) => (record.type === 'entry' ? record.data : []));
+}
+
+/**
+ * A phone records Missed days before it syncs, when another phone may know better. These are the
+ * unsent ones that one patient's `received` records put in doubt. The phone drops them and judges
+ * those days again. Marking them as removed would also remove another phone's true entry.
+ */
+export function missedEntriesInDoubt(
+  unsent: RecordContent[],
+  received: RecordContent[],
+  now: Date,
+): Missed[] {
+  const receivedIds = entriesAmong(received).map(({ id }) => id);
+  const isOnServer = ({ id }: Missed): boolean => receivedIds.includes(id);
+
+  // A reminder keeps only its last change, so it may have been moved before the deadline too.
+  const reminders = received.filter((record) => record.type === 'reminder');
+  const mayHaveWrongDeadline = ({ day, deviceTime }: Missed): boolean =>
+    day === dayOf(now) && reminders.some(({ data }) => data.activeFrom > deviceTime);
+
+  // This phone heard neither of a block nor of its end. Another may have heard only of the block.
+  const entries = entriesAmong([...unsent, ...received]).sort(byTime);
+  const delayAsOrdered = delayedByLog(entries);
+  const delayAsKnown = delayedByLog(entriesAsFamilyKnewThem(entries, instantOf(now)));
+  const mayHaveSeemedBlocked = (missed: Missed): boolean =>
+    delayAsKnown(missed) !== delayAsOrdered(missed);
+
+  return entriesAmong(unsent)
+    .filter((entry) => entry.kind === 'missed')
+    .filter((it) => isOnServer(it) || mayHaveWrongDeadline(it) || mayHaveSeemedBlocked(it));
+}
