@@ -67,6 +67,16 @@ test.each(['Tue 22:00', 'Wed 09:00'])('a day with only an extra dose says so at 
   expect(dayStatuses(chart, at(time))('2027-01-05')).toBe('extra');
 });
 
+test.each([
+  ['Tue 19:00', 'deferred'],
+  ['Tue 20:30', 'due'],
+  ['Wed 09:00', 'deferred'],
+])('at %s, a Tuesday with a deferral until 20:00 is %s', (time, status) => {
+  const chart = aChart({ entries: [...weekToMonday, deferredAt(at('Tue 17:00'), 3)] });
+
+  expect(dayStatuses(chart, at(time))('2027-01-05')).toBe(status);
+});
+
 test('today is not Due while part of the log can’t be read', () => {
   const chart = aChart({ entries: weekToMonday, phone: { logUnreadable: true } });
 

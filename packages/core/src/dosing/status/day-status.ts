@@ -32,7 +32,7 @@ export function dosedStatus({ place, status }: Dose): DosedStatus {
 /** The blocks that only the allergist can end. */
 const HOLDING: BlockKind[] = ['paused', 'on_hold', 'contact_allergist', 'server_restored'];
 
-/** While today is neither dosed, deferred nor Missed. Nobody who must not dose reads Due. */
+/** While today is neither dosed nor Missed. Nobody who must not dose reads Due. */
 function emptyTodayStatus(chart: PatientChart, now: Date): DayStatus {
   const blocks = visibleBlocks(recentChart(chart, now), now).map(({ kind }) => kind);
   if (blocks.some((kind) => HOLDING.includes(kind))) return 'held';
@@ -93,9 +93,9 @@ export function dayStatuses(chart: PatientChart, now: Date): (day: Day) => DaySt
     const dose = dosesByDay.get(day);
     if (dose) return dosedStatus(dose);
     if (extraDoseDays.has(day)) return 'extra';
-    if (deferralDays.has(day)) return 'deferred';
     if (missedDays.has(day)) return 'missed';
     if (day === today) return (statusToday ??= emptyTodayStatus(chart, now));
+    if (deferralDays.has(day)) return 'deferred';
     if (wasHeld(day)) return 'held';
     if (day > added && keptDosingOn(day)) return 'kept_dosing';
     if (followedBreak(day)) return 'held';
