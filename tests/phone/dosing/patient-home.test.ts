@@ -57,6 +57,12 @@ describe('a block', () => {
       'Thu 17:00',
       /until tomorrow at 4:00 PM/,
     ],
+    [
+      'a deferral that runs into a hold',
+      { entries: [takenAt(local('Mon 19:00')), deferredAt(local('Tue 18:00'), 72)] },
+      'Thu 17:00',
+      /6:00 PM at least.* your allergist must clear the next dose/,
+    ],
     ['a late dose', { entries: [takenAt(local('Wed 23:55'))] }, 'Thu 00:05', /Wait until 11:55 AM/],
   ])(
     'from %s is explained on Patient Home, and again by Log dose',

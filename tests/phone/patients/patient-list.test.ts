@@ -71,6 +71,14 @@ describe('a patient’s card', () => {
     expect(card('Maya')).toHaveAccessibleName(/No dose until 11:50 AM, Too soon$/);
   });
 
+  test('promises no dose at the end of a deferral that runs into a hold', async () => {
+    const entries = [takenAt(local('Mon 19:00')), deferredAt(local('Tue 18:00'), 72)];
+
+    await openApp({ charts: [aChart({ entries })] });
+
+    expect(card('Maya')).toHaveAccessibleName(/Contact your allergist before next dose, Deferred$/);
+  });
+
   test('gives the reduced dose while a safety check calls for it', async () => {
     const chart = aChart({ clinicPlan: aClinicPlan() });
     const { safetyCheck } = withCheck(chart, local('Thu 18:00'), 'illness').phone;

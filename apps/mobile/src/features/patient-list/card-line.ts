@@ -5,6 +5,7 @@ import {
   nextDose,
   takenAmounts,
   todayLead,
+  type DoseBlock,
   type FoodAmount,
   type Formats,
   type PatientChart,
@@ -19,6 +20,12 @@ interface CardLine {
 }
 
 const foodsOf = (amounts: FoodAmount[]): StepFood[] => amounts.map(({ food }) => food);
+
+function blockText(block: DoseBlock, formats: Formats, now: Date): string {
+  if (block.kind === 'deferred' && block.endsInHold) return BLOCK_TITLES.on_hold;
+  if ('until' in block) return `No dose until ${formats.when(block.until, now)}`;
+  return BLOCK_TITLES[block.kind];
+}
 
 /** What leads the patient's Today, in one line. */
 export function cardLine(chart: PatientChart, formats: Formats, now: Date): CardLine {
@@ -39,13 +46,7 @@ export function cardLine(chart: PatientChart, formats: Formats, now: Date): Card
     }
     case 'dose_concern':
       return { text: CONCERN_TITLES[lead.concern], foods: [] };
-    case 'blocked': {
-      const { block } = lead;
-      const isWait = block.kind === 'deferred' || block.kind === 'too_soon';
-      const text = isWait
-        ? `No dose until ${formats.when(block.until, now)}`
-        : BLOCK_TITLES[block.kind];
-      return { text, foods: [] };
-    }
+    case 'blocked':
+      return { text: blockText(lead.block, formats, now), foods: [] };
   }
 }

@@ -32,7 +32,8 @@ export type DoseBlock =
   | { kind: 'paused'; pause: EntryOf<'pause'> }
   | { kind: 'on_hold'; hold: Hold }
   | { kind: 'contact_allergist'; missedDays: [Day, Day] }
-  | { kind: 'deferred'; deferral: Deferral; until: Date }
+  /** With `endsInHold`, the days with no dose will have brought a hold by its end. */
+  | { kind: 'deferred'; deferral: Deferral; until: Date; endsInHold: boolean }
   | { kind: 'visit_today'; appointment: Appointment }
   | { kind: 'too_soon'; until: Date };
 
@@ -73,7 +74,9 @@ export function doseBlocks(
   const changes = chart.phone?.restoreChanges ?? [];
   const pause = activePause(chart, now);
   // Skip the hold check: unreadable doses would look like days without one.
-  const hold = isLogIncomplete(chart) ? null : activeHold(chart, now);
+  const holdAt = (time: Date): Hold | null =>
+    isLogIncomplete(chart) ? null : activeHold(chart, time);
+  const hold = holdAt(now);
   const missedDays = unacknowledgedMissedDays(chart, now);
   const deferral = activeDeferral(chart, now);
   const appointment = visitToday(chart, now);
@@ -94,7 +97,8 @@ export function doseBlocks(
   if (deferral) {
     // The wait after a dose can outlast it.
     const until = max([inZoneOf(endOfDeferral(deferral, now), now), tooSoonEnd ?? now]);
-    blocks.push({ kind: 'deferred', deferral, until });
+    const endsInHold = !hold && holdAt(until) !== null;
+    blocks.push({ kind: 'deferred', deferral, until, endsInHold });
   }
   if (appointment) blocks.push({ kind: 'visit_today', appointment });
   if (tooSoonEnd) blocks.push({ kind: 'too_soon', until: tooSoonEnd });

@@ -43,6 +43,8 @@ export function BlockActions({ block }: { block: DoseBlock }): ReactElement | nu
       return <Button label="Choose a plan" onPress={() => open('choose-plan')} />;
     case 'paused':
       return <CallAllergistButton />;
+    case 'deferred':
+      return block.endsInHold ? <CallAllergistButton /> : null;
     case 'on_hold':
       return (
         <>

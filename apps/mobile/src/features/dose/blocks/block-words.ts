@@ -75,6 +75,25 @@ function pauseMessage({ resumesOn, note, authorName }: EntryOf<'pause'>, formats
   return `Give no dose until ${until}.${theirNote}`;
 }
 
+const ENDS_IN_HOLD = 'After so long a break, your allergist must clear the next dose.';
+
+function deferralMessage(
+  { deferral, until, endsInHold }: Extract<DoseBlock, { kind: 'deferred' }>,
+  formats: Formats,
+  now: Date,
+): string {
+  const { day, reasons, skipReason } = deferral;
+  if (skipReason) {
+    const when = formats.relativeDay(day, now).toLowerCase();
+    const skipped = `Skipped ${when}: ${SKIP_REASON_LABELS[skipReason].toLowerCase()}. Never give extra to make up for it.`;
+    return endsInHold ? `${skipped} ${ENDS_IN_HOLD}` : skipped;
+  }
+  const wait = `${reasons.map(ruleLabel).join(' · ')}\nWait until ${formats.when(until, now)}`;
+  return endsInHold
+    ? `${wait} at least. ${ENDS_IN_HOLD}`
+    : `${wait}, then take the safety check again.`;
+}
+
 /** Why there is no dose now, and until when. */
 export function blockMessage(block: DoseBlock, formats: Formats, now: Date): string {
   switch (block.kind) {
@@ -102,15 +121,8 @@ export function blockMessage(block: DoseBlock, formats: Formats, now: Date): str
       const days = block.missedDays.map(formats.weekday).join(' or ');
       return `No dose was logged on ${days}. Never give extra to catch up.`;
     }
-    case 'deferred': {
-      const { day, skipReason } = block.deferral;
-      if (skipReason) {
-        const when = formats.relativeDay(day, now).toLowerCase();
-        return `Skipped ${when}: ${SKIP_REASON_LABELS[skipReason].toLowerCase()}. Never give extra to make up for it.`;
-      }
-      const reasons = block.deferral.reasons.map(ruleLabel).join(' · ');
-      return `${reasons}\nWait until ${formats.when(block.until, now)}, then take the safety check again.`;
-    }
+    case 'deferred':
+      return deferralMessage(block, formats, now);
     case 'visit_today': {
       const { timeOfDay } = block.appointment;
       const time = timeOfDay ? ` at ${formats.timeOfDay(timeOfDay)}` : '';
