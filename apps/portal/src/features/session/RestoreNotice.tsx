@@ -13,7 +13,7 @@ const CHECKS = {
   Staff:
     'Anyone whom you removed since the backup can sign in again. Remove them in Clinic and staff, and check each role.',
   Patients:
-    'Unlink anyone who has left. Enter again each step, pause, lower dose or release that is missing. Smidgen’s operator can tell you the time of the backup.',
+    'Unlink anyone who has left. Enter again each visit, step, pause, lower dose or release that is missing. Smidgen’s operator can tell you the time of the backup.',
   'Link codes and invitations':
     'Every open one was cancelled. Make a new code for each family that is waiting or missing from Patients, and send invitations again.',
 };
