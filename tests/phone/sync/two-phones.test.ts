@@ -10,7 +10,15 @@ import {
 } from '@smidgen/dev/samples';
 import { DEFAULT_NOW as NOW } from '@smidgen/dev/situation/situation';
 import { screen } from '@testing-library/react-native';
-import { deletePatient, GUIDE, HOME, logDose, openApp, UNSENT_DOSE } from '../harness';
+import {
+  deletePatient,
+  GUIDE,
+  HOME,
+  logDose,
+  openApp,
+  openDoseForm,
+  UNSENT_DOSE,
+} from '../harness';
 
 const injector = aMedication();
 const chart = aChart({ ownMedications: [injector] });
@@ -110,6 +118,25 @@ describe('a forced sign-out', () => {
 
     await app.press('Remove the copy');
     expect(accountKeys(app)).toEqual([]);
+  });
+
+  test('waits until the dose that is being logged is saved', async () => {
+    const app = await openDoseForm();
+    endSessions(app);
+
+    await app.press('Save');
+
+    expect(screen.getByText(/1\schange hasn’t been sent/)).toBeVisible();
+  });
+
+  test('does not close a form that is being filled in', async () => {
+    const app = await openApp({ charts, path: '/add-patient' });
+    await app.type('Name', 'Theo');
+    endSessions(app);
+
+    await app.foreground();
+
+    expect(screen.getByDisplayValue('Theo')).toBeVisible();
   });
 
   test('waits until the screen that follows a reaction is closed', async () => {

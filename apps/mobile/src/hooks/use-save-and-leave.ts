@@ -7,7 +7,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import { showRefusal, useGoBack, useLeaveGuard } from '../components';
-import type { Outcome } from '../store';
+import { useDelaySignOut, type Outcome } from '../store';
 
 interface SaveAndLeave {
   /** Leaves the screen once the save is done. A refusal keeps the form and shows in it. */
@@ -33,6 +33,7 @@ export function useSaveAndLeave<Typed extends FieldValues, Parsed>(
 ): SaveAndLeave {
   const { isDirty, errors } = useFormState({ control: form.control });
   const guard = useLeaveGuard(isDirty);
+  useDelaySignOut();
   const router = useRouter();
   const goBack = useGoBack();
   // The button can still be tapped while the screen slides away.

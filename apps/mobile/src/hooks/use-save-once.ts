@@ -2,7 +2,14 @@ import type { PatientChart } from '@smidgen/core';
 import { useState } from 'react';
 import { useToast } from '../components';
 import { useServices } from '../services/context';
-import { useActions, useChart, useRecordsAtOpening, type Decide, type Outcome } from '../store';
+import {
+  useActions,
+  useChart,
+  useDelaySignOut,
+  useRecordsAtOpening,
+  type Decide,
+  type Outcome,
+} from '../store';
 
 export interface SaveOnce {
   chart: PatientChart;
@@ -19,6 +26,7 @@ export function useSaveOnce(beforeSave?: () => Promise<void>): SaveOnce {
   const { haptics } = useServices();
   const toast = useToast();
   const [chartAtSave, setChartAtSave] = useState<PatientChart | null>(null);
+  useDelaySignOut();
 
   async function save(decide: Decide, savedMessage?: string): Promise<Outcome> {
     setChartAtSave(chart);

@@ -32,13 +32,13 @@ async function handleAuthError(
   session: Session,
   error: ApiError,
 ): Promise<void> {
-  if (isInReaction(context)) return;
+  if (mustSignOutWait(context)) return;
   if (error.failure === 'account_deleted') await eraseAccount(context, session, error.message);
   if (error.failure === 'signed_out') await endSession(context, session, { wasForced: true });
 }
 
-/** Signing out would close the Reaction Guide, or the screen that says what to do after it. */
-function isInReaction({ state, services }: StoreContext): boolean {
+/** Signing out would close the Reaction Guide, or a form with a dose that is not saved yet. */
+function mustSignOutWait({ state, services }: StoreContext): boolean {
   const { patients, signOutDelays } = state.getState();
   const now = services.clock.now();
   return signOutDelays > 0 || patients.some(({ chart }) => openReactionOf(chart, now));
