@@ -20,11 +20,11 @@ function beginsOrEndsPause({ kind }: Entry): boolean {
 
 function endOf(pause: EntryOf<'pause'>, next: Entry | undefined): Omit<LoggedPause, 'pause'> {
   const { resumesOn, utcOffsetMinutes } = pause;
-  if (resumesOn === null || (next && next.day < resumesOn)) {
-    return { end: next ?? null, isResumed: next?.kind === 'resume' };
-  }
+  const endedByNext = { end: next ?? null, isResumed: next?.kind === 'resume' };
+  if (resumesOn === null) return endedByNext;
+
   const end = { day: resumesOn, deviceTime: startOfDayAt(resumesOn, utcOffsetMinutes) };
-  return { end, isResumed: true };
+  return next && next.deviceTime < end.deviceTime ? endedByNext : { end, isResumed: true };
 }
 
 export function pausesIn(entries: Entry[]): LoggedPause[] {

@@ -5,6 +5,7 @@ import {
   aProtocol,
   aReminder,
   at,
+  aThreeFoodProtocol,
   byMonth,
   entryBaseAt,
   nextVisitSetAt,
@@ -12,6 +13,7 @@ import {
   reactionAt,
   resumedAt,
   takenAt,
+  THREE_FOOD_STEP,
 } from '@smidgen/dev/samples';
 import { expect, test } from 'vitest';
 import { currentStreak } from '../../history/current-streak';
@@ -95,6 +97,26 @@ test('the hold for empty days still counts from the order itself', () => {
   const times = { received: 'Sat 09:00', now: 'Sun 09:00' };
 
   expect(missedDays({ entries: pauseEndedOnTuesday, ...times })).toEqual([]);
+});
+
+test('no day is Missed while the phone still shows a hold that counted from an earlier resume', () => {
+  const clinicPlan = aClinicPlan({ protocol: aThreeFoodProtocol({ holdAfterDays: 2 }) });
+  const entries = [
+    ...pauseEndedOnTuesday,
+    takenAt(at('Thu 19:00'), { step: THREE_FOOD_STEP, takenMg: { egg: 0 } }),
+    { ...release, ...entryBaseAt(at('Fri 10:00'), 'clinic'), holdKeys: [] },
+  ];
+
+  expect(missedDays({ entries, clinicPlan, received: 'Sat 09:00' })).toEqual([]);
+});
+
+test('a pause whose end date has passed excuses no day, though a resume arrives later', () => {
+  const entries = [
+    { ...pausedAt(at('Mon 09:00')), resumesOn: WEDNESDAY },
+    resumedAt(at('Tue 10:00')),
+  ];
+
+  expect(missedDays({ entries, received: 'Thu 09:00' })).toEqual([WEDNESDAY]);
 });
 
 test('the days before a resume arrived do not break the streak', () => {

@@ -6,7 +6,7 @@ import {
   type Instant,
   type PatientChart,
 } from '../../model';
-import { dayAtOffset, instantOf } from '../../time';
+import { instantOf } from '../../time';
 import type { RecordContent } from '../../wire';
 
 // Nothing wakes a phone when the clinic lets dosing go on. It says "no dose" until its next sync.
@@ -49,8 +49,8 @@ export function entriesAsFamilyKnewThem(entries: Entry[], receivedAt: Instant): 
     if (!isRelease(entry) || isEarlierPause(entry)) return entry;
     // A dose stays on the day that it was given, and ends a hold from when it was recorded.
     if (entry.kind === 'dose') return { ...entry, createdAt: knownAt(entry.createdAt) };
-    const deviceTime = knownAt(entry.deviceTime);
-    return { ...entry, deviceTime, day: dayAtOffset(deviceTime, entry.utcOffsetMinutes) };
+    // It keeps its day, from which the phone counted toward the next hold.
+    return { ...entry, deviceTime: knownAt(entry.deviceTime) };
   });
   return asKnown.sort(byTime);
 }
