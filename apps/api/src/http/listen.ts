@@ -7,7 +7,7 @@ const KEEP_ALIVE_MS = 65_000;
 const SHUTDOWN_GRACE_MS = 8000;
 const IDLE_SWEEP_MS = 50;
 
-export interface Listener {
+interface Listener {
   port: number;
   /** Takes no new requests, and lets those under way finish. */
   close(): Promise<void>;

@@ -40,7 +40,7 @@ export interface SyncStatus {
 }
 
 /** The part of the state that goes when the user signs out. */
-export interface AccountState {
+interface AccountState {
   account: Account | null;
   subscription: Subscription | null;
   access: Access;

@@ -5,4 +5,4 @@ export {
   withFailedCall,
   type KnownSubscription,
 } from './known-subscription';
-export { periodEndNotice, periodName, type PeriodEndNotice } from './period-end';
+export { periodEndNotice, periodName } from './period-end';

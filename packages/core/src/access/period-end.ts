@@ -5,7 +5,7 @@ import type { Subscription, SubscriptionState } from '../wire';
 export const PERIOD_WARNING_DAYS = 5;
 const NOTICE_TIME_OF_DAY = '12:00';
 
-export interface PeriodEndNotice {
+interface PeriodEndNotice {
   at: Date;
   title: string;
   body: string;

@@ -9,7 +9,7 @@ import { entryFlags } from './words/entry-flags';
 import { authorOf, sourceOf } from './words/entry-words';
 import type { LogItem } from './log-items';
 
-export interface LogCsvInput {
+interface LogCsvInput {
   patient: Pick<Patient, 'name' | 'birthDate'>;
   items: LogItem[];
   /** Null for an entry that has not reached the server. */

@@ -13,7 +13,7 @@ export interface CalendarDay {
   reaction: ReactionLevel | null;
 }
 
-export interface MonthCalendar {
+interface MonthCalendar {
   days: CalendarDay[];
   counts: DayCounts;
   hasEarlierDays: boolean;

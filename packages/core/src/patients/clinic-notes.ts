@@ -11,7 +11,7 @@ const KINDS_WITH_A_NOTE: EntryKind[] = [
   'lower_dose',
 ];
 
-export interface SignedNote {
+interface SignedNote {
   /** Of every entry that carries it: one order can make several, such as a release and a lower dose. */
   entryIds: string[];
   /** Nina Park, Riverside Allergy */

@@ -95,7 +95,7 @@ function searchTextOf({ name, nameInApp, chartNumber }: PatientRow): string {
 }
 
 /** What the list sorts, searches and filters a row by. */
-export interface PatientListKeys {
+interface PatientListKeys {
   /** The patient whom the clinic should call first has the lowest. */
   urgency: number;
   sortName: string;

@@ -16,7 +16,7 @@ import { startOfNextDay } from './time-of-day';
 const USUAL_AFTER_DOSES = 3;
 
 /** The one reduction that applies to a dose. */
-export interface Reduction {
+interface Reduction {
   cause: 'check' | 'lower_dose';
   percentOfDose: number;
   /** The advice's `amounts`, with the formula's figure and how each can be measured. */

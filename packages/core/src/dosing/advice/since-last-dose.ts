@@ -21,7 +21,7 @@ export const CAUTION_SPACING_HOURS = { least: 18, most: 48 } as const;
 export type DoseSpacing = 'short' | 'ordinary' | 'long' | 'not_logged';
 
 /** What the safety check tells from the log, before it asks anything. */
-export interface SinceLastDose {
+interface SinceLastDose {
   lastDose: Intake | undefined;
   spacing: DoseSpacing;
   /** Staff recorded a reaction to it, which has no entry among the `events`. */

@@ -22,7 +22,7 @@ export function mayHaveKeptDosing(chart: PatientChart, now: Date): boolean {
   return followsBreak && hold.foods.length === 0;
 }
 
-export interface ClearanceInput {
+interface ClearanceInput {
   basis: 'allergist_cleared' | 'kept_dosing';
   /** The keys of the hold that was on screen. */
   holdKeys: string[];

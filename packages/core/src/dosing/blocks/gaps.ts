@@ -32,7 +32,7 @@ function dayFoodJoined({ clinicPlan }: PatientChart, foodId: string, now: Date):
   return clinicPlan.foodAddedOn[foodId] ?? dayOf(inZoneOf(clinicPlan.linkedAt, now));
 }
 
-export interface GapFacts {
+interface GapFacts {
   /** The gap ends as this day begins. */
   day: Day;
   doses: Entry[];

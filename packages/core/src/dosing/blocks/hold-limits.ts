@@ -10,7 +10,7 @@ import { earlierStep } from '../treatment/step-changes';
 import { activeHold, holdAfterDays } from './holds';
 
 /** Each number of days that used to bring a hold, oldest first. A link or an unlink changes it too. */
-export function pastHoldLimits({ clinicPlan }: PatientChart): ClinicPlan['earlierHoldLimits'] {
+function pastHoldLimits({ clinicPlan }: PatientChart): ClinicPlan['earlierHoldLimits'] {
   if (!clinicPlan) return [];
   const { linkedAt, earlierHoldLimits, protocol, unlinkedAt } = clinicPlan;
   const beforeLink = { days: DEFAULT_HOLD_AFTER_DAYS, until: linkedAt };

@@ -1,12 +1,12 @@
 import type { Day, Entry, EntryOf, Instant, PatientChart } from '../../model';
 import { dayOf, startOfDayAt } from '../../time';
 
-export interface PauseEnd {
+interface PauseEnd {
   day: Day;
   deviceTime: Instant;
 }
 
-export interface LoggedPause {
+interface LoggedPause {
   pause: EntryOf<'pause'>;
   /** Its end date, or the entry that ended it sooner. Null while it waits for a resume. */
   end: PauseEnd | null;

@@ -9,7 +9,7 @@ import { newEntryBase } from '../log';
 import { clearHold } from '../blocks/clearances';
 import { recordStepDown } from '../treatment/standard-steps';
 
-export interface AllergistClearance {
+interface AllergistClearance {
   /** The keys of the hold that was on screen. */
   holdKeys: string[];
   stages: LowerDoseStage[];

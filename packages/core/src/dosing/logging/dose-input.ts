@@ -17,7 +17,7 @@ export const PLAN_CHANGED = 'The plan has changed. Please look at it again.';
 /** A misplaced decimal mark gives a tenth of the amount, or less. */
 const FAR_BELOW_DIVISOR = 10;
 
-export type UnusualAmount = 'above' | 'far_below';
+type UnusualAmount = 'above' | 'far_below';
 
 const UNUSUAL_MESSAGES: Record<UnusualAmount, string> = {
   above: 'That is more than the advised amount.',

@@ -17,7 +17,7 @@ function keepingOrder({ place, createdAt, id }: Dose): string {
   return `${place === 'clinic' ? 0 : 1} ${createdAt} ${id}`;
 }
 
-export interface DoubleEntries {
+interface DoubleEntries {
   kept: Dose;
   duplicates: Dose[];
 }

@@ -7,7 +7,7 @@ import { enabledReminders } from '../notifications/reminders';
 import { MISSED_AFTER_HOURS, type Deadline } from './delays';
 
 /** A day's deadline by the clock alone, before any block puts it off. */
-export interface ScheduledDeadline {
+interface ScheduledDeadline {
   /** Where the child is, which is where the last dose was logged. */
   atHome: Deadline;
   /** Where this phone is. The child may have travelled with it since that dose. */

@@ -24,7 +24,7 @@ import { enabledReminders } from './reminders';
 const NIGHT = { fromHour: 21, untilHour: 7 };
 const VISIT_NOTICE_TIMES = { eveningBefore: '18:00', morning: '07:00' };
 
-export interface DoseNotification extends NotificationWords {
+interface DoseNotification extends NotificationWords {
   kind: 'reminder' | 'missed' | 'deferral_end' | 'visit';
   at: Date;
 }

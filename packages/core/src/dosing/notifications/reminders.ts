@@ -38,7 +38,7 @@ function saveReminders(reminders: Reminder[]): Decision {
   return { ok: true, changes: reminders.map((data) => ({ type: 'reminder', data })) };
 }
 
-export interface ReminderInput {
+interface ReminderInput {
   /** Left out for a new reminder. */
   id?: string;
   timeOfDay: string;

@@ -18,7 +18,7 @@ export interface DayCounts {
 }
 
 /** Both ends included. The default is the whole log. */
-export interface DayRange {
+interface DayRange {
   from?: Day;
   to?: Day;
   except?: (day: Day) => boolean;

@@ -11,7 +11,7 @@ import { daysInPeriods, keptDosingDays, noDosePeriods } from '../blocks/no-dose-
 import { stepChanges, withoutUndoneSteps } from '../treatment/step-changes';
 
 const DOSED_STATUSES = ['taken', 'reduced', 'partial', 'clinic'] as const;
-export type DosedStatus = (typeof DOSED_STATUSES)[number];
+type DosedStatus = (typeof DOSED_STATUSES)[number];
 
 /**
  * A day is `extra` where it has only an extra dose, and `kept_dosing` where the family said

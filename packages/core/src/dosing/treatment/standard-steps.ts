@@ -21,7 +21,7 @@ import { doseBlocks, type DoseBlock } from '../blocks/dose-blocks';
 import { doseOn, entriesInForce, newEntryBase } from '../log';
 import { refuseBlocked, saveDose } from '../logging/log-dose';
 
-export type UpDoseStatus =
+type UpDoseStatus =
   | { kind: 'ready'; from: Day; next: NumberedStep }
   | { kind: 'waiting'; from: Day; afterReaction: boolean }
   | { kind: 'blocked'; block: DoseBlock }
@@ -99,7 +99,7 @@ function moveStep(
   ];
 }
 
-export interface StepInput {
+interface StepInput {
   /** The step that the user confirmed. */
   toStepId: string;
   note: string;

@@ -40,7 +40,7 @@ export function undoableStepChange(chart: PatientChart, now: Date): UndoableStep
   return { change, isUpDose: isUpDose(change), previousPlan: change.previousPlan, until };
 }
 
-export interface UndoInput {
+interface UndoInput {
   changeId: string;
   /** Whether the patient did eat the higher dose. It then stays in the log. */
   wasDoseGiven: boolean;

@@ -4,7 +4,7 @@ import type { EntryTone } from './entry-words';
 import { reactedAtVisit, type LogItem } from '../log-items';
 import { reactionLevelText } from '../reaction-levels';
 
-export interface EntryFlag {
+interface EntryFlag {
   label: string;
   tone: EntryTone;
 }

@@ -14,7 +14,7 @@ export interface TierForReading {
   signs: { label: string; text: string }[];
 }
 
-export interface ReadingSettings {
+interface ReadingSettings {
   emergencyNumber: string;
   decimalMark: DecimalMark;
 }

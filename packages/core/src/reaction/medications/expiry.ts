@@ -4,7 +4,7 @@ import { medicationProblem } from './medication-problem';
 
 export const EXPIRY_WARNING_DAYS = 30;
 
-export interface ExpiryWarning {
+interface ExpiryWarning {
   state: 'expiring' | 'expired';
   expiresOn: Day;
 }
