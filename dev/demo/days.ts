@@ -13,9 +13,9 @@ import {
 } from '@smidgen/core';
 import { addMinutes, max, startOfDay, subMinutes } from 'date-fns';
 import {
+  acknowledgedAt,
   deferredAt,
   doseOutcomeAt,
-  entryBaseAt,
   lowerDoseAt,
   missedAt,
   pausedAt,
@@ -73,9 +73,7 @@ export const missed: DayScript = ({ patientId, time, step }) => {
   return [missedAt(timeOnDay(day, '23:00', time), { id: `missed-${patientId}-${day}`, step })];
 };
 
-export const acknowledged: DayScript = ({ time }) => [
-  { ...entryBaseAt(time), kind: 'acknowledgement' },
-];
+export const acknowledged: DayScript = ({ time }) => [acknowledgedAt(time)];
 
 export function paused(note: string): DayScript {
   return ({ time }) => [pausedAt(time, note)];

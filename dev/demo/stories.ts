@@ -24,7 +24,7 @@ import {
   aMedication,
   aReminder,
   aStandardPlan,
-  entryBaseAt,
+  linkedAt,
   nextVisitSetAt,
   sampleId,
   stepChangedAt,
@@ -144,7 +144,7 @@ export function linkedChart(story: ClinicStory, clinic: ClinicContact, now: Date
   const steps = numberedSteps(protocol);
   const { chart, medications, place, startedAt } = buildChart(story, steps, 'clinic', now);
 
-  const link: Entry = { ...entryBaseAt(startedAt), kind: 'link', clinicName: clinic.name };
+  const link = linkedAt(startedAt, clinic.name);
   const clinicPlan = aClinicPlan({
     ...place,
     clinic,

@@ -1,5 +1,7 @@
 import {
+  activeHold,
   byTime,
+  clearHold,
   type Change,
   type PatientChart,
   type Decision,
@@ -36,4 +38,15 @@ function withChange(chart: PatientChart, { type, data }: Change): PatientChart {
 export function saved(chart: PatientChart, decision: Decision): PatientChart {
   if (!decision.ok) throw new Error(decision.message);
   return decision.changes.reduce(withChange, chart);
+}
+
+/** The chart once the family has cleared the hold that it shows. */
+export function withHoldCleared(
+  chart: PatientChart,
+  now: Date,
+  basis: 'allergist_cleared' | 'kept_dosing' = 'allergist_cleared',
+): PatientChart {
+  const hold = activeHold(chart, now);
+  if (!hold) throw new Error('Dosing is not on hold.');
+  return saved(chart, clearHold(chart, { basis, holdKeys: hold.keys, note: '' }, contextAt(now)));
 }

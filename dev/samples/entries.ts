@@ -95,6 +95,13 @@ export function dailyDoses(days: number, last: Date, facts: DoseFacts = {}): Dos
   );
 }
 
+export function extraDoseAt(
+  time: Date,
+  circumstance: EntryOf<'extra_dose'>['circumstance'] = 'second_dose',
+): EntryOf<'extra_dose'> {
+  return { ...entryBaseAt(time), kind: 'extra_dose', circumstance };
+}
+
 export function deferredAt(time: Date, deferHours = 24, facts: Partial<Deferral> = {}): Deferral {
   return {
     ...entryBaseAt(time),
@@ -201,6 +208,30 @@ export function nextVisitSetAt(time: Date, appointment: Appointment | null): Ent
 
 export function visitCancelledAt(time: Date): EntryOf<'visit_cancelled'> {
   return { ...entryBaseAt(time), kind: 'visit_cancelled' };
+}
+
+export function clearedAt(
+  time: Date,
+  basis: EntryOf<'clearance'>['basis'],
+  holdKeys: string[] = [],
+): EntryOf<'clearance'> {
+  return { ...entryBaseAt(time), kind: 'clearance', basis, holdKeys };
+}
+
+export function acknowledgedAt(time: Date): EntryOf<'acknowledgement'> {
+  return { ...entryBaseAt(time), kind: 'acknowledgement' };
+}
+
+export function noteAddedAt(time: Date, { id }: { id: string }, note = ''): EntryOf<'added_note'> {
+  return { ...entryBaseAt(time), kind: 'added_note', entryId: id, note };
+}
+
+export function linkedAt(time: Date, clinicName = 'Riverside Allergy'): EntryOf<'link'> {
+  return { ...entryBaseAt(time), kind: 'link', clinicName };
+}
+
+export function unlinkedAt(time: Date, facts: Partial<EntryOf<'unlink'>> = {}): EntryOf<'unlink'> {
+  return { ...linkedAt(time), kind: 'unlink', wasPaused: false, ...facts };
 }
 
 export function removed<Kind extends EntryBase>(entry: Kind): Kind {

@@ -8,3 +8,4 @@ export * from './plans';
 export * from './reactions';
 export * from './week';
 export * from './treatment';
+export * from './words';

@@ -7,10 +7,10 @@ import {
   dailyDoses,
   deferredAt,
   doseOutcomeAt,
-  entryBaseAt,
   lowerDoseAt,
   MAYA_ID,
   missedAt,
+  noteAddedAt,
   openReactionAt,
   pausedAt,
   reactionAt,
@@ -100,12 +100,11 @@ const DECEMBER = ['Calendar', 'Previous month'];
 
 const reducedDose = reducedAt(at('07T19:04'), { step, note: 'With apple sauce' });
 const oldDose = takenAt(at('05T19:04'), { note: 'With yogurt' });
-const laterNote: Entry = {
-  ...entryBaseAt(at('07T08:15')),
-  kind: 'added_note',
-  entryId: oldDose.id,
-  note: 'Grandma says that she left the last spoonful.',
-};
+const laterNote: Entry = noteAddedAt(
+  at('07T08:15'),
+  oldDose,
+  'Grandma says that she left the last spoonful.',
+);
 const eventfulDays = [
   missedAt(at('05T23:00')),
   takenAt(at('06T18:10')),

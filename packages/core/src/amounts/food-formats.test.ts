@@ -6,6 +6,7 @@ import {
   aFood,
   aMeasure,
   anAmount,
+  plain,
 } from '@smidgen/dev/samples';
 import { expect, test } from 'vitest';
 import { plannedAmount, plannedAmounts } from './food-amount';
@@ -13,7 +14,6 @@ import { createFoodFormats } from './food-formats';
 import { reducedAmount } from './reduced-dose';
 
 const formats = createFoodFormats('.');
-const plain = (text) => text.replaceAll('\u00a0', ' ');
 const measured = (...measure) => aFood({ measure: aMeasure(...measure) });
 const CAPSULE = aFood({ measure: { kind: 'text', text: '1 capsule' } });
 

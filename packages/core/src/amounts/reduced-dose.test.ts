@@ -45,40 +45,21 @@ test('a reduced dose is always above zero and below the planned one', () => {
 });
 
 test.each([
-  [20, aMeasure(2, 'mL', '', 0.1), { targetMg: 10, quantity: 1, mg: 10, measuring: 'exact' }],
-  [
-    25,
-    aMeasure(1.5, 'mL', '', 0.05),
-    { targetMg: 12.5, quantity: 0.75, mg: 12.5, measuring: 'exact' },
-  ],
-  [
-    25,
-    aMeasure(1.5, 'mL', '', 0.1),
-    { targetMg: 12.5, quantity: 0.7, mg: 11.7, measuring: 'rounded_down' },
-  ],
-  [
-    240,
-    aMeasure(3, 'piece', '', 0.5),
-    { targetMg: 120, quantity: 1.5, mg: 120, measuring: 'exact' },
-  ],
-  [
-    80,
-    aMeasure(1, 'piece', '', 1),
-    { targetMg: 40, quantity: null, mg: 40, measuring: 'too_small' },
-  ],
-  [
-    0.025,
-    aMeasure(3, 'drop', '', 1),
-    { targetMg: 0.0125, quantity: 1, mg: 0.00833, measuring: 'rounded_down' },
-  ],
-  [
-    20,
-    { kind: 'text', text: '2 mL' },
-    { targetMg: 10, quantity: null, mg: 10, measuring: 'mg_only' },
-  ],
-])('half of %d mg, measured as %j, is %j', (plannedMg, measure, half) => {
-  expect(reducedAmount(aFood({ plannedMg, measure }), 50)).toMatchObject(half);
-});
+  [20, aMeasure(2, 'mL', '', 0.1), 'exact', 10, 1, 10],
+  [25, aMeasure(1.5, 'mL', '', 0.05), 'exact', 12.5, 0.75, 12.5],
+  [25, aMeasure(1.5, 'mL', '', 0.1), 'rounded_down', 12.5, 0.7, 11.7],
+  [240, aMeasure(3, 'piece', '', 0.5), 'exact', 120, 1.5, 120],
+  [80, aMeasure(1, 'piece', '', 1), 'too_small', 40, null, 40],
+  [0.025, aMeasure(3, 'drop', '', 1), 'rounded_down', 0.0125, 1, 0.00833],
+  [20, { kind: 'text', text: '2 mL' }, 'mg_only', 10, null, 10],
+])(
+  'half of %d mg, measured as %j, is %s: %d mg becomes a quantity of %s, or %d mg',
+  (plannedMg, measure, measuring, targetMg, quantity, mg) => {
+    const half = reducedAmount(aFood({ plannedMg, measure }), 50);
+
+    expect(half).toMatchObject({ measuring, targetMg, quantity, mg });
+  },
+);
 
 test('a reduced measure is never more than the cut allows', () => {
   const hundredths = fc.integer({ min: 1, max: 2000 });

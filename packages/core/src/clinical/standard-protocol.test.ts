@@ -10,14 +10,12 @@ test('the ladder runs from step 0 to maintenance', () => {
   ]);
 });
 
-test.each(foods.filter(({ measure }) => measure?.text.includes('capsule')))(
-  '$measure.text add up to $plannedMg mg',
-  ({ measure, plannedMg }) => {
-    const capsules = [...measure.text.matchAll(/(\d+) × (\d+) mg/g)];
+// Step 0 has no measure, and the last two come in a sachet.
+test.each(foods.slice(1, -2))('$measure.text add up to $plannedMg mg', ({ measure, plannedMg }) => {
+  const capsules = [...measure.text.matchAll(/(\d+) × (\d+) mg/g)];
 
-    expect(capsules.reduce((sum, [, count, mg]) => sum + count * mg, 0)).toBe(plannedMg);
-  },
-);
+  expect(capsules.reduce((sum, [, count, mg]) => sum + count * mg, 0)).toBe(plannedMg);
+});
 
 test('every rule defers: exercise for 3 hours and the rest for 24', () => {
   expect(Object.fromEntries(rules.map((rule) => [rule.trigger, rule.deferHours]))).toEqual({

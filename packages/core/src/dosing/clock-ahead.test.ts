@@ -42,17 +42,13 @@ describe('a dose logged on Tuesday while the clock said Thursday', () => {
   });
 });
 
-test('a true dose is left alone by a clock that is set back', () => {
+test.each([
+  ['the last sync', { lastSync: 'Thu 18:00' }],
+  ['its arrival on the server', { lastSync: 'Tue 08:00', arrival: 'Thu 19:00' }],
+])('a clock that is set back leaves a dose alone where %s bears its time out', (_, times) => {
   const chart = chartWith(takenAt(at('Thu 19:00')));
 
-  expect(corrected(chart, { now: 'Tue 19:30', lastSync: 'Thu 18:00' })).toEqual(chart);
-});
-
-test('a dose whose time the server saw is left alone by a clock that is set back', () => {
-  const chart = chartWith(takenAt(at('Thu 19:00')));
-  const times = { now: 'Tue 19:30', lastSync: 'Tue 08:00', arrival: 'Thu 19:00' };
-
-  expect(corrected(chart, times)).toEqual(chart);
+  expect(corrected(chart, { now: 'Tue 19:30', ...times })).toEqual(chart);
 });
 
 describe('an unsent dose of Thursday, on a phone whose clock goes back to Tuesday', () => {

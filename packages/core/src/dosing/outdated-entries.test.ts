@@ -91,6 +91,12 @@ test('of old orders, only the latest stays', () => {
   expect(keptOf([lowerDoseAt(daysAgo(90)), latest])).toEqual([latest]);
 });
 
+test('the recent chart of a long log is no longer than that of a year', () => {
+  const recentOf = (days) => recentChart(aChart({ entries: dailyDoses(days, NOW) }), NOW).entries;
+
+  expect(recentOf(1000)).toHaveLength(recentOf(365).length);
+});
+
 test('a visit’s dose that was recorded twice does not bring back an old lower dose', () => {
   const officeDoses = ['clinic', 'family'].map((author) =>
     takenAt(daysAgo(20), { author, place: 'clinic' }),

@@ -1,7 +1,9 @@
 import {
   THREE_FOOD_STEP,
+  US_FORMATS,
   aChart,
   dailyDoses,
+  plain,
   reactionAt,
   removed,
   stepChangedAt,
@@ -11,7 +13,6 @@ import {
 import { addDays } from 'date-fns';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { createFormats } from '../time';
 import { graphPeriod, doseGraphs } from './dose-graph';
 import { describeDoseGraph } from './words/describe-graph';
 
@@ -157,9 +158,9 @@ test('the chart can be read as words', () => {
     reactionAt(at('10T19:30')),
   ]);
 
-  const words = describeDoseGraph(chart, createFormats({ locale: 'en-US', decimalMark: '.' }));
+  const words = describeDoseGraph(chart, US_FORMATS);
 
-  expect(words.replaceAll('\u00a0', ' ')).toBe(
+  expect(plain(words)).toBe(
     'Dose chart since Jan 1, 2027: 2 doses from 10 mg to 20 mg, most recently 10 mg. 1 reaction.',
   );
 });

@@ -2,9 +2,10 @@ import { TZDate } from '@date-fns/tz';
 import {
   THREE_FOOD_STEP,
   aChart,
+  actionDoneAt,
   doseOutcomeAt,
-  entryBaseAt,
   missedAt,
+  noteAddedAt,
   reactionAt,
   removed,
   stepChangedAt,
@@ -69,9 +70,7 @@ test('a removed dose does not read as taken', () => {
 });
 
 test('a reaction lists each step with its time', () => {
-  const actionsDone = [
-    { actionId: 'call', text: 'Called 911', medicationKind: null, doneAt: LATER },
-  ];
+  const actionsDone = [actionDoneAt(new Date(LATER), { text: 'Called 911', medicationKind: null })];
 
   const [row] = rowsOf([reactionAt(evening(), { actionsDone })]);
 
@@ -80,12 +79,7 @@ test('a reaction lists each step with its time', () => {
 
 test('an added note stands in its entry’s row', () => {
   const dose = takenAt(evening());
-  const note = {
-    ...entryBaseAt(evening()),
-    kind: 'added_note',
-    entryId: dose.id,
-    note: 'Spat some out',
-  };
+  const note = noteAddedAt(evening(), dose, 'Spat some out');
 
   expect(rowsOf([dose, note])).toMatchObject([
     { 'Added notes': '2027-01-07T19:04:00-05:00 Spat some out' },

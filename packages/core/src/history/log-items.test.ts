@@ -2,8 +2,8 @@ import {
   aChart,
   deferredAt,
   doseOutcomeAt,
-  entryBaseAt,
   missedAt,
+  noteAddedAt,
   reactionAt,
   removed,
   takenAt,
@@ -13,7 +13,6 @@ import { logItems } from './log-items';
 
 const at = (time) => new Date(`2027-01-${time}`);
 const NOW = at('07T20:00');
-const noteOn = (entry, time) => ({ ...entryBaseAt(time), kind: 'added_note', entryId: entry.id });
 const itemsOf = (entries, reader = 'family') => logItems(aChart({ entries }), NOW, reader);
 const shown = (entries, reader = 'family') => itemsOf(entries, reader).map(({ entry }) => entry);
 const itemOf = (entry, entries) => itemsOf(entries).find((item) => item.entry.id === entry.id);
@@ -57,7 +56,7 @@ test('only the clinic sees a removed entry', () => {
 
 test('added notes go with their entry, oldest first', () => {
   const dose = takenAt(at('02T19:00'));
-  const [first, second] = [noteOn(dose, at('05T09:00')), noteOn(dose, at('06T09:00'))];
+  const [first, second] = [noteAddedAt(at('05T09:00'), dose), noteAddedAt(at('06T09:00'), dose)];
 
   expect(itemsOf([second, dose, first])).toMatchObject([
     { entry: dose, addedNotes: [first, second] },
@@ -66,29 +65,29 @@ test('added notes go with their entry, oldest first', () => {
 
 test('a note on an entry that is not shown stands alone', () => {
   const dose = removed(takenAt(at('02T19:00')));
-  const note = noteOn(dose, at('05T09:00'));
+  const note = noteAddedAt(at('05T09:00'), dose);
 
   expect(shown([dose, note])).toEqual([note]);
 });
 
 test('a note on a note goes with the entry too', () => {
   const dose = takenAt(at('02T19:00'));
-  const first = noteOn(dose, at('05T09:00'));
-  const second = noteOn(first, at('07T09:00'));
+  const first = noteAddedAt(at('05T09:00'), dose);
+  const second = noteAddedAt(at('07T09:00'), first);
 
   expect(itemOf(dose, [dose, first, second]).addedNotes).toEqual([first, second]);
 });
 
 test('a chain of 20,000 notes stays with its entry', () => {
   const entries = [takenAt(at('02T19:00'))];
-  while (entries.length <= 20_000) entries.push(noteOn(entries.at(-1), at('05T09:00')));
+  while (entries.length <= 20_000) entries.push(noteAddedAt(at('05T09:00'), entries.at(-1)));
 
   expect(itemOf(entries[0], entries).addedNotes).toHaveLength(20_000);
 });
 
 test('two notes that are on each other both show', () => {
-  const first = noteOn({ id: 'second' }, at('05T09:00'));
-  const second = { ...noteOn(first, at('06T09:00')), id: 'second' };
+  const first = noteAddedAt(at('05T09:00'), { id: 'second' });
+  const second = { ...noteAddedAt(at('06T09:00'), first), id: 'second' };
 
   expect(itemsOf([first, second])).toMatchObject([{ entry: first, addedNotes: [second] }]);
 });
@@ -108,7 +107,7 @@ test('how a deleted dose went goes with it', () => {
 test('a note on the second entry of one dose moves to the entry that stays', () => {
   const kept = takenAt(at('05T19:00'));
   const duplicate = removed(takenAt(at('05T19:02'), { duplicateOf: kept.id }));
-  const note = noteOn(duplicate, at('05T20:00'));
+  const note = noteAddedAt(at('05T20:00'), duplicate);
 
   expect(itemsOf([kept, duplicate, note])).toMatchObject([{ entry: kept, addedNotes: [note] }]);
 });

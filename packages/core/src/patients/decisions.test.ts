@@ -1,4 +1,4 @@
-import { aChart, aClinicPlan, aStandardPlan } from '@smidgen/dev/samples';
+import { aChart, aClinicPlan, aStandardPlan, contextAt } from '@smidgen/dev/samples';
 import { expect, test } from 'vitest';
 import { pickStandardStep } from './decisions';
 
@@ -6,7 +6,7 @@ const PICKED_AT = '2027-01-06T18:00:00.000Z';
 const pick = { stepId: 'standard-2', stepSince: '2027-01-02' };
 const justPicked = aChart({ standardPlan: aStandardPlan({ pickedAt: PICKED_AT }) });
 
-const at = (time: string) => ({ now: new Date(time), newId: () => 'unused' });
+const at = (time: string) => contextAt(new Date(time));
 
 test('a step can be corrected in the last minute of the 24 hours', () => {
   expect(pickStandardStep(justPicked, pick, at('2027-01-07T17:59Z'))).toMatchObject({
@@ -24,15 +24,10 @@ test('a correction does not start the 24 hours again', () => {
   });
 });
 
-test('a step that an up-dose has moved cannot be corrected', () => {
-  const chart = aChart({ standardPlan: aStandardPlan({ pickedAt: null }) });
-
-  expect(pickStandardStep(chart, pick, at('2027-01-07T12:00Z')).ok).toBe(false);
-});
-
-test('a linked patient cannot be given a standard step', () => {
-  const chart = { ...justPicked, clinicPlan: aClinicPlan() };
-
+test.each([
+  ['an up-dose has moved it', aChart({ standardPlan: aStandardPlan({ pickedAt: null }) })],
+  ['a clinic sets the plan', { ...justPicked, clinicPlan: aClinicPlan() }],
+])('a step cannot be corrected once %s', (_, chart) => {
   expect(pickStandardStep(chart, pick, at('2027-01-07T12:00Z')).ok).toBe(false);
 });
 

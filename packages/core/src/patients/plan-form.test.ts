@@ -28,26 +28,19 @@ test('a picked step wins over the preselected one', () => {
   expect(submit({ stepId: 'standard-6' }).data).toMatchObject({ stepId: 'standard-6' });
 });
 
-test('at ages 1 to 3 the step must be picked', () => {
-  expect(fieldsAtFault({ birthDate: TODDLER })).toEqual(['stepId']);
-});
+const BABY_ON_STEP = { birthDate: BABY, stepId: 'standard-0' };
 
-test('under age 1 the date of birth must be confirmed', () => {
-  expect(fieldsAtFault({ birthDate: BABY, stepId: 'standard-0' })).toEqual(['birthDateConfirmed']);
-});
-
-test('a confirmed date of birth under age 1 is accepted', () => {
-  expect(
-    fieldsAtFault({ birthDate: BABY, stepId: 'standard-0', birthDateConfirmed: true }),
-  ).toEqual([]);
+test.each([
+  ['at ages 1 to 3 the step must be picked', { birthDate: TODDLER }, ['stepId']],
+  ['under age 1 the date of birth must be confirmed', BABY_ON_STEP, ['birthDateConfirmed']],
+  ['under age 1 a confirmed date is accepted', { ...BABY_ON_STEP, birthDateConfirmed: true }, []],
+  ['a clinic’s patient may be any age', { mode: 'clinic', code: 'ACDE3467', birthDate: BABY }, []],
+])('%s', (_, values, fields) => {
+  expect(fieldsAtFault(values)).toEqual(fields);
 });
 
 test.each(['2027-01-08', '2019-09-13'])('a step cannot have begun on %s', (stepSince) => {
   expect(fieldsAtFault({ stepSince })).toEqual(['stepSince']);
-});
-
-test('a clinic’s patient may be of any age', () => {
-  expect(fieldsAtFault({ mode: 'clinic', code: 'ACDE3467', birthDate: BABY })).toEqual([]);
 });
 
 test.each(['acde-3467', ' ACDE 3467 '])('the code "%s" is tidied', (code) => {

@@ -3,8 +3,8 @@ import {
   aChart,
   aClinicPlan,
   aProtocol,
+  acknowledgedAt,
   deferredAt,
-  entryBaseAt,
   lowerDoseAt,
   missedAt,
   nextVisitSetAt,
@@ -103,7 +103,7 @@ const EVENTS = [
   (time) => nextVisitSetAt(time, { day: dayOf(MORNING), timeOfDay: '14:00' }),
   (time) => visitAt(time, { outcome: 'not_dosed' }),
   (time) => visitCancelledAt(time),
-  (time) => ({ ...entryBaseAt(time), kind: 'acknowledgement' }),
+  (time) => acknowledgedAt(time),
 ];
 const entries = fc
   .tuple(fc.constantFrom(...EVENTS), fc.integer({ min: -96 * 60, max: 48 * 60 }))

@@ -1,14 +1,14 @@
 import {
   aChart,
-  aStepCopy,
   at,
   contextAt,
   doseOutcomeAt,
-  entryBaseAt,
+  extraDoseAt,
   openReactionAt,
   reactionAt,
   removed,
   saved,
+  stepChangedAt,
   takenAt,
 } from '@smidgen/dev/samples';
 import { expect, test } from 'vitest';
@@ -32,14 +32,13 @@ test('nothing is asked during a reaction', () => {
 
 test('an old dose is not asked about after one given in a deferral', () => {
   const time = at('Sat 08:00');
-  const extra = { ...entryBaseAt(time), kind: 'extra_dose', circumstance: 'during_deferral' };
+  const extra = extraDoseAt(time, 'during_deferral');
 
   expect(doseQuestion(aChart({ entries: [dose, extra] }), time)).toBeNull();
 });
 
 test('the morning’s dose is not asked about after an up-dose', () => {
-  const steps = { from: aStepCopy(4), to: aStepCopy(5, { plannedMg: 40 }) };
-  const upDose = { ...entryBaseAt(at('Thu 15:00')), kind: 'step_change', ...steps };
+  const upDose = stepChangedAt(at('Thu 15:00'), { author: 'family' });
 
   expect(doseQuestion(aChart({ entries: [takenAt(at('Thu 08:00')), upDose] }), now)).toBeNull();
 });

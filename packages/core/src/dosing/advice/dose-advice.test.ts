@@ -1,5 +1,6 @@
 import {
   THREE_FOOD_STEP,
+  US_FORMATS,
   aChart,
   aClinicPlan,
   aFood,
@@ -10,6 +11,7 @@ import {
   at,
   dailyDoses,
   lowerDoseAt,
+  plain,
   reducedAt,
   removed,
   stepChangedAt,
@@ -18,7 +20,6 @@ import {
   withCheck,
 } from '@smidgen/dev/samples';
 import { describe, expect, test } from 'vitest';
-import { createFormats } from '../../time';
 import { activeTreatment } from '../treatment/active-treatment';
 import {
   afterLowerDoseText,
@@ -29,8 +30,6 @@ import {
 import { currentDoseAdvice, givenDoseAdvice, nextDoseAdvice } from './dose-advice';
 
 const now = at('Thu 19:00');
-const formats = createFormats({ locale: 'en-US', decimalMark: '.' });
-const plain = (text) => text.replaceAll('\u00a0', ' ');
 const orderOf = (...percents) =>
   lowerDoseAt(
     at('Thu 09:00'),
@@ -93,8 +92,8 @@ test('once today’s dose is logged, the next one is the order’s next stage', 
 });
 
 describe('a dose recorded afterwards', () => {
-  function advisedMgAt(time, entries) {
-    const chart = chartWith({ entries });
+  function advisedMgAt(time, facts) {
+    const chart = chartWith(facts);
     return givenDoseAdvice(chart, activeTreatment(chart), at(time), now).amounts[0].mg;
   }
 
@@ -102,16 +101,14 @@ describe('a dose recorded afterwards', () => {
     ['Thu 08:59', 20],
     ['Thu 09:00', 10],
   ])('for %s, with an order at 09:00, is advised as %i mg', (time, mg) => {
-    expect(advisedMgAt(time, [orderOf(50)])).toBe(mg);
+    expect(advisedMgAt(time, { entries: [orderOf(50)] })).toBe(mg);
   });
 
   test.each([
     ['Thu 17:55', 20],
     ['Thu 18:00', 10],
   ])('for %s, with a check at 19:00 that halves it, is advised as %i mg', (time, mg) => {
-    const chart = chartWith({ yes: ['illness'] });
-
-    expect(givenDoseAdvice(chart, activeTreatment(chart), at(time), now).amounts[0].mg).toBe(mg);
+    expect(advisedMgAt(time, { yes: ['illness'] })).toBe(mg);
   });
 
   test('is not flagged by a Defer result that came just after it', () => {
@@ -125,7 +122,7 @@ describe('a dose recorded afterwards', () => {
   test('takes nothing from a change of step that was undone', () => {
     const change = stepChangedAt(at('Thu 12:00'), { from: aStepCopy(9, { plannedMg: 200 }) });
 
-    expect(advisedMgAt('Thu 08:00', [removed(change)])).toBe(20);
+    expect(advisedMgAt('Thu 08:00', { entries: [removed(change)] })).toBe(20);
   });
 });
 
@@ -161,14 +158,14 @@ describe('the words', () => {
       { protocol: aThreeFoodProtocol({ restartRules }), entries: noEgg },
     ],
   ])('give the reason: %s', (text, facts) => {
-    expect(plain(reductionText(adviceWith(facts), formats))).toBe(text);
+    expect(plain(reductionText(adviceWith(facts), US_FORMATS))).toBe(text);
   });
 
   test.each([
     ['Then back to 2 mL', orderOf(50)],
     ['Then 1.5 mL', orderOf(50, 75)],
   ])('say what follows: %s', (text, order) => {
-    expect(plain(afterLowerDoseText(adviceWith({ entries: [order] }), formats))).toBe(text);
+    expect(plain(afterLowerDoseText(adviceWith({ entries: [order] }), US_FORMATS))).toBe(text);
   });
 
   test.each([

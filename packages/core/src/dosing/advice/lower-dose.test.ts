@@ -6,6 +6,7 @@ import {
   aStepCopy,
   aThreeFoodProtocol,
   at,
+  clearedAt,
   dailyDoses,
   deferredAt,
   doseOutcomeAt,
@@ -163,12 +164,7 @@ describe('restart rules of 75% for 1 dose after 1 day, and 50% for 2 after 2 day
   const monday = takenAt(at('Mon 19:00'));
   const restartAt = (time, takenMg = 10) =>
     takenAt(at(time), { advisedMg: 10, takenMg, lowerDose: { ...stage(50, 2), doseNumber: 1 } });
-  const clearance = (basis) => ({
-    ...entryBaseAt(at('Sat 09:00')),
-    kind: 'clearance',
-    basis,
-    holdKeys: [],
-  });
+  const clearance = (basis) => clearedAt(at('Sat 09:00'), basis);
 
   function officeVisit(outcome) {
     const dose = takenAt(at('Thu 10:00'), { place: 'clinic', author: 'clinic' });

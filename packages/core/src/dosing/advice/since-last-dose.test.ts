@@ -1,8 +1,9 @@
 import {
   aChart,
   at,
+  clearedAt,
   deferredAt,
-  entryBaseAt,
+  extraDoseAt,
   reactionAt,
   removed,
   takenAt,
@@ -26,14 +27,14 @@ test.each([
   ['kept_dosing', 'not_logged'],
   ['allergist_cleared', 'long'],
 ])('after three empty days and a clearance of the kind %s, the spacing is %s', (basis, spacing) => {
-  const clearance = { ...entryBaseAt(at('Fri 18:00')), kind: 'clearance', basis, holdKeys: [] };
+  const clearance = clearedAt(at('Fri 18:00'), basis);
   const chart = aChart({ entries: [monday, clearance] });
 
   expect(sinceLastDose(chart, at('Fri 19:00')).spacing).toBe(spacing);
 });
 
 test('an extra dose is the last dose', () => {
-  const extra = { ...entryBaseAt(at('Mon 23:00')), kind: 'extra_dose' };
+  const extra = extraDoseAt(at('Mon 23:00'));
 
   expect(sinceLastDose(aChart({ entries: [monday, extra] }), at('Tue 16:00'))).toMatchObject({
     lastDose: extra,

@@ -4,7 +4,7 @@ import {
   aStandardPlan,
   at,
   deferredAt,
-  entryBaseAt,
+  extraDoseAt,
   missedAt,
   pausedAt,
   reactionAt,
@@ -72,11 +72,7 @@ test('a dose at 23:55 makes 00:05 too soon, until 11:55', () => {
 });
 
 test('an extra dose starts the 12 hours again', () => {
-  const extra = {
-    ...entryBaseAt(at('Mon 22:00')),
-    kind: 'extra_dose',
-    circumstance: 'second_dose',
-  };
+  const extra = extraDoseAt(at('Mon 22:00'));
   const chart = aChart({ entries: [takenAt(at('Mon 08:00')), extra] });
 
   expect(doseGate(chart, at('Tue 08:00'))).toEqual({ kind: 'too_soon', until: at('Tue 10:00') });
@@ -104,26 +100,19 @@ test.each([
   expect(doseGate(aChart({ entries: [removed(entry)] }), at('Mon 17:00')).kind).toBe('open');
 });
 
-test('a resume ends a pause', () => {
-  const chart = aChart({ entries: [pausedAt(at('Mon 09:00')), resumedAt(at('Sat 09:00'))] });
+const mondayPause = pausedAt(at('Mon 09:00'));
 
-  expect(doseGate(chart, at('Sat 19:00')).kind).toBe('open');
-});
-
-test('a resume does not end a later pause', () => {
-  const entries = [
-    pausedAt(at('Mon 09:00')),
-    resumedAt(at('Tue 09:00')),
-    pausedAt(at('Tue 10:00')),
-  ];
-
-  expect(doseGate(aChart({ entries }), at('Tue 19:00')).kind).toBe('paused');
-});
-
-test('a pause holds on a phone whose clock is days behind', () => {
-  const chart = aChart({ entries: [pausedAt(at('Fri 09:00'))] });
-
-  expect(doseGate(chart, at('Mon 19:00')).kind).toBe('paused');
+test.each([
+  ['a resume ends a pause', [mondayPause, resumedAt(at('Sat 09:00'))], 'Sat 19:00', 'open'],
+  [
+    'a resume does not end a later pause',
+    [mondayPause, resumedAt(at('Tue 09:00')), pausedAt(at('Tue 10:00'))],
+    'Tue 19:00',
+    'paused',
+  ],
+  ['a pause holds though the clock is behind', [pausedAt(at('Fri 09:00'))], 'Mon 19:00', 'paused'],
+])('%s', (_, entries, time, kind) => {
+  expect(doseGate(aChart({ entries }), at(time)).kind).toBe(kind);
 });
 
 test('a dose dated more than a day ahead blocks nothing', () => {
@@ -162,11 +151,7 @@ test.each([
 });
 
 test('a deferral says to wait out the 12 hours after a dose that was given anyway', () => {
-  const given = {
-    ...entryBaseAt(at('Thu 18:00')),
-    kind: 'extra_dose',
-    circumstance: 'during_deferral',
-  };
+  const given = extraDoseAt(at('Thu 18:00'), 'during_deferral');
   const chart = aChart({ entries: [deferredAt(at('Wed 18:30')), given] });
 
   expect(instantOf(doseGate(chart, at('Thu 18:05')).until)).toBe(instantOf(at('Fri 06:00')));

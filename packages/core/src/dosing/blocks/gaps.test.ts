@@ -8,19 +8,19 @@ import {
   aThreeFoodProtocol,
   at,
   byMonth,
-  contextAt,
   missedAt,
   pausedAt,
   reactionAt,
   resumedAt,
   saved,
   takenAt,
+  withHoldCleared,
 } from '@smidgen/dev/samples';
 import { describe, expect, test } from 'vitest';
 import { currentStreak } from '../../history/current-streak';
 import { instantOf } from '../../time';
 import { recordMissedDays } from '../missed/record-missed';
-import { clearHold, mayHaveKeptDosing } from './clearances';
+import { mayHaveKeptDosing } from './clearances';
 import { countDays } from '../status/day-counts';
 import { dayStatuses } from '../status/day-status';
 import { gapBefore } from './gaps';
@@ -110,8 +110,7 @@ describe('after "We kept dosing" for four empty days', () => {
   const now = at('Sat 10:00');
   const empty = aChart({ entries: [mondayDose] });
   const held = saved(empty, recordMissedDays(empty, now));
-  const clearance = { basis: 'kept_dosing', holdKeys: [], note: '' };
-  const chart = saved(held, clearHold(held, clearance, contextAt(now)));
+  const chart = withHoldCleared(held, now, 'kept_dosing');
 
   test('they count as neither Missed nor On hold', () => {
     expect(countDays(chart, now)).toMatchObject({ dosed: 1, keptDosing: 4, missed: 0, held: 0 });
@@ -131,9 +130,8 @@ test('"We kept dosing" also covers the empty days before a dose recorded in the 
   const held = aChart({
     entries: [mondayDose, takenAt(at('Sat 19:00'), { flags: ['during_hold'] })],
   });
-  const clearance = { basis: 'kept_dosing', holdKeys: [], note: '' };
 
-  const chart = saved(held, clearHold(held, clearance, contextAt(now)));
+  const chart = withHoldCleared(held, now, 'kept_dosing');
 
   expect(countDays(chart, now)).toMatchObject({ keptDosing: 4, held: 0 });
 });
@@ -170,13 +168,7 @@ describe('a reaction dated in 2000 does not turn a Missed day into one on hold',
   });
 
   test('once it is cleared', () => {
-    const clearance = {
-      basis: 'allergist_cleared',
-      holdKeys: activeHold(held, now).keys,
-      note: '',
-    };
-
-    const chart = saved(held, clearHold(held, clearance, contextAt(now)));
+    const chart = withHoldCleared(held, now);
 
     expect(countDays(chart, now)).toMatchObject({ missed: 1, held: 0 });
   });

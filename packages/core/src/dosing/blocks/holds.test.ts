@@ -2,27 +2,20 @@ import {
   aChart,
   at,
   deferredAt,
-  entryBaseAt,
-  contextAt,
   pausedAt,
   reactionAt,
   removed,
   saved,
   takenAt,
+  unlinkedAt,
+  withHoldCleared,
 } from '@smidgen/dev/samples';
 import { addDays } from 'date-fns/addDays';
 import { expect, test } from 'vitest';
+import { saveEntries } from '../../model';
 import { instantOf } from '../../time';
 import { dayStatuses } from '../status/day-status';
-import { clearHold } from './clearances';
 import { activeHold } from './holds';
-
-function cleared(chart, now, basis = 'allergist_cleared') {
-  const holdKeys = activeHold(chart, now).keys;
-  return saved(chart, clearHold(chart, { basis, holdKeys, note: '' }, contextAt(now)));
-}
-
-const withEntry = (chart, data) => saved(chart, { ok: true, changes: [{ type: 'entry', data }] });
 
 const moderate = reactionAt(at('Mon 19:20'), { tier: 'moderate' });
 
@@ -32,7 +25,7 @@ test.each(['moderate', 'severe', 'epinephrine'])('%s puts dosing on hold', (hold
   expect(activeHold(chart, at('Tue 19:00'))).toMatchObject({ cause: holdCause });
 });
 
-test('a mild reaction does not', () => {
+test('a mild reaction does not put dosing on hold', () => {
   expect(
     activeHold(aChart({ entries: [reactionAt(at('Mon 19:20'))] }), at('Tue 19:00')),
   ).toBeNull();
@@ -46,35 +39,35 @@ test('a reaction that was joined twice can be cleared', () => {
   const second = removed({ ...moderate, id: 'second', duplicateOf: moderate.id });
   const third = removed({ ...moderate, id: 'third', duplicateOf: second.id });
 
-  const chart = cleared(aChart({ entries: [moderate, second, third] }), at('Tue 10:00'));
+  const chart = withHoldCleared(aChart({ entries: [moderate, second, third] }), at('Tue 10:00'));
 
   expect(activeHold(chart, at('Tue 19:00'))).toBeNull();
 });
 
 test('a clearance lifts a hold', () => {
-  const chart = cleared(aChart({ entries: [moderate] }), at('Tue 10:00'));
+  const chart = withHoldCleared(aChart({ entries: [moderate] }), at('Tue 10:00'));
 
   expect(activeHold(chart, at('Tue 19:00'))).toBeNull();
 });
 
 test('a clearance does not cover an earlier reaction that arrives later from another phone', () => {
-  const chart = cleared(aChart({ entries: [moderate] }), at('Tue 10:00'));
+  const chart = withHoldCleared(aChart({ entries: [moderate] }), at('Tue 10:00'));
 
-  const synced = withEntry(chart, reactionAt(at('Mon 23:00'), { tier: 'severe' }));
+  const synced = saved(chart, saveEntries(reactionAt(at('Mon 23:00'), { tier: 'severe' })));
 
   expect(activeHold(synced, at('Tue 19:00'))).toMatchObject({ cause: 'severe' });
 });
 
 test('a cleared reaction holds again when it is edited to something worse', () => {
-  const chart = cleared(aChart({ entries: [moderate] }), at('Tue 10:00'));
+  const chart = withHoldCleared(aChart({ entries: [moderate] }), at('Tue 10:00'));
 
-  const edited = withEntry(chart, { ...moderate, holdCause: 'epinephrine' });
+  const edited = saved(chart, saveEntries({ ...moderate, holdCause: 'epinephrine' }));
 
   expect(activeHold(edited, at('Tue 19:00'))).toMatchObject({ cause: 'epinephrine' });
 });
 
 test('unlinking turns a pause into a hold', () => {
-  const unlink = { ...entryBaseAt(at('Tue 09:00')), kind: 'unlink', wasPaused: true };
+  const unlink = unlinkedAt(at('Tue 09:00'), { wasPaused: true });
   const chart = aChart({ entries: [pausedAt(at('Mon 09:00')), unlink] });
 
   expect(activeHold(chart, at('Tue 19:00'))).toMatchObject({ cause: 'unlinked_while_paused' });
@@ -101,7 +94,7 @@ test('the three days count from adding the patient', () => {
 });
 
 test('the three days count again from a clearance', () => {
-  const chart = cleared(aChart({ entries: [moderate] }), at('Wed 10:00'));
+  const chart = withHoldCleared(aChart({ entries: [moderate] }), at('Wed 10:00'));
 
   expect(activeHold(chart, at('Sun 09:00'))).toMatchObject({ since: '2027-01-07' });
 });
@@ -109,13 +102,15 @@ test('the three days count again from a clearance', () => {
 test('"We kept dosing" clears a hold for empty days', () => {
   const chart = aChart({ entries: [takenAt(at('Mon 19:00'))] });
 
-  expect(activeHold(cleared(chart, at('Sat 10:00'), 'kept_dosing'), at('Sat 19:00'))).toBeNull();
+  expect(
+    activeHold(withHoldCleared(chart, at('Sat 10:00'), 'kept_dosing'), at('Sat 19:00')),
+  ).toBeNull();
 });
 
 test('the day of "We kept dosing" counts toward the next hold', () => {
   const chart = aChart({ entries: [takenAt(at('Mon 19:00'))] });
 
-  const kept = cleared(chart, at('Fri 10:00'), 'kept_dosing');
+  const kept = withHoldCleared(chart, at('Fri 10:00'), 'kept_dosing');
 
   expect(activeHold(kept, addDays(at('Fri 10:00'), 3))).toMatchObject({ since: '2027-01-08' });
 });
@@ -124,7 +119,11 @@ test('a second "We kept dosing" covers the day of the first', () => {
   const chart = aChart({ entries: [takenAt(at('Mon 19:00'))] });
   const weekLater = addDays(at('Fri 10:00'), 7);
 
-  const kept = cleared(cleared(chart, at('Fri 10:00'), 'kept_dosing'), weekLater, 'kept_dosing');
+  const kept = withHoldCleared(
+    withHoldCleared(chart, at('Fri 10:00'), 'kept_dosing'),
+    weekLater,
+    'kept_dosing',
+  );
 
   expect(dayStatuses(kept, weekLater)('2027-01-08')).toBe('kept_dosing');
 });
@@ -132,7 +131,9 @@ test('a second "We kept dosing" covers the day of the first', () => {
 test('"We kept dosing" does not clear a reaction', () => {
   const chart = aChart({ unlockedSince: instantOf(at('Sat 09:00')), entries: [moderate] });
 
-  expect(() => cleared(chart, at('Sat 10:00'), 'kept_dosing')).toThrow('Only your allergist');
+  expect(() => withHoldCleared(chart, at('Sat 10:00'), 'kept_dosing')).toThrow(
+    'Only your allergist',
+  );
 });
 
 const dosedInHold = takenAt(at('Fri 19:00'), { flags: ['unchecked', 'during_hold'] });
@@ -146,7 +147,7 @@ test('a dose given during a break’s hold does not lift it', () => {
 test('a clearance lifts the hold that such a dose left standing', () => {
   const chart = aChart({ entries: [takenAt(at('Mon 19:00')), dosedInHold] });
 
-  expect(activeHold(cleared(chart, at('Sat 10:00')), at('Sat 19:00'))).toBeNull();
+  expect(activeHold(withHoldCleared(chart, at('Sat 10:00')), at('Sat 19:00'))).toBeNull();
 });
 
 test('another phone’s doses show that there was no break, and lift that hold', () => {

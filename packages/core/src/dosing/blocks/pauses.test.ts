@@ -19,23 +19,23 @@ test.each([
   expect(todayStatus(pausedUntilSaturday(), at(time))).toBe(status);
 });
 
-test('a resume ends it sooner', () => {
+test('a resume ends a pause before its date', () => {
   expect(todayStatus(pausedUntilSaturday(resumedAt(at('Wed 09:00'))), at('Wed 19:00'))).toBe('due');
 });
 
-test('a later pause takes the place of its end date', () => {
+test('a later pause takes the place of an end date', () => {
   expect(todayStatus(pausedUntilSaturday(pausedAt(at('Wed 09:00'))), at('Sat 19:00'))).toBe(
     'paused',
   );
 });
 
-test('its days are not Missed, and the day on which it ends can be', () => {
+test('the days of a pause are not Missed, and the day on which it ends can be', () => {
   const { changes } = recordMissedDays(pausedUntilSaturday(), at('Sun 09:00'));
 
   expect(changes.map(({ data }) => data.day)).toEqual([SATURDAY]);
 });
 
-test('the days to a hold count from its end, as from a resume', () => {
+test('the days to a hold count from the end date, as from a resume', () => {
   const nextWednesday = addDays(at('Wed 09:00'), 7);
 
   expect(activeHold(pausedUntilSaturday(), nextWednesday)).toMatchObject({ since: '2027-01-10' });

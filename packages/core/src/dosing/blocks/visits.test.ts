@@ -5,11 +5,11 @@ import {
   at,
   byMonth,
   contextAt,
-  entryBaseAt,
   nextVisitSetAt,
   saved,
   stepChangedAt,
   takenAt,
+  unlinkedAt,
   visitAt,
 } from '@smidgen/dev/samples';
 import { describe, expect, test } from 'vitest';
@@ -38,7 +38,7 @@ test.each([
   ['its dose is logged', takenAt(at('Tue 10:05'), { place: 'clinic' })],
   ['the clinic records it', visitAt(at('Tue 11:00'), { outcome: 'not_dosed' })],
   ['it is called off', nextVisitSetAt(at('Tue 08:00'), null)],
-  ['the link ends', { ...entryBaseAt(at('Mon 12:00')), kind: 'unlink', wasPaused: false }],
+  ['the link ends', unlinkedAt(at('Mon 12:00'))],
 ])('a visit is no longer to come once %s', (_, entry) => {
   expect(nextVisit(withVisit(TUESDAY, entry), at('Tue 12:00'))).toBeNull();
 });

@@ -8,7 +8,7 @@ import {
   at,
   deferredAt,
   doseOutcomeAt,
-  entryBaseAt,
+  linkedAt,
   lowerDoseAt,
   nextVisitSetAt,
   pausedAt,
@@ -62,11 +62,7 @@ test.each([
     [lowerDoseAt(at('Tue 10:00')), reducedAt(at('Tue 19:00')), reducedAt(at('Wed 19:00'))],
     [],
   ],
-  [
-    'an earlier clinic’s cut',
-    [cutTo12('Mon 10:00'), { ...entryBaseAt(at('Tue 10:00')), kind: 'link' }],
-    [],
-  ],
+  ['an earlier clinic’s cut', [cutTo12('Mon 10:00'), linkedAt(at('Tue 10:00'))], []],
 ])('20 mg from a phone that did not know of %s has the flags $2', (_, others, flags) => {
   expect(flagsOf(thursday(), others)).toEqual(flags);
 });
@@ -108,13 +104,13 @@ test.each([
   ['to a lower step', [], ['above_order']],
   ['to the same step, which was cut later', [cutTo12('Thu 20:00')], []],
 ])('20 mg from a phone that did not know of a link %s has the flags $2', (_, changes, flags) => {
-  const link = { ...entryBaseAt(at('Thu 10:00')), kind: 'link' };
+  const link = linkedAt(at('Thu 10:00'));
 
   expect(flagsOf(thursday(), [link, ...changes], { stepId: 'step-3' })).toEqual(flags);
 });
 
 test('an up-dose from a phone that did not know of the link is not the clinic’s order', () => {
-  const link = { ...entryBaseAt(at('Wed 10:00')), kind: 'link' };
+  const link = linkedAt(at('Wed 10:00'));
   const upDose = stepChangedAt(at('Wed 10:05'), { author: 'family' });
   const dose = thursday({ step: aStepCopy(6, { plannedMg: 80 }) });
 
@@ -123,7 +119,7 @@ test('an up-dose from a phone that did not know of the link is not the clinic’
 
 describe('40 mg on the step of a visit that was then undone', () => {
   const step = aStepCopy(5, { plannedMg: 40 });
-  const link = { ...entryBaseAt(at('Mon 10:00')), kind: 'link' };
+  const link = linkedAt(at('Mon 10:00'));
   const undone = [link, removed(visitAt(at('Wed 20:00'))), stepChangedAt(at('Wed 20:00'))];
 
   test('is above the order', () => {

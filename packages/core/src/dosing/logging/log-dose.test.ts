@@ -9,11 +9,12 @@ import {
   aProtocol,
   aStepCopy,
   aThreeFoodProtocol,
+  acknowledgedAt,
   anAmount,
   at,
   contextAt,
   deferredAt,
-  entryBaseAt,
+  extraDoseAt,
   lowerDoseAt,
   missedAt,
   nextVisitSetAt,
@@ -215,7 +216,7 @@ describe('a dose already given', () => {
   });
 
   test('is accepted once the two Missed days are acknowledged', () => {
-    const acknowledgement = { ...entryBaseAt(at('Thu 07:59')), kind: 'acknowledgement' };
+    const acknowledgement = acknowledgedAt(at('Thu 07:59'));
 
     expect(recordLastNight(aChart({ entries: [...twoMissed, acknowledgement] })).ok).toBe(true);
   });
@@ -274,7 +275,7 @@ describe('a dose already given', () => {
   test.each([
     ['a deferral ended', [deferredAt(halfPast('Wed 16:10'), 3)]],
     ['a pause ended', [pausedAt(at('Wed 09:00')), resumedAt(halfPast('Wed 19:10'))]],
-    ['12 hours were up', [{ ...entryBaseAt(halfPast('Wed 07:10')), kind: 'extra_dose' }]],
+    ['12 hours were up', [extraDoseAt(halfPast('Wed 07:10'))]],
     ['its own reaction started', [reactionAt(at('Wed 19:10'), { tier: 'severe' })]],
   ])('gets no flag when it is timed to the minute in which %s', (_, entries) => {
     const chart = aChart({ entries });

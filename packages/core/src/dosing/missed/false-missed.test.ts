@@ -7,13 +7,14 @@ import {
   at,
   contextAt,
   deferredAt,
-  entryBaseAt,
   missedAt,
   pausedAt,
   reactionAt,
   resumedAt,
   saved,
   takenAt,
+  unlinkedAt,
+  withHoldCleared,
 } from '@smidgen/dev/samples';
 import { describe, expect, test } from 'vitest';
 import { logItems } from '../../history';
@@ -22,10 +23,8 @@ import { chartAfter } from '../../portal/orders/outlook';
 import { editPlan } from '../../portal/orders/plan-changes';
 import { instantOf } from '../../time';
 import { removeReminder, saveReminder } from '../notifications/reminders';
-import { clearHold } from '../blocks/clearances';
 import { countDays } from '../status/day-counts';
 import { dayStatuses } from '../status/day-status';
-import { activeHold } from '../blocks/holds';
 import { todayStatus } from '../status/today';
 import { unexcusedMissedEntries } from './missed-days';
 import { recordMissedDays } from './record-missed';
@@ -57,11 +56,7 @@ function withoutReminder(chart, { id }, now) {
   return opened(saved(chart, removeReminder(chart, id, contextAt(now))), now);
 }
 
-function cleared(chart, now) {
-  const held = opened(chart, now);
-  const clearance = { basis: 'allergist_cleared', holdKeys: activeHold(held, now).keys, note: '' };
-  return saved(held, clearHold(held, clearance, contextAt(now)));
-}
+const cleared = (chart, now) => withHoldCleared(opened(chart, now), now);
 
 describe('with reminders at 08:00 and 19:00, a change at 15:00', () => {
   const chart = dosedOnMonday([morning, evening]);
@@ -156,7 +151,7 @@ describe('a phone opened after 3 days that then hears', () => {
   });
 
   test('that the clinic ended the link has no Missed day', () => {
-    const unlink = { ...entryBaseAt(at('Tue 09:00'), 'clinic'), kind: 'unlink', wasPaused: false };
+    const unlink = unlinkedAt(at('Tue 09:00'), { author: 'clinic' });
     const clinicPlan = aClinicPlan({ unlinkedAt: unlink.deviceTime });
 
     expect(missedDays({ ...saved(stale, saveEntries(unlink)), clinicPlan }, now)).toEqual([]);

@@ -11,6 +11,7 @@ import {
   nextVisitSetAt,
   pausedAt,
   reactionAt,
+  releasedAt,
   resumedAt,
   takenAt,
   THREE_FOOD_STEP,
@@ -33,12 +34,7 @@ function missedDays({ entries, received, now = received, clinicPlan = aClinicPla
 }
 
 const reaction = reactionAt(at('Mon 09:00'), { tier: 'moderate' });
-const release = {
-  ...entryBaseAt(at('Tue 10:00'), 'clinic'),
-  kind: 'clearance',
-  basis: 'clinic_release',
-  holdKeys: [`${reaction.id}:moderate`],
-};
+const release = releasedAt(at('Tue 10:00'), reaction);
 const pauseEndedOnTuesday = [pausedAt(at('Mon 09:00')), resumedAt(at('Tue 10:00'))];
 
 test.each([
@@ -93,7 +89,7 @@ test('a dose that staff recorded does not show that any phone knew of a resume',
   expect(missedDays({ entries, received: 'Thu 09:00' })).toEqual([]);
 });
 
-test('the hold for empty days still counts from the order itself', () => {
+test('no day is Missed in a hold for empty days, which counts from the resume and not its arrival', () => {
   const times = { received: 'Sat 09:00', now: 'Sun 09:00' };
 
   expect(missedDays({ entries: pauseEndedOnTuesday, ...times })).toEqual([]);

@@ -5,17 +5,18 @@ import {
   aStandardPlan,
   at,
   deferredAt,
-  entryBaseAt,
   contextAt,
   pausedAt,
   reactionAt,
   removed,
   saved,
   takenAt,
+  unlinkedAt,
+  withHoldCleared,
 } from '@smidgen/dev/samples';
 import { expect, test } from 'vitest';
 import { instantOf } from '../../time';
-import { acknowledgeMissedDays, clearHold } from '../blocks/clearances';
+import { acknowledgeMissedDays } from '../blocks/clearances';
 import { weekStatuses } from '../status/day-status';
 import { recordMissedDays } from './record-missed';
 import { doseGate } from '../blocks/dose-blocks';
@@ -95,7 +96,7 @@ test('a later change of reminder does not turn an excused day Missed', () => {
 });
 
 test('the days between an unlink and a new plan are not Missed, and the next one is', () => {
-  const unlink = { ...entryBaseAt(at('Tue 09:00')), kind: 'unlink', wasPaused: false };
+  const unlink = unlinkedAt(at('Tue 09:00'));
   const clinicPlan = aClinicPlan({ unlinkedAt: unlink.deviceTime });
   const pickedAt = instantOf(at('Thu 09:00'));
   const standardPlan = aStandardPlan({ followsLinkId: clinicPlan.linkId, pickedAt });
@@ -169,9 +170,8 @@ test('last dose Monday, next opened Friday: on hold', () => {
 
 test('a hold’s clearance is the acknowledgement as well', () => {
   const held = opened(dosedOnMonday(['19:00']), 'Fri 09:00');
-  const clearance = { basis: 'allergist_cleared', holdKeys: [], note: '' };
 
-  const chart = saved(held, clearHold(held, clearance, contextAt(at('Fri 09:05'))));
+  const chart = withHoldCleared(held, at('Fri 09:05'));
 
   expect(doseGate(chart, at('Fri 09:05')).kind).toBe('open');
 });

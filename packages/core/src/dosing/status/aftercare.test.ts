@@ -3,7 +3,7 @@ import {
   aClinicPlan,
   aProtocol,
   at,
-  entryBaseAt,
+  extraDoseAt,
   removed,
   takenAt,
 } from '@smidgen/dev/samples';
@@ -12,7 +12,7 @@ import { aftercare } from './aftercare';
 import { activeTreatment } from '../treatment/active-treatment';
 
 const dose = takenAt(at('Mon 08:00'));
-const extra = { ...entryBaseAt(at('Mon 19:00')), kind: 'extra_dose', circumstance: 'second_dose' };
+const extra = extraDoseAt(at('Mon 19:00'));
 
 function aftercareAt(time, facts) {
   const chart = aChart(facts);

@@ -2,7 +2,7 @@ import {
   aChart,
   at,
   deferredAt,
-  entryBaseAt,
+  extraDoseAt,
   nextVisitSetAt,
   pausedAt,
   reactionAt,
@@ -41,11 +41,7 @@ test.each([
 });
 
 test('an extra dose is no second dose once the day’s other entry is deleted', () => {
-  const extra = {
-    ...entryBaseAt(at('Wed 21:30')),
-    kind: 'extra_dose',
-    circumstance: 'second_dose',
-  };
+  const extra = extraDoseAt(at('Wed 21:30'));
 
   expect(doseConcern(aChart({ entries: [removed(dose), extra] }), at('Wed 22:00'))).toBeNull();
 });

@@ -43,7 +43,7 @@ test('a moderate reaction starts the 14 days again', () => {
   expect(statusOf(chart)).toEqual({ kind: 'waiting', from: '2027-01-19', afterReaction: true });
 });
 
-test('a mild reaction does not', () => {
+test('a mild reaction does not start the 14 days again', () => {
   expect(statusOf(fourteenDaysIn({ entries: [reactionAt(at('Tue 19:00'))] })).kind).toBe('ready');
 });
 

@@ -1,10 +1,12 @@
 import {
   THREE_FOOD_STEP,
+  US_FORMATS,
   aChart,
   aClinicPlan,
   aFood,
   aThreeFoodProtocol,
   doseOutcomeAt,
+  mildReactionTo,
   visitAt,
   aMedication,
   dailyDoses,
@@ -19,14 +21,12 @@ import {
 } from '@smidgen/dev/samples';
 import { addMinutes, subDays } from 'date-fns';
 import { expect, test } from 'vitest';
-import { createFormats } from '../../time';
 import { visitSummaryHtml } from './visit-summary';
 
 const at = (time) => new Date(`2027-01-${time}`);
 const NOW = at('07T12:00');
-const formats = createFormats({ locale: 'en-US', decimalMark: '.' });
 const htmlOf = (facts, lastSyncAt?) =>
-  visitSummaryHtml(aChart(facts), NOW, formats, lastSyncAt ? 'clinic' : 'family', lastSyncAt);
+  visitSummaryHtml(aChart(facts), NOW, US_FORMATS, lastSyncAt ? 'clinic' : 'family', lastSyncAt);
 const textOf = (facts, lastSyncAt?) =>
   htmlOf(facts, lastSyncAt)
     .replace(/<[^>]*>/g, ' ')
@@ -131,21 +131,8 @@ test('the counts reach back over the whole log', () => {
 
 test('a reaction is given with its dose and its treatment', () => {
   const dose = takenAt(at('06T19:00'));
-  const actionsDone = [
-    {
-      actionId: 'give',
-      text: 'Gave Cetirizine 5 mg',
-      medicationKind: 'antihistamine',
-      doneAt: dose.deviceTime,
-    },
-  ];
-  const reaction = reactionAt(at('06T19:22'), {
-    doseEventId: dose.id,
-    symptoms: ['itchy_mouth'],
-    actionsDone,
-  });
 
-  expect(textOf({ entries: [dose, reaction] })).toContain(
+  expect(textOf({ entries: [dose, mildReactionTo(dose)] })).toContain(
     'Mild reaction Itchy mouth Began 22 minutes after 20 mg Gave Cetirizine 5 mg. Settled at home',
   );
 });

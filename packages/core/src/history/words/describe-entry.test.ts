@@ -1,40 +1,35 @@
 import {
   ILLNESS_HALVES,
   THREE_FOOD_STEP,
+  US_FORMATS,
   aMeasure,
   aStepCopy,
+  actionDoneAt,
   deferredAt,
   doseOutcomeAt,
-  entryBaseAt,
   lowerDoseAt,
   missedAt,
   nextVisitSetAt,
   pausedAt,
+  plain,
   reactionAt,
   removed,
   skippedAt,
+  stepChangedAt,
   takenAt,
   visitAt,
   visitCancelledAt,
 } from '@smidgen/dev/samples';
 import { expect, test } from 'vitest';
-import { createFormats } from '../../time';
 import { describeEntry } from './describe-entry';
 import { entryFlags } from './entry-flags';
 import { authorOf } from './entry-words';
 import { loneItem } from '../log-items';
 
 const TIME = new Date('2027-01-07T19:00');
-const formats = createFormats({ locale: 'en-US', decimalMark: '.' });
-const words = (entry) => describeEntry(entry, formats);
-const plain = (text) => text.replaceAll('\u00a0', ' ');
+const words = (entry) => describeEntry(entry, US_FORMATS);
 const flagsOf = (entry) => entryFlags(loneItem(entry)).map(({ label }) => label);
-const done = (text, medicationKind = null) => ({
-  actionId: 'step',
-  text,
-  medicationKind,
-  doneAt: TIME.toISOString(),
-});
+const done = (text, medicationKind = null) => actionDoneAt(TIME, { text, medicationKind });
 
 test.each([
   ['20 mg taken', 'good', takenAt(TIME)],
@@ -124,7 +119,7 @@ test('a reaction gives its symptoms, its medicines and its outcome', () => {
 
 test('a change of step gives both steps', () => {
   const from = aStepCopy(11, { plannedMg: 300 });
-  const change = { ...entryBaseAt(TIME), kind: 'step_change', from, to: { ...from, number: null } };
+  const change = stepChangedAt(TIME, { from, to: { ...from, number: null } });
 
   expect(words(change).details.map(plain)).toEqual([
     'To Maintenance, Peanut 300 mg',

@@ -1,9 +1,11 @@
 import {
+  US_FORMATS,
   aChart,
   aStepCopy,
   deferredAt,
   doseOutcomeAt,
   openReactionAt,
+  plain,
   reactionAt,
   reducedAt,
   stepChangedAt,
@@ -11,7 +13,6 @@ import {
   visitAt,
 } from '@smidgen/dev/samples';
 import { expect, test } from 'vitest';
-import { createFormats } from '../../time';
 import { describeItem, howItWent } from './describe-item';
 import { entryFlags } from './entry-flags';
 import { entryStory } from './entry-story';
@@ -19,12 +20,10 @@ import { matchesFilter } from '../log-filter';
 import { logItems } from '../log-items';
 
 const at = (time) => new Date(`2027-01-07T${time}`);
-const formats = createFormats({ locale: 'en-US', decimalMark: '.' });
-const plain = (text) => text.replaceAll('\u00a0', ' ');
 const itemsOf = (...entries) => logItems(aChart({ entries }), at('21:00'), 'family');
-const detailsOf = (item) => plain(describeItem(item, formats).details.join('. '));
+const detailsOf = (item) => plain(describeItem(item, US_FORMATS).details.join('. '));
 const storyOf = (item) =>
-  entryStory(item, formats).map(({ title, detail, note }) =>
+  entryStory(item, US_FORMATS).map(({ title, detail, note }) =>
     plain([title, detail, note].filter(Boolean).join(': ')),
   );
 
@@ -70,7 +69,7 @@ test('a reaction at the clinic is found under reactions', () => {
 test('an up-dose on a dosed day reads as a dose, with its amount', () => {
   const [item] = itemsOf(takenAt(at('08:00')), upDose);
 
-  expect(plain(describeItem(item, formats).title)).toBe('40 mg at the clinic');
+  expect(plain(describeItem(item, US_FORMATS).title)).toBe('40 mg at the clinic');
 });
 
 test('a reaction is timed from an up-dose that followed the day’s dose', () => {
