@@ -27,7 +27,10 @@ export function touch(phone, change = (open, _now) => open) {
   const now = addSeconds(timeOn(phone), 1);
   phone.services.clock.moveTo(now);
   const shown = currentReaction(phone.chart.phone.reactionDraft, phone.chart.entries, now);
-  const open = change(shown ?? reactionDraftAt(now, SEVERE), now);
+  const open = change(
+    shown ?? reactionDraftAt(now, { ...SEVERE, id: phone.services.newId() }),
+    now,
+  );
   return phone.actions.changeReaction(MAYA_ID, touchReaction(open, now));
 }
 
@@ -41,5 +44,12 @@ export async function bothAfterEpinephrine(facts = {}) {
   const { phone: mom, other: dad, ...family } = await aFamilyWithTwoPhones(facts);
   await tick(mom, EPINEPHRINE);
   await syncInTurn(mom, dad);
+  return { ...family, mom, dad };
+}
+
+export async function namedPhones() {
+  const { phone: mom, other: dad, ...family } = await aFamilyWithTwoPhones();
+  await mom.actions.setPhoneName('Mom');
+  await dad.actions.setPhoneName('Dad');
   return { ...family, mom, dad };
 }

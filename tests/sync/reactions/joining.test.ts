@@ -1,4 +1,12 @@
-import { activeHold, clearHold, logItems, markStepDone, noteDialerOpened } from '@smidgen/core';
+import {
+  activeHold,
+  clearHold,
+  logItems,
+  markStepDone,
+  noteDialerOpened,
+  recentMedicines,
+  secondDoseAlertAt,
+} from '@smidgen/core';
 import { MAYA_ID } from '@smidgen/dev/samples';
 import { addHours } from 'date-fns';
 import { describe, expect, test } from 'vitest';
@@ -7,12 +15,15 @@ import {
   CALL,
   EPINEPHRINE,
   LAY_FLAT,
+  discard,
   end,
   idsOf,
+  namedPhones,
   openOn,
   tick,
   timeOn,
   touch,
+  undo,
 } from '../harness/guide';
 
 describe('begun on two phones before either has synced', () => {
@@ -59,6 +70,18 @@ describe('begun on two phones before either has synced', () => {
     await syncInTurn(mom, mom, dad);
 
     expect(idsOf(openOn(dad))).toEqual([EPINEPHRINE.id, CALL.id, LAY_FLAT.id]);
+  });
+
+  test('an Undo made before hearing of the other phone is kept', async () => {
+    const { mom, dad } = await bothBegin();
+    await syncInTurn(mom, dad, dad);
+    await undo(mom, EPINEPHRINE);
+
+    await mom.sync();
+    await mom.actions.logIdleReactions();
+    await syncInTurn(mom, dad);
+
+    expect([mom, dad].map(openOn).map(idsOf)).toEqual([[CALL.id], [CALL.id]]);
   });
 
   test('nobody is told that a step ticked meanwhile was deleted', async () => {
@@ -123,4 +146,40 @@ describe.each([
 
     expect(activeHold(mom.chart, clock.now())).toBeNull();
   });
+});
+
+describe('ended on both phones before either has synced', () => {
+  const reactionCount = (phone) => logItems(phone.chart, timeOn(phone), 'clinic').length;
+
+  async function bothEnd() {
+    const { mom, dad } = await namedPhones();
+    await tick(mom, EPINEPHRINE);
+    await tick(dad, EPINEPHRINE);
+    await end(mom);
+    await end(dad);
+    await syncInTurn(mom, dad, dad, mom);
+    return mom;
+  }
+
+  test('the clinic reads one reaction', async () => {
+    expect(reactionCount(await bothEnd())).toBe(1);
+  });
+
+  test('the next guide tells of one injection', async () => {
+    const mom = await bothEnd();
+
+    expect(recentMedicines(mom.chart.entries, timeOn(mom))).toHaveLength(1);
+  });
+});
+
+test('a parent who discards their guide before hearing of the join leaves the other’s timer running', async () => {
+  const { phone: mom, other: dad } = await aFamilyWithTwoPhones();
+  await touch(mom, (open, now) => noteDialerOpened({ ...open, id: 'a' }, now));
+  await touch(dad, (open, now) => markStepDone({ ...open, id: 'b' }, EPINEPHRINE, now));
+  await syncInTurn(mom, dad, dad);
+  await discard(mom);
+
+  await syncInTurn(mom, dad);
+
+  expect(secondDoseAlertAt(dad.chart, timeOn(dad))).not.toBeNull();
 });

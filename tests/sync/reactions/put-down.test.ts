@@ -2,7 +2,7 @@ import { logItems } from '@smidgen/core';
 import { addHours } from 'date-fns';
 import { describe, expect, test } from 'vitest';
 import { aFamily, aFamilyWithTwoPhones, NOW, syncInTurn } from '../harness';
-import { EPINEPHRINE, end, idsOf, openOn, tick, timeOn, touch } from '../harness/guide';
+import { EPINEPHRINE, LAY_FLAT, end, idsOf, openOn, tick, timeOn, touch } from '../harness/guide';
 
 test('a guide that ran out joins the other’s reaction at the next sync, with nothing ticked', async () => {
   const { phone: mom, syncedPhone, clock } = await aFamily();
@@ -69,5 +69,31 @@ describe('three hours after Mom ended a reaction, the guide that Dad had put dow
     await dad.sync();
 
     expect(idsOf(openOn(dad))).toEqual([]);
+  });
+});
+
+describe.each([
+  ['nothing ticked', (dad) => touch(dad)],
+  ['a step ticked offline', (dad) => tick(dad, LAY_FLAT)],
+])('a guide that Dad put down with %s, two hours before Mom began a reaction', (_, begin) => {
+  async function afterMomsReaction() {
+    const { phone: mom, other: dad, clock } = await aFamilyWithTwoPhones();
+    await begin(dad);
+    clock.moveTo(addHours(NOW, 2));
+    await tick(mom, EPINEPHRINE);
+    await end(mom);
+    await syncInTurn(mom, dad);
+    await dad.actions.logIdleReactions();
+    return dad;
+  }
+
+  test('is over, so that symptoms which return begin a new reaction', async () => {
+    expect(openOn(await afterMomsReaction())).toBeNull();
+  });
+
+  test('stays in the log as a reaction of its own', async () => {
+    const dad = await afterMomsReaction();
+
+    expect(logItems(dad.chart, timeOn(dad), 'clinic')).toHaveLength(2);
   });
 });

@@ -1,4 +1,4 @@
-import { epinephrineDoses, secondDoseAlertAt, todayStatus } from '@smidgen/core';
+import { epinephrineDoses, noteDialerOpened, secondDoseAlertAt, todayStatus } from '@smidgen/core';
 import { addMinutes, differenceInMinutes } from 'date-fns';
 import { describe, expect, test } from 'vitest';
 import { aFamilyWithTwoPhones, NOW, syncInTurn } from '../harness';
@@ -6,7 +6,9 @@ import {
   CALL,
   EPINEPHRINE,
   LAY_FLAT,
+  SECOND_DOSE,
   bothAfterEpinephrine,
+  discard,
   end,
   idsOf,
   openOn,
@@ -44,6 +46,17 @@ describe('on two phones', () => {
     await tick(mom, CALL);
 
     expect(idsOf(openOn(mom))).toEqual([CALL.id]);
+  });
+
+  test('one parent’s Undo does not reverse the other’s later tick of that step', async () => {
+    const { mom, dad } = await bothAfterEpinephrine();
+    await undo(mom, EPINEPHRINE);
+    await syncInTurn(mom, dad);
+    await tick(dad, EPINEPHRINE);
+
+    await syncInTurn(dad, mom);
+
+    expect(idsOf(openOn(mom))).toEqual([EPINEPHRINE.id]);
   });
 
   test('ending it on one ends it on the other', async () => {
@@ -124,3 +137,45 @@ describe('epinephrine that each parent ticked offline, in a reaction that they s
     expect(doseMinutes(openOn(mom))).toEqual([0]);
   });
 });
+
+test('one parent’s first tick of epinephrine can be the other’s second dose', async () => {
+  const { phone: mom, other: dad, clock } = await aFamilyWithTwoPhones();
+  await tick(mom, CALL);
+  await syncInTurn(mom, dad);
+  await tick(mom, EPINEPHRINE);
+  clock.moveTo(addMinutes(NOW, 7));
+  await tick(mom, SECOND_DOSE);
+  await tick(dad, EPINEPHRINE);
+
+  await syncInTurn(mom, dad, mom);
+
+  expect(idsOf(openOn(mom))).toEqual([CALL.id, EPINEPHRINE.id, SECOND_DOSE.id]);
+});
+
+describe.each(['discard', 'epinephrine'])(
+  'a discard that crosses the other parent’s epinephrine, the %s sent first',
+  (first) => {
+    async function crossed() {
+      const { phone: mom, other: dad } = await aFamilyWithTwoPhones();
+      await touch(mom, noteDialerOpened);
+      await syncInTurn(mom, dad);
+      await tick(dad, EPINEPHRINE);
+      await touch(mom);
+      await discard(mom);
+      await (first === 'discard' ? syncInTurn(mom, dad, mom) : syncInTurn(dad, mom, dad));
+      return { mom, dad };
+    }
+
+    test('leaves the reaction open on both phones', async () => {
+      const { mom, dad } = await crossed();
+
+      expect([mom, dad].map(openOn).map(idsOf)).toEqual([[EPINEPHRINE.id], [EPINEPHRINE.id]]);
+    });
+
+    test('tells nobody that it was deleted', async () => {
+      const { mom, dad } = await crossed();
+
+      expect([...mom.state.sync.conflicted, ...dad.state.sync.conflicted]).toEqual([]);
+    });
+  },
+);

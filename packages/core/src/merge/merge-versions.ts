@@ -59,10 +59,19 @@ function keepMostSerious(merged: Reaction, versions: Reaction[]): Reaction {
     tier: highestTier(...versions.map(({ tier }) => tier)) ?? merged.tier,
     actionsDone: inOrderDone(merged.actionsDone),
     dialerOpenedAt: firstDialerOpening(versions),
+    removedAt: staysRemoved(merged, versions) ? merged.removedAt : null,
   };
   const openUntil = staysEnded(facts, versions) ? null : latestOpenUntil(versions);
   const reaction = { ...facts, openUntil };
   return { ...reaction, ...holdAfter(reaction, versions) };
+}
+
+/** A parent who discards or deletes a reaction must not erase steps that they had not heard of. */
+function staysRemoved(merged: Reaction, versions: Reaction[]): boolean {
+  const removals = versions.filter(({ removedAt }) => removedAt !== null);
+  const knownIds = removals.flatMap((it) => it.actionsDone.map(({ actionId }) => actionId));
+  const knewAll = merged.actionsDone.every(({ actionId }) => knownIds.includes(actionId));
+  return knewAll || merged.duplicateOf !== null;
 }
 
 /** A parent who had not heard that it got worse must not end the other's emergency. */

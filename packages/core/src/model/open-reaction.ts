@@ -25,7 +25,7 @@ export const openReactionSchema = z
     /** The highest tier whose steps were shown. Null while symptoms are still being picked. */
     tierReached: z.enum(TIER_LEVELS).nullable(),
     actionsDone: z.array(actionDoneSchema),
-    /** Undone on this phone, and perhaps not yet in the log. */
+    /** The `tickIdOf` each step that was undone on this phone. The log may still have it. */
     undoneActionIds: z.array(idSchema).default([]),
     dialerOpenedAt: instantSchema.nullable().default(null),
   })

@@ -22,7 +22,7 @@ export * from './medications/medications';
 export * from './medications/own-medications';
 export * from './record/further-dose';
 export * from './record/hold-cause';
-export { joinOpenReactions } from './record/join-reactions';
+export { joinReactions } from './record/join-reactions';
 export * from './record/log-reaction';
 export * from './record/onset';
 export * from './record/past-reaction';

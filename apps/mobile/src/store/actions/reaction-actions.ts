@@ -46,7 +46,7 @@ export function createReactionActions(
     if (!outcome.ok || wasTouchedMeanwhile) return outcome;
 
     if (wasOver) return setPatientLocal(patientId, { openReaction: null });
-    const hasSteps = draft.actionsDone.length > 0 || draft.undoneActionIds.length > 0;
+    const hasSteps = draft.actionsDone.length > 0;
     return hasSteps ? setPatientLocal(patientId, { openReaction: withoutActions(draft) }) : DONE;
   }
 

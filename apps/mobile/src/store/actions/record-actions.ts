@@ -2,7 +2,7 @@ import {
   LIMITS,
   accessAt,
   correctClockAheadEntries,
-  joinOpenReactions,
+  joinReactions,
   nextRevision,
   ownRecordSchema,
   patientIdOf,
@@ -118,7 +118,7 @@ async function bringLogUpToDate(
   await save(restoreLostDose);
   await save(restoreUpDose);
   await save((chart) => undoCrossedStepChange(chart, context));
-  await save((chart) => joinOpenReactions(chart, now));
+  await save((chart) => joinReactions(chart, now));
   await save((chart) => recordMissedDays(chart, now));
 }
 

@@ -3,7 +3,8 @@ import { SECOND_DOSE_MINUTES } from '../../clinical';
 import { entriesInForce } from '../../dosing/log';
 import type { ActionDone, Entry, OpenReaction, PatientChart, Reaction } from '../../model';
 import { instantOf } from '../../time';
-import { findSameReaction, wasAbandoned } from './same-reaction';
+import { tickIdOf } from './reaction-action';
+import { findSameReaction, wasAbandoned, wasSuperseded } from './same-reaction';
 import { highestTier } from './triage';
 
 export function reactionsIn(entries: Entry[]): Reaction[] {
@@ -69,16 +70,15 @@ export function currentReaction(
 
 /** Whoever opens the guide now is facing a new reaction. */
 export function isDraftOver(draft: OpenReaction, entries: Entry[], now: Date): boolean {
-  return hasLapsed(draft, now) || endedByOtherParent(draft, entries, now) !== undefined;
+  if (hasLapsed(draft, now)) return true;
+  if (!wasAbandoned(draft, now) || entryOfReaction(entries, draft.id)) return false;
+
+  const hasEnded = endedByOtherParent(draft, entries) !== undefined;
+  return hasEnded || wasSuperseded(draft, reactionsIn(entries), now);
 }
 
-/** For a draft that was abandoned with nothing logged: the other parent's record, if it has ended. */
-export function endedByOtherParent(
-  draft: OpenReaction,
-  entries: Entry[],
-  now: Date,
-): Reaction | undefined {
-  if (!wasAbandoned(draft, now) || entryOfReaction(entries, draft.id)) return undefined;
+/** For a draft with nothing logged: the other parent's record of it, if that has ended. */
+export function endedByOtherParent(draft: OpenReaction, entries: Entry[]): Reaction | undefined {
   return findSameReaction(draft, reactionsIn(entries).filter(wasEnded));
 }
 
@@ -118,7 +118,7 @@ export function fromEntry(entry: Reaction): OpenReaction {
 export function withEntry(draft: OpenReaction, entry: Reaction): OpenReaction {
   const logged = fromEntry(entry);
   const pickedElsewhere = entry.symptoms.filter((id) => !draft.recordedSymptoms.includes(id));
-  const kept = entry.actionsDone.filter((done) => !draft.undoneActionIds.includes(done.actionId));
+  const kept = entry.actionsDone.filter((done) => !draft.undoneActionIds.includes(tickIdOf(done)));
   const keptIds = kept.map(({ actionId }) => actionId);
   const added = draft.actionsDone.filter(({ actionId }) => !keptIds.includes(actionId));
   return {

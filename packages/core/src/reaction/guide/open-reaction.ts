@@ -12,7 +12,7 @@ import { instantOf } from '../../time';
 import { symptomLabel } from '../labels';
 import { epinephrineDoses, withEntry } from './current-reaction';
 import type { GuideStep } from './guide-steps';
-import { stepDoneAt } from './reaction-action';
+import { stepDoneAt, tickIdOf } from './reaction-action';
 import { highestTier, triage } from './triage';
 
 function openUntilAfter(touch: Date): Instant {
@@ -103,14 +103,19 @@ export function markStepDone(open: OpenReaction, step: GuideStep, now: Date): Op
   const { actionsDone } = open;
   if (actionsDone.some(({ actionId }) => actionId === step.id)) return open;
   if (step.role === 'second_epinephrine' && epinephrineDoses(actionsDone).length === 0) return open;
-  return { ...open, actionsDone: [...actionsDone, stepDoneAt(step, now)] };
+
+  const done = stepDoneAt(step, now);
+  const undoneActionIds = open.undoneActionIds.filter((id) => id !== tickIdOf(done));
+  return { ...open, actionsDone: [...actionsDone, done], undoneActionIds };
 }
 
+/** The draft remembers the tick, which another phone may already have copied in a join. */
 export function undoStep(open: OpenReaction, actionId: string): OpenReaction {
+  const undone = open.actionsDone.filter((done) => done.actionId === actionId);
   return {
     ...open,
-    actionsDone: open.actionsDone.filter((done) => done.actionId !== actionId),
-    undoneActionIds: [...open.undoneActionIds, actionId],
+    actionsDone: open.actionsDone.filter((done) => !undone.includes(done)),
+    undoneActionIds: [...open.undoneActionIds, ...undone.map(tickIdOf)],
   };
 }
 
@@ -125,5 +130,5 @@ export function canDiscard(open: OpenReaction): boolean {
 
 /** Once the log has a draft's actions, the draft drops them, or it would reverse another's Undo. */
 export function withoutActions(draft: OpenReaction): OpenReaction {
-  return { ...draft, actionsDone: [], undoneActionIds: [] };
+  return { ...draft, actionsDone: [] };
 }

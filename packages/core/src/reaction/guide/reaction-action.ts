@@ -15,6 +15,18 @@ export function actionOf(done: ActionDone): ReactionAction {
   return { id: actionId, logText: text, medicationKind, medicationId };
 }
 
+/** As much of a step's id as fits in the id of a tick. */
+const ACTION_ID_CHARACTERS = 60;
+
+/** Tells one tick of a step from another, alike on every phone. `tickTime` is in milliseconds. */
+export function tickId(actionId: string, tickTime: number): string {
+  return `${tickTime}-${actionId.slice(-ACTION_ID_CHARACTERS)}`;
+}
+
+export function tickIdOf({ actionId, doneAt }: ActionDone): string {
+  return tickId(actionId, Date.parse(doneAt));
+}
+
 type GivenMedicine = Pick<ActionDone, 'medicationKind' | 'medicationId'>;
 
 /** Two tiers can ask for one medicine under different action ids. */

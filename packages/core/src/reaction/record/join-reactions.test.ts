@@ -1,5 +1,6 @@
 import {
   aChart,
+  actionDoneAt,
   at,
   epinephrineAt,
   openReactionAt,
@@ -7,13 +8,14 @@ import {
   releasedAt,
   removed,
 } from '@smidgen/dev/samples';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { activeHold } from '../../dosing';
 import { instantOf } from '../../time';
-import { joinOpenReactions } from './join-reactions';
+import { SECOND_DOSE_ID } from '../guide/guide-steps';
+import { joinReactions } from './join-reactions';
 
 function join(...entries) {
-  const { changes } = joinOpenReactions(aChart({ entries }), at('Thu 19:30'));
+  const { changes } = joinReactions(aChart({ entries }), at('Thu 19:30'));
   const [kept, duplicate] = changes.map(({ data }) => data);
   return { kept, duplicate };
 }
@@ -34,6 +36,45 @@ test.each([
     );
   },
 );
+
+test('one parent’s first tick of epinephrine can be the other’s second dose', () => {
+  const second = epinephrineAt(at('Thu 19:27'), { actionId: SECOND_DOSE_ID });
+  const actionsDone = [epinephrineAt(at('Thu 19:20')), second];
+
+  const { kept } = join({ ...injectedAt('Thu 19:20'), actionsDone }, injectedAt('Thu 19:26'));
+
+  expect(join(kept).kept.actionsDone).toEqual(actionsDone);
+});
+
+test.each([
+  ['Thu 19:24', 1],
+  ['Thu 19:25', 2],
+])(
+  'an antihistamine ticked at 19:20, and under another tier at %s, counts as %i',
+  (time, count) => {
+    function gaveAt(when, actionId) {
+      const done = actionDoneAt(at(when), { actionId, medicationKind: 'antihistamine' });
+      return openReactionAt(at(when), { actionsDone: [done] });
+    }
+
+    const { kept } = join(gaveAt('Thu 19:20', 'mild'), gaveAt(time, 'moderate'));
+
+    expect(kept.actionsDone).toHaveLength(count);
+  },
+);
+
+test('a medicine that the plan asks for twice counts twice, though the other parent ticked one', () => {
+  const puffAt = (time, actionId) =>
+    actionDoneAt(at(time), { actionId, medicationKind: 'inhaler' });
+  const giving = (...actionsDone) => openReactionAt(at('Thu 19:20'), { actionsDone });
+
+  const { kept } = join(
+    giving(puffAt('Thu 19:20', 'first')),
+    giving(puffAt('Thu 19:21', 'first'), puffAt('Thu 19:22', 'second')),
+  );
+
+  expect(kept.actionsDone.map(({ actionId }) => actionId)).toEqual(['first', 'second']);
+});
 
 test('the reaction began when the first parent saw it', () => {
   const { kept } = join(
@@ -97,7 +138,10 @@ test('an entry that was put down an hour before the other began is ended, and no
 });
 
 test('two old entries are joined with each other, and not with a new emergency', () => {
-  const old = ['b', 'c'].map((id) => ({ ...injectedAt('Thu 16:00'), id }));
+  const old = [
+    { ...injectedAt('Thu 16:00'), id: 'b' },
+    { ...injectedAt('Thu 16:01'), id: 'c' },
+  ];
 
   const { kept, duplicate } = join(...old, openReactionAt(at('Thu 19:28'), { id: 'a' }));
 
@@ -117,4 +161,40 @@ test('a step that reaches the duplicate after the join is moved too', () => {
   const late = removed({ ...injectedAt('Thu 19:22'), duplicateOf: original.id });
 
   expect(join(original, late).kept).toMatchObject({ id: original.id, holdCause: 'epinephrine' });
+});
+
+describe('two entries that were both ended', () => {
+  function endedAfterStep(start, stepTime, facts = {}) {
+    return reactionAt(at(start), { actionsDone: [actionDoneAt(at(stepTime))], ...facts });
+  }
+
+  test('are joined if one began before the other’s last step', () => {
+    const { kept } = join(endedAfterStep('Thu 19:00', 'Thu 19:05'), reactionAt(at('Thu 19:02')));
+
+    expect(kept).toMatchObject({ deviceTime: instantOf(at('Thu 19:00')), openUntil: null });
+  });
+
+  test.each([
+    ['Dad', 'Thu 19:09', true],
+    ['Dad', 'Thu 19:10', false],
+    ['Mom', 'Thu 19:06', false],
+  ])(
+    'after Mom’s last step at 19:05, one that %s began at %s is joined: %s',
+    (authorName, start, isJoined) => {
+      const moms = endedAfterStep('Thu 19:00', 'Thu 19:05', { authorName: 'Mom' });
+
+      const { kept } = join(moms, reactionAt(at(start), { authorName }));
+
+      expect(kept !== undefined).toBe(isJoined);
+    },
+  );
+
+  test('keep the more serious outcome', () => {
+    const { kept } = join(
+      endedAfterStep('Thu 19:00', 'Thu 19:05', { id: 'a', outcome: 'settled' }),
+      reactionAt(at('Thu 19:02'), { id: 'b', outcome: 'hospital' }),
+    );
+
+    expect(kept.outcome).toBe('hospital');
+  });
 });

@@ -9,6 +9,7 @@ import {
   entryOfReaction,
   hasLapsed,
   inOrderDone,
+  isDraftOver,
   wasEnded,
   withEntry,
 } from '../guide/current-reaction';
@@ -38,7 +39,10 @@ function factsOf(
     openUntil: open.openUntil,
     dialerOpenedAt: open.dialerOpenedAt,
   };
-  return { ...facts, ...holdAfter(facts, stored ? [stored] : []) };
+  const hold = holdAfter(facts, stored ? [stored] : []);
+  // One parent may have saved it as settled before the other saw it get worse.
+  const hasNotSettled = facts.outcome === 'settled' && hold.holdCause !== stored?.holdCause;
+  return { ...facts, ...hold, outcome: hasNotSettled ? null : facts.outcome };
 }
 
 /**
@@ -71,19 +75,19 @@ export function logIdleDraft(
 ): Decision {
   const stored = entryOfReaction(chart.entries, draft.id);
   if (stored && wasEnded(stored)) return saveEntries();
+  if (!isDraftOver(draft, chart.entries, context.now)) return logReaction(chart, draft, context);
 
   const { plan } = actionPlanInForce(chart);
-  const theirs = endedByOtherParent(draft, chart.entries, context.now);
-  if (theirs) {
-    const open = joinDraft(draft, theirs, plan);
-    return endReaction(chart, { open, outcome: null, note: '' }, context);
-  }
-  if (!hasLapsed(draft, context.now)) return logReaction(chart, draft, context);
-
-  // Another phone may have been in this reaction too, so it is left to run out and is not ended.
   const asItStands = reachSteps(draft, plan);
   if (stored) return logReaction(chart, asItStands, context);
 
+  const theirs = endedByOtherParent(draft, chart.entries);
+  if (theirs || !hasLapsed(draft, context.now)) {
+    const open = theirs ? joinDraft(draft, theirs, plan) : draft;
+    return endReaction(chart, { open, outcome: null, note: '' }, context);
+  }
+
+  // Another phone may have been in this reaction too, so it is left to run out and is not ended.
   const facts = factsOf(chart, asItStands, context);
   return facts ? saveReaction(chart, facts) : saveEntries();
 }
