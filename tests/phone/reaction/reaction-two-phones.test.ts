@@ -91,11 +91,10 @@ test('hours after that reaction ended, a symptom starts with epinephrine again',
   expect(screen.getByText(/^Use epinephrine/)).toBeVisible();
 });
 
-test('a symptom from a reaction that ended hours ago does not make a new one severe', async () => {
+test('a symptom in a guide that was put down hours ago does not make a new reaction severe', async () => {
   const app = await openGuide();
   await app.press('Itchy skin');
   await app.setTime(local('Thu 23:00'));
-  await app.server.write({ type: 'entry', data: reactionAt(local('Thu 19:25')) });
 
   await otherPhoneSaves(app, openReactionAt(local('Thu 22:58'), { symptoms: ['mild_nausea'] }));
 
@@ -165,6 +164,40 @@ test.each([
 
   const entries = (await app.serverEntries()).filter(({ removedAt }) => removedAt === null);
   expect(entries).toMatchObject([{ openUntil: expect.any(String), actionsDone: { length: 2 } }]);
+});
+
+test('a reaction that gets worse after the other parent saved it is no longer called settled', async () => {
+  const entry = openReactionAt(local('Thu 19:21'));
+  const app = await openGuide([entry]);
+  await otherPhoneSaves(app, { ...entry, openUntil: null, outcome: 'settled' });
+  await app.setTime(local('Thu 19:30'));
+
+  await app.press('Getting worse or not sure');
+
+  expect(await app.serverEntries()).toMatchObject([{ tier: 'severe', outcome: null }]);
+});
+
+test('saving a reaction that the other phone deleted puts it in the log', async () => {
+  const removedAt = local('Thu 19:23').toISOString();
+  const app = await giveEpinephrineAndLetOtherPhone({ removedAt });
+
+  await app.press('End and save');
+  await app.press('Save reaction');
+
+  expect(screen.getByText('Reaction saved')).toBeVisible();
+});
+
+test('“Reaction saved” gives way to the timer when the other parent begins a new reaction', async () => {
+  const app = await openGuide();
+  await app.press('Wheeze');
+  await app.press('End and save');
+  await app.press('Save reaction');
+  await app.setTime(local('Thu 19:41'));
+
+  const actionsDone = [epinephrineAt(local('Thu 19:40'))];
+  await otherPhoneSaves(app, openReactionAt(local('Thu 19:40'), { ...severe, actionsDone }));
+
+  expect(screen.getByRole('timer')).toHaveTextContent('4:00');
 });
 
 test('a parent who only looks in can’t discard the other’s reaction', async () => {

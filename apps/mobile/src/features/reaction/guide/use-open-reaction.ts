@@ -22,7 +22,7 @@ interface OpenReactionState {
   wasEndedElsewhere: boolean;
   /** The last change is on screen, but could not be written. */
   isUnsaved: boolean;
-  /** The entry of the reaction that was just ended here. */
+  /** The entry of the reaction that was just ended here, until another begins. */
   saved: Reaction | undefined;
   change: (open: OpenReaction | null) => void;
   end: (open: OpenReaction, ending: ReactionEnding) => Promise<Outcome>;
@@ -54,14 +54,16 @@ export function useOpenReaction(): OpenReactionState {
   const lastShown = draft?.id === shown?.id ? draft : shown;
   const kept = endedElsewhere && lastShown && withEntry(lastShown, endedElsewhere);
   const open = current ?? (kept && !wasAbandoned(kept, now) ? kept : null);
+  const hasLaterOne = closedHere && current && current.startedAt > closedHere.deviceTime;
+
+  /** A deletion stands, so a reaction that another phone deleted goes on as a new entry. */
+  function savable(reaction: OpenReaction): OpenReaction {
+    const wasDeleted = reaction.id === endedElsewhere?.id && endedElsewhere.removedAt !== null;
+    return wasDeleted ? { ...reaction, id: newId() } : reaction;
+  }
 
   async function change(next: OpenReaction | null): Promise<void> {
-    // A deletion stands, so a reaction that another phone deleted goes on as a new entry.
-    const needsNewId = next && next.id === endedElsewhere?.id && endedElsewhere.removedAt !== null;
-    const outcome = await actions.changeReaction(
-      patient.id,
-      needsNewId ? { ...next, id: newId() } : next,
-    );
+    const outcome = await actions.changeReaction(patient.id, next && savable(next));
     setIsUnsaved(!outcome.ok);
   }
 
@@ -73,13 +75,18 @@ export function useOpenReaction(): OpenReactionState {
     return outcome;
   }
 
+  function end(reaction: OpenReaction, ending: ReactionEnding): Promise<Outcome> {
+    const ended = savable(reaction);
+    return close(ended, actions.endReaction(patient.id, ended, ending));
+  }
+
   return {
     open: open && regraded(open, entries),
     wasEndedElsewhere: open !== null && current === null,
     isUnsaved,
-    saved: closedHere?.removedAt === null ? closedHere : undefined,
+    saved: closedHere?.removedAt === null && !hasLaterOne ? closedHere : undefined,
     change: (next) => void change(next),
-    end: (reaction, ending) => close(reaction, actions.endReaction(patient.id, reaction, ending)),
+    end,
     discard: (reaction) => close(reaction, actions.discardReaction(patient.id, reaction)),
     startOver() {
       setClosedId(null);

@@ -49,7 +49,7 @@ export function SecondDoseTimer({ guide, open }: SecondDoseTimerProps): ReactEle
     <EpinephrineCard
       title="No better? Use a second dose"
       medicine={step.medicine}
-      advice={`Use a new device, also if symptoms return. The first was ${formats.ago(firstDose.doneAt, now)}.`}
+      advice={`Use a new device, also if symptoms return. The last was ${formats.ago(firstDose.doneAt, now)}.`}
       onDone={() => guide.markDone(step)}
     />
   );
