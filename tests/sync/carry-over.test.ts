@@ -4,8 +4,8 @@ import {
   MAYA_ID,
   aChart,
   aClinicPlan,
+  clearedAt,
   dailyDoses,
-  entryBaseAt,
   pausedAt,
   reactionAt,
   reactionDraftAt,
@@ -21,12 +21,7 @@ const yearsAgo = (years) => subYears(NOW, years);
 
 const MILD = reactionAt(yearsAgo(5));
 const SEVERE = reactionAt(yearsAgo(4), { tier: 'severe' });
-const CLEARANCE = {
-  ...entryBaseAt(yearsAgo(3)),
-  kind: 'clearance',
-  basis: 'allergist_cleared',
-  holdKeys: [`${SEVERE.id}:severe`],
-};
+const CLEARANCE = clearedAt(yearsAgo(3), 'allergist_cleared', [`${SEVERE.id}:severe`]);
 
 /** Those old entries, and a dose on each of the last 60 days. */
 function aFamilyWith(...oldEntries) {

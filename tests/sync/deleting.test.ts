@@ -16,6 +16,7 @@ test('deleting a patient offline erases them from the phone at once', async () =
 
 test('a deletion made offline reaches the server after a restart', async () => {
   const { phone, serverRecords } = await aFamily();
+  phone.services.network.setOnline(false);
   await phone.actions.deletePatient(MAYA_ID);
 
   await phone.restart();

@@ -1,6 +1,6 @@
-import { aChart, aClinicPlan, dailyDoses, reactionAt } from '@smidgen/dev/samples';
+import { aChart, aClinicPlan, dailyDoses, reactionAt, takenAt } from '@smidgen/dev/samples';
 import { subDays } from 'date-fns';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { NOW, aFamily, atEveryKillPoint } from './harness';
 
 test('a second phone gets the whole log, over several pages', async () => {
@@ -34,8 +34,12 @@ test('a first sync killed at any write shows all of the log or none, and finishe
 
     await runUntilKilled(phone, () => phone.sync());
 
+    // Offline, a sync only reads the rest of the storage.
+    await phone.restart({ online: false });
+    await phone.sync();
+    expect(phone.log).toEqual(phone.chart ? entries : []);
+
     await phone.restart();
-    expect(phone.chart?.entries.at(-1) ?? entries.at(-1)).toEqual(entries.at(-1));
     await phone.sync();
     expect(phone.log).toEqual(entries);
   });
@@ -52,7 +56,6 @@ test('a plan that the clinic changes replaces the one on the phone', async () =>
 });
 
 test('a page that timed out is given twice as long', async () => {
-  onTestFinished(() => void vi.restoreAllMocks());
   const stopwatch = vi.spyOn(performance, 'now').mockReturnValue(0);
   const { phone } = await aFamily();
   const timeout = vi.spyOn(AbortSignal, 'timeout');
@@ -65,4 +68,12 @@ test('a page that timed out is given twice as long', async () => {
   await phone.sync();
 
   expect(timeout.mock.calls).toEqual([[10_000], [20_000]]);
+});
+
+test('a fresh pull does not wait for the push that follows it', async () => {
+  const { phone } = await aFamily();
+  await phone.save(takenAt(NOW));
+  phone.interceptNext('POST /sync', () => new Promise(() => {}));
+
+  expect(await phone.actions.pullNow()).toEqual({ ok: true });
 });

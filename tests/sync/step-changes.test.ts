@@ -62,13 +62,13 @@ test('the same up-dose on two phones is one change of step and one dose', async 
   expect(countedDoses(log)).toHaveLength(1);
 });
 
-test('a note that only the first phone gave it is kept', async () => {
+test('the same up-dose on two phones keeps a note that only the first gave it', async () => {
   const { other } = await upDosedOnTwoPhones();
 
   expect(latestStepChange(other.chart).note).toBe('No symptoms there');
 });
 
-test('undoing it on one phone undoes it on both', async () => {
+test('the same up-dose on two phones is undone on both by either', async () => {
   const { phone, other } = await upDosedOnTwoPhones();
 
   await undo(phone);

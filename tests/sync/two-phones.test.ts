@@ -271,11 +271,3 @@ describe('a phone’s name', () => {
     expect(phones.find((each) => each.isThisPhone).name).toBe('Dad');
   });
 });
-
-test('a fresh pull does not wait for the push that follows it', async () => {
-  const { phone } = await twoPhones();
-  await phone.save({ ...dose, note: 'In yoghurt' });
-  phone.interceptNext('POST /sync', () => new Promise(() => {}));
-
-  expect(await phone.actions.pullNow()).toEqual({ ok: true });
-});

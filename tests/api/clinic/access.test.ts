@@ -2,7 +2,7 @@ import { createApp } from '@smidgen/api/src/app';
 import { createPortalRouter } from '@smidgen/api/src/clinic/router';
 import { takenAt, THEO_ID } from '@smidgen/dev/samples';
 import { beforeEach, expect, test } from 'vitest';
-import { edited, newPhone, record, setUpApi, theo } from '../harness';
+import { edited, newPhone, record, setUpApi, tablesHolding, theo } from '../harness';
 import { daysAgo, newAdmin, newColleague, newPatient, TODAY, unlink } from './portal';
 import { asBrowser, asPhone, clinicWithEverything, ROUTES, type Route } from './routes';
 
@@ -83,6 +83,7 @@ test.each(ROUTES.map((route) => [route.name, route.isFor, route]))(
 test('a staff member who is no admin is refused on every admin route', async () => {
   const { nurse, call } = await clinicWithEverything(api);
 
+  expect.hasAssertions();
   for (const route of ROUTES.filter(({ isFor }) => isFor === 'admin')) {
     expect((await call(route, asBrowser(nurse))).status, route.name).toBe(403);
   }
@@ -93,6 +94,7 @@ test('after an unlink, the patient is missing on every route of the former clini
 
   await unlink(phone);
 
+  expect.hasAssertions();
   for (const route of ROUTES.filter(({ name }) => name.includes('/portal-api/patients/:id'))) {
     expect((await call(route, asBrowser(admin))).status, route.name).toBe(404);
   }
@@ -112,6 +114,7 @@ test('a clinic cannot read a sibling’s entry by asking for its earlier version
   const { staff, phone, path } = await newPatient(api, { entries: [takenAt(daysAgo(0))] });
   const theosDose = record('entry', takenAt(daysAgo(0), { patientId: THEO_ID, note: 'Private' }));
   await phone.push(theo, theosDose, edited(theosDose, { note: 'Private too' }));
+  expect(await tablesHolding(api.database, 'Private')).toContain('log_entry_versions');
 
   const response = await staff.get(`${path}/log?allVersionsOf=${theosDose.data.id}`).expect(200);
 

@@ -14,9 +14,9 @@ import {
   aChart,
   aClinicPlan,
   aStepCopy,
+  clearedAt,
   dailyDoses,
   deferredAt,
-  entryBaseAt,
   lowerDoseAt,
   missedAt,
   nextVisitSetAt,
@@ -27,6 +27,7 @@ import {
   resumedAt,
   stepChangedAt,
   takenAt,
+  unlinkedAt,
   visitAt,
   visitCancelledAt,
 } from '@smidgen/dev/samples';
@@ -40,7 +41,7 @@ const api = setUpApi('PostgreSQL');
 
 function clearanceAt(time, earlier) {
   const holdKeys = activeHold(aChart({ entries: earlier }), time)?.keys ?? [];
-  return { ...entryBaseAt(time), kind: 'clearance', basis: 'allergist_cleared', holdKeys };
+  return clearedAt(time, 'allergist_cleared', holdKeys);
 }
 
 const EVENTS = [
@@ -54,7 +55,7 @@ const EVENTS = [
   (time) => removed(reactionAt(time, { tier: 'severe' })),
   (time) => pausedAt(time),
   (time) => resumedAt(time),
-  (time) => ({ ...entryBaseAt(time), kind: 'unlink', clinicName: 'Hillside', wasPaused: true }),
+  (time) => unlinkedAt(time, { wasPaused: true }),
   (time) => ({ ...pausedAt(time), resumesOn: shiftDay(dayOf(time), 20) }),
   (time) => lowerDoseAt(time),
   (time) => stepChangedAt(time, { to: aStepCopy(3, { plannedMg: 12 }) }),

@@ -75,15 +75,6 @@ test('what a removed staff member did stays listed', async () => {
   ]);
 });
 
-test('the server’s own log holds no name that was searched for, and no cookie', async () => {
-  const { staff } = await newPatient(api);
-
-  await staff.read('/patients?search=Maya');
-
-  expect(api.logLines.join('')).toContain('/patients');
-  expect(api.logLines.join('')).not.toMatch(/Maya|smidgen_staff/);
-});
-
 test('a family’s unlink is listed', async () => {
   const { staff, phone } = await newPatient(api);
 

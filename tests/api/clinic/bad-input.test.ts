@@ -36,6 +36,7 @@ test.each(['{"version": ', '[]'])(
     const { admin, phone, call } = await clinicWithEverything(api);
     const headers = { ...asBrowser(admin), ...asPhone(phone) };
 
+    expect.hasAssertions();
     for (const { name } of CLINIC_ROUTES.filter(({ body }) => body)) {
       expect((await call({ name }, headers).type('json').send(text)).status, name).toBe(400);
     }
@@ -46,6 +47,7 @@ test.each(['not-an-id', '%00', '%E0%A4%A'])('the id %s is refused in every path'
   const { admin, phone, call } = await clinicWithEverything(api);
   const headers = { ...asBrowser(admin), ...asPhone(phone) };
 
+  expect.hasAssertions();
   for (const route of CLINIC_ROUTES.filter(({ name }) => name.includes(':id'))) {
     expect((await call(route, headers, id)).status, route.name).toBeOneOf([400, 404]);
   }
@@ -91,6 +93,7 @@ test.each([
   ['from 1 to 99', { protocol: aProtocol({ rules: [{ ...ILLNESS_HALVES, reducePercent: 100 }] }) }],
   ['Two steps have the same id', { protocol: aProtocol({ steps: [STEP, STEP] }) }],
   ['Enter a name', { actionPlan: { ...STANDARD_ACTION_PLAN, name: ' ' } }],
+  ['less than the smallest device', { medications: [aMedication({ unit: 'mcg' })] }],
   ['Choose a starting step', { stepId: 'step-99' }],
   ['in the future', { birthDate: '2027-03-03' }],
 ])('a link code is refused with "%s"', async (cause, facts) => {

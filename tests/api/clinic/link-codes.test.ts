@@ -1,4 +1,4 @@
-import { newCodeRow } from '@smidgen/api/src/clinic/link-codes';
+import { newCodeRow, randomCode } from '@smidgen/api/src/clinic/link-codes';
 import { linkCodes } from '@smidgen/api/src/db/schema';
 import { OPEN_CODES_PER_CLINIC, STANDARD_ACTION_PLAN } from '@smidgen/core';
 import { prescriptions } from '@smidgen/dev/demo/medications';
@@ -17,10 +17,17 @@ async function issue(facts = {}) {
   return { admin, issued, phone: await newPhone(api) };
 }
 
-test('a new code has 8 characters without look-alikes, and lasts 7 days', async () => {
+test('a code has 8 characters, without look-alikes', async () => {
   const { issued } = await issue();
 
-  expect(issued.code).toMatch(/^[^0O1IL2Z5S8BUV]{8}$/);
+  for (const code of [issued.code, ...times(200, randomCode)]) {
+    expect(code).toMatch(/^[^0O1IL2Z5S8BUV]{8}$/);
+  }
+});
+
+test('a new code lasts 7 days', async () => {
+  const { issued } = await issue();
+
   expect(issued).toMatchObject({ state: 'valid', expiresAt: '2027-03-08T12:00:00.000Z' });
 });
 
@@ -119,12 +126,12 @@ test.each([
     const reviewKeys = alerts.flatMap((alert) => alert.reviewKeys);
     await admin.post(`/patients/${issued.id}/reviews`, { reviewKeys }).expect(200);
     await admin.post(`/patients/${issued.id}/pause`, { note: 'Eczema flare' }).expect(200);
+    const texts = ['Maya', '2019-09-14', 'mix B', 'wheezy-marker', 'Eczema', '"reaction"'];
+    for (const text of texts) expect(await tablesHolding(api.database, text), text).not.toEqual([]);
 
     await remove(phone).expect(204);
 
-    for (const text of ['Maya', '2019-09-14', 'mix B', 'wheezy-marker', 'Eczema', '"reaction"']) {
-      expect(await tablesHolding(api.database, text), text).toEqual([]);
-    }
+    for (const text of texts) expect(await tablesHolding(api.database, text), text).toEqual([]);
   },
 );
 

@@ -1,13 +1,12 @@
 import { STANDARD_ACTION_PLAN } from '@smidgen/core';
 import { prescriptions } from '@smidgen/dev/demo/medications';
-import { ILLNESS_DEFERS, aClinicPlan, aFood, aProtocol } from '@smidgen/dev/samples';
+import { ILLNESS_DEFERS, aClinicPlan, aFood, aMedication, aProtocol } from '@smidgen/dev/samples';
 import { expect, test } from 'vitest';
 import { setUpApi, START } from '../harness';
-import { newColleague, newPatient, pulled, TODAY } from './portal';
+import { newColleague, newPatient, pulled, TODAY, UP_ONE_STEP } from './portal';
 
 const api = setUpApi('PostgreSQL');
 const { steps } = aProtocol();
-const UP_ONE_STEP = { version: 1, stepId: 'step-5', fromMg: 20, toMg: 40 };
 
 test.each([
   ['protocol', { protocol: aProtocol({ rules: [ILLNESS_DEFERS], watchMinutes: 90 }) }],
@@ -21,6 +20,15 @@ test.each([
 
   const { records } = await phone.pull(cursor);
   expect(records.map(({ record }) => record.data)).toMatchObject([{ ...change, version: 2 }]);
+});
+
+test('an impossible epinephrine dose is refused', async () => {
+  const { staff, path } = await newPatient(api);
+  const medications = [aMedication({ dose: 0.15, unit: 'mcg' })];
+
+  const response = await staff.put(`${path}/medications`, { version: 1, medications }).expect(400);
+
+  expect(response.body.message).toContain('less than the smallest device');
 });
 
 test('a save that changes nothing makes no new version', async () => {

@@ -4,11 +4,19 @@ import type { PullReport } from '@smidgen/api/src/db/repositories';
 import { shiftDay, timeOnDay, type LinkedPatient, type NewLinkCode } from '@smidgen/core';
 import { SEEDED_PASSWORD } from '@smidgen/dev/local-api/seed';
 import { addClinic, addLinkedFamily, addStaff } from '@smidgen/dev/local-api/seed-clinic';
-import { aChart, aClinicPlan, aProtocol, MAYA_ID, type ChartFacts } from '@smidgen/dev/samples';
+import {
+  aChart,
+  aClinicPlan,
+  aProtocol,
+  MAYA_ID,
+  plain,
+  type ChartFacts,
+} from '@smidgen/dev/samples';
 import request from 'supertest';
 import { dataIn, phoneOf, post, START, type Phone, type TestApi } from '../harness';
 
 export const TODAY = START.slice(0, 10);
+export const UP_ONE_STEP = { version: 1, stepId: 'step-5', fromMg: 20, toMg: 40 };
 
 /** In UTC, counted from the day on which each test starts. It starts at noon. */
 export function daysAgo(days: number, timeOfDay = '09:00'): Date {
@@ -103,5 +111,5 @@ export async function unlink(phone: Phone, patientId = MAYA_ID) {
 }
 
 export function alertLabels({ alerts }: Pick<LinkedPatient, 'alerts'>): string[] {
-  return alerts.map(({ label }) => label.replaceAll('\u00a0', ' '));
+  return alerts.map(({ label }) => plain(label));
 }

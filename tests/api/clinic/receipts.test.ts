@@ -2,12 +2,12 @@ import { takenAt } from '@smidgen/dev/samples';
 import { subDays } from 'date-fns';
 import { describe, expect, test } from 'vitest';
 import { post, record, secondPhone, setUpApi, type Phone } from '../harness';
-import { newPatient } from './portal';
+import { newPatient, UP_ONE_STEP } from './portal';
 
 const api = setUpApi('PostgreSQL');
 
 const CHANGES = [
-  ['step', { version: 1, stepId: 'step-5', fromMg: 20, toMg: 40 }],
+  ['step', UP_ONE_STEP],
   ['pause', {}],
 ] as const;
 

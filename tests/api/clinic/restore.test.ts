@@ -1,6 +1,6 @@
 import { afterRestore } from '@smidgen/api/src/commands/after-restore';
 import { expect, test } from 'vitest';
-import { newPhone, post, setUpApi } from '../harness';
+import { lastMailedToken, newPhone, post, setUpApi } from '../harness';
 import { aCodeRequest, browserOf, newAdmin, redeem } from './portal';
 
 const api = setUpApi('PostgreSQL');
@@ -17,7 +17,7 @@ test('a restore voids open link codes', async () => {
 test('a restore voids open invitations', async () => {
   const admin = await newAdmin(api);
   await admin.post('/staff', { name: 'Ivy', email: 'ivy@example.com', role: 'member' });
-  const [, token] = api.sentMail.at(-1).text.match(/#(\S+)/);
+  const token = lastMailedToken(api);
 
   await afterRestore(api.database);
 

@@ -13,7 +13,7 @@ import {
 } from '@smidgen/dev/samples';
 import request from 'supertest';
 import { START, type TestApi } from '../harness';
-import { aCodeRequest, daysAgo, newColleague, newPatient } from './portal';
+import { aCodeRequest, daysAgo, newColleague, newPatient, UP_ONE_STEP } from './portal';
 
 export interface Route {
   /** As it is mounted, such as "GET /portal-api/patients/:id". */
@@ -102,18 +102,14 @@ export const ROUTES = [
     ['PUT /portal-api/patients/:id/protocol', 200, { version: 1, protocol }],
     ['PUT /portal-api/patients/:id/action-plan', 200, { version: 1, actionPlan: null }],
     ['PUT /portal-api/patients/:id/medications', 200, { version: 1, medications: [aMedication()] }],
-    [
-      'POST /portal-api/patients/:id/step',
-      200,
-      { version: 1, stepId: 'step-5', fromMg: 20, toMg: 40, note },
-    ],
+    ['POST /portal-api/patients/:id/step', 200, { ...UP_ONE_STEP, note }],
     [
       'POST /portal-api/patients/:id/visits',
       200,
       {
         outcome: 'tolerated',
         at: START,
-        dose: { version: 1, stepId: 'step-5', fromMg: 20, toMg: 40, watchedMinutes: 60 },
+        dose: { ...UP_ONE_STEP, watchedMinutes: 60 },
         nextVisit,
         note,
       },

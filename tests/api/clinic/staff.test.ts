@@ -1,96 +1,22 @@
-import { createClinicWithAdmin, inviteAdmin } from '@smidgen/api/src/commands/clinics';
 import { staff } from '@smidgen/api/src/db/schema';
 import { STAFF_PER_CLINIC } from '@smidgen/core';
-import { startMailCatcher } from '@smidgen/dev/mail';
-import { describe, expect, onTestFinished, test } from 'vitest';
-import { post, runToEnd, setUpApi, tablesHolding, times } from '../harness';
-import { browserAfter, newAdmin, newColleague, signIn } from './portal';
+import { describe, expect, test } from 'vitest';
+import { lastMailedToken, post, setUpApi, tablesHolding, times } from '../harness';
+import { newAdmin, newColleague, signIn } from './portal';
 
 const api = setUpApi('PostgreSQL');
 const IVY = { name: 'Ivy Lund', email: 'ivy@example.com', role: 'member' };
 const PASSWORD = 'a password of her own';
 
-const mailedToken = () => api.sentMail.at(-1).text.match(/\/accept-invitation#(\S+)/)[1];
 const accept = (token) =>
   post(api, '/portal-api/invitations/accept', { token, password: PASSWORD });
-
-describe('the operator', () => {
-  const OPTIONS = {
-    name: 'Hillside Allergy',
-    phone: '202 555 0111',
-    npi: '1234567893',
-    adminName: IVY.name,
-    adminEmail: IVY.email,
-  };
-  const run = (command, options = {}) =>
-    command({ ...api.services, database: api.database }, { ...OPTIONS, ...options });
-
-  test('creates a clinic, whose first admin joins from the email', async () => {
-    await run(createClinicWithAdmin);
-
-    const browser = browserAfter(api, await accept(mailedToken()));
-
-    expect(await browser.read('/clinic')).toMatchObject({
-      clinic: { name: 'Hillside Allergy', npi: '1234567893' },
-      staff: [{ email: IVY.email, role: 'admin', invitationExpiresAt: null }],
-    });
-  });
-
-  test('runs create-clinic from the command line, which sends the invitation by SMTP', async () => {
-    const mail = await startMailCatcher();
-    onTestFinished(() => mail.close());
-    const clinic = ['--name=Hillside', '--phone=202 555 0111', '--npi=1234567893'];
-    const args = [
-      'dist/operator.js',
-      'create-clinic',
-      ...clinic,
-      '--admin-name=Ivy',
-      `--admin-email=${IVY.email}`,
-    ];
-
-    const result = await runToEnd(args, api.databaseUrl, { SMTP_URL: mail.url });
-
-    expect(result.stdout).toBe('Created Hillside, and invited ivy@example.com as its admin.');
-    expect(mail.caught[0].text).toContain('https://smidgen.example/accept-invitation#');
-  });
-
-  test('is stopped by a mistyped NPI', async () => {
-    await expect(run(createClinicWithAdmin, { npi: '1234567890' })).rejects.toThrow('check digit');
-  });
-
-  test('cannot create one clinic twice', async () => {
-    await run(createClinicWithAdmin);
-
-    await expect(run(createClinicWithAdmin)).rejects.toThrow('already exists');
-  });
-
-  test('gets no clinic without an admin where the email is taken', async () => {
-    const { email } = await newAdmin(api);
-
-    await expect(run(createClinicWithAdmin, { adminEmail: email })).rejects.toThrow(
-      'already has a portal login',
-    );
-
-    expect(await tablesHolding(api.database, 'Hillside')).toEqual([]);
-  });
-
-  test('invites the admin again after the first invitation has expired', async () => {
-    await run(createClinicWithAdmin);
-    api.advance({ days: 8 });
-    await accept(mailedToken()).expect(410);
-
-    await run(inviteAdmin);
-
-    await accept(mailedToken()).expect(200);
-  });
-});
 
 describe('an invitation', () => {
   async function invited() {
     const admin = await newAdmin(api);
     await admin.post('/staff', IVY).expect(204);
     const { id } = (await admin.read('/clinic')).staff.find(({ email }) => email === IVY.email);
-    return { admin, id, token: mailedToken() };
+    return { admin, id, token: lastMailedToken(api) };
   }
 
   test('shows who is invited, and to which clinic', async () => {
@@ -124,7 +50,7 @@ describe('an invitation', () => {
     await admin.post(`/staff/${id}/invitation`).expect(204);
 
     await accept(token).expect(410);
-    await accept(mailedToken()).expect(200);
+    await accept(lastMailedToken(api)).expect(200);
   });
 
   test('ends when the person is removed', async () => {
@@ -154,7 +80,7 @@ describe('an invitation', () => {
 
     await otherAdmin.post('/staff', IVY).expect(204);
 
-    expect((await accept(mailedToken())).body.clinic.name).toBe('Hillside Allergy');
+    expect((await accept(lastMailedToken(api))).body.clinic.name).toBe('Hillside Allergy');
   });
 
   test('whose email fails says so, and stays listed to be sent again', async () => {

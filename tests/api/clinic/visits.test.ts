@@ -1,12 +1,11 @@
 import { lowerDoseAt, pausedAt } from '@smidgen/dev/samples';
 import { expect, test } from 'vitest';
 import { setUpApi, START } from '../harness';
-import { daysAgo, newPatient, pulled } from './portal';
+import { daysAgo, newPatient, pulled, UP_ONE_STEP } from './portal';
 
 const api = setUpApi('PostgreSQL');
 
 const requestId = 'one-form-saved-twice';
-const UP_ONE_STEP = { version: 1, stepId: 'step-5', fromMg: 20, toMg: 40 };
 const VISIT = {
   outcome: 'tolerated',
   at: START,

@@ -32,8 +32,11 @@ describe.each(STORAGES)('passwords, on %s', (storage) => {
     return lastMailedCode(api);
   }
 
-  test('a reset replaces the password', async () => {
-    await confirm(await mailedCode()).expect(204);
+  test.each([
+    ['a reset', async () => confirm(await mailedCode()).expect(204)],
+    ['a change', () => change(SEEDED_PASSWORD).expect(204)],
+  ])('%s replaces the password', async (_name, replace) => {
+    await replace();
 
     await signIn(newPassword).expect(200);
     await signIn(SEEDED_PASSWORD).expect(401);
@@ -151,13 +154,6 @@ describe.each(STORAGES)('passwords, on %s', (storage) => {
     await confirm(await mailedCode()).expect(204);
 
     await signIn(newPassword).expect(200);
-  });
-
-  test('a change replaces the password', async () => {
-    await change(SEEDED_PASSWORD).expect(204);
-
-    await signIn(newPassword).expect(200);
-    await signIn(SEEDED_PASSWORD).expect(401);
   });
 
   test('a change that is repeated after a lost reply succeeds', async () => {

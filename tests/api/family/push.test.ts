@@ -1,5 +1,5 @@
 import { setSubscription, writeRecords } from '@smidgen/dev/local-api/seed';
-import { aClinicPlan, entryBaseAt, pausedAt } from '@smidgen/dev/samples';
+import { aClinicPlan, clearedAt, entryBaseAt, pausedAt } from '@smidgen/dev/samples';
 import { beforeEach, describe, expect, test } from 'vitest';
 import {
   aDose,
@@ -133,15 +133,7 @@ describe.each(STORAGES)('pushing, on %s', (storage) => {
     ['a clinic’s plan', record('clinicPlan', aClinicPlan())],
     ['an entry in the clinic’s name', aDose({ author: 'clinic' })],
     ['a resume', record('entry', { ...entryBaseAt(EVENING), kind: 'resume' })],
-    [
-      'a clinic’s release of a hold',
-      record('entry', {
-        ...entryBaseAt(EVENING),
-        kind: 'clearance',
-        basis: 'clinic_release',
-        holdKeys: [],
-      }),
-    ],
+    ['a clinic’s release of a hold', record('entry', clearedAt(EVENING, 'clinic_release'))],
   ])('a phone cannot push %s', async (_name, clinicOwned) => {
     const [result] = await phone.push(clinicOwned);
 

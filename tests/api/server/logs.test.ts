@@ -1,5 +1,6 @@
 import { SEEDED_PASSWORD } from '@smidgen/dev/local-api/seed';
 import { describe, expect, onTestFinished, test } from 'vitest';
+import { newPatient } from '../clinic/portal';
 import {
   aDose,
   lastMailedCode,
@@ -40,6 +41,15 @@ describe('what the server writes down', () => {
     for (const text of [...secrets, email, 'Maya', 'Peanut']) {
       expect(api.logLines.join('')).not.toContain(text);
     }
+  });
+
+  test('the log holds no name that was searched for, and no cookie', async () => {
+    const { staff } = await newPatient(api);
+
+    await staff.read('/patients?search=Maya');
+
+    expect(api.logLines.join('')).toContain('/patients');
+    expect(api.logLines.join('')).not.toMatch(/Maya|smidgen_staff/);
   });
 
   test('the database holds no password, token or code', async () => {

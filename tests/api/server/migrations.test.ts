@@ -8,7 +8,7 @@ import { isNotNull } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { dataIn, newPhone, phoneOf, post, secondPhone, START } from '../harness';
 import { restoreSample } from '../harness/released';
-import { alertLabels, browserAfter, redeem, signIn } from '../clinic/portal';
+import { alertLabels, browserOf, redeem } from '../clinic/portal';
 
 // Drizzle silently skips a migration whose time is not later than the last one applied.
 test('each migration’s time is later than the one before', () => {
@@ -39,7 +39,7 @@ describe('the database of release 1.0', () => {
     await migrateDatabase(database);
     api = await startPostgresApi(database, { now: () => new Date(START) });
     phone = phoneOf(api, (await post(api, '/auth/refresh', { refreshToken: REFRESH_TOKEN })).body);
-    staff = browserAfter(api, await signIn(api, 'asha@riverside.example'));
+    staff = await browserOf(api, { email: 'asha@riverside.example' });
     return () => api.close().then(scratch.drop);
   });
 

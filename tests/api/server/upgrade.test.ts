@@ -6,7 +6,7 @@ import { createMovableClock } from '@smidgen/dev/stand-ins/movable-clock';
 import { addDays } from 'date-fns';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { Phone } from '../../sync/harness/phone';
-import { browserAfter, signIn } from '../clinic/portal';
+import { browserOf } from '../clinic/portal';
 import { readSample, restoreSample } from '../harness/released';
 
 const dataByKey = (records) =>
@@ -93,7 +93,7 @@ describe.each([
   test('shows the open reaction to the clinic', async () => {
     await goOnline();
 
-    const staff = browserAfter(api, await signIn(api, 'asha@riverside.example'));
+    const staff = await browserOf(api, { email: 'asha@riverside.example' });
     expect((await staff.read('/patients')).rows).toMatchObject([{ today: 'reaction_open' }]);
   });
 
