@@ -30,6 +30,16 @@ test.each([
     [dose, doseOutcomeAt(at('Tue 19:05'), dose, 'spat_out')],
     { fullDoses: 0, smallerDoses: 1 },
   ],
+  [
+    'a dose of a higher step',
+    [takenAt(at('Tue 19:00'), { step: aStepCopy(5, { plannedMg: 40 }) })],
+    { fullDoses: 0, largerDoses: 1, smallerDoses: 0 },
+  ],
+  [
+    'a dose with a food that the step has dropped',
+    [{ ...dose, foods: [...dose.foods, { ...dose.foods[0], id: 'egg' }] }],
+    { fullDoses: 0, largerDoses: 1 },
+  ],
   ['two doses in a day', [dose, takenAt(at('Tue 20:00'))], { fullDoses: 1, daysWithNoDose: 3 }],
   ['a deleted dose', [removed(dose)], { fullDoses: 0, daysWithNoDose: 4 }],
   ['a deferred day', [deferredAt(at('Tue 19:00'))], { daysWithNoDose: 4 }],

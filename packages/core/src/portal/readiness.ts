@@ -18,6 +18,8 @@ export interface StepReadiness {
   fullDoses: number;
   /** One for each of the step's days. Null on the last step, which has no end. */
   dosesNeeded: number | null;
+  /** More of a food than the step has, such as an up-dose that the patient reacted to. */
+  largerDoses: number;
   /** Reduced, partly given, or not all eaten. */
   smallerDoses: number;
   daysWithNoDose: number;
@@ -60,6 +62,12 @@ export function stepReadiness(
   const unfinishedIds = unfinishedDoseIds(entries);
   const byDose = reactionsByDose(entries);
 
+  function isLarger({ foods }: Dose): boolean {
+    return foods.some(
+      ({ id, takenMg }) => takenMg > (step.foods.find((food) => food.id === id)?.plannedMg ?? 0),
+    );
+  }
+
   function isFull({ id, foods }: Dose): boolean {
     const wasAllGiven = step.foods.every((planned) =>
       foods.some((food) => food.id === planned.id && food.takenMg >= planned.plannedMg),
@@ -71,13 +79,16 @@ export function stepReadiness(
   // The step can change after that day's dose of the step before.
   const doses = sinceFirstDay.filter((dose) => dose.day > stepSince || isSameDose(dose, step));
   const countDistinctDays = (given: Dose[]): number => new Set(given.map(({ day }) => day)).size;
-  const fullDoses = countDistinctDays(doses.filter(isFull));
+  const largerDays = new Set(doses.filter(isLarger).map(({ day }) => day));
+  const withinStep = doses.filter(({ day }) => !largerDays.has(day));
+  const fullDoses = countDistinctDays(withinStep.filter(isFull));
   const closedDays = Math.max(0, daysBetween(stepSince, firstOpenDay));
 
   return {
     fullDoses,
     dosesNeeded: isOnLastStep(clinicPlan) ? null : step.minDays,
-    smallerDoses: countDistinctDays(doses) - fullDoses,
+    largerDoses: largerDays.size,
+    smallerDoses: countDistinctDays(withinStep) - fullDoses,
     daysWithNoDose:
       closedDays - countDistinctDays(sinceFirstDay.filter(({ day }) => day < firstOpenDay)),
     dosesWithSymptoms: doses.filter(({ id }) => byDose.has(id)).length,

@@ -9,6 +9,7 @@ import { fullDosesText, symptomsCountText } from '../patient-words';
 
 export function ReadinessCard({ patient }: { patient: LinkedPatient }): ReactElement {
   const { readiness, dayOnStep, nextVisit, alerts } = patient;
+  const { largerDoses } = readiness;
   const nextVisitButton = (
     <DialogButton
       label={nextVisit ? appointmentText(nextVisit, patientNow(patient)) : 'Set a day'}
@@ -26,6 +27,7 @@ export function ReadinessCard({ patient }: { patient: LinkedPatient }): ReactEle
       <FactList
         facts={[
           { label: 'Full doses', value: fullDosesText(readiness) },
+          ...(largerDoses > 0 ? [{ label: 'Above the step', value: largerDoses }] : []),
           { label: 'Reduced or partial', value: readiness.smallerDoses },
           { label: 'Days with none logged', value: readiness.daysWithNoDose },
           { label: 'Doses with symptoms', value: symptomsCountText(readiness) },
