@@ -53,6 +53,26 @@ test('a new dose for the current step is confirmed beside the old one', async ({
   expect((await stored(page, maya)).step.foods[0].plannedMg).toBe(22);
 });
 
+test('a food that is renamed to another allergen starts the step’s count again', async ({
+  page,
+}) => {
+  await item(page, 'Step 4').getByLabel('Food').fill('Cashew');
+  await page.getByLabel('No, a different one').check();
+  await saveAndConfirm(page);
+
+  expect((await stored(page, maya)).dayOnStep).toBe(1);
+});
+
+test('Save leads to the question about a renamed food', async ({ page }) => {
+  await item(page, 'Step 4').getByLabel('Food').fill('Cashew');
+
+  await press(page, 'Save');
+
+  const question = page.getByRole('radiogroup', { name: 'the same allergen as “Peanut”?' });
+  await expect(question).toHaveAccessibleDescription('Choose yes or no.');
+  await expect(question).toBeInViewport();
+});
+
 test('the current step cannot be removed', async ({ page }) => {
   await expect(item(page, 'Step 4').getByRole('button', { name: 'Remove' })).toBeDisabled();
 });

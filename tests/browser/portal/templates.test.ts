@@ -21,6 +21,7 @@ test('editing a protocol does not change a patient who is already set up', async
   await press(page, STANDARD);
 
   await item(page, 'Step 4').getByLabel('Food').fill('Cashew');
+  await page.getByLabel('No, a different one').check();
   await save(page);
   await press(page, 'Link codes');
 

@@ -7,6 +7,7 @@ import { protocolValues } from '../protocols/protocol-form';
 import { ProtocolEditor } from '../protocols/ProtocolEditor';
 import { RestartRulesCard } from '../protocols/rules/RestartRulesCard';
 import { RulesCard } from '../protocols/rules/RulesCard';
+import { RenamedFoodsCard } from '../protocols/steps/RenamedFoodsCard';
 import { StepsCard } from '../protocols/steps/StepsCard';
 import { usePatient } from './use-patient';
 
@@ -18,6 +19,7 @@ export function ProtocolTab(): ReactElement {
         hint={`This copy is ${firstName(name)}’s own. Changing it affects no other patient.`}
       />
       <StepsCard currentStepId={plan.stepId} />
+      <RenamedFoodsCard savedSteps={plan.protocol.steps} />
     </PatientProtocolEditor>
   );
 }

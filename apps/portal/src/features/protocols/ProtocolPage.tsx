@@ -6,6 +6,7 @@ import { newProtocol, protocolValues } from './protocol-form';
 import { ProtocolEditor } from './ProtocolEditor';
 import { RestartRulesCard } from './rules/RestartRulesCard';
 import { RulesCard } from './rules/RulesCard';
+import { RenamedFoodsCard } from './steps/RenamedFoodsCard';
 import { StepsCard } from './steps/StepsCard';
 
 export function ProtocolPage(): ReactElement {
@@ -23,6 +24,7 @@ export function ProtocolPage(): ReactElement {
         >
           <BasicsCard hint={COPIES_HINT} />
           <StepsCard />
+          <RenamedFoodsCard savedSteps={content?.steps ?? []} />
           <RulesCard />
           <RestartRulesCard />
         </ProtocolEditor>

@@ -23,7 +23,7 @@ import {
   withoutAmounts,
   type FoodValues,
 } from './steps/food-form';
-import { withSharedFoodIds } from './steps/food-ids';
+import { renamings, withSharedFoodIds } from './steps/food-ids';
 
 interface StepValues extends Omit<Step, 'foods' | 'minDays'> {
   foods: FoodValues[];
@@ -82,8 +82,16 @@ export function protocolFormSchema(
 ): z.ZodType<Protocol, ProtocolValues> {
   return protocolSchema.extend({
     steps: z
-      .array(stepFormSchema(decimalMark))
-      .transform((steps) => withSharedFoodIds(steps, savedSteps)),
+      .custom<StepValues[]>()
+      .superRefine((steps, context) => {
+        for (const { stepIndex, foodIndex, food } of renamings(steps, savedSteps)) {
+          if (food.renameAnswer) continue;
+          const path = [stepIndex, 'foods', foodIndex, 'renameAnswer'];
+          context.addIssue({ code: 'custom', message: 'Choose yes or no.', path });
+        }
+      })
+      .transform((steps) => withSharedFoodIds(steps, savedSteps))
+      .pipe(z.array(stepFormSchema(decimalMark))),
     rules: z.array(ruleFormSchema),
     restartRules: z.array(restartRuleFormSchema).pipe(restartRulesSchema),
     holdAfterDays: typedWholeNumber('days').pipe(protocolSchema.shape.holdAfterDays.unwrap()),
@@ -121,11 +129,16 @@ export function protocolValues(protocol: Protocol, decimalMark: DecimalMark): Pr
   };
 }
 
+export function duplicateStep(step: StepValues): StepValues {
+  const foods = step.foods.map((food) => ({ ...food, renameAnswer: null }));
+  return { ...step, id: nanoid(), foods };
+}
+
 /** It takes what seldom changes from the step before, but never the dose or its measure. */
 export function newStep(previous?: StepValues): StepValues {
   return {
     id: nanoid(),
-    foods: previous?.foods.map(withoutAmounts) ?? [newFood()],
+    foods: previous ? duplicateStep(previous).foods.map(withoutAmounts) : [newFood()],
     minDays: previous?.minDays ?? '14',
     notes: '',
   };

@@ -1,5 +1,4 @@
 import { LIMITS } from '@smidgen/core';
-import { nanoid } from 'nanoid';
 import type { ReactElement } from 'react';
 import { useFieldArray, useFormContext } from 'react-hook-form';
 import { IoCopyOutline } from 'react-icons/io5';
@@ -9,7 +8,7 @@ import { DialogButton } from '../../../components/dialogs/DialogButton';
 import { Hint } from '../../../components/layout/Text';
 import { AddItemButton } from '../../../forms/AddItemButton';
 import { ListItem } from '../../../forms/ListItem';
-import { newStep, type ProtocolValues } from '../protocol-form';
+import { duplicateStep, newStep, type ProtocolValues } from '../protocol-form';
 import { SideBySideDialog } from './SideBySideDialog';
 import { FoodNameSuggestions, StepFields } from './StepFields';
 
@@ -22,7 +21,7 @@ export function StepsCard({ currentStepId }: { currentStepId?: string }): ReactE
   });
 
   function duplicate(index: number): void {
-    insert(index + 1, { ...getValues(`steps.${index}`), id: nanoid() });
+    insert(index + 1, duplicateStep(getValues(`steps.${index}`)));
   }
 
   function add(): void {

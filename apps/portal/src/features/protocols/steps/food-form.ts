@@ -24,9 +24,13 @@ interface MeasureValues {
   text: string;
 }
 
+export type RenameAnswer = 'same' | 'different';
+
 export interface FoodValues extends Omit<StepFood, 'plannedMg' | 'measure'> {
   plannedMg: TypedDose;
   measure: MeasureValues;
+  /** Whether it is still the same allergen, once it has been given a new name. */
+  renameAnswer?: RenameAnswer | null;
 }
 
 const NO_MEASURE: MeasureValues = {
@@ -99,6 +103,7 @@ export function foodValues(food: StepFood, decimalMark: DecimalMark): FoodValues
     ...food,
     plannedMg: typedDoseOf(food.plannedMg, decimalMark),
     measure: measureValues(food.measure, decimalMark),
+    renameAnswer: null,
   };
 }
 
@@ -109,6 +114,7 @@ export function newFood(): FoodValues {
     plannedMg: { text: '', unit: 'mg' },
     route: 'oral',
     measure: NO_MEASURE,
+    renameAnswer: null,
   };
 }
 
