@@ -17,7 +17,7 @@ interface Job {
 const JOBS: Job[] = [
   { name: 'prune', everySeconds: 3600, run: pruneExpired },
   { name: 'alert mails', everySeconds: 15, run: sendAlertMails },
-  { name: 'patient lists', everySeconds: 900, run: refreshPatientLists },
+  { name: 'patient lists', everySeconds: 60, run: refreshPatientLists },
 ];
 
 async function repeat(job: Job, services: JobServices, signal: AbortSignal): Promise<void> {
