@@ -6,7 +6,13 @@ import { PEANUT_LADDER } from './protocols';
 
 export function demoCodes(now: Date): (NewLinkCode & { code: string; madeAt: Date })[] {
   const medications = prescriptions(0.15, now);
-  const plan = { protocol: PEANUT_LADDER, stepId: 'step-4', actionPlan: null, medications };
+  const plan = {
+    protocol: PEANUT_LADDER,
+    stepId: 'step-4',
+    actionPlan: null,
+    medications,
+    startsPaused: false,
+  };
   const contact = { chartNumber: '', parentName: '', parentPhone: '' };
   return [
     { ...DEMO_CODES.valid, ...contact, ...plan, madeAt: now },

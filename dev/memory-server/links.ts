@@ -73,6 +73,7 @@ export function addLinkCode(
     stepId,
     actionPlan,
     medications,
+    startsPaused: false,
     expiresAt: FAR_AHEAD,
     revokedAt: null,
     usedAt: null,

@@ -5,7 +5,7 @@ import { addLinkCode } from '@smidgen/dev/memory-server/links';
 import { aChart, MAYA_ID, recordsOf, takenAt, THEO } from '@smidgen/dev/samples';
 import { addHours } from 'date-fns';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { newPhone, setUpApi, STORAGES } from '../harness';
+import { dataIn, newPhone, setUpApi, STORAGES } from '../harness';
 import { aCodeRequest, daysAgo, newAdmin, pulled, redeem, unlink } from './portal';
 
 const NOT_VALID = { message: 'Code not valid — ask your clinic for a new one.' };
@@ -53,6 +53,14 @@ describe.each(STORAGES)('entering a link code, on %s', (storage) => {
       clinicPlan: { stepId: 'step-4', version: 1, unlinkedAt: null },
       entry: { kind: 'link', clinicName: 'Riverside Allergy' },
     });
+  });
+
+  test('a code that waits for a first dose at the clinic answers with a pause', async () => {
+    const response = await redeem(await newPhone(api), await newCode({ startsPaused: true }));
+
+    expect(dataIn(response.body, 'entry')).toContainEqual(
+      expect.objectContaining({ kind: 'pause', author: 'clinic', resumesOn: null }),
+    );
   });
 
   test('the link is dated in the phone’s zone', async () => {

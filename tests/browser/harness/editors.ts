@@ -52,12 +52,13 @@ export async function addEpinephrine(page) {
   await press(page, 'Save medication');
 }
 
-/** Makes a code for Maya on step 4 with a 0.15 mg injector, and returns the code as shown. */
+/** Makes a code for Maya, who already doses on step 4, with a 0.15 mg injector, and returns the code as shown. */
 export async function makeLinkCode(page) {
   await page.goto('/link-codes/new');
   await page.getByLabel('Full name').fill('Maya Ellis');
   await page.getByLabel('Date of birth').fill('2019-09-14');
   await page.getByLabel('Starting step').selectOption({ index: 3 });
+  await page.getByLabel('Wait for a first dose').uncheck();
   await addEpinephrine(page);
   await press(page, 'Make link code');
   return page

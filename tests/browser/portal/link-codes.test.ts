@@ -35,6 +35,18 @@ test('a code can be made by keyboard alone', async ({ page }) => {
   );
 });
 
+test('unless staff say otherwise, a code waits for a first dose at the clinic', async ({
+  page,
+}) => {
+  await page.goto('/link-codes/new');
+  await page.getByLabel('Full name').fill('Maya Ellis');
+  await page.getByLabel('Date of birth').fill('2019-09-14');
+
+  await press(page, 'Make link code');
+
+  await expect(page.getByRole('dialog')).toContainText('Give no dose at home until we say so.');
+});
+
 test('a code starts on the first step of the protocol that is picked', async ({ page, admin }) => {
   await addTemplate(admin, 'protocol', SUBLINGUAL_PEANUT);
   await page.goto('/');

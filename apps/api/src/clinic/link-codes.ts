@@ -43,7 +43,7 @@ export function randomCode(): string {
 
 function toIssuedCode(row: LinkCodeRow, linkId: string | null, now: Date): IssuedLinkCode {
   const { id, code, patientName, birthDate, createdAt, expiresAt } = row;
-  const { protocol, stepId } = parseStartingPlan(row);
+  const { protocol, stepId, startsPaused } = parseStartingPlan(row);
   const step = numberedSteps(protocol).find((it) => it.id === stepId);
   if (!step) throw new Error('A link code starts on a step that its protocol lacks.');
   return {
@@ -55,6 +55,7 @@ function toIssuedCode(row: LinkCodeRow, linkId: string | null, now: Date): Issue
     ...patientContactSchema.parse(row),
     protocolName: protocol.name,
     step: stepCopy(step),
+    startsPaused,
     createdAt,
     expiresAt,
     linkId,

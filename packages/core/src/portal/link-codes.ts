@@ -28,6 +28,8 @@ export const startingPlanSchema = z.object({
   /** Null gives the standard action plan. */
   actionPlan: actionPlanSchema.nullable(),
   medications: clinicMedicationsSchema,
+  /** For a patient whose first dose is still to be given at the clinic. */
+  startsPaused: z.boolean().default(false),
 });
 export type StartingPlan = z.infer<typeof startingPlanSchema>;
 
@@ -85,6 +87,7 @@ export interface IssuedLinkCode extends PatientContact {
   birthDate: Day;
   protocolName: string;
   step: StepCopy;
+  startsPaused: boolean;
   createdAt: Instant;
   expiresAt: Instant;
   /** The patient who used it, while they are linked. */

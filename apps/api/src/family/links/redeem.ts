@@ -14,6 +14,7 @@ import {
   type LinkAnswers,
   type LinkPreview,
   type Patient,
+  type RecordContent,
   type Redeemed,
   type RedeemRequest,
 } from '@smidgen/core';
@@ -39,6 +40,10 @@ function linkCodeNotValid(): ApiError {
 
 function linkEntryId(code: StoredLinkCode): string {
   return `link-${code.id}`;
+}
+
+function firstPauseId(code: StoredLinkCode): string {
+  return `pause-${code.id}`;
 }
 
 function checkCodeMatchesPatient({ code, patient, confirmedName }: Redemption): void {
@@ -90,6 +95,16 @@ function firstPlan({ code, patient, now }: Redemption, clinic: ClinicContact): C
   };
 }
 
+function firstPause({ code, patient, now }: Redemption, link: Entry): Entry {
+  return {
+    ...serverEntryBase({ patient, entries: [link] }, 'clinic', now),
+    id: firstPauseId(code),
+    kind: 'pause',
+    resumesOn: null,
+    note: 'The first dose is given at the clinic, which then says when to start at home.',
+  };
+}
+
 async function linkPatient(account: AccountLinks, redemption: Redemption): Promise<void> {
   const { code, ownCodes, patient, now } = redemption;
   const chart = await findLinkChart(account, patient.id);
@@ -118,10 +133,12 @@ async function linkPatient(account: AccountLinks, redemption: Redemption): Promi
     kind: 'link',
     clinicName: clinic.name,
   };
-  const changes = [
-    { type: 'clinicPlan', data: firstPlan(redemption, clinic) } as const,
-    { type: 'entry', data: entry } as const,
+  const changes: RecordContent[] = [
+    { type: 'clinicPlan', data: firstPlan(redemption, clinic) },
+    { type: 'entry', data: entry },
   ];
+  // The pause is written first, so that no phone can pull the plan without it.
+  if (code.startsPaused) changes.unshift({ type: 'entry', data: firstPause(redemption, entry) });
   await writeAsServer(account, changes, now);
 }
 
@@ -146,7 +163,8 @@ export async function redeemCode(
 
   return links.withLock(accountId, async (account) => {
     await linkPatient(account, { ...request, code, ownCodes, now });
-    const { records } = await account.find([request.patient.id, linkEntryId(code)]);
+    const ids = [request.patient.id, linkEntryId(code), firstPauseId(code)];
+    const { records } = await account.find(ids);
     return { format: RECORD_FORMAT, clinicName: code.clinic.name, records };
   });
 }

@@ -40,6 +40,9 @@ export function CodeDialog({
       <ol className={styles.steps}>
         <li>Open Smidgen on your phone and add {name}, with their date of birth.</li>
         <li>Enter this code, and check that the app names {clinic.name}.</li>
+        {linkCode.startsPaused && (
+          <li>Give no dose at home until we say so. The first one is given at the clinic.</li>
+        )}
       </ol>
       <Hint>
         If {name} is already in the app, link from their Plan tab: the history stays. A second

@@ -23,6 +23,7 @@ import { Form, SubmitButton } from '../../forms/Form';
 import { LeaveGuard } from '../../forms/LeaveGuard';
 import { SaveBar } from '../../forms/SaveBar';
 import { SelectField, type Option } from '../../forms/SelectField';
+import { SwitchField } from '../../forms/SwitchField';
 import { TextField } from '../../forms/TextField';
 import { MedicationsCard } from '../medications/MedicationsCard';
 import { stepOption } from '../protocols/step-options';
@@ -34,6 +35,7 @@ const schema = patientContactSchema.extend({
   stepId: z.string().min(1, 'Choose a step.'),
   actionPlanId: z.string().min(1, 'Choose an action plan.'),
   medications: newLinkCodeSchema.shape.medications,
+  startsPaused: z.boolean(),
 });
 
 /** For a clinic that keeps no action plan. */
@@ -71,10 +73,12 @@ export function LinkCodeForm({ protocols, actionPlans, onMade }: Props): ReactEl
       stepId: theOnly(protocols)?.content.steps[0]?.id ?? '',
       actionPlanId: theOnly(planOptions)?.value ?? '',
       medications: [],
+      startsPaused: true,
     },
     resolver: zodResolver(schema),
   });
   const protocol = protocolWith(useWatch({ control: form.control, name: 'protocolId' }));
+  const startsPaused = useWatch({ control: form.control, name: 'startsPaused' });
   const medications = useController({ control: form.control, name: 'medications' }).field;
   const [secondLink, setSecondLink] = useState<{ request: NewLinkCode; warning: string }>();
 
@@ -135,6 +139,15 @@ export function LinkCodeForm({ protocols, actionPlans, onMade }: Props): ReactEl
           />
           <SelectField name="actionPlanId" label="Action plan" options={planOptions} />
         </Columns>
+        <SwitchField
+          name="startsPaused"
+          label="Wait for a first dose at the clinic"
+          hint={
+            startsPaused
+              ? 'Dosing starts paused. After that dose, record the visit and press Resume dosing.'
+              : 'The starting step is due at home as soon as the family enters the code.'
+          }
+        />
       </Card>
       <MedicationsCard medications={medications.value} onChange={medications.onChange} />
       <SaveBar status={`A code works once, for ${LINK_CODE_DAYS} days.`}>
