@@ -38,6 +38,25 @@ test('the form says what the family will be told after a reaction', async ({ pag
   );
 });
 
+test('a reaction to the current step’s dose warns that the family will give it again', async ({
+  page,
+  admin,
+}) => {
+  await openVisit(page, admin, 'Reacted');
+
+  await page.getByLabel('Dosed on step').selectOption('step-4');
+
+  await expect(page.getByRole('dialog').getByRole('alert')).toContainText(
+    'reacted to Peanut 20 mg at the clinic',
+  );
+});
+
+test('a visit with no dose warns that the first one will be at home', async ({ page, admin }) => {
+  await openVisit(page, admin, 'Not dosed', { entries: [], addedAt: local('Thu 09:00') });
+
+  await expect(page.getByRole('dialog').getByRole('alert')).toContainText('starts Peanut at home');
+});
+
 test('a visit is not saved until its outcome is chosen', async ({ page, admin }) => {
   await openVisit(page, admin);
 

@@ -93,3 +93,9 @@ test('a ratio that was confirmed is not asked about again', () => {
 
   expect(concerns(steps, steps)).toEqual([]);
 });
+
+test('a food that is new to the current step is said to start at home', () => {
+  expect(concerns([step('a', 3)], [step('a', 3, { id: 'egg', name: 'Egg' })], 'a')).toContain(
+    'The family will start Egg at home. To give the first dose at the clinic, add it in Record visit.',
+  );
+});

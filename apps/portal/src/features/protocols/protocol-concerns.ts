@@ -59,6 +59,11 @@ function changesToCurrentStep(saved: Step[], edited: Step[], currentStepId?: str
     );
   }
   for (const food of after.foods) {
+    if (!before.foods.some(({ id }) => id === food.id)) {
+      changes.push(
+        `The family will start ${food.name} at home. To give the first dose at the clinic, add it in Record visit.`,
+      );
+    }
     const measure = measureText(food);
     if (measure && !before.foods.some((it) => it.id === food.id && measureText(it) === measure)) {
       changes.push(`The family will measure ${formats.amount(food.plannedMg)} as “${measure}”.`);

@@ -1,12 +1,14 @@
 import {
   currentDoseAdvice,
+  latestDose,
   nextDoseAdvice,
   startOfNextDay,
   visibleBlocks,
+  visitDoseIds,
   type DoseAdvice,
   type DoseBlock,
 } from '../../dosing';
-import { byTime } from '../../model';
+import { byTime, type Dose, type StepFood } from '../../model';
 import { timeOnDay } from '../../time';
 import type { RecordContent } from '../../wire';
 import { clinicTreatment, type ClinicChart } from '../linked-chart';
@@ -50,4 +52,22 @@ export function dosingOutlook(chart: ClinicChart, now: Date): DosingOutlook {
     ? currentDoseAdvice(chart, treatment, timeOnDay(resumesOn, '00:00', now))
     : nextDoseAdvice(chart, treatment, now);
   return { blocks, isStopped: isHeld || resumesOn === null, advice };
+}
+
+/** The step's foods that the patient has yet to start, or to start again. */
+export function foodsNotInLastDose(chart: ClinicChart, now: Date): StepFood[] {
+  const lastFoodIds = latestDose(chart.entries, now)?.foods.map(({ id }) => id) ?? [];
+  return clinicTreatment(chart).step.foods.filter(({ id }) => !lastFoodIds.includes(id));
+}
+
+/** The last dose, if the patient reacted to it at a visit and the step has as much of every food. */
+export function reactedDoseWithinStep(chart: ClinicChart, now: Date): Dose | null {
+  const dose = latestDose(chart.entries, now);
+  if (!dose || !visitDoseIds(chart.entries, 'reacted').includes(dose.id)) return null;
+
+  const { foods } = clinicTreatment(chart).step;
+  const isWithinStep = dose.foods.every(({ id, takenMg }) =>
+    foods.some((food) => food.id === id && food.plannedMg >= takenMg),
+  );
+  return isWithinStep ? dose : null;
 }

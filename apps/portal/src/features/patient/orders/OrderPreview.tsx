@@ -2,8 +2,13 @@ import {
   afterLowerDoseText,
   chartAfter,
   dosingOutlook,
+  firstName,
+  foodsNotInLastDose,
+  listText,
   lowerDoseLabel,
+  reactedDoseWithinStep,
   reductionText,
+  takenAmounts,
   unmeasurableAmounts,
   type DoseBlock,
   type DosingOutlook,
@@ -64,9 +69,12 @@ interface Props {
 
 /** What the app will advise, from the chart as an order leaves it. */
 export function OrderPreview({ patient, changes, now }: Props): ReactElement {
-  const outlook = dosingOutlook(chartAfter(patient.chart, changes), now);
+  const chart = chartAfter(patient.chart, changes);
+  const outlook = dosingOutlook(chart, now);
   const { blocks, advice } = outlook;
   const unmeasurable = unmeasurableAmounts(advice);
+  const newFoods = foodsNotInLastDose(chart, now).map(({ name }) => name);
+  const reactedDose = reactedDoseWithinStep(chart, now);
   const title = `In the family’s app${unknownDaysCondition(patient)}`;
 
   return (
@@ -85,6 +93,17 @@ export function OrderPreview({ patient, changes, now }: Props): ReactElement {
           </p>
         )}
       </Notice>
+      {newFoods.length > 0 && !outlook.isStopped && (
+        <Notice tone="caution" role="alert">
+          Unless a dose at the clinic comes first, the family starts {listText(newFoods)} at home.
+        </Notice>
+      )}
+      {reactedDose && (
+        <Notice tone="caution" role="alert">
+          {firstName(patient.name)} reacted to {formats.foods(takenAmounts(reactedDose))} at the
+          clinic, and the step’s full dose is no lower. To move down, use Change step.
+        </Notice>
+      )}
       {unmeasurable.length > 0 && (
         <Notice tone="caution" role="alert">
           {formats.foods(unmeasurable)} is less than the family can measure. The app will tell them

@@ -4,7 +4,10 @@ import {
   aClinicPlan,
   dailyDoses,
   local,
+  lowerDoseAt,
   nextVisitSetAt,
+  pausedAt,
+  reactionAt,
   takenAt,
 } from '@smidgen/dev/samples';
 import { expect, test } from 'vitest';
@@ -28,6 +31,14 @@ function formFor(entries) {
 
 test('after doses at home, the form starts on the step above', () => {
   expect(formFor(dailyDoses(9, local('Wed 19:00'))).stepId).toBe('step-5');
+});
+
+test.each([
+  ['a hold', reactionAt(local('Wed 19:30'), { tier: 'moderate' })],
+  ['a pause', pausedAt(local('Thu 09:00'))],
+  ['a lower dose', lowerDoseAt(local('Thu 09:00'))],
+])('in %s, the form starts on the current step', (_case, setback) => {
+  expect(formFor([...dailyDoses(9, local('Wed 19:00')), setback]).stepId).toBe('step-4');
 });
 
 test('the family’s record of a first visit’s dose does not move the form up a step', () => {

@@ -11,6 +11,7 @@ import {
   type Appointment,
   type ClinicPlan,
   type LinkedPatient,
+  type PatientAlert,
   type VisitRecord,
 } from '@smidgen/core';
 import { format, parseISO, startOfDay, max, subMinutes } from 'date-fns';
@@ -69,11 +70,15 @@ export function visitFormSchema(plan: ClinicPlan): z.ZodType<VisitRecord, VisitV
     }));
 }
 
-/** The step above, unless the current one has had only one dose, which may be this visit's own. */
-function likelyStep({ plan, readiness }: LinkedPatient): StepValues {
+const SETBACKS: PatientAlert['kind'][] = ['hold', 'paused', 'lower_dose'];
+
+/** The step above, if the current one is going well. A single dose on it may be this visit's own. */
+function likelyStep({ plan, readiness, alerts }: LinkedPatient): StepValues {
   const { steps } = plan.protocol;
   const next = steps[steps.findIndex(({ id }) => id === plan.stepId) + 1];
-  return stepValues(plan, next && readiness.fullDoses > 1 ? next.id : plan.stepId);
+  const isGoingWell =
+    readiness.fullDoses > 1 && !alerts.some(({ kind }) => SETBACKS.includes(kind));
+  return stepValues(plan, next && isGoingWell ? next.id : plan.stepId);
 }
 
 /**

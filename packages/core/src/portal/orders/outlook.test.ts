@@ -1,0 +1,34 @@
+import {
+  aChart,
+  aClinicPlan,
+  aStepCopy,
+  aThreeFoodProtocol,
+  at,
+  takenAt,
+  visitAt,
+} from '@smidgen/dev/samples';
+import { expect, test } from 'vitest';
+import { foodsNotInLastDose, reactedDoseWithinStep } from './outlook';
+
+const NOW = at('Thu 12:00');
+
+test.each([
+  [12, true],
+  [20, true],
+  [40, false],
+])('a reaction at the clinic to %i mg is within a step of 20 mg: %s', (plannedMg, isWithin) => {
+  const dose = takenAt(at('Thu 10:00'), { place: 'clinic', step: aStepCopy(4, { plannedMg }) });
+  const visit = visitAt(at('Thu 10:00'), { outcome: 'reacted', doseId: dose.id });
+  const chart = aChart({ clinicPlan: aClinicPlan(), entries: [dose, visit] });
+
+  expect(reactedDoseWithinStep(chart, NOW)).toEqual(isWithin ? dose : null);
+});
+
+test.each([
+  ['no dose', [], ['Peanut', 'Cashew', 'Egg']],
+  ['a dose of peanut alone', [takenAt(at('Wed 19:00'))], ['Cashew', 'Egg']],
+])('after %s, the foods still to start are $2', (_case, entries, names) => {
+  const chart = aChart({ clinicPlan: aClinicPlan({ protocol: aThreeFoodProtocol() }), entries });
+
+  expect(foodsNotInLastDose(chart, NOW).map(({ name }) => name)).toEqual(names);
+});
