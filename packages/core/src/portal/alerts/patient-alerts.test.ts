@@ -15,6 +15,7 @@ import {
   stepChangedAt,
   takenAt,
   THREE_FOOD_STEP,
+  visitAt,
   visitCancelledAt,
 } from '@smidgen/dev/samples';
 import { addMinutes, subDays } from 'date-fns';
@@ -139,6 +140,15 @@ test.each([
   const planned = nextVisitSetAt(at('Mon 09:00'), { day, timeOfDay: null });
 
   expect(labelOf('visit_passed', [planned, ...entries])).toBe(label);
+});
+
+test.each([
+  ['nothing', [], 'Visit not recorded'],
+  ['a visit', [visitAt(at('Thu 10:00'))], undefined],
+])('an office dose that only the family logged, followed by %s', (_case, later, label) => {
+  const dose = takenAt(at('Wed 11:00'), { place: 'clinic' });
+
+  expect(labelOf('visit_passed', [dose, ...later])).toBe(label);
 });
 
 test('a visit that was called off and then set again for that day is still to come', () => {

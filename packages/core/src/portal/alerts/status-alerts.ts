@@ -1,8 +1,10 @@
-import { lowerDoseLabel, nextVisit } from '../../dosing';
+import { countedDoses, lowerDoseLabel, nextVisit } from '../../dosing';
+import { RECENT_DAYS } from '../../model';
 import { countOf, dayOf } from '../../time';
+import type { ClinicChart } from '../linked-chart';
 import { lastNextVisitEntry } from '../orders/visits';
 import { stepReadiness } from '../readiness';
-import type { AlertFacts, PatientAlert } from './alert';
+import { isWithinDays, type AlertFacts, type PatientAlert } from './alert';
 
 // Staff can't mark these reviewed. Each ends when its cause does.
 
@@ -19,8 +21,22 @@ export function followUpAlert({ link }: AlertFacts, now: Date): PatientAlert | n
   return isDue ? routine('follow_up', 'Follow-up due') : null;
 }
 
+/** Such as a first dose, which is often given before the family links. */
+function hasUnrecordedOfficeDose({ entries, clinicPlan }: ClinicChart, now: Date): boolean {
+  const dose = countedDoses(entries)
+    .filter(isWithinDays(RECENT_DAYS, now))
+    .findLast(({ place, author }) => place === 'clinic' && author === 'family');
+  if (!dose || dose.createdAt < clinicPlan.linkedAt) return false;
+
+  const savedSince = entries.filter(({ createdAt }) => createdAt > dose.createdAt);
+  return !savedSince.some(({ kind }) => kind === 'visit' || kind === 'next_visit');
+}
+
 /** Until a visit is recorded, the family goes on with the old step. */
 export function passedVisitAlert({ chart }: AlertFacts, now: Date): PatientAlert | null {
+  const notRecorded = routine('visit_passed', 'Visit not recorded');
+  if (hasUnrecordedOfficeDose(chart, now)) return notRecorded;
+
   const day = lastNextVisitEntry(chart)?.appointment?.day;
   // It is no longer to come once its day is over, or the family has logged its dose or called it off.
   if (!day || nextVisit(chart, now)) return null;
@@ -28,10 +44,7 @@ export function passedVisitAlert({ chart }: AlertFacts, now: Date): PatientAlert
   const isOff = chart.entries.some(
     (entry) => entry.kind === 'visit_cancelled' && entry.day === day,
   );
-  return routine(
-    'visit_passed',
-    isOff ? 'Family says the visit did not happen' : 'Visit not recorded',
-  );
+  return isOff ? routine('visit_passed', 'Family says the visit did not happen') : notRecorded;
 }
 
 export function lockedAlert({ chart }: AlertFacts): PatientAlert | null {
