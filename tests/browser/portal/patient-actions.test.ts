@@ -3,6 +3,7 @@ import {
   aMeasure,
   aProtocol,
   local,
+  lowerDoseAt,
   pausedAt,
   reactionAt,
   stepsOf,
@@ -114,6 +115,16 @@ test('a hold can be released on a lower dose', async ({ page, admin }) => {
   await expect(page.getByText('Lower dose 1 of 2 comes next: Peanut 10 mg')).toBeVisible();
 });
 
+test('a resume on a lower dose says which one it replaces', async ({ page, admin }) => {
+  const entries = [lowerDoseAt(local('Thu 09:00')), pausedAt(local('Thu 10:00'))];
+  await page.goto(await addPatient(admin, { entries }));
+  await press(page, 'Resume dosing');
+
+  await press(page, 'Start on a lower dose');
+
+  await expect(page.getByRole('dialog')).toContainText('the lower dose in force, which is at 50%');
+});
+
 test('a release while paused promises no next dose', async ({ page, admin }) => {
   const entries = [
     reactionAt(local('Thu 09:00'), { tier: 'moderate' }),
@@ -186,7 +197,7 @@ test('a colleague’s order that loads behind an open form is not replaced unsee
   const data = { stages: [{ percentOfDose: 25, doseCount: 3 }] };
   await page.request.post(`/portal-api${path}/lower-dose`, { data, failOnStatusCode: true });
   await page.dispatchEvent('body', 'visibilitychange');
-  await page.getByText('It replaces the lower dose in force.').waitFor();
+  await page.getByText('It replaces the lower dose in force').waitFor();
 
   await press(page.getByRole('dialog'), 'Lower the dose');
 

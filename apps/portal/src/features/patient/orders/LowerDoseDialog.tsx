@@ -1,6 +1,5 @@
-import { firstName, orderedLowerDose, orderLowerDose } from '@smidgen/core';
+import { firstName, orderLowerDose } from '@smidgen/core';
 import type { ReactElement } from 'react';
-import { patientNow } from '../../../patient-time';
 import type { PatientDialogProps } from '../patient-dialog';
 import { EMPTY_STAGE, lowerDoseFormSchema } from './lower-dose-form';
 import { LowerDoseFields } from './LowerDoseFields';
@@ -9,13 +8,10 @@ import { useOrder } from './use-order';
 
 export function LowerDoseDialog({ patient, onClose }: PatientDialogProps): ReactElement {
   const order = useOrder(patient, 'lower-dose');
-  const replaces = orderedLowerDose(order.patient.chart, patientNow(patient))
-    ? ' It replaces the lower dose in force.'
-    : '';
   return (
     <OrderDialog
       title={`Lower the dose for ${firstName(patient.name)}`}
-      description={`It counts doses given, not days. Then the app goes back to the full dose.${replaces}`}
+      description="It counts doses given, not days. Then the app goes back to the full dose."
       order={order}
       schema={lowerDoseFormSchema}
       defaultValues={{ stages: [EMPTY_STAGE], note: '' }}
@@ -24,7 +20,7 @@ export function LowerDoseDialog({ patient, onClose }: PatientDialogProps): React
       savedMessage="Lower dose set"
       onClose={onClose}
     >
-      <LowerDoseFields foods={patient.step.foods} isRequired />
+      <LowerDoseFields patient={order.patient} isRequired />
       <FamilyNoteField />
     </OrderDialog>
   );

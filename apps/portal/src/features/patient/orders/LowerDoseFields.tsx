@@ -1,22 +1,26 @@
-import { LIMITS, amountAt, type StepFood } from '@smidgen/core';
+import { LIMITS, amountAt, orderedLowerDose, type LinkedPatient } from '@smidgen/core';
 import type { ReactElement } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { IoAdd, IoTrashOutline } from 'react-icons/io5';
 import { Button, IconButton } from '../../../components/buttons/Button';
+import { Notice } from '../../../components/feedback/Notice';
 import { Columns, Row } from '../../../components/layout/Layout';
 import { formats } from '../../../formats';
 import { BesideField } from '../../../forms/Field';
 import { TextField } from '../../../forms/TextField';
 import { typedStageSchema } from '../../../forms/typed-numbers';
+import { patientNow } from '../../../patient-time';
 import { EMPTY_STAGE, type LowerDoseValues } from './lower-dose-form';
 
 interface Props {
-  foods: StepFood[];
+  patient: LinkedPatient;
   /** Whether the last stage must stay. */
   isRequired?: boolean;
 }
 
-export function LowerDoseFields({ foods, isRequired }: Props): ReactElement {
+export function LowerDoseFields({ patient, isRequired }: Props): ReactElement {
+  const { foods } = patient.step;
+  const inForce = orderedLowerDose(patient.chart, patientNow(patient));
   const { fields, append, remove } = useFieldArray<LowerDoseValues>({ name: 'stages' });
   const stages = useWatch<LowerDoseValues, 'stages'>({ name: 'stages' });
 
@@ -56,6 +60,11 @@ export function LowerDoseFields({ foods, isRequired }: Props): ReactElement {
           </Columns>
         </div>
       ))}
+      {inForce && fields.length > 0 && (
+        <Notice tone="caution">
+          It replaces the lower dose in force, which is at {inForce.percentOfDose}%.
+        </Notice>
+      )}
       {fields.length < LIMITS.lowerDoseStages && (
         <Row>
           <Button icon={IoAdd} onClick={() => append(EMPTY_STAGE)}>

@@ -21,7 +21,7 @@ export function ResumeDialog({ patient, onClose }: PatientDialogProps): ReactEle
       savedMessage="Pause ended"
       onClose={onClose}
     >
-      <LowerDoseFields foods={patient.step.foods} />
+      <LowerDoseFields patient={order.patient} />
       <FamilyNoteField />
     </OrderDialog>
   );
@@ -43,7 +43,7 @@ export function ReleaseDialog({ patient, onClose }: PatientDialogProps): ReactEl
       savedMessage="Hold released"
       onClose={onClose}
     >
-      <LowerDoseFields foods={patient.step.foods} />
+      <LowerDoseFields patient={order.patient} />
       <FamilyNoteField />
     </OrderDialog>
   );
