@@ -54,7 +54,7 @@ test('a reaction to the current step’s dose warns that the family will give it
 test('a visit with no dose warns that the first one will be at home', async ({ page, admin }) => {
   await openVisit(page, admin, 'Not dosed', { entries: [], addedAt: local('Thu 09:00') });
 
-  await expect(page.getByRole('dialog').getByRole('alert')).toContainText('starts Peanut at home');
+  await expect(page.getByRole('dialog')).toContainText('starts Peanut at home');
 });
 
 test('a visit is not saved until its outcome is chosen', async ({ page, admin }) => {

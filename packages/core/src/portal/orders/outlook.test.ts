@@ -1,14 +1,16 @@
 import {
   aChart,
   aClinicPlan,
+  aProtocol,
   aStepCopy,
   aThreeFoodProtocol,
   at,
+  deferredAt,
   takenAt,
   visitAt,
 } from '@smidgen/dev/samples';
 import { expect, test } from 'vitest';
-import { foodsNotInLastDose, reactedDoseWithinStep } from './outlook';
+import { dosingOutlook, foodsNotInLastDose, reactedDoseWithinStep } from './outlook';
 
 const NOW = at('Thu 12:00');
 
@@ -31,4 +33,19 @@ test.each([
   const chart = aChart({ clinicPlan: aClinicPlan({ protocol: aThreeFoodProtocol() }), entries });
 
   expect(foodsNotInLastDose(chart, NOW).map(({ name }) => name)).toEqual(names);
+});
+
+function outlookInDeferral(hours: number) {
+  const restartRules = [{ afterDays: 2, percentOfDose: 50, doseCount: 2 }];
+  const clinicPlan = aClinicPlan({ protocol: aProtocol({ restartRules }) });
+  const entries = [takenAt(at('Wed 19:00')), deferredAt(at('Thu 09:00'), hours)];
+  return dosingOutlook(aChart({ clinicPlan, entries }), NOW);
+}
+
+test('the dose after a deferral follows the restart rule that its empty days bring', () => {
+  expect(outlookInDeferral(48).advice.amounts[0].mg).toBe(10);
+});
+
+test('a deferral that ends in a hold promises no next dose', () => {
+  expect(outlookInDeferral(96).isStopped).toBe(true);
 });

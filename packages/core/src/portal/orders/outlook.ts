@@ -1,3 +1,4 @@
+import { max } from 'date-fns/max';
 import {
   currentDoseAdvice,
   latestDose,
@@ -9,7 +10,7 @@ import {
   type DoseBlock,
 } from '../../dosing';
 import { byTime, type Dose, type StepFood } from '../../model';
-import { timeOnDay } from '../../time';
+import { dayOf, timeOnDay } from '../../time';
 import type { RecordContent } from '../../wire';
 import { clinicTreatment, type ClinicChart } from '../linked-chart';
 
@@ -47,11 +48,21 @@ export function dosingOutlook(chart: ClinicChart, now: Date): DosingOutlook {
   const resumesOn = blocks.find((block) => block.kind === 'paused')?.pause.resumesOn;
   const isHeld = blocks.some(({ kind }) => kind === 'on_hold' || kind === 'reaction_open');
 
-  // The empty days of a pause can bring in a restart rule.
-  const advice = resumesOn
-    ? currentDoseAdvice(chart, treatment, timeOnDay(resumesOn, '00:00', now))
-    : nextDoseAdvice(chart, treatment, now);
-  return { blocks, isStopped: isHeld || resumesOn === null, advice };
+  const deferral = blocks.find((block) => block.kind === 'deferred');
+  const waitEnd = max([
+    resumesOn ? timeOnDay(resumesOn, '00:00', now) : now,
+    deferral?.until ?? now,
+  ]);
+  // The empty days of a pause or a deferral can bring in a restart rule.
+  const advice =
+    dayOf(waitEnd) > dayOf(now)
+      ? currentDoseAdvice(chart, treatment, waitEnd)
+      : nextDoseAdvice(chart, treatment, now);
+  return {
+    blocks,
+    isStopped: isHeld || resumesOn === null || deferral?.endsInHold === true,
+    advice,
+  };
 }
 
 /** The step's foods that the patient has yet to start, or to start again. */

@@ -42,7 +42,10 @@ function blockText(block: DoseBlock, now: Date): string {
       return 'Asked to contact you first, after two missed days.';
     case 'dose_in_doubt':
       return 'Asked first when the last dose was given, since a phone’s clock changed.';
-    case 'deferred':
+    case 'deferred': {
+      const wait = `No dose before ${formats.when(block.until, now)}.`;
+      return block.endsInHold ? `${wait} By then, dosing will be on hold.` : wait;
+    }
     case 'too_soon':
       return `No dose before ${formats.when(block.until, now)}.`;
     case 'locked':
@@ -94,7 +97,7 @@ export function OrderPreview({ patient, changes, now }: Props): ReactElement {
         )}
       </Notice>
       {newFoods.length > 0 && !outlook.isStopped && (
-        <Notice tone="caution" role="alert">
+        <Notice tone="caution">
           Unless a dose at the clinic comes first, the family starts {listText(newFoods)} at home.
         </Notice>
       )}
