@@ -29,7 +29,7 @@ describe.each(STORAGES)('entering a link code, on %s', (storage) => {
 
     await phone
       .post('/link-codes/preview', { code })
-      .expect(200, { clinicName: 'Riverside Allergy' });
+      .expect(200, { clinicName: 'Riverside Allergy', startsPaused: false });
 
     await redeem(phone, code).expect(200);
   });

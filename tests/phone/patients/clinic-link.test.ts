@@ -42,6 +42,25 @@ describe('a new patient in clinic mode', () => {
     expect(isSpent(app)).toBe(false);
   });
 
+  test('a code that pauses dosing says so before it is spent', async () => {
+    const app = await openForm({ startsPaused: true });
+
+    await enterCode(app);
+
+    expect(screen.getByText(/Dosing at home will be paused/)).toBeVisible();
+  });
+
+  test('a code that waits for a first dose at the clinic offers none at home', async () => {
+    const app = await openForm({ startsPaused: true });
+
+    await enterCode(app);
+    await app.press('Yes, this is our clinic');
+    await app.press('No, not at the clinic');
+    await app.press('Skip for now');
+
+    expect(screen.getByText('Your clinic has paused dosing')).toBeVisible();
+  });
+
   test('a code in small letters with a dash opens the clinic’s plan', async () => {
     const app = await openForm();
 

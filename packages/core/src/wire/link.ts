@@ -19,7 +19,11 @@ export const linkCodeSchema = z
 
 export const linkPreviewRequestSchema = z.object({ code: linkCodeSchema });
 
-export const linkPreviewSchema = z.object({ clinicName: clinicContactSchema.shape.name });
+export const linkPreviewSchema = z.object({
+  clinicName: clinicContactSchema.shape.name,
+  /** Dosing will be paused until a first dose at the clinic. */
+  startsPaused: z.boolean().default(false),
+});
 export type LinkPreview = z.infer<typeof linkPreviewSchema>;
 
 /** Each is the user's yes to a question that a refusal asked. That refusal's `field` names it. */
@@ -36,8 +40,10 @@ export const redeemRequestSchema = linkAnswersSchema.extend({
 });
 export type RedeemRequest = z.infer<typeof redeemRequestSchema>;
 
-/** `records` holds the patient, the clinic's plan and the log entry for the link. */
-export const redeemedSchema = linkPreviewSchema.extend(recordListSchema.shape);
+/** `records` holds the patient, the clinic's plan, the link’s log entry and any pause. */
+export const redeemedSchema = linkPreviewSchema
+  .pick({ clinicName: true })
+  .extend(recordListSchema.shape);
 export type Redeemed = z.infer<typeof redeemedSchema>;
 
 /** The link that the user saw, so that a late or stale request cannot end a newer one. */

@@ -2,6 +2,7 @@ import { TZDate } from '@date-fns/tz';
 import {
   RECORD_FORMAT,
   dayOf,
+  firstDosePauseId,
   firstName,
   instantOf,
   isSameName,
@@ -40,10 +41,6 @@ function linkCodeNotValid(): ApiError {
 
 function linkEntryId(code: StoredLinkCode): string {
   return `link-${code.id}`;
-}
-
-function firstPauseId(code: StoredLinkCode): string {
-  return `pause-${code.id}`;
 }
 
 function checkCodeMatchesPatient({ code, patient, confirmedName }: Redemption): void {
@@ -95,13 +92,13 @@ function firstPlan({ code, patient, now }: Redemption, clinic: ClinicContact): C
   };
 }
 
-function firstPause({ code, patient, now }: Redemption, link: Entry): Entry {
+function firstDosePause({ code, patient, now }: Redemption, link: Entry): Entry {
   return {
     ...serverEntryBase({ patient, entries: [link] }, 'clinic', now),
-    id: firstPauseId(code),
+    id: firstDosePauseId(code.id),
     kind: 'pause',
     resumesOn: null,
-    note: 'The first dose is given at the clinic, which then says when to start at home.',
+    note: 'Dosing at home starts once the clinic has given the first dose and recorded it.',
   };
 }
 
@@ -138,14 +135,15 @@ async function linkPatient(account: AccountLinks, redemption: Redemption): Promi
     { type: 'entry', data: entry },
   ];
   // The pause is written first, so that no phone can pull the plan without it.
-  if (code.startsPaused) changes.unshift({ type: 'entry', data: firstPause(redemption, entry) });
+  if (code.startsPaused)
+    changes.unshift({ type: 'entry', data: firstDosePause(redemption, entry) });
   await writeAsServer(account, changes, now);
 }
 
 export async function previewCode(services: Services, typedCode: string): Promise<LinkPreview> {
   const code = await services.repositories.links.findCode(typedCode);
   if (!code || linkCodeState(code, services.clock.now()) !== 'valid') throw linkCodeNotValid();
-  return { clinicName: code.clinic.name };
+  return { clinicName: code.clinic.name, startsPaused: code.startsPaused };
 }
 
 export async function redeemCode(
@@ -163,7 +161,7 @@ export async function redeemCode(
 
   return links.withLock(accountId, async (account) => {
     await linkPatient(account, { ...request, code, ownCodes, now });
-    const ids = [request.patient.id, linkEntryId(code), firstPauseId(code)];
+    const ids = [request.patient.id, linkEntryId(code), firstDosePauseId(code.id)];
     const { records } = await account.find(ids);
     return { format: RECORD_FORMAT, clinicName: code.clinic.name, records };
   });

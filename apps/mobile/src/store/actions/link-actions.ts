@@ -21,7 +21,7 @@ export interface LinkActions {
     code: string,
     patient: Patient,
     answers?: LinkAnswers,
-  ) => Promise<Outcome<LinkPreview>>;
+  ) => Promise<Outcome<{ clinicName: string }>>;
   /** Ends the link that the screens show now, and never a newer one. */
   unlink: (patientId: string) => Promise<Outcome>;
 }
@@ -30,12 +30,12 @@ export function createLinkActions(context: StoreContext): LinkActions {
   return {
     previewLinkCode: (code) =>
       whileSignedIn<LinkPreview>(context, async ({ server }) => {
-        const { clinicName } = await server.previewLinkCode(code);
-        return { ok: true, clinicName };
+        const preview = await server.previewLinkCode(code);
+        return { ok: true, ...preview };
       }),
 
     redeemLinkCode: (code, patient, answers) =>
-      whileSignedIn<LinkPreview>(context, async (session) => {
+      whileSignedIn<{ clinicName: string }>(context, async (session) => {
         const now = context.services.clock.now();
         if (accessAt(session.storage.subscription, now).locked) return LOCKED;
         const { clinicName, ...list } = await session.server.redeemLinkCode({

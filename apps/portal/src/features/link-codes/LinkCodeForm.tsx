@@ -144,7 +144,7 @@ export function LinkCodeForm({ protocols, actionPlans, onMade }: Props): ReactEl
           label="Wait for a first dose at the clinic"
           hint={
             startsPaused
-              ? 'Dosing starts paused. After that dose, record the visit and press Resume dosing.'
+              ? 'Dosing is paused until you record a tolerated visit. Turn this off if the patient already doses at home.'
               : 'The starting step is due at home as soon as the family enters the code.'
           }
         />

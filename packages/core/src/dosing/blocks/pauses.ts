@@ -14,8 +14,8 @@ interface LoggedPause {
   isResumed: boolean;
 }
 
-function beginsOrEndsPause({ kind }: Entry): boolean {
-  return kind === 'pause' || kind === 'resume' || kind === 'unlink';
+function beginsOrEndsPause({ kind, removedAt }: Entry): boolean {
+  return removedAt === null && (kind === 'pause' || kind === 'resume' || kind === 'unlink');
 }
 
 function endOf(pause: EntryOf<'pause'>, next: Entry | undefined): Omit<LoggedPause, 'pause'> {

@@ -9,6 +9,7 @@ import {
   entryBaseAt,
   lowerDoseAt,
   nextVisitSetAt,
+  pausedAt,
   stepChangedAt,
   takenAt,
   visitAt,
@@ -27,7 +28,7 @@ import { instantOf } from '../../time';
 import { recordVisitSchema } from './order-schemas';
 import { chartAfter, dosingOutlook } from './outlook';
 import { undoableVisit, undoVisit } from './undo-visit';
-import { recordVisit } from './visits';
+import { firstDosePauseId, recordVisit } from './visits';
 
 const NOW = at('Thu 11:05');
 const TODAYS_VISIT = { day: '2027-01-07', timeOfDay: '10:00' };
@@ -172,6 +173,34 @@ test('a colleague can’t record the same visit again', () => {
   const chart = afterVisit(aPatient(), { outcome: 'reacted' });
 
   expect(decide(chart, { outcome: 'reacted' }).code).toBe('visit_recorded');
+});
+
+describe('the pause that waits for a first dose', () => {
+  function waiting(id = firstDosePauseId(aClinicPlan().linkId)) {
+    return aChart({ clinicPlan: aClinicPlan(), entries: [{ ...pausedAt(subDays(NOW, 7)), id }] });
+  }
+
+  test.each([
+    ['a tolerated dose', {}, 'clinic'],
+    ['a reaction', { outcome: 'reacted' }, 'paused'],
+    ['no dose', { outcome: 'not_dosed', dose: null }, 'paused'],
+    ['a dose that two empty days followed', { at: instantOf(subDays(NOW, 3)) }, 'due'],
+    ['a dose that three empty days followed', { at: instantOf(subDays(NOW, 4)) }, 'paused'],
+  ])('after a visit with %s, leaves today as $2', (_case, visit, status) => {
+    expect(todayStatus(afterVisit(waiting(), visit), NOW)).toBe(status);
+  });
+
+  test('is the only pause that a visit ends', () => {
+    expect(todayStatus(afterVisit(waiting('for-illness'), {}), NOW)).toBe('paused');
+  });
+
+  test('comes back when the visit is undone', () => {
+    const chart = afterVisit(waiting(), {});
+
+    const { changes } = undoVisit(chart, { visitId: undoableVisit(chart, NOW).id }, contextAt(NOW));
+
+    expect(todayStatus(chartAfter(chart, changes), NOW)).toBe('paused');
+  });
 });
 
 describe('undoing a visit', () => {

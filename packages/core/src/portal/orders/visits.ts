@@ -3,6 +3,7 @@ import { endOfMinute } from 'date-fns/endOfMinute';
 import { isAfter } from 'date-fns/isAfter';
 import { min } from 'date-fns/min';
 import { plannedAmounts } from '../../amounts';
+import { activePause } from '../../dosing';
 import type {
   Appointment,
   ClinicPlan,
@@ -142,6 +143,19 @@ export function wasStepSetAfter({ entries }: ClinicChart, time: Date): boolean {
     .some((entry) => isAfter(entry.deviceTime, endOfMinute(time)) && setsStep(entry));
 }
 
+/** Of the pause that a link begins with, where its code waits for a first dose at the clinic. */
+export function firstDosePauseId(linkId: string): string {
+  return `first-dose-${linkId}`;
+}
+
+function endOfFirstDosePause(chart: ClinicChart, visitDay: Day, context: RuleContext): Entry[] {
+  const { linkId, protocol } = chart.clinicPlan;
+  if (activePause(chart, context.now)?.id !== firstDosePauseId(linkId)) return [];
+  // A resume would also clear the hold that the empty days since a late record call for.
+  if (daysBetween(visitDay, dayOf(context.now)) > protocol.holdAfterDays) return [];
+  return [{ ...clinicEntryBase(chart, context), kind: 'resume' }];
+}
+
 function planBeforeVisit(before: ClinicPlan, after: ClinicPlan): PlanBeforeVisit | null {
   if (isEqual(before, after)) return null;
   const { version, stepId, stepSince, foodAddedOn, protocol } = before;
@@ -186,6 +200,7 @@ export function recordVisit(
     ...entryChanges([dose, withDose, ...nextVisit]),
     ...planChanges(chart, plan, { since: visit.day, note: '' }, context),
     ...lowerDoseEnd(chart, record.dose, context),
+    ...entryChanges(movesStep ? endOfFirstDosePause(chart, visit.day, context) : []),
   ];
   return { ok: true, changes };
 }

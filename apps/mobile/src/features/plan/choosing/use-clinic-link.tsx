@@ -32,7 +32,10 @@ export function useClinicLink(onFinish: (outcome: Outcome) => void): ClinicLink 
     const preview = await previewLinkCode(code);
     if (!preview.ok) return onFinish(preview);
 
-    const message = `This clinic will set ${patient.name}’s plan, and can read the whole log of doses and reactions. You can unlink at any time.`;
+    const pause = preview.startsPaused
+      ? ' Dosing at home will be paused until a dose at the clinic. If you already dose at home, call them first.'
+      : '';
+    const message = `This clinic will set ${patient.name}’s plan, and can read the whole log of doses and reactions. You can unlink at any time.${pause}`;
     const { clinicName } = preview;
     setOffer({ code, patient, clinicName, question: { kind: 'clinic', message }, answers: {} });
   }
