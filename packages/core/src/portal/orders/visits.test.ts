@@ -176,8 +176,10 @@ test('a colleague can’t record the same visit again', () => {
 });
 
 describe('the pause that waits for a first dose', () => {
-  function waiting(id = firstDosePauseId(aClinicPlan().linkId)) {
-    return aChart({ clinicPlan: aClinicPlan(), entries: [{ ...pausedAt(subDays(NOW, 7)), id }] });
+  const clinicPlan = aClinicPlan();
+
+  function waiting(id = firstDosePauseId(clinicPlan.linkId)) {
+    return aChart({ clinicPlan, entries: [{ ...pausedAt(subDays(NOW, 7)), id }] });
   }
 
   test.each([
