@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { amountMgSchema, hasDistinctIds, idSchema, optionalText, requiredText } from './fields';
-import { LIMITS } from './limits';
+import { LIMITS, TOO_MANY } from './limits';
 
 const DOSE_ROUTES = ['oral', 'sublingual'] as const;
 export type DoseRoute = (typeof DOSE_ROUTES)[number];
@@ -62,7 +62,7 @@ export function foodList<Food extends z.ZodType<{ id: string }>>(food: Food): z.
   return z
     .array(food)
     .min(1, 'Add at least one food.')
-    .max(LIMITS.foodsPerStep, `A step holds at most ${LIMITS.foodsPerStep} foods.`)
+    .max(LIMITS.foodsPerStep, TOO_MANY.foods)
     .refine(hasDistinctIds, 'A food is listed twice.');
 }
 

@@ -27,3 +27,10 @@ export const LIMITS = {
   minHoldAfterDays: 2,
   maxHoldAfterDays: 7,
 } as const;
+
+/** The refusals that more than one part of Smidgen gives. */
+export const TOO_MANY = {
+  patients: `An account holds at most ${LIMITS.patientsPerAccount} patients.`,
+  reminders: `A patient can have at most ${LIMITS.remindersPerPatient} reminders.`,
+  foods: `A step holds at most ${LIMITS.foodsPerStep} foods.`,
+};

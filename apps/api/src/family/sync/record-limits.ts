@@ -1,5 +1,6 @@
 import {
   LIMITS,
+  TOO_MANY,
   isRemoved,
   jsonBytes,
   patientIdOf,
@@ -10,14 +11,8 @@ import {
 const { patientsPerAccount, remindersPerPatient, medicationsPerPatient } = LIMITS;
 
 const RECORD_LIMITS: Partial<Record<RecordType, { max: number; message: string }>> = {
-  patient: {
-    max: patientsPerAccount,
-    message: `An account holds at most ${patientsPerAccount} patients.`,
-  },
-  reminder: {
-    max: remindersPerPatient,
-    message: `A patient can have at most ${remindersPerPatient} reminders.`,
-  },
+  patient: { max: patientsPerAccount, message: TOO_MANY.patients },
+  reminder: { max: remindersPerPatient, message: TOO_MANY.reminders },
   medication: {
     max: medicationsPerPatient,
     message: `A patient can have at most ${medicationsPerPatient} medications.`,

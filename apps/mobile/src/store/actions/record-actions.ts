@@ -1,5 +1,6 @@
 import {
   LIMITS,
+  TOO_MANY,
   accessAt,
   correctClockAheadEntries,
   joinReactions,
@@ -46,7 +47,6 @@ export const LOCKED = refuse('Logging is locked until your subscription is activ
 export const NO_SUCH_PATIENT = refuse('This patient is no longer on this phone.');
 const READ_ONLY = refuse('Update Smidgen to change this. It was saved in a newer format.');
 const TOO_LARGE = refuse('With another phone’s changes, this is more than an entry can hold.');
-const TOO_MANY_PATIENTS = refuse(`An account holds at most ${LIMITS.patientsPerAccount} patients.`);
 
 export function createRecordActions(context: StoreContext): RecordActions {
   const { clock, locale, newId } = context.services;
@@ -72,7 +72,7 @@ export function createRecordActions(context: StoreContext): RecordActions {
         const patient = changes.find((change) => change.type === 'patient')?.data;
         if (!patient) return NO_SUCH_PATIENT;
         const { patients } = context.state.getState();
-        if (patients.length >= LIMITS.patientsPerAccount) return TOO_MANY_PATIENTS;
+        if (patients.length >= LIMITS.patientsPerAccount) return refuse(TOO_MANY.patients);
         return saveDecision(session, patient.id, { ok: true, changes }, now);
       }),
 

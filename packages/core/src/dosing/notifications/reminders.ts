@@ -1,5 +1,6 @@
 import {
   LIMITS,
+  TOO_MANY,
   refuse,
   type PatientChart,
   type Decision,
@@ -56,7 +57,7 @@ export function saveReminder(
     return refuse('There is already a reminder at that time.', 'timeOfDay');
   }
   if (others.length >= LIMITS.remindersPerPatient) {
-    return refuse(`A patient can have at most ${LIMITS.remindersPerPatient} reminders.`);
+    return refuse(TOO_MANY.reminders);
   }
 
   // One that another phone deleted while it was being edited is made again.

@@ -16,7 +16,7 @@ import { inOrderDone } from './current-reaction';
 import { symptomLines } from './open-reaction';
 import { medicineLines, recentMedicines } from './recent-medicines';
 
-export interface SummarySection {
+interface SummarySection {
   label: string;
   lines: string[];
 }

@@ -5,7 +5,7 @@ import { routeText } from '../labels';
 import { medicationProblem } from '../medications/medication-problem';
 import { medicationDoseText, medicationText } from '../medications/medication-text';
 
-export interface MedicineWords {
+interface MedicineWords {
   /** As "Cetirizine 5 mL (strength 1 mg/mL)". */
   named: string;
   /** As "by mouth". */

@@ -3,7 +3,7 @@ import type { ActionPlan, TierLevel } from '../../model';
 
 export const TIERS_SEVERE_FIRST: readonly TierLevel[] = ['severe', 'moderate', 'mild'];
 
-export type Triage =
+type Triage =
   | { tier: TierLevel; reason: 'symptom'; symptomId: string }
   | { tier: 'severe'; reason: 'two_systems'; systems: BodySystem[] };
 

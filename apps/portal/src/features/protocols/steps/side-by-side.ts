@@ -1,4 +1,11 @@
-import { LIMITS, foldName, stepsWithChoice, type Protocol, type Step } from '@smidgen/core';
+import {
+  LIMITS,
+  TOO_MANY,
+  foldName,
+  stepsWithChoice,
+  type Protocol,
+  type Step,
+} from '@smidgen/core';
 import { nanoid } from 'nanoid';
 import { foodsIn } from '../ladders';
 
@@ -40,7 +47,7 @@ export function sideBySide(
     nanoid,
   );
   if (combined.some(({ foods }) => foods.length > LIMITS.foodsPerStep)) {
-    return { ok: false, message: `A step holds at most ${LIMITS.foodsPerStep} foods.` };
+    return { ok: false, message: TOO_MANY.foods };
   }
   return {
     ok: true,
