@@ -5,9 +5,9 @@ import {
   aChart,
   aClinicPlan,
   dailyDoses,
-  ILLNESS_HALVES,
   local,
   reactionAt,
+  reducedAt,
   removed,
   takenAt,
 } from '@smidgen/dev/samples';
@@ -23,9 +23,7 @@ async function openLog(page, path) {
 }
 
 test('a reduced dose shows both amounts and the reason', async ({ page, admin }) => {
-  const facts = { status: 'reduced', advisedMg: 10, takenMg: 10, reasons: [ILLNESS_HALVES] };
-
-  await openLog(page, await addPatient(admin, { entries: [takenAt(local('Wed 19:15'), facts)] }));
+  await openLog(page, await addPatient(admin, { entries: [reducedAt(local('Wed 19:15'))] }));
 
   await expect(logRows(page).getByRole('cell')).toHaveText([
     'Reduced',

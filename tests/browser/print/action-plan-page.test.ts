@@ -1,5 +1,11 @@
-import { LIMITS, STANDARD_ACTION_PLAN, actionPlanHtml, createFormats } from '@smidgen/core';
-import { ALBUTEROL, CETIRIZINE, aClinicPlan, theLongestChart } from '@smidgen/dev/samples';
+import { LIMITS, STANDARD_ACTION_PLAN, actionPlanHtml } from '@smidgen/core';
+import {
+  ALBUTEROL,
+  CETIRIZINE,
+  US_FORMATS,
+  aClinicPlan,
+  theLongestChart,
+} from '@smidgen/dev/samples';
 import { expect, signedOutTest as test } from '../harness';
 
 const NAME = '<b>Maximiliana</b> Wolfeschlegelstein-Hausenbergerdorff Marie';
@@ -46,9 +52,8 @@ async function show(page, actionPlan) {
     patient: { ...patient, name: NAME },
     clinicPlan: { ...clinicPlan, actionPlan, medications },
   };
-  const formats = createFormats({ locale: 'en-US', decimalMark: '.' });
   await page.goto('about:blank');
-  await page.setContent(actionPlanHtml(chart, '911', new Date('2027-01-07T20:00'), formats));
+  await page.setContent(actionPlanHtml(chart, '911', new Date('2027-01-07T20:00'), US_FORMATS));
 }
 
 for (const [name, actionPlan] of Object.entries(PLANS)) {

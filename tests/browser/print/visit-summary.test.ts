@@ -1,5 +1,6 @@
-import { SYMPTOMS, createFormats, visitSummaryHtml } from '@smidgen/core';
+import { SYMPTOMS, visitSummaryHtml } from '@smidgen/core';
 import {
+  US_FORMATS,
   aChart,
   aClinicPlan,
   aFood,
@@ -18,7 +19,6 @@ import { expect, signedOutTest as test } from '../harness';
 
 const NOW = new Date('2027-01-07T20:00');
 const NAME = '<b>Maximiliana</b> Wolfeschlegelstein-Hausenbergerdorff Marie';
-const formats = createFormats({ locale: 'en-US', decimalMark: '.' });
 
 function fullestSummary() {
   const step = {
@@ -45,7 +45,7 @@ function fullestSummary() {
     ],
     ownMedications: Array.from({ length: 20 }, () => aMedication({ name: NAME, strength: NAME })),
   });
-  return visitSummaryHtml(chart, NOW, formats);
+  return visitSummaryHtml(chart, NOW, US_FORMATS);
 }
 
 test.beforeEach(({ page }) => page.goto('about:blank'));
@@ -70,7 +70,7 @@ test('the warnings of an open reaction are not cut short', async ({ page }) => {
   const actionsDone = [actionDoneAt(NOW, { medicationKind: 'epinephrine' })];
   const entries = [openReactionAt(NOW, { actionsDone, holdCause: 'epinephrine' })];
 
-  await page.setContent(visitSummaryHtml(aChart({ entries }), NOW, formats));
+  await page.setContent(visitSummaryHtml(aChart({ entries }), NOW, US_FORMATS));
 
   const cell = page.getByRole('cell', { name: /Still open.*Epinephrine used/ });
   expect(await cell.evaluate((it) => it.scrollWidth - it.clientWidth)).toBe(0);

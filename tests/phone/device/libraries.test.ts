@@ -76,19 +76,21 @@ describe('the share sheet', () => {
   ])('gets the file of %s with its type', async (share, fileName, mimeType, UTI) => {
     await device.sharing[share](fileName, 'Maya');
 
-    const { uri } = new File(Paths.cache, 'exports', fileName);
-    expect(native.ExpoSharing.shareAsync).toHaveBeenCalledWith(uri, { mimeType, UTI });
+    const file = new File(Paths.cache, 'exports', fileName);
+    expect(native.ExpoSharing.shareAsync).toHaveBeenCalledWith(file.uri, { mimeType, UTI });
+    expect(file.textSync()).toBe('Maya');
   });
 
-  test('gets the PDF that the phone printed', async () => {
+  test('gets the PDF that the phone printed, under its own name', async () => {
     const printed = new File(Paths.cache, 'printed.pdf');
     printed.write('The page');
     native.ExpoPrint.printToFileAsync.mockResolvedValueOnce({ uri: printed.uri });
 
     await device.sharing.sharePdf('summary.pdf', '<p>Maya</p>');
 
-    const [uri] = native.ExpoSharing.shareAsync.mock.lastCall;
+    const [uri, { mimeType }] = native.ExpoSharing.shareAsync.mock.lastCall;
     expect(native.ExpoPrint.printToFileAsync).toHaveBeenCalledWith({ html: '<p>Maya</p>' });
+    expect([new File(uri).name, mimeType]).toEqual(['summary.pdf', 'application/pdf']);
     expect(new File(uri).textSync()).toBe('The page');
   });
 });

@@ -3,7 +3,7 @@ import {
   aReminder,
   dailyDoses,
   deferredAt,
-  entryBaseAt,
+  extraDoseAt,
   local,
   nextVisitSetAt,
   pausedAt,
@@ -77,11 +77,7 @@ describe('a block', () => {
   );
 
   test('from empty days tells the daily dose from an extra one', async () => {
-    const extra = {
-      ...entryBaseAt(local('Wed 18:00')),
-      kind: 'extra_dose',
-      circumstance: 'during_deferral',
-    };
+    const extra = extraDoseAt(local('Wed 18:00'), 'during_deferral');
 
     await openHome({ entries: [...lastDoseMonday.entries, extra] }, 'Fri 09:00');
 

@@ -1,8 +1,8 @@
 import {
   deferredAt,
-  entryBaseAt,
   local,
   missedAt,
+  noteAddedAt,
   reactionAt,
   takenAt,
 } from '@smidgen/dev/samples';
@@ -124,12 +124,7 @@ describe('an entry', () => {
 
   test('a note added to a day-old note shows', async () => {
     const dose = takenAt(local('Mon 19:04'));
-    const note = {
-      ...entryBaseAt(local('Tue 09:00')),
-      kind: 'added_note',
-      entryId: dose.id,
-      note: 'Left some',
-    };
+    const note = noteAddedAt(local('Tue 09:00'), dose, 'Left some');
     const app = await openHistory([dose, note]);
     await app.press(/20 mg taken/);
     await app.press(/Left some/);

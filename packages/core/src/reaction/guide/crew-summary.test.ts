@@ -1,24 +1,24 @@
 import {
   THREE_FOOD_STEP,
+  US_FORMATS,
   aChart,
   aClinicPlan,
-  aStepCopy,
   aThreeFoodProtocol,
   entryBaseAt,
+  extraDoseAt,
   reactionAt,
+  stepChangedAt,
   takenAt,
 } from '@smidgen/dev/samples';
 import { expect, test } from 'vitest';
-import { createFormats } from '../../time';
 import { crewSummary } from './crew-summary';
 import { startReaction } from './open-reaction';
 
 const at = (time) => new Date(`2027-01-07T${time}`);
 const now = at('19:30');
-const formats = createFormats({ locale: 'en-US', decimalMark: '.' });
 
 function linesFor(chart) {
-  const sections = crewSummary(chart, startReaction({ now, newId: () => 'id' }), formats, now);
+  const sections = crewSummary(chart, startReaction({ now, newId: () => 'id' }), US_FORMATS, now);
   return sections.flatMap(({ lines }) => lines).map((line) => line.replaceAll('\u00A0', ' '));
 }
 
@@ -39,7 +39,7 @@ test('the crew hears that the dose was spat out', () => {
 });
 
 test('the crew hears of an extra dose given after the day’s dose', () => {
-  const extra = { ...entryBaseAt(at('19:10')), kind: 'extra_dose', circumstance: 'second_dose' };
+  const extra = extraDoseAt(at('19:10'));
 
   expect(linesFor(aChart({ entries: [takenAt(at('08:00')), extra] }))).toContain(
     'An extra dose, 7:10 PM',
@@ -48,8 +48,7 @@ test('the crew hears of an extra dose given after the day’s dose', () => {
 
 test('the crew hears of an up-dose given after the day’s dose', () => {
   const dose = takenAt(at('08:00'));
-  const steps = { from: aStepCopy(4), to: aStepCopy(5, { plannedMg: 40 }) };
-  const upDose = { ...entryBaseAt(at('16:00')), kind: 'step_change', ...steps };
+  const upDose = stepChangedAt(at('16:00'), { author: 'family' });
 
   expect(linesFor(aChart({ entries: [dose, upDose] }))).toContain('An up-dose of 40 mg, 4:00 PM');
 });

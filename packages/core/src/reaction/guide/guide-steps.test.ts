@@ -1,9 +1,8 @@
-import { aMedication, CETIRIZINE } from '@smidgen/dev/samples';
+import { aMedication, CETIRIZINE, plain } from '@smidgen/dev/samples';
 import { expect, test } from 'vitest';
 import { STANDARD_ACTION_PLAN } from '../../clinical';
 import { guideSteps } from './guide-steps';
 
-const plain = (text) => text.replaceAll('\u00A0', ' ');
 const standardSteps = (tier, ...medications) => guideSteps(STANDARD_ACTION_PLAN, tier, medications);
 
 function stepsOf(tier, action, medications = []) {

@@ -1,16 +1,21 @@
-import { aStepCopy, at, entryBaseAt, reactionAt, takenAt } from '@smidgen/dev/samples';
+import {
+  US_FORMATS,
+  at,
+  extraDoseAt,
+  reactionAt,
+  stepChangedAt,
+  takenAt,
+} from '@smidgen/dev/samples';
 import { expect, test } from 'vitest';
 import { intakeBefore, intakesIn } from '../../dosing';
-import { createFormats } from '../../time';
 import { onsetText } from './onset';
 
-const formats = createFormats({ locale: 'en-US', decimalMark: '.' });
 const dose = takenAt(at('Mon 08:00'));
 
 function onsetAt(time, ...entries) {
   const reaction = reactionAt(at(time));
   const intake = intakeBefore(intakesIn([dose, ...entries]), reaction.deviceTime);
-  return onsetText(reaction, intake, formats).replaceAll('\u00A0', ' ');
+  return onsetText(reaction, intake, US_FORMATS).replaceAll('\u00A0', ' ');
 }
 
 test.each([
@@ -23,14 +28,13 @@ test.each([
 });
 
 test('a reaction is timed from an up-dose given after the day’s dose', () => {
-  const steps = { from: aStepCopy(4), to: aStepCopy(5, { plannedMg: 40 }) };
-  const upDose = { ...entryBaseAt(at('Mon 15:00')), kind: 'step_change', ...steps };
+  const upDose = stepChangedAt(at('Mon 15:00'), { author: 'family' });
 
   expect(onsetAt('Mon 16:00', upDose)).toBe('1 hour after 40 mg');
 });
 
 test('a reaction is timed from an extra dose', () => {
-  const extra = { ...entryBaseAt(at('Mon 15:45')), kind: 'extra_dose' };
+  const extra = extraDoseAt(at('Mon 15:45'));
 
   expect(onsetAt('Mon 16:00', extra)).toBe('15 minutes after an extra dose');
 });
