@@ -5,6 +5,7 @@ import {
   byMonth,
   dailyDoses,
   deferredAt,
+  doseOutcomeAt,
   entryBaseAt,
   missedAt,
   pausedAt,
@@ -36,6 +37,16 @@ test.each([
   const chart = aChart({ entries: [...weekToMonday, ...entries] });
 
   expect(todayStatus(chart, at('Tue 20:00'))).toBe(status);
+});
+
+test.each([
+  ['fine', 'taken'],
+  ['spat_out', 'partial'],
+])('a dose answered with %s makes its day %s', (answer, status) => {
+  const dose = takenAt(at('Mon 18:00'));
+  const chart = aChart({ entries: [dose, doseOutcomeAt(at('Mon 18:05'), dose, answer)] });
+
+  expect(dayStatuses(chart, at('Tue 08:00'))(MONDAY)).toBe(status);
 });
 
 test('a deadline in the small hours makes the day before Missed and leaves today Due', () => {

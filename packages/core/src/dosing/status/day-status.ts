@@ -1,6 +1,6 @@
 import type { Day, Dose, Entry, EntryKind, PatientChart } from '../../model';
 import { dayOf, daysFromTo, shiftDay, timeOnDay } from '../../time';
-import { dayAdded, entriesInForce } from '../log';
+import { dayAdded, entriesInForce, unfinishedDoseIds } from '../log';
 import { unexcusedMissedEntries } from '../missed/missed-days';
 import { recentChart } from '../outdated-entries';
 import { visibleBlocks, type BlockKind } from '../blocks/dose-blocks';
@@ -24,7 +24,7 @@ export function isDosed(status: string): status is DosedStatus {
   return DOSED_STATUSES.some((dosed) => dosed === status);
 }
 
-/** The status that a dose gives its day. */
+/** A dose's status as it was logged, whatever was said later of how much was eaten. */
 export function dosedStatus({ place, status }: Dose): DosedStatus {
   return place === 'clinic' ? 'clinic' : status;
 }
@@ -77,6 +77,7 @@ export function dayStatuses(chart: PatientChart, now: Date): (day: Day) => DaySt
   const added = dayAdded(chart, now) ?? today;
   const entries = entriesInForce(chart.entries, now);
   const dosesByDay = latestDoseByDay(entries);
+  const unfinishedIds = unfinishedDoseIds(chart.entries);
   const extraDoseDays = daysWith('extra_dose', entries);
   const deferralDays = daysWith('deferral', entries);
   const missedDays = new Set(unexcusedMissedEntries(entries, now).map(({ day }) => day));
@@ -91,7 +92,7 @@ export function dayStatuses(chart: PatientChart, now: Date): (day: Day) => DaySt
   return (day) => {
     if (day > today) return 'none';
     const dose = dosesByDay.get(day);
-    if (dose) return dosedStatus(dose);
+    if (dose) return unfinishedIds.has(dose.id) ? 'partial' : dosedStatus(dose);
     if (extraDoseDays.has(day)) return 'extra';
     if (missedDays.has(day)) return 'missed';
     if (day === today) return (statusToday ??= emptyTodayStatus(chart, now));
