@@ -7,6 +7,7 @@ type StatusOn = (day: Day) => DayStatus;
 type IsUnknownOn = (day: Day) => boolean;
 
 const DAYS_IN_ROW = 28;
+const ROWS_BACK = [2, 1, 0];
 
 /** Each has a sign of its own, so that the page also reads in black and white. */
 const DAY_SIGNS: Record<DayStatus | 'unknown', { sign: string; label: string } | null> = {
@@ -76,13 +77,15 @@ export function calendarSection(
   formats: Formats,
 ): Html {
   const today = dayOf(now);
+  const shownStatus = (day: Day): DayStatus | 'unknown' =>
+    isUnknownOn(day) ? 'unknown' : statusOn(day);
 
   function tile(day: Day): Html {
-    const status = isUnknownOn(day) ? 'unknown' : statusOn(day);
+    const status = shownStatus(day);
     return html`<span class="day ${status}">${DAY_SIGNS[status]?.sign ?? ''}</span>`;
   }
 
-  const rows = [2, 1, 0].map((rowsBack) => {
+  const rows = ROWS_BACK.map((rowsBack) => {
     const last = shiftDay(today, -rowsBack * DAYS_IN_ROW);
     const first = shiftDay(last, 1 - DAYS_IN_ROW);
     return html`<div class="days">
@@ -90,7 +93,9 @@ export function calendarSection(
       ${daysFromTo(first, last).map(tile)}
     </div>`;
   });
-  const legend = Object.values(DAY_SIGNS).flatMap((it) => (it ? `${it.sign} ${it.label}` : []));
+  const days = daysFromTo(shiftDay(today, 1 - ROWS_BACK.length * DAYS_IN_ROW), today);
+  const usedSigns = new Set(days.map((day) => DAY_SIGNS[shownStatus(day)]));
+  const legend = [...usedSigns].flatMap((it) => (it ? `${it.sign} ${it.label}` : []));
 
   return html`<section>
     <div class="heading">
