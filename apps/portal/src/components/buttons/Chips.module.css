@@ -23,3 +23,15 @@
   background: var(--action);
   color: var(--on-action);
 }
+
+.count {
+  margin-left: var(--space-xs);
+  font-weight: 700;
+}
+
+@media (width < 1280px) {
+  .chip {
+    padding: 0 var(--space-md);
+    font-size: 0.875rem;
+  }
+}

@@ -5,6 +5,8 @@ interface Props<Value extends string> {
   label: string;
   values: readonly Value[];
   labelOf: (value: Value) => string;
+  /** How many each one shows. */
+  counts?: Record<Value, number>;
   selected: Value;
   onSelect: (value: Value) => void;
 }
@@ -13,6 +15,7 @@ export function Chips<Value extends string>({
   label,
   values,
   labelOf,
+  counts,
   selected,
   onSelect,
 }: Props<Value>): ReactElement {
@@ -26,7 +29,7 @@ export function Chips<Value extends string>({
           aria-pressed={value === selected}
           onClick={() => onSelect(value)}
         >
-          {labelOf(value)}
+          {labelOf(value)} {counts && <b className={styles.count}>{counts[value]}</b>}
         </button>
       ))}
     </div>

@@ -4,4 +4,5 @@
   border-radius: var(--radius-card);
   font: var(--type-fine);
   font-weight: 600;
+  text-wrap: balance;
 }

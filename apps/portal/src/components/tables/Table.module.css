@@ -72,4 +72,10 @@
   .table td {
     padding-inline: 0.375rem;
   }
+
+  /* Buttons with words stack, which leaves their room to the other columns. */
+  .actions > div:not(:has(svg)) {
+    flex-direction: column;
+    align-items: end;
+  }
 }

@@ -22,7 +22,7 @@ export function MedicationsCard({ medications, actionPlan, onChange }: Props): R
   return (
     <Card
       title="Medications"
-      hint="As prescribed. The Reaction Guide’s steps use these ahead of any that the family adds. It lists the rest below the steps, to be marked as given."
+      hint="As prescribed. The Reaction Guide uses these ahead of any that the family adds."
       action={
         <DialogButton
           label="Add medication"

@@ -49,7 +49,8 @@ export function PatientsPage(): ReactElement {
       <Chips
         label="Show"
         values={PATIENT_FILTERS}
-        labelOf={(it) => `${FILTER_LABELS[it]} ${list.data?.counts[it] ?? ''}`}
+        labelOf={(it) => FILTER_LABELS[it]}
+        counts={list.data?.counts}
         selected={filter}
         onSelect={(it) => change({ filter: it })}
       />
