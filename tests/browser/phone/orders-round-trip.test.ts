@@ -19,7 +19,7 @@ test('after a visit, the phone says not to dose at home, and shows the signed no
 
   await expect(onPhone(phone, /Given at the clinic at 10:05\sAM. No\sdose at home/)).toBeVisible();
   await expect(onPhone(phone, 'Always after a snack')).toBeVisible();
-  await expect(onPhone(phone, /Dr. Asha Rao/)).toBeVisible();
+  await expect(onPhone(phone, 'Dr. Asha Rao')).toBeVisible();
 });
 
 test('a lower dose from the portal is what the phone offers to save', async ({

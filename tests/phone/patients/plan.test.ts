@@ -44,6 +44,12 @@ describe('the Plan tab', () => {
     expect(screen.getByText('8 mL of mix B · 80 mg')).toBeVisible();
   });
 
+  test('does not count maintenance among the steps to come', async () => {
+    await openPlan({});
+
+    expect(screen.getByText('6 more steps')).toBeVisible();
+  });
+
   test('words the clinic’s rules plainly', async () => {
     const app = await openPlan({ clinicPlan });
 

@@ -1,8 +1,9 @@
 import { TYPE, type ColorName, type TypeVariant } from '@smidgen/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { Icon, type IconName } from './Icon';
-import { Inline } from './Layout';
+import { Column, Inline } from './Layout';
 import { Text } from './Text';
+import { useTextWidth } from './text-room';
 
 interface IconLineProps {
   icon: IconName;
@@ -13,7 +14,7 @@ interface IconLineProps {
   children: ReactNode;
 }
 
-/** A line of text with a small icon before it. */
+/** Text with a small icon before its first line. */
 export function IconLine({
   icon,
   variant = 'hint',
@@ -24,9 +25,12 @@ export function IconLine({
 }: IconLineProps): ReactElement {
   // Body and smaller text share one icon size, so that their lines start in one column.
   const iconSize = TYPE[variant].size > TYPE.body.size ? 24 : 20;
+  const lineHeight = useTextWidth(TYPE[variant].line);
   return (
-    <Inline justify={centered ? 'center' : undefined}>
-      <Icon name={icon} size={iconSize} color={iconColor} />
+    <Inline align="flex-start" justify={centered ? 'center' : undefined}>
+      <Column justify="center" style={{ minHeight: lineHeight }}>
+        <Icon name={icon} size={iconSize} color={iconColor} />
+      </Column>
       <Text variant={variant} color={color}>
         {children}
       </Text>

@@ -2,7 +2,7 @@ import { TYPE, type ColorName, type FontWeight, type TypeVariant } from '@smidge
 import { createContext, useContext, type ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { keepTogether } from './keep-together';
-import { LARGEST_TEXT_SCALE } from './text-room';
+import { LARGEST_TEXT_SCALE, LargestTextScaleContext } from './text-room';
 import { typeStyle, useColors } from './theme';
 import { TextColorContext } from './tones';
 
@@ -34,6 +34,7 @@ export function Text({
   const colors = useColors();
   const outerText = useContext(OuterTextContext);
   const cardColor = useContext(TextColorContext);
+  const largestScaleHere = useContext(LargestTextScaleContext);
   const variant = ownVariant ?? outerText?.variant ?? 'body';
   const color = ownColor ?? outerText?.color ?? cardColor;
   // Android squeezes the whole line to a nested text's line height, and iOS can shrink a text
@@ -42,7 +43,9 @@ export function Text({
 
   return (
     <NativeText
-      maxFontSizeMultiplier={largestScale(TYPE[variant].size)}
+      maxFontSizeMultiplier={Math.min(largestScale(TYPE[variant].size), largestScaleHere)}
+      // As in iOS's own labels, so that a last word is not left alone on its line.
+      lineBreakStrategyIOS="standard"
       style={[
         styles.text,
         typeStyle(variant, weight),

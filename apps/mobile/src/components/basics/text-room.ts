@@ -1,8 +1,12 @@
+import { createContext } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 export const LARGEST_TEXT_SCALE = 2;
 
-/** What a width of text at the usual size comes to at the phone's text size. */
+/** A part of the screen that does not scroll sets a lower limit, to leave room for the rest. */
+export const LargestTextScaleContext = createContext(LARGEST_TEXT_SCALE);
+
+/** What a width or a height of text at the usual size comes to at the phone's text size. */
 export function useTextWidth(usualWidth: number): number {
   return usualWidth * Math.min(useWindowDimensions().fontScale, LARGEST_TEXT_SCALE);
 }

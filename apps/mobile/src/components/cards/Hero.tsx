@@ -48,18 +48,21 @@ export function TextBesidePicture({
 interface HillsHeroProps {
   /** Square at the top, for a screen's `header`. */
   edgeToEdge?: boolean;
+  /** Shows only the hilltops. There is room for one short line. */
+  low?: boolean;
   children: ReactNode;
 }
 
 /** A hero with its text in the sky above the hills. */
-export function HillsHero({ edgeToEdge, children }: HillsHeroProps): ReactElement {
+export function HillsHero({ edgeToEdge, low, children }: HillsHeroProps): ReactElement {
   const fitsBeside = useFitsAcross(NARROWEST_TEXT, PICTURE_AND_MARGINS_WIDTH);
+  const textPlace = fitsBeside ? styles.besideSprout : styles.aboveSprout;
   return (
     <Hero style={[styles.landscape, edgeToEdge && styles.squareTop]}>
-      <View style={styles.hills}>
+      <View style={[styles.hills, low && styles.hilltops]}>
         <Art drawing={HILLS} width="100%" />
       </View>
-      <Column gap="xs" style={fitsBeside ? styles.besideSprout : styles.aboveSprout}>
+      <Column gap="xs" style={low ? styles.overHilltops : textPlace}>
         {children}
       </Column>
     </Hero>
@@ -74,4 +77,6 @@ const styles = StyleSheet.create({
   // Percentages are of the width, as the drawing is, so the text clears the sprout and the slope.
   besideSprout: { padding: SPACE.gutter, paddingRight: '33%', paddingBottom: '28%' },
   aboveSprout: { padding: SPACE.gutter, paddingBottom: '40%' },
+  hilltops: { marginBottom: '-12%' },
+  overHilltops: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.xs, paddingBottom: '13%' },
 });

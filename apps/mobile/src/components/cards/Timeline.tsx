@@ -12,6 +12,9 @@ export interface TimelineItem extends RowProps {
 }
 
 const LINE_WIDTH = 2;
+/** A title and a subtitle. In a taller row, the circle stays beside those. */
+const MARKER_HEIGHT = 42;
+const CIRCLE_CENTER = SPACE.md + ROW_CIRCLE_SIZE / 2;
 
 /** Rows in one card, with a line that joins their circles. The current one is tinted. */
 export function Timeline({ items }: { items: TimelineItem[] }): ReactElement {
@@ -20,10 +23,17 @@ export function Timeline({ items }: { items: TimelineItem[] }): ReactElement {
     <Card style={styles.card}>
       {items.map(({ id, current, icon, tone, leading, ...row }, index) => (
         <View key={id} style={[styles.item, current && styles.current]}>
-          {!current && index > 0 && <View style={[styles.line, styles.upperHalf]} />}
-          {!current && index < items.length - 1 && <View style={[styles.line, styles.lowerHalf]} />}
+          {!current && index > 0 && <View style={[styles.line, styles.above]} />}
+          {!current && index < items.length - 1 && <View style={[styles.line, styles.below]} />}
           {/* Not as the row's icon, which large text would remove from the line. */}
-          <Row {...row} leading={leading ?? (icon && <IconCircle icon={icon} tone={tone} />)} />
+          <Row
+            {...row}
+            leading={
+              <View style={styles.marker}>
+                {leading ?? (icon && <IconCircle icon={icon} tone={tone} />)}
+              </View>
+            }
+          />
         </View>
       ))}
     </Card>
@@ -40,6 +50,7 @@ const useStyles = themedStyles((colors) => ({
     width: LINE_WIDTH,
     backgroundColor: colors.tintEdge,
   },
-  upperHalf: { top: 0, bottom: '50%' },
-  lowerHalf: { top: '50%', bottom: 0 },
+  above: { top: 0, height: CIRCLE_CENTER },
+  below: { top: CIRCLE_CENTER, bottom: 0 },
+  marker: { alignSelf: 'stretch', justifyContent: 'center', maxHeight: MARKER_HEIGHT },
 }));

@@ -19,7 +19,7 @@ export function Tips({ label, tips }: TipsProps): ReactElement {
   return (
     <Column gap="md">
       <GroupLabel>{label}</GroupLabel>
-      <Inline wrap gap="md">
+      <Inline wrap gap="md" align="flex-start">
         {tips.map(({ icon, text }) => (
           <View key={text} style={[styles.tip, { minWidth }]}>
             <IconLine icon={icon} iconColor="action">

@@ -4,10 +4,13 @@ import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-na
 import type { RefreshControlProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '../basics/Layout';
+import { LargestTextScaleContext } from '../basics/text-room';
 import { themedStyles, useColors } from '../basics/theme';
 import { TitleBar, type TitleBarProps } from './TitleBar';
 import { useTopEdge } from './use-top-edge';
 import { useSinglePress } from '../buttons/use-single-press';
+
+const LARGEST_FOOTER_SCALE = 1.4;
 
 interface ScreenProps extends Partial<TitleBarProps> {
   /** Turn it off for a virtualised list, which then scrolls and sets its gutters itself. */
@@ -61,7 +64,11 @@ export function Screen({
           {children}
         </Column>
       )}
-      {Boolean(footer) && <View style={[styles.footer, bottomEdge]}>{footer}</View>}
+      {Boolean(footer) && (
+        <View style={[styles.footer, bottomEdge]}>
+          <LargestTextScaleContext value={LARGEST_FOOTER_SCALE}>{footer}</LargestTextScaleContext>
+        </View>
+      )}
     </KeyboardAvoidingView>
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { IconButton } from '../buttons/IconButton';
 import { Column, Inline } from '../basics/Layout';
 import { Hint, Text } from '../basics/Text';
+import { useIconsFit } from '../basics/text-room';
 import { Avatar, type AvatarPatient } from '../status/Avatar';
 import { useGoBack } from './navigation';
 import type { PressHandler } from '../buttons/use-single-press';
@@ -37,6 +38,7 @@ export function TitleBar({
   const goBack = useGoBack();
   const patient = useContext(TitlePatientContext);
   const isWide = useWindowDimensions().width >= LEAST_WIDTH_FOR_LARGE_TYPE;
+  const initialFits = useIconsFit();
   const leave = onBack ?? goBack;
 
   function titleType(): TypeVariant {
@@ -55,7 +57,7 @@ export function TitleBar({
         </Text>
         {Boolean(subtitle) && <Hint maxFontSizeMultiplier={LARGEST_SCALE}>{subtitle}</Hint>}
       </Column>
-      {actions ?? (patient && <Avatar patient={patient} />)}
+      {actions ?? (patient && initialFits && <Avatar patient={patient} />)}
     </Inline>
   );
 }

@@ -1,4 +1,5 @@
 import { EPINEPHRINE_DEVICES, type EpinephrineDevice } from '@smidgen/core';
+import { SPACE } from '@smidgen/theme';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Chip, Column, Field, Inline, Text, useTextWidth } from '../../components';
@@ -20,7 +21,7 @@ export function EpinephrinePicker({ value, onChange }: EpinephrinePickerProps): 
 
   return (
     <Field label={LABEL} hint="Pick the dose printed on the device. The Reaction Guide shows it.">
-      <Column role="radiogroup" aria-label={LABEL} gap="sm">
+      <Column role="radiogroup" aria-label={LABEL} gap="md" style={styles.devices}>
         {DEVICE_NAMES.map((name) => (
           <Column key={name} gap="xs">
             <Text variant="hint">{name}</Text>
@@ -44,4 +45,7 @@ export function EpinephrinePicker({ value, onChange }: EpinephrinePickerProps): 
   );
 }
 
-const styles = StyleSheet.create({ chip: { flexGrow: 1, flexBasis: '40%' } });
+const styles = StyleSheet.create({
+  devices: { paddingVertical: SPACE.xs },
+  chip: { flexGrow: 1, flexBasis: '40%' },
+});

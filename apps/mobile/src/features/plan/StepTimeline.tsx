@@ -79,12 +79,14 @@ export function StepTimeline({ treatment, progress }: StepTimelineProps): ReactE
     const last = laterSteps.at(-1);
     if (!next || !last || farOff.length <= 1) return items;
 
+    // Maintenance has no number, so it is not one of the 11 in "Step 4 of 11".
+    const endsInMaintenance = last.number === null;
     const summary: TimelineItem = {
       id: 'later',
       icon: 'ellipsis-vertical',
       tone: 'neutral',
-      title: countOf(farOff.length, 'more step'),
-      subtitle: `Up to ${doseOf(last)}`,
+      title: countOf(endsInMaintenance ? farOff.length - 1 : farOff.length, 'more step'),
+      subtitle: endsInMaintenance ? `Then maintenance at ${doseOf(last)}` : `Up to ${doseOf(last)}`,
       chevron: 'chevron-down',
       expanded: showsLater,
       onPress: () => setShowsLater(!showsLater),

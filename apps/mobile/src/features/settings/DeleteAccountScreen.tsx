@@ -32,8 +32,17 @@ export function DeleteAccountScreen(): ReactElement {
     showRefusal(form, outcome, ['password']);
   });
 
+  const footer = (
+    <SaveButton
+      label="Delete my account"
+      variant="danger"
+      error={form.formState.errors.root?.message}
+      onPress={submit}
+    />
+  );
+
   return (
-    <Screen title="Delete account" subtitle={account?.email}>
+    <Screen title="Delete account" subtitle={account?.email} footer={footer}>
       <Banner
         large
         tone="danger"
@@ -61,12 +70,6 @@ export function DeleteAccountScreen(): ReactElement {
         hint="To confirm that it’s you"
         password
         autoComplete="current-password"
-      />
-      <SaveButton
-        label="Delete my account"
-        variant="danger"
-        error={form.formState.errors.root?.message}
-        onPress={submit}
       />
     </Screen>
   );

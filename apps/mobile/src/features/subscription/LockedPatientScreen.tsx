@@ -75,7 +75,13 @@ export function LockedPatientScreen({ lock }: { lock: Lock }): ReactElement {
           <Text>{LOCK_REASONS[lock]} History and the Reaction Guide stay open.</Text>
         </Column>
         <Button label="See subscription" onPress={openSubscription} />
-        <Button label="Log dose" icon="lock-closed" variant="quietOnTint" {...explainLock} />
+        <Button
+          label="Log dose"
+          icon="lock-closed"
+          variant="quietOnTint"
+          size="small"
+          {...explainLock}
+        />
       </Hero>
       <ButtonRow>
         <Button label="Defer/Reduce check" variant="quiet" {...explainLock} />

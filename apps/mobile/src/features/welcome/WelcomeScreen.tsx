@@ -32,11 +32,11 @@ export function WelcomeScreen(): ReactElement {
   );
 }
 
-/** A short phone gets the name alone, which leaves more room for the form. */
+/** A short phone gets the name alone, so that the form’s button stays in view. */
 function Brand(): ReactElement {
   const isTall = useIsTallPhone();
   return (
-    <HillsHero edgeToEdge>
+    <HillsHero edgeToEdge low={!isTall}>
       <Text role="heading" variant="display" maxFontSizeMultiplier={1.2}>
         Smidgen
       </Text>

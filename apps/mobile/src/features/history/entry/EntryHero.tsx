@@ -19,8 +19,8 @@ import {
   FoodPicture,
   Hero,
   IconCircle,
-  Inline,
   Text,
+  TextBesidePicture,
 } from '../../../components';
 import { useFormats } from '../../../services/use-formats';
 import { entryIcon } from '../entry-icon';
@@ -99,15 +99,12 @@ function EventHero({ item }: { item: LogItem }): ReactElement {
 
   return (
     <Hero tone={tone}>
-      <Inline gap="md">
-        <Column fill gap="xs">
-          <Text role="heading" variant="title">
-            {isReaction ? label : title}
-          </Text>
-          {Boolean(text) && <Text>{text}</Text>}
-        </Column>
-        <IconCircle icon={entryIcon(item)} tone={tone} size={56} />
-      </Inline>
+      <TextBesidePicture picture={<IconCircle icon={entryIcon(item)} tone={tone} size={56} />}>
+        <Text role="heading" variant="title">
+          {isReaction ? label : title}
+        </Text>
+        {Boolean(text) && <Text>{text}</Text>}
+      </TextBesidePicture>
       <FlagBadges item={item} />
     </Hero>
   );
