@@ -36,8 +36,7 @@ export interface LogItem {
 /** The clinic also sees what the family removed. */
 export type LogReader = 'family' | 'clinic';
 
-/** A later reaction is still timed from the dose, but is no longer how that dose went. */
-export const SYMPTOMS_WITHIN_HOURS = 24;
+const SYMPTOMS_WITHIN_HOURS = 24;
 
 /** Newest first. The chart has the whole log, or a part that `chartForMonths` chose. */
 export function logItems(chart: PatientChart, now: Date, reader: LogReader): LogItem[] {
@@ -121,10 +120,14 @@ function intakesBefore(reactions: Reaction[], intakes: Intake[]): Map<Entry, Int
   return found;
 }
 
+/** A later reaction is still timed from the dose, but is no longer how that dose went. */
+export function countsAgainstDose(reaction: Reaction, dose: Entry): boolean {
+  return differenceInHours(reaction.deviceTime, dose.deviceTime) < SYMPTOMS_WITHIN_HOURS;
+}
+
 function followedIntakeId(reaction: Reaction, intake: Intake | undefined): string | undefined {
   if (!intake || reaction.removedAt) return undefined;
-  const hours = differenceInHours(reaction.deviceTime, intake.deviceTime);
-  return hours < SYMPTOMS_WITHIN_HOURS ? intake.id : undefined;
+  return countsAgainstDose(reaction, intake) ? intake.id : undefined;
 }
 
 type Dated = Pick<Entry, 'day' | 'deviceTime'>;

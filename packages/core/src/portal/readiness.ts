@@ -1,7 +1,6 @@
-import { differenceInHours } from 'date-fns/differenceInHours';
 import { countedDoses, unfinishedDoseIds } from '../dosing';
 import {
-  SYMPTOMS_WITHIN_HOURS,
+  countsAgainstDose,
   isAnyReaction,
   worstLevel,
   type AnyReaction,
@@ -29,9 +28,7 @@ export interface StepReadiness {
 
 function followedDoseId(reaction: AnyReaction, lastDose: Entry | undefined): string | null {
   if (reaction.kind === 'visit') return reaction.doseId;
-  if (!lastDose) return null;
-  const hours = differenceInHours(reaction.deviceTime, lastDose.deviceTime);
-  return hours < SYMPTOMS_WITHIN_HOURS ? lastDose.id : null;
+  return lastDose && countsAgainstDose(reaction, lastDose) ? lastDose.id : null;
 }
 
 /** By the id of the dose that they followed. `entries` are oldest first. */

@@ -9,6 +9,7 @@ import {
   LINKED_ELSEWHERE,
   LINK_CODE_NOT_VALID,
   linkCodeState,
+  linkedPlan,
   type ClinicContact,
   type ClinicPlan,
   type Entry,
@@ -105,7 +106,7 @@ function firstDosePause({ code, patient, now }: Redemption, link: Entry): Entry 
 async function linkPatient(account: AccountLinks, redemption: Redemption): Promise<void> {
   const { code, ownCodes, patient, now } = redemption;
   const chart = await findLinkChart(account, patient.id);
-  const livePlan = chart?.clinicPlan.unlinkedAt === null ? chart.clinicPlan : null;
+  const livePlan = chart && linkedPlan(chart);
 
   // The phone lost the reply to its first try.
   if (livePlan?.linkId === code.id) return;

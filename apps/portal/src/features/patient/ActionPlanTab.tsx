@@ -3,12 +3,13 @@ import type { ReactElement } from 'react';
 import { savePlanPart } from '../../api/patients';
 import { ActionPlanEditor } from '../action-plans/ActionPlanEditor';
 import { CopyFromTemplate } from '../action-plans/CopyFromTemplate';
+import { ownCopyHint } from './patient-words';
 import { usePatient } from './use-patient';
 
 export function ActionPlanTab(): ReactElement {
   const { linkId, name, plan } = usePatient();
   const hint = plan.actionPlan
-    ? `This copy is ${firstName(name)}’s own. Changing it affects no other patient.`
+    ? ownCopyHint(name)
     : `${firstName(name)} has the standard plan. Saving a change makes a copy of their own.`;
 
   return (

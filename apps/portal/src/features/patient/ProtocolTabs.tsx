@@ -1,4 +1,3 @@
-import { firstName } from '@smidgen/core';
 import type { ReactElement, ReactNode } from 'react';
 import { savePlanPart } from '../../api/patients';
 import { formats } from '../../formats';
@@ -9,15 +8,14 @@ import { RestartRulesCard } from '../protocols/rules/RestartRulesCard';
 import { RulesCard } from '../protocols/rules/RulesCard';
 import { RenamedFoodsCard } from '../protocols/steps/RenamedFoodsCard';
 import { StepsCard } from '../protocols/steps/StepsCard';
+import { ownCopyHint } from './patient-words';
 import { usePatient } from './use-patient';
 
 export function ProtocolTab(): ReactElement {
   const { name, plan } = usePatient();
   return (
     <PatientProtocolEditor>
-      <BasicsCard
-        hint={`This copy is ${firstName(name)}’s own. Changing it affects no other patient.`}
-      />
+      <BasicsCard hint={ownCopyHint(name)} />
       <StepsCard currentStepId={plan.stepId} />
       <RenamedFoodsCard savedSteps={plan.protocol.steps} />
     </PatientProtocolEditor>

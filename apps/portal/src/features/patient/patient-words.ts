@@ -1,5 +1,6 @@
 import {
   countOf,
+  firstName,
   latestDose,
   stepName,
   takenAmounts,
@@ -53,4 +54,8 @@ export function amountsText({ amounts }: DoseAdvice): string {
 export function unknownDaysCondition({ lastSevenDays }: LinkedPatient): string {
   const hasUnknownDays = lastSevenDays.some(({ status }) => status === 'unknown');
   return hasUnknownDays ? ', if no dose is missing from the log' : '';
+}
+
+export function ownCopyHint(name: string): string {
+  return `This copy is ${firstName(name)}’s own. Changing it affects no other patient.`;
 }
