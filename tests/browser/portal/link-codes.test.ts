@@ -71,11 +71,13 @@ test('a code is copied to the clipboard', async ({ page }) => {
 
 test('a printed code leaves out the list of other patients', async ({ page }) => {
   const code = await makeLinkCode(page);
+  const list = page.getByRole('table', { includeHidden: true });
+  await expect(list).toBeVisible();
 
   await page.emulateMedia({ media: 'print' });
 
   await expect(page.getByRole('dialog').getByText(code)).toBeVisible();
-  await expect(page.getByRole('table', { includeHidden: true })).toBeHidden();
+  await expect(list).toBeHidden();
 });
 
 test('a code can be revoked', async ({ page }) => {

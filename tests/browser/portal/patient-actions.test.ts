@@ -95,6 +95,7 @@ test('paused dosing can be resumed', async ({ page, admin }) => {
 test('a released hold is logged, and its notice goes', async ({ page, admin }) => {
   const entries = [reactionAt(local('Thu 09:00'), { tier: 'moderate' })];
   await page.goto(await addPatient(admin, { entries }));
+  await expect(page.getByText('On hold').first()).toBeVisible();
 
   await press(page, 'Release hold');
   await press(page.getByRole('dialog'), 'Release hold');

@@ -15,7 +15,7 @@ test('a duplicated protocol is kept beside its original', async ({ page }) => {
   await expect(page.getByRole('row', { name: 'Slow ladder' })).toContainText('3 mg to 300 mg');
 });
 
-test('editing a protocol does not change a patient who is already set up', async ({ page }) => {
+test('editing a protocol does not change a link code that was made from it', async ({ page }) => {
   await makeLinkCode(page);
   await page.goto('/protocols');
   await press(page, STANDARD);

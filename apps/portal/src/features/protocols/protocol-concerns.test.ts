@@ -1,4 +1,4 @@
-import { aFood, aMeasure } from '@smidgen/dev/samples';
+import { aFood, aMeasure, plain } from '@smidgen/dev/samples';
 import { expect, test } from 'vitest';
 import { protocolConcerns } from './protocol-concerns';
 
@@ -7,9 +7,7 @@ function step(id, plannedMg, facts = {}) {
 }
 
 function concerns(saved, edited, currentStepId) {
-  return protocolConcerns(saved, edited, currentStepId).map((text) =>
-    text.replaceAll('\u00a0', ' '),
-  );
+  return protocolConcerns(saved, edited, currentStepId).map(plain);
 }
 
 test('a step that is exactly double raises no concern', () => {

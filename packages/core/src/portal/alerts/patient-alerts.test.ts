@@ -4,13 +4,15 @@ import {
   aStepCopy,
   at,
   aThreeFoodProtocol,
+  clearedAt,
   dailyDoses,
   deferredAt,
-  entryBaseAt,
   lowerDoseAt,
   missedAt,
   nextVisitSetAt,
+  noteAddedAt,
   pausedAt,
+  plain,
   reactionAt,
   stepChangedAt,
   takenAt,
@@ -42,7 +44,7 @@ function rowOf(entries, { reviewed = 0, plan = {} } = {}) {
 
 function labelOf(kind, entries, facts) {
   const alert = rowOf(entries, facts).alerts.find((it) => it.kind === kind);
-  return alert?.label.replaceAll('\u00a0', ' ');
+  return alert && plain(alert.label);
 }
 
 function reactionTo(dose, minutes = 20, symptom = 'itchy_mouth') {
@@ -74,13 +76,13 @@ test.each([
     [deferredAt(at('Mon 08:00'), 3), takenAt(at('Tue 19:00')), deferredAt(at('Wed 08:00'), 3)],
     null,
   ],
-])('days deferred %s', (_case, entries, days) => {
+])('deferrals %s are an alert of $2 days', (_case, entries, days) => {
   expect(labelOf('deferred', entries)).toBe(days ? `${days} days deferred in a row` : undefined);
 });
 
 describe('a reviewed reaction', () => {
   const reaction = reactionAt(at('Mon 19:00'));
-  const note = { ...entryBaseAt(at('Wed 09:00')), kind: 'added_note', entryId: reaction.id };
+  const note = noteAddedAt(at('Wed 09:00'), reaction);
 
   test('comes back when a note is added to it', () => {
     expect(labelOf('reaction', [reaction, note], { reviewed: 1 })).toBe(
@@ -96,7 +98,7 @@ describe('a reviewed reaction', () => {
 test.each([
   [[1, 3, 5, 7], 'Symptoms after 4 of the last 7 doses'],
   [[0, 3, 5, 7], undefined],
-])('symptoms after doses %j of eight', (indexes, label) => {
+])('symptoms after doses %j of eight give the alert %s', (indexes, label) => {
   const doses = dailyDoses(8, at('Wed 19:00'));
   const reactions = indexes.map((index) => reactionTo(doses[index]));
 
@@ -109,34 +111,40 @@ test.each([
   [119, 13, undefined],
   [481, 13, undefined],
   [180, 14, undefined],
-])('late vomiting today, and %i minutes after a dose %i days ago', (minutes, daysAgo, label) => {
-  const [earlier, today] = [takenAt(subDays(at('Thu 08:00'), daysAgo)), takenAt(at('Thu 08:00'))];
-  const vomits = [
-    reactionTo(earlier, minutes, 'vomited_once'),
-    reactionTo(today, 180, 'vomited_once'),
-  ];
+])(
+  'late vomiting today, and %i minutes after a dose %i days ago: %s',
+  (minutes, daysAgo, label) => {
+    const [earlier, today] = [takenAt(subDays(at('Thu 08:00'), daysAgo)), takenAt(at('Thu 08:00'))];
+    const vomits = [
+      reactionTo(earlier, minutes, 'vomited_once'),
+      reactionTo(today, 180, 'vomited_once'),
+    ];
 
-  expect(labelOf('late_vomiting', [earlier, today, ...vomits])).toBe(label);
-});
+    expect(labelOf('late_vomiting', [earlier, today, ...vomits])).toBe(label);
+  },
+);
 
 test.each([
   [13, 0, undefined],
   [14, 0, 'Step interval complete'],
   [4, 4, undefined],
   [14, 2, '14 full doses, 2 with symptoms'],
-])('three weeks on a step with %i full doses, %i with symptoms', (count, withSymptoms, label) => {
-  const doses = dailyDoses(count, at('Wed 19:00'));
-  const entries = [...doses, ...doses.slice(0, withSymptoms).map((dose) => reactionTo(dose))];
+])(
+  'three weeks on a step with %i full doses, %i with symptoms: %s',
+  (count, withSymptoms, label) => {
+    const doses = dailyDoses(count, at('Wed 19:00'));
+    const entries = [...doses, ...doses.slice(0, withSymptoms).map((dose) => reactionTo(dose))];
 
-  expect(labelOf('step_complete', entries, { plan: { stepSince: '2026-12-17' } })).toBe(label);
-});
+    expect(labelOf('step_complete', entries, { plan: { stepSince: '2026-12-17' } })).toBe(label);
+  },
+);
 
 test.each([
   ['2027-01-06', [], 'Visit not recorded'],
   ['2027-01-07', [], undefined],
   ['2027-01-07', [takenAt(at('Thu 11:00'), { place: 'clinic' })], 'Visit not recorded'],
   ['2027-01-07', [visitCancelledAt(at('Thu 11:00'))], 'Family says the visit did not happen'],
-])('a visit that was planned for %s', (day, entries, label) => {
+])('a visit that was planned for %s gives the alert $2', (day, entries, label) => {
   const planned = nextVisitSetAt(at('Mon 09:00'), { day, timeOfDay: null });
 
   expect(labelOf('visit_passed', [planned, ...entries])).toBe(label);
@@ -172,7 +180,7 @@ test.each([
   ['kept_dosing', 'Family says it kept dosing'],
   ['allergist_cleared', 'Family says a hold was cleared'],
 ])('the clinic is told when a family lifts a hold as %s', (basis, label) => {
-  const claim = { ...entryBaseAt(at('Wed 19:00')), kind: 'clearance', basis, holdKeys: [] };
+  const claim = clearedAt(at('Wed 19:00'), basis);
 
   expect(labelOf('hold_lifted', [claim])).toBe(label);
 });

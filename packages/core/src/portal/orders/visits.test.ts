@@ -6,7 +6,7 @@ import {
   at,
   contextAt,
   dailyDoses,
-  entryBaseAt,
+  linkedAt,
   lowerDoseAt,
   nextVisitSetAt,
   pausedAt,
@@ -120,7 +120,7 @@ test('a visit sets the next one', () => {
 
 test('a visit sets the next one, also to the day that the family had entered before linking', () => {
   const appointment = { day: '2027-01-21', timeOfDay: null };
-  const link = { ...entryBaseAt(at('Thu 09:00')), kind: 'link' };
+  const link = linkedAt(at('Thu 09:00'));
   const chart = aChart({
     clinicPlan: aClinicPlan({ linkedAt: link.deviceTime }),
     entries: [{ ...nextVisitSetAt(at('Mon 09:00'), appointment), author: 'family' }, link],

@@ -6,6 +6,7 @@ import {
   aThreeFoodProtocol,
   entryBaseAt,
   extraDoseAt,
+  plain,
   reactionAt,
   stepChangedAt,
   takenAt,
@@ -19,7 +20,7 @@ const now = at('19:30');
 
 function linesFor(chart) {
   const sections = crewSummary(chart, startReaction({ now, newId: () => 'id' }), US_FORMATS, now);
-  return sections.flatMap(({ lines }) => lines).map((line) => line.replaceAll('\u00A0', ' '));
+  return sections.flatMap(({ lines }) => lines).map(plain);
 }
 
 test.each([

@@ -2,6 +2,7 @@ import {
   US_FORMATS,
   at,
   extraDoseAt,
+  plain,
   reactionAt,
   stepChangedAt,
   takenAt,
@@ -15,7 +16,7 @@ const dose = takenAt(at('Mon 08:00'));
 function onsetAt(time, ...entries) {
   const reaction = reactionAt(at(time));
   const intake = intakeBefore(intakesIn([dose, ...entries]), reaction.deviceTime);
-  return onsetText(reaction, intake, US_FORMATS).replaceAll('\u00A0', ' ');
+  return plain(onsetText(reaction, intake, US_FORMATS));
 }
 
 test.each([

@@ -1,5 +1,5 @@
 import { createExportFormats, loneItem } from '@smidgen/core';
-import { missedAt, reactionAt, takenAt } from '@smidgen/dev/samples';
+import { missedAt, plain, reactionAt, takenAt } from '@smidgen/dev/samples';
 import { expect, test } from 'vitest';
 import { rowSubtitle } from './row-subtitle';
 
@@ -22,5 +22,5 @@ test.each([
 ])('a row reads "%s"', (text, entry, facts) => {
   const subtitle = rowSubtitle(loneItem(entry), { ...context, ...facts });
 
-  expect(subtitle.replaceAll('\u00a0', ' ')).toBe(text);
+  expect(plain(subtitle)).toBe(text);
 });

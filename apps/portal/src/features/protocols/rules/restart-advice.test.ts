@@ -1,4 +1,4 @@
-import { aProtocol } from '@smidgen/dev/samples';
+import { aProtocol, plain } from '@smidgen/dev/samples';
 import { expect, test } from 'vitest';
 import { restartAdvice } from './restart-advice';
 
@@ -16,5 +16,5 @@ test.each([
   ],
   [4, 'On hold. Lower dose 1 of 3: 10 mg (1 mL of mix B), once it is released.'],
 ])('after %i days with no dose the family is told: %s', (days, advice) => {
-  expect(restartAdvice(TERMS, STEP, days).replaceAll('\u00a0', ' ')).toBe(advice);
+  expect(plain(restartAdvice(TERMS, STEP, days))).toBe(advice);
 });
