@@ -1,20 +1,16 @@
-import { TZDate } from '@date-fns/tz';
 import {
   aChart,
   at,
-  byMonth,
   dailyDoses,
   deferredAt,
   doseOutcomeAt,
-  entryBaseAt,
+  extraDoseAt,
   missedAt,
   pausedAt,
   reactionAt,
-  resumedAt,
   takenAt,
 } from '@smidgen/dev/samples';
 import { expect, test } from 'vitest';
-import { currentStreak } from '../../history/current-streak';
 import { dayStatuses } from './day-status';
 import { todayStatus } from './today';
 
@@ -72,7 +68,7 @@ test('a day is not Missed once the phone learns that the clinic had paused it', 
 });
 
 test.each(['Tue 22:00', 'Wed 09:00'])('a day with only an extra dose says so at %s', (time) => {
-  const givenAnyway = { ...entryBaseAt(at('Tue 19:00')), kind: 'extra_dose' };
+  const givenAnyway = extraDoseAt(at('Tue 19:00'));
   const chart = aChart({ entries: [deferredAt(at('Mon 21:00')), givenAnyway] });
 
   expect(dayStatuses(chart, at(time))('2027-01-05')).toBe('extra');
@@ -96,26 +92,4 @@ test('today is not Due while part of the log can’t be read', () => {
 
 test('a day before the patient was added has no status', () => {
   expect(dayStatuses(aChart({ addedAt: at('Tue 09:00') }), at('Tue 10:00'))(MONDAY)).toBe('none');
-});
-
-const illDays = ['Tue 08:00', 'Wed 08:00', 'Thu 08:00'].map((time) => deferredAt(at(time)));
-const longPause = [pausedAt(at('Mon 12:00')), resumedAt(at('Sat 12:00')), takenAt(at('Sat 18:00'))];
-
-test.each([
-  ['waits for today’s dose', [], 'Tue 09:00', 7],
-  ['ends at a Missed day', [missed], 'Tue 13:00', 0],
-  ['holds when a late dose outranks Missed', [missed, takenAt(at('Tue 18:00'))], 'Tue 19:00', 8],
-  ['is kept through deferred days and the hold after them', illDays, 'Sun 09:00', 7],
-  ['is kept through a deferral of several days', [deferredAt(at('Tue 08:00'), 48)], 'Thu 09:00', 7],
-  ['goes on after a pause', longPause, 'Sat 19:00', 8],
-])('the streak %s', (_, entries, time, days) => {
-  expect(currentStreak(byMonth(aChart({ entries: [...weekToMonday, ...entries] })), at(time))).toBe(
-    days,
-  );
-});
-
-test('the streak holds over a clock change', () => {
-  const sunday = new TZDate(2027, 2, 14, 19, 0, 'America/New_York');
-
-  expect(currentStreak(byMonth(aChart({ entries: dailyDoses(2, sunday) })), sunday)).toBe(2);
 });
