@@ -48,9 +48,12 @@ test.each([
   expect(missedDays({ entries, received: 'Thu 09:00' })).toEqual([]);
 });
 
-test('a day is not Missed while the phone still shows a visit that was called off', () => {
+test.each([
+  ['before', 'Mon 07:00'],
+  ['after', 'Mon 09:00'],
+])('a day is not Missed while the phone still shows a visit, set %s the last dose', (_, setAt) => {
   const entries = [
-    nextVisitSetAt(at('Mon 07:00'), { day: TUESDAY, timeOfDay: null }),
+    nextVisitSetAt(at(setAt), { day: TUESDAY, timeOfDay: null }),
     nextVisitSetAt(at('Mon 15:00'), null),
   ];
 

@@ -8,6 +8,7 @@ import {
 } from '../../model';
 import { instantOf } from '../../time';
 import type { RecordContent } from '../../wire';
+import { plannedVisits } from '../blocks/visits';
 
 // Nothing wakes a phone when the clinic lets dosing go on. It says "no dose" until its next sync.
 
@@ -37,16 +38,25 @@ function knownAtLookup(entries: Entry[], receivedAt: Instant): (orderedAt: Insta
   return (orderedAt) => timesInformed.find((time) => time >= orderedAt) ?? orderedAt;
 }
 
+/** Not the last pause, which can shorten the one before it, nor a visit that moved another. */
+function ordersThatBeganBlocks(entries: Entry[]): Entry[] {
+  const pauseOrders = entries.filter(({ kind }) => kind === 'pause' || kind === 'resume');
+  const newVisits = plannedVisits(entries).filter(({ start }, index, visits) => {
+    const before = visits[index - 1];
+    return before?.end !== start || before.appointment.day < start.day;
+  });
+  return [
+    ...pauseOrders.slice(0, -1).filter(({ kind }) => kind === 'pause'),
+    ...newVisits.map(({ start }) => start),
+  ];
+}
+
 /** The entries with each order that can end a block dated when the family knew of it. */
 export function entriesAsFamilyKnewThem(entries: Entry[], receivedAt: Instant): Entry[] {
   const knownAt = knownAtLookup(entries, receivedAt);
-  // The last pause can shorten the one before it, which the family is taken to have known of.
-  const lastPauseOrder = entries.findLast(({ kind }) => kind === 'pause' || kind === 'resume');
-  const isEarlierPause = (entry: Entry): boolean =>
-    entry.kind === 'pause' && entry !== lastPauseOrder;
-
+  const blockStarts = new Set(ordersThatBeganBlocks(entries));
   const asKnown = entries.map((entry) => {
-    if (!isRelease(entry) || isEarlierPause(entry)) return entry;
+    if (!isRelease(entry) || blockStarts.has(entry)) return entry;
     // A dose stays on the day that it was given, and ends a hold from when it was recorded.
     if (entry.kind === 'dose') return { ...entry, createdAt: knownAt(entry.createdAt) };
     // It keeps its day, from which the phone counted toward the next hold.
