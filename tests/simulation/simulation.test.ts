@@ -50,8 +50,9 @@ describe('with sync broken on purpose', () => {
     return fetch(address, { ...init, body });
   };
 
-  async function quickRunReports(problem: RegExp, sabotage: Sabotage) {
-    for (const seed of QUICK_SEEDS) {
+  /** Few schedules meet the rarer faults, and any change to the rules changes which ones do. */
+  async function anySeedReports(problem: RegExp, sabotage: Sabotage) {
+    for (let seed = 1; seed <= 200; seed += 1) {
       const { problems } = await runSchedule(seed, sabotage);
       if (problems.some((text) => problem.test(text))) return true;
     }
@@ -59,14 +60,14 @@ describe('with sync broken on purpose', () => {
   }
 
   test('a cursor ahead of its page is caught, as an entry that a phone lacks', async () => {
-    expect(await quickRunReports(/^phone . lacks entry/, cursorAheadOfPage)).toBe(true);
+    expect(await anySeedReports(/^phone . lacks entry/, cursorAheadOfPage)).toBe(true);
   });
 
   test('a record replaced whole is caught, as a lost change', async () => {
-    expect(await quickRunReports(/^the change that only phone . made/, editsLeftOut)).toBe(true);
+    expect(await anySeedReports(/^the change that only phone . made/, editsLeftOut)).toBe(true);
   });
 
   test('a false acknowledgement is caught, as an entry that the server lacks', async () => {
-    expect(await quickRunReports(/^the server lacks entry/, falseAcknowledgement)).toBe(true);
+    expect(await anySeedReports(/^the server lacks entry/, falseAcknowledgement)).toBe(true);
   });
 });
