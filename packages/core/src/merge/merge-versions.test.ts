@@ -47,6 +47,7 @@ describe.each([
   ['a dose’s amount and its note', dose, { foods, status }, { note: 'In yoghurt' }],
   ['a weight and a name', patient, { weightKg: 19 }, { name: 'Maya Rose' }],
   ['a deletion and a note', dose, { removedAt: LATER }, { note: 'In yoghurt' }],
+  ['a deletion and a worse reaction', reaction, { removedAt: LATER }, worse],
 ])('%s, from two phones', (_name, base, first, second) => {
   const [a, b] = [edit(base, first, 2), edit(base, second, 3)];
 

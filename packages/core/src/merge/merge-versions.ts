@@ -10,7 +10,7 @@ import {
   reactionsIn,
 } from '../reaction';
 import { syncRecordSchema, type Edits, type SyncRecord } from '../wire';
-import { editsAfter } from './edits';
+import { editsAfter, lastChange } from './edits';
 import { joinParts, partNames, partsOf, type Parts } from './parts';
 import { incomingWins } from './precedence';
 import { alignTicks } from './ticks';
@@ -25,8 +25,22 @@ export function mergeVersions(stored: SyncRecord, incoming: SyncRecord): SyncRec
     : takeLater(stored, incoming);
   if (merged?.type !== 'entry' || merged.data.kind !== 'reaction') return merged;
 
+  // A discard says that nothing was done, so it gives way to a step that the other parent ticked.
+  const remover = incomingWins(stored, incoming, 'removedAt') ? incoming : stored;
+  const isRestored = isDiscard(remover) && merged.data.actionsDone.length > 0;
+  const reaction = isRestored ? { ...merged.data, removedAt: null } : merged.data;
+
   const entries = [stored, incoming].flatMap(({ type, data }) => (type === 'entry' ? data : []));
-  return { ...merged, data: keepMostSerious(merged.data, reactionsIn(entries)) };
+  return { ...merged, data: keepMostSerious(reaction, reactionsIn(entries)) };
+}
+
+/** Unlike a deletion, it also ends the reaction. Unlike a join, it names no entry to keep. */
+function isDiscard(version: SyncRecord): boolean {
+  if (version.type !== 'entry' || version.data.kind !== 'reaction') return false;
+  if (version.data.duplicateOf !== null) return false;
+
+  const removal = lastChange(version, 'removedAt');
+  return removal > 0 && removal === lastChange(version, 'openUntil');
 }
 
 /** A version with no edits does not say what it changed, so it wins or loses whole. */
@@ -59,19 +73,10 @@ function keepMostSerious(merged: Reaction, versions: Reaction[]): Reaction {
     tier: highestTier(...versions.map(({ tier }) => tier)) ?? merged.tier,
     actionsDone: inOrderDone(merged.actionsDone),
     dialerOpenedAt: firstDialerOpening(versions),
-    removedAt: staysRemoved(merged, versions) ? merged.removedAt : null,
   };
   const openUntil = staysEnded(facts, versions) ? null : latestOpenUntil(versions);
   const reaction = { ...facts, openUntil };
   return { ...reaction, ...holdAfter(reaction, versions) };
-}
-
-/** A parent who discards or deletes a reaction must not erase steps that they had not heard of. */
-function staysRemoved(merged: Reaction, versions: Reaction[]): boolean {
-  const removals = versions.filter(({ removedAt }) => removedAt !== null);
-  const knownIds = removals.flatMap((it) => it.actionsDone.map(({ actionId }) => actionId));
-  const knewAll = merged.actionsDone.every(({ actionId }) => knownIds.includes(actionId));
-  return knewAll || merged.duplicateOf !== null;
 }
 
 /** A parent who had not heard that it got worse must not end the other's emergency. */
