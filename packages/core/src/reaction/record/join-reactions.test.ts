@@ -189,6 +189,13 @@ describe('two entries that were both ended', () => {
     },
   );
 
+  test('are left as they were saved once they are too old to edit', () => {
+    const itchySkin = endedAfterStep('Mon 19:00', 'Mon 19:05', { symptoms: ['itchy_skin'] });
+    const nausea = reactionAt(at('Mon 19:02'), { symptoms: ['mild_nausea'] });
+
+    expect(join(itchySkin, nausea).kept).toBeUndefined();
+  });
+
   test('keep the more serious outcome', () => {
     const { kept } = join(
       endedAfterStep('Thu 19:00', 'Thu 19:05', { id: 'a', outcome: 'settled' }),

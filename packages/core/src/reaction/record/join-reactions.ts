@@ -1,3 +1,4 @@
+import { canEdit } from '../../dosing';
 import { saveEntries } from '../../model';
 import type { Decision, Entry, PatientChart, Reaction } from '../../model';
 import { instantOf } from '../../time';
@@ -42,10 +43,10 @@ function unendedPair(entries: Entry[]): Reaction[] {
   return [];
 }
 
-/** Two that are over, and went on at the same time. */
+/** Two that are over, and went on at the same time. One that is too old to edit stays as it is. */
 function finishedPair(entries: Entry[], now: Date): Reaction[] {
   const reactions = reactionsIn(entries);
-  const finished = reactions.filter((it) => !it.removedAt && !isStillOpen(it, now));
+  const finished = reactions.filter((it) => canEdit(it, now) && !isStillOpen(it, now));
   for (const [index, later] of finished.entries()) {
     const earlier = finished[index - 1];
     if (earlier && beganDuring(later, earlier, reactions)) return [earlier, later];
