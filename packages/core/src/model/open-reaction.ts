@@ -25,8 +25,8 @@ export const openReactionSchema = z
     /** The highest tier whose steps were shown. Null while symptoms are still being picked. */
     tierReached: z.enum(TIER_LEVELS).nullable(),
     actionsDone: z.array(actionDoneSchema),
-    /** The `tickIdOf` each step that was undone on this phone. The log may still have it. */
-    undoneActionIds: z.array(idSchema).default([]),
+    /** The ticks that were undone on this phone, by `tickIdOf`. The log may still have them. */
+    undoneTickIds: z.array(idSchema).default([]),
     dialerOpenedAt: instantSchema.nullable().default(null),
   })
   // A draft of release 1.0 lacks the two optional fields.

@@ -109,7 +109,7 @@ export function fromEntry(entry: Reaction): OpenReaction {
     recordedSymptoms: entry.symptoms,
     tierReached: entry.tier,
     actionsDone: entry.actionsDone,
-    undoneActionIds: [],
+    undoneTickIds: [],
     dialerOpenedAt: entry.dialerOpenedAt,
   };
 }
@@ -118,7 +118,7 @@ export function fromEntry(entry: Reaction): OpenReaction {
 export function withEntry(draft: OpenReaction, entry: Reaction): OpenReaction {
   const logged = fromEntry(entry);
   const pickedElsewhere = entry.symptoms.filter((id) => !draft.recordedSymptoms.includes(id));
-  const kept = entry.actionsDone.filter((done) => !draft.undoneActionIds.includes(tickIdOf(done)));
+  const kept = entry.actionsDone.filter((done) => !draft.undoneTickIds.includes(tickIdOf(done)));
   const keptIds = kept.map(({ actionId }) => actionId);
   const added = draft.actionsDone.filter(({ actionId }) => !keptIds.includes(actionId));
   return {
@@ -129,7 +129,7 @@ export function withEntry(draft: OpenReaction, entry: Reaction): OpenReaction {
     recordedSymptoms: [...new Set([...entry.symptoms, ...draft.recordedSymptoms])],
     tierReached: highestTier(draft.tierReached, entry.tier),
     actionsDone: inOrderDone([...kept, ...added]),
-    undoneActionIds: draft.undoneActionIds,
+    undoneTickIds: draft.undoneTickIds,
     dialerOpenedAt: entry.dialerOpenedAt ?? draft.dialerOpenedAt,
   };
 }

@@ -29,7 +29,7 @@ export function startReaction({ now, newId }: RuleContext): OpenReaction {
     recordedSymptoms: [],
     tierReached: null,
     actionsDone: [],
-    undoneActionIds: [],
+    undoneTickIds: [],
     dialerOpenedAt: null,
   };
 }
@@ -105,8 +105,8 @@ export function markStepDone(open: OpenReaction, step: GuideStep, now: Date): Op
   if (step.role === 'second_epinephrine' && epinephrineDoses(actionsDone).length === 0) return open;
 
   const done = stepDoneAt(step, now);
-  const undoneActionIds = open.undoneActionIds.filter((id) => id !== tickIdOf(done));
-  return { ...open, actionsDone: [...actionsDone, done], undoneActionIds };
+  const undoneTickIds = open.undoneTickIds.filter((id) => id !== tickIdOf(done));
+  return { ...open, actionsDone: [...actionsDone, done], undoneTickIds };
 }
 
 /** The draft remembers the tick, which another phone may already have copied in a join. */
@@ -115,7 +115,7 @@ export function undoStep(open: OpenReaction, actionId: string): OpenReaction {
   return {
     ...open,
     actionsDone: open.actionsDone.filter((done) => !undone.includes(done)),
-    undoneActionIds: [...open.undoneActionIds, ...undone.map(tickIdOf)],
+    undoneTickIds: [...open.undoneTickIds, ...undone.map(tickIdOf)],
   };
 }
 
