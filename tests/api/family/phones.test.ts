@@ -35,7 +35,7 @@ describe.each(STORAGES)('an account’s phones, on %s', (storage) => {
     await moms.delete(`/phones/${await idOf(dads)}`).expect(204);
 
     await dads.get('/sync').expect(401);
-    expect((await moms.pull()).hasOtherPhones).toBe(false);
+    expect((await moms.pull()).otherPhoneUsedAt).toBeNull();
   });
 
   test('another account cannot sign it out', async () => {
@@ -44,14 +44,18 @@ describe.each(STORAGES)('an account’s phones, on %s', (storage) => {
     expect(await phones(dads)).toHaveLength(2);
   });
 
-  test('a pull says that there is another phone', async () => {
-    expect((await moms.pull()).hasOtherPhones).toBe(true);
+  test('a pull says when another phone was last used', async () => {
+    api.advance({ minutes: 1 });
+    const { serverTime } = await dads.pull();
+    api.advance({ minutes: 1 });
+
+    expect((await moms.pull()).otherPhoneUsedAt).toBe(serverTime);
   });
 
   test('phones that are unused for 30 days no longer count', async () => {
     api.advance({ days: 30 });
 
-    expect((await (await secondPhone(api, moms)).pull()).hasOtherPhones).toBe(false);
+    expect((await (await secondPhone(api, moms)).pull()).otherPhoneUsedAt).toBeNull();
   });
 
   test('a 31st phone is refused, and told what to do', async () => {

@@ -72,7 +72,7 @@ describe.each(STORAGES)('pulling, on %s', (storage) => {
       restarted: false,
       serverTime: START,
       phoneName: '',
-      hasOtherPhones: false,
+      otherPhoneUsedAt: null,
     });
   });
 

@@ -3,6 +3,7 @@ import {
   mayEndBlock,
   missedEntriesInDoubt,
   patientIdOf,
+  type Instant,
   type PullResponse,
 } from '@smidgen/core';
 import type { AccountStorage } from '../storage/account-storage';
@@ -82,7 +83,8 @@ async function storePage(storage: AccountStorage, page: PullResponse, now: Date)
   for (const id of page.deletedPatientIds) await storage.markDeleted(id, 'synced');
 
   await markPartlyDownloaded(storage, patientIds);
-  if (page.hasOtherPhones) await dropMissedEntriesInDoubt(storage, records, now);
+  const { otherPhoneUsedAt } = page;
+  if (otherPhoneUsedAt) await dropMissedEntriesInDoubt(storage, records, otherPhoneUsedAt, now);
   const changed = recordsToStore(records, storage);
   await markOrdersReceived(storage, changed, now);
   await storage.saveEach(changed);
@@ -92,6 +94,7 @@ async function storePage(storage: AccountStorage, page: PullResponse, now: Date)
 async function dropMissedEntriesInDoubt(
   storage: AccountStorage,
   pulled: StoredRecord[],
+  otherPhoneUsedAt: Instant,
   now: Date,
 ): Promise<void> {
   for (const [patientId, patient] of storage.patients) {
@@ -102,7 +105,7 @@ async function dropMissedEntriesInDoubt(
     const received = recordsToStore(pulled, storage)
       .map(({ record }) => record)
       .filter((record) => patientIdOf(record) === patientId);
-    const ids = missedEntriesInDoubt(unsent, received, now).map(({ id }) => id);
+    const ids = missedEntriesInDoubt(unsent, received, otherPhoneUsedAt, now).map(({ id }) => id);
     if (ids.length === 0) continue;
     await patient.removeWhere(({ type, data }) => type === 'entry' && ids.includes(data.id));
   }
@@ -131,13 +134,13 @@ async function markPartlyDownloaded(storage: AccountStorage, patientIds: string[
 }
 
 function storeCursor(storage: AccountStorage, page: PullResponse, now: Date): Promise<void> {
-  const { cursor, serverTime, phoneName, hasOtherPhones } = page;
+  const { cursor, serverTime, phoneName, otherPhoneUsedAt } = page;
   if (page.hasMore) return storage.saveProgress({ cursor });
   return storage.saveProgress({
     cursor,
     serverTime,
     phoneName,
-    hasOtherPhones,
+    hasOtherPhones: otherPhoneUsedAt !== null,
     completedAt: instantOf(now),
     arrivingPatientIds: [],
     refetchedKeys: storage.unreadableKeys(),

@@ -54,6 +54,7 @@ export const pullResponseSchema = recordListSchema.extend({
   serverTime: instantSchema.nullable().default(null),
   /** What the server calls this phone. Empty until it has been told. */
   phoneName: z.string().default(''),
-  hasOtherPhones: z.boolean().default(false),
+  /** When another phone last used the account. Null where no other is in use. */
+  otherPhoneUsedAt: instantSchema.nullable().default(null),
 });
 export type PullResponse = z.infer<typeof pullResponseSchema>;

@@ -89,12 +89,13 @@ export async function pull(
 
   const counter = counterOf(since, state);
   const { phoneName, otherPhoneUsedAt } = state;
+  const isOtherPhoneInUse = otherPhoneUsedAt !== null && isPhoneInUse(otherPhoneUsedAt, now);
   return {
     format: RECORD_FORMAT,
     restarted: counter === null,
     ...(await pageAfter(services, session.accountId, state, counter ?? 0)),
     serverTime,
     phoneName,
-    hasOtherPhones: otherPhoneUsedAt !== null && isPhoneInUse(otherPhoneUsedAt, now),
+    otherPhoneUsedAt: isOtherPhoneInUse ? otherPhoneUsedAt : null,
   };
 }

@@ -1,5 +1,5 @@
-import { byTime, type Entry, type Missed } from '../../model';
-import { dayOf, instantOf } from '../../time';
+import { byTime, type Entry, type Instant, type Missed } from '../../model';
+import { dayOf } from '../../time';
 import type { RecordContent } from '../../wire';
 import { delayedByLog } from './delays';
 import { entriesAsFamilyKnewThem } from './late-orders';
@@ -16,6 +16,7 @@ function entriesAmong(records: RecordContent[]): Entry[] {
 export function missedEntriesInDoubt(
   unsent: RecordContent[],
   received: RecordContent[],
+  otherPhoneUsedAt: Instant,
   now: Date,
 ): Missed[] {
   const receivedIds = entriesAmong(received).map(({ id }) => id);
@@ -28,8 +29,9 @@ export function missedEntriesInDoubt(
 
   // This phone heard neither of a block nor of its end. Another may have heard only of the block.
   const entries = entriesAmong([...unsent, ...received]).sort(byTime);
+  const seenElsewhere = entries.filter(({ createdAt }) => createdAt <= otherPhoneUsedAt);
   const delayAsOrdered = delayedByLog(entries);
-  const delayAsKnown = delayedByLog(entriesAsFamilyKnewThem(entries, instantOf(now)));
+  const delayAsKnown = delayedByLog(entriesAsFamilyKnewThem(seenElsewhere, otherPhoneUsedAt));
   const mayHaveSeemedBlocked = (missed: Missed): boolean =>
     delayAsKnown(missed) !== delayAsOrdered(missed);
 
