@@ -150,6 +150,14 @@ describe('How did it go?', () => {
     expect(screen.getByText('Don’t give more today.')).toBeVisible();
   });
 
+  test('a dose that was spat out reads Partly given', async () => {
+    const app = await openToday({ entries: [dose] });
+
+    await app.press('Spat it out');
+
+    expect(screen.getByText(/^Partly given/)).toBeVisible();
+  });
+
   test('an answer can be changed', async () => {
     const app = await openToday({ entries: [dose] });
     await app.press('Spat it out');

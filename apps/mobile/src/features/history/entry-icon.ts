@@ -1,4 +1,4 @@
-import { dosedStatus, type EntryKind, type LogItem } from '@smidgen/core';
+import { dosedStatus, wasAllEaten, type EntryKind, type LogItem } from '@smidgen/core';
 import { STATUS_LOOKS, type IconName } from '../../components';
 
 const ICONS: Record<EntryKind, IconName> = {
@@ -22,8 +22,9 @@ const ICONS: Record<EntryKind, IconName> = {
   unlink: 'unlink',
 };
 
-export function entryIcon({ entry, isUpDose }: LogItem): IconName {
+export function entryIcon(item: LogItem): IconName {
+  const { entry, isUpDose } = item;
   if (isUpDose) return ICONS.visit;
-  const statusIcon = entry.kind === 'dose' ? STATUS_LOOKS[dosedStatus(entry)].icon : undefined;
-  return statusIcon ?? ICONS[entry.kind];
+  if (entry.kind !== 'dose') return ICONS[entry.kind];
+  return STATUS_LOOKS[dosedStatus(entry, wasAllEaten(item))].icon ?? ICONS.dose;
 }

@@ -42,7 +42,8 @@ test.each([
   const dose = takenAt(at('Mon 18:00'));
   const chart = aChart({ entries: [dose, doseOutcomeAt(at('Mon 18:05'), dose, answer)] });
 
-  expect(dayStatuses(chart, at('Tue 08:00'))(MONDAY)).toBe(status);
+  expect(dayStatuses(chart, at('Mon 20:00'))(MONDAY)).toBe(status);
+  expect(todayStatus(chart, at('Mon 20:00'))).toBe(status);
 });
 
 test('a deadline in the small hours makes the day before Missed and leaves today Due', () => {

@@ -24,8 +24,9 @@ export function isDosed(status: string): status is DosedStatus {
   return DOSED_STATUSES.some((dosed) => dosed === status);
 }
 
-/** A dose's status as it was logged, whatever was said later of how much was eaten. */
-export function dosedStatus({ place, status }: Dose): DosedStatus {
+/** The status that a dose gives its day. */
+export function dosedStatus({ place, status }: Dose, wasAllEaten: boolean): DosedStatus {
+  if (!wasAllEaten) return 'partial';
   return place === 'clinic' ? 'clinic' : status;
 }
 
@@ -92,7 +93,7 @@ export function dayStatuses(chart: PatientChart, now: Date): (day: Day) => DaySt
   return (day) => {
     if (day > today) return 'none';
     const dose = dosesByDay.get(day);
-    if (dose) return unfinishedIds.has(dose.id) ? 'partial' : dosedStatus(dose);
+    if (dose) return dosedStatus(dose, !unfinishedIds.has(dose.id));
     if (extraDoseDays.has(day)) return 'extra';
     if (missedDays.has(day)) return 'missed';
     if (day === today) return (statusToday ??= emptyTodayStatus(chart, now));

@@ -1,5 +1,6 @@
 import type { PatientChart } from '../../model';
 import { dayOf } from '../../time';
+import { unfinishedDoseIds } from '../log';
 import { unexcusedMissedEntries } from '../missed/missed-days';
 import { dosedStatus, type DayStatus } from './day-status';
 import { visibleBlocks, type BlockKind, type DoseBlock } from '../blocks/dose-blocks';
@@ -43,8 +44,10 @@ export function mayDose(status: TodayStatus): boolean {
 /** These matter more than the day's dose, so they still show once it is logged. */
 const URGENT: BlockKind[] = ['reaction_open', 'paused', 'on_hold'];
 
-function statusOf(block: DoseBlock): TodayStatus {
-  if (block.kind === 'already_taken') return dosedStatus(block.dose);
+function statusOf(block: DoseBlock, { entries }: PatientChart): TodayStatus {
+  if (block.kind === 'already_taken') {
+    return dosedStatus(block.dose, !unfinishedDoseIds(entries).has(block.dose.id));
+  }
   return block.kind === 'on_hold' ? 'held' : block.kind;
 }
 
@@ -52,11 +55,11 @@ function statusOf(block: DoseBlock): TodayStatus {
 export function todayStatus(chart: PatientChart, now: Date): TodayStatus {
   const blocks = visibleBlocks(chart, now);
   const urgent = blocks.find(({ kind }) => URGENT.includes(kind));
-  if (urgent) return statusOf(urgent);
+  if (urgent) return statusOf(urgent, chart);
   if (doseConcern(chart, now)) return 'call_allergist';
 
   const block = blocks.find(({ kind }) => kind !== 'locked') ?? blocks[0];
-  if (block) return statusOf(block);
+  if (block) return statusOf(block, chart);
 
   const today = dayOf(now);
   const isMissed = unexcusedMissedEntries(chart.entries, now, today).some(

@@ -4,6 +4,7 @@ import {
   entryTime,
   joinFacts,
   stepName,
+  unfinishedDoseIds,
   type ActiveTreatment,
   type Aftercare,
   type Dose,
@@ -39,6 +40,7 @@ export function DosedHero({ treatment, dose, now }: DosedHeroProps): ReactElemen
   const { syncState } = useEntrySync(dose);
   const times = aftercare(chart, treatment, now);
   const time = entryTime(dose, formats);
+  const status = dosedStatus(dose, !unfinishedDoseIds(chart.entries).has(dose.id));
   const isAtClinic = dose.place === 'clinic';
   const ring =
     times && times.watchUntil > now ? (
@@ -61,7 +63,7 @@ export function DosedHero({ treatment, dose, now }: DosedHeroProps): ReactElemen
   return (
     <Hero tone={isAtClinic ? 'clinic' : 'tint'}>
       <TextBesidePicture picture={!isAtClinic && ring}>
-        <StatusBadge status={dosedStatus(dose)} detail={isAtClinic ? undefined : time} />
+        <StatusBadge status={status} detail={isAtClinic ? undefined : time} />
         <Text variant="cardTitle">
           {isAtClinic
             ? `Given at the clinic at ${time}. No\u00a0dose at home today`
