@@ -74,6 +74,15 @@ describe('a phone that never heard of a block, which the clinic has since ended,
     expect(missedDaysIn(await family.serverLog())).toEqual(FRIDAY_AND_SATURDAY);
   });
 
+  test('keeps a Missed day whose deadline the block only put off', async () => {
+    const family = await aFamilyWithTwoPhones(dosedOnThursday());
+    await logOnServer(family, pausedAt(local('Fri 10:00')), resumedAt(local('Fri 10:05')));
+
+    await openAt('Sun 09:00', family, family.other);
+
+    expect(missedDaysIn(await family.serverLog())).toEqual(FRIDAY_AND_SATURDAY);
+  });
+
   test('keeps only the Missed days since another phone heard that it was over', async () => {
     const family = await aFamilyWithTwoPhones(dosedOnThursday());
     await logOnServer(family, pause);

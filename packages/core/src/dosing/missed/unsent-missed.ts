@@ -1,5 +1,5 @@
 import { byTime, type Entry, type Instant, type Missed } from '../../model';
-import { dayOf } from '../../time';
+import { dayOf, instantOf } from '../../time';
 import type { RecordContent } from '../../wire';
 import { delayedByLog } from './delays';
 import { entriesAsFamilyKnewThem } from './late-orders';
@@ -28,12 +28,15 @@ export function missedEntriesInDoubt(
     day === dayOf(now) && reminders.some(({ data }) => data.activeFrom > deviceTime);
 
   // This phone heard neither of a block nor of its end. Another may have heard only of the block.
-  const entries = entriesAmong([...unsent, ...received]).sort(byTime);
-  const seenElsewhere = entries.filter(({ createdAt }) => createdAt <= otherPhoneUsedAt);
-  const delayAsOrdered = delayedByLog(entries);
-  const delayAsKnown = delayedByLog(entriesAsFamilyKnewThem(seenElsewhere, otherPhoneUsedAt));
-  const mayHaveSeemedBlocked = (missed: Missed): boolean =>
-    delayAsKnown(missed) !== delayAsOrdered(missed);
+  const seenElsewhere = entriesAmong(received)
+    .filter(({ createdAt }) => createdAt <= otherPhoneUsedAt)
+    .sort(byTime);
+  const delayElsewhere = delayedByLog(entriesAsFamilyKnewThem(seenElsewhere, otherPhoneUsedAt));
+
+  function mayHaveSeemedBlocked(missed: Missed): boolean {
+    const deadline = delayElsewhere(missed);
+    return deadline === null || deadline > instantOf(now);
+  }
 
   return entriesAmong(unsent)
     .filter((entry) => entry.kind === 'missed')
