@@ -183,3 +183,16 @@ test('a parent who discards their guide before hearing of the join leaves the ot
 
   expect(secondDoseAlertAt(dad.chart, timeOn(dad))).not.toBeNull();
 });
+
+test('epinephrine that both ticked holds dosing, though one undoes theirs and discards', async () => {
+  const { phone: mom, other: dad } = await aFamilyWithTwoPhones();
+  await touch(dad, (open, now) => markStepDone({ ...open, id: 'a' }, EPINEPHRINE, now));
+  await touch(mom, (open, now) => markStepDone({ ...open, id: 'b' }, EPINEPHRINE, now));
+  await syncInTurn(dad, mom, mom);
+  await undo(dad, EPINEPHRINE);
+  await discard(dad);
+
+  await syncInTurn(dad, mom);
+
+  expect(activeHold(mom.chart, timeOn(mom))).toMatchObject({ cause: 'epinephrine' });
+});

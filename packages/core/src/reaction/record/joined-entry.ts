@@ -1,7 +1,7 @@
 import { REACTION_OUTCOMES } from '../../model';
 import type { ActionDone, Instant, PatientChart, Reaction } from '../../model';
 import { actionPlanInForce } from '../guide/action-plan-in-force';
-import { inOrderDone, wasEnded } from '../guide/current-reaction';
+import { epinephrineDoses, inOrderDone, wasEnded } from '../guide/current-reaction';
 import { tierOf } from '../guide/open-reaction';
 import { isSameMedicine } from '../guide/reaction-action';
 import { firstDialerOpening, latestOpenUntil, wasAbandoned } from '../guide/same-reaction';
@@ -36,7 +36,11 @@ export function joinedEntry(
     dialerOpenedAt: firstDialerOpening([kept, other]),
     openUntil: joinedOpenUntil([kept, other], now),
   };
-  return reactionEntry(chart, { ...reaction, ...holdAfter(reaction, [kept]) });
+  // Both parents' ticks become one, so one parent's Undo must not lift the hold of both.
+  const bothInjected = [kept, other].every((it) => epinephrineDoses(it.actionsDone).length > 0);
+  const minimumHoldCause = bothInjected ? 'epinephrine' : kept.minimumHoldCause;
+  const hold = holdAfter(reaction, [{ ...kept, minimumHoldCause }]);
+  return reactionEntry(chart, { ...reaction, ...hold });
 }
 
 /** One parent's ending stands, unless the other is still using the guide. */
