@@ -61,6 +61,16 @@ test.each([
   expect(plain(formats[format](amounts))).toBe(text);
 });
 
+test('a food that was left out comes last, so that its "no" is not read with another', () => {
+  const amounts = [
+    anAmount(240, PEANUT_PUFFS),
+    anAmount(0, CASHEW_MILK),
+    anAmount(400, EGG_POWDER),
+  ];
+
+  expect(plain(formats.foods(amounts))).toBe('Peanut 240 mg, Egg 400 mg and no Cashew');
+});
+
 test('a list of foods never breaks between a food and its amount', () => {
   const pieces = formats.foods(plannedAmounts(THREE_FOOD_STEP)).split(' ');
 

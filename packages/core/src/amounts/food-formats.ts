@@ -106,9 +106,13 @@ export function createFoodFormats(mark: DecimalMark): FoodFormats {
   function foods(amounts: FoodAmount[]): string {
     // In a list, an amount that began a line would be read with the next food.
     const space = amounts.length > 1 ? '\u00a0' : ' ';
-    const wordsOf = ({ food, mg }: FoodAmount): string[] =>
-      mg === 0 ? ['no', food.name] : [food.name, formatAmount(mg, mark)];
-    return listText(amounts.map((amount) => wordsOf(amount).join(space)));
+    const given = amounts.filter(({ mg }) => mg > 0);
+    const leftOut = amounts.filter(({ mg }) => mg === 0);
+    // Last, since "no Milk and Egg 5 mg" would read as neither.
+    return listText([
+      ...given.map(({ food, mg }) => `${food.name}${space}${formatAmount(mg, mark)}`),
+      ...leftOut.map(({ food }) => `no${space}${food.name}`),
+    ]);
   }
 
   function dose(amounts: FoodAmount[]): string {
