@@ -16,6 +16,7 @@ export interface Audience {
 }
 
 const ASK_FIRST = 'Check that nobody has given the dose.';
+const CATCH_UP = 'Open Smidgen to catch up.';
 
 function promptBody({ hasOtherPhones }: Audience, text: string): string {
   return hasOtherPhones ? `${ASK_FIRST} ${text}` : text;
@@ -34,7 +35,7 @@ export function reminderWords(audience: Audience, status: TodayStatus): Notifica
     case 'contact_allergist':
       return {
         title: CONTACT_ALLERGIST,
-        body: `${noDoseText(audience)} two days in a row.${hasOtherPhones ? ' Open Smidgen to catch up.' : ''}`,
+        body: `${noDoseText(audience)} two days in a row.${hasOtherPhones ? ` ${CATCH_UP}` : ''}`,
       };
     case 'too_soon':
       return {
@@ -67,13 +68,16 @@ function noDoseText({ name, hasOtherPhones }: Audience): string {
 export function missedWords(audience: Audience, status: TodayStatus): NotificationWords {
   const title = noDoseText(audience);
   const advice = 'Don’t give it near bedtime, and never double up.';
+  const contact = audience.hasOtherPhones
+    ? `${CATCH_UP} If doses were missed, ${CONTACT_ALLERGIST.toLowerCase()}`
+    : CONTACT_ALLERGIST;
   switch (status) {
     case 'due':
     case 'missed':
       return { title, body: promptBody(audience, advice) };
     case 'contact_allergist':
     case 'held':
-      return { title, body: `${CONTACT_ALLERGIST}. Never double up.` };
+      return { title, body: `${contact}. Never double up.` };
     default:
       return { title, body: 'Open Smidgen before any dose. Never double up.' };
   }

@@ -202,6 +202,12 @@ test('with several phones, an alert says that this phone knows of none', () => {
   expect(wordsAt(chart, 'Tue 23:00').title).toBe('This phone knows of no dose for Maya');
 });
 
+test('with several phones, a second day’s alert says to catch up before calling the allergist', () => {
+  const chart = dosedOnMonday({ phone: { hasOtherPhones: true } });
+
+  expect(wordsAt(chart, 'Wed 23:00').body).toMatch(/^Open Smidgen to catch up\. If /);
+});
+
 test('a parent in London gets no alert before the deadline at home, nor at 04:00', () => {
   const scheduled = timetable([dosedOnMonday()], at('Tue 13:00', 'Europe/London'));
 
