@@ -50,7 +50,9 @@ function dosedFood({ food, mg: advisedMg }: FoodAmount, given: FoodAmount[]): Do
 
 export function doseStatus(foods: DosedFood[]): Dose['status'] {
   if (foods.length > 1 && foods.some((food) => food.takenMg < food.advisedMg)) return 'partial';
-  return foods.some((food) => food.takenMg < food.plannedMg) ? 'reduced' : 'taken';
+  const isAnyBelow = foods.some((food) => food.takenMg < food.plannedMg);
+  const isAnyAbove = foods.some((food) => food.takenMg > food.plannedMg);
+  return isAnyBelow && !isAnyAbove ? 'reduced' : 'taken';
 }
 
 /** What the amounts make of a dose: reduced below the plan, and flagged above the advice. */

@@ -70,10 +70,14 @@ describe('after the safety check', () => {
     expect(log({ amounts: [plannedAmount(mixA)] }).message).toContain('The plan has changed');
   });
 
-  function logThreeFoods(amountsMg, yes = []) {
+  function logThreeFoods(amountsMg, yes = [], isConfirmed = false) {
     const amounts = THREE_FOOD_STEP.foods.map((food, index) => anAmount(amountsMg[index], food));
-    return log({ protocol: aThreeFoodProtocol(), amounts, yes });
+    return log({ protocol: aThreeFoodProtocol(), amounts, yes, isConfirmed });
   }
+
+  test('a lowered dose is not called reduced if one food was above the step', () => {
+    expect(entryOf(logThreeFoods([1200, 11.7, 200], ['illness'], true)).status).toBe('taken');
+  });
 
   test.each([
     [[240, 25, 400], [], 'taken'],
