@@ -1,5 +1,10 @@
 import type { EntryKind, Medication } from '../../model';
-import { MEDICATION_ROUTE_LABELS, medicationDoseText, onsetText } from '../../reaction';
+import {
+  MEDICATION_KIND_LABELS,
+  MEDICATION_ROUTE_LABELS,
+  medicationDoseText,
+  onsetText,
+} from '../../reaction';
 import { joinFacts } from '../../text';
 import type { Formats } from '../../time';
 import { describeEntry } from '../words/describe-entry';
@@ -112,14 +117,14 @@ export function medicationsList(title: string, medications: Medication[], format
 }
 
 function medicationRow(medication: Medication, formats: Formats): Row {
-  const { name, route, strength, expiresOn } = medication;
+  const { name, kind, route, strength, expiresOn } = medication;
   const details = [
     MEDICATION_ROUTE_LABELS[route],
     strength && `Strength ${strength}`,
     expiresOn && `Use by ${formats.date(expiresOn)}`,
   ];
   const markup = html`<tr>
-    <td class="medicine">${name}</td>
+    <td class="medicine">${MEDICATION_KIND_LABELS[kind]}: ${name}</td>
     <td>
       <b>${medicationDoseText(medication, formats.decimalMark)}</b> · ${joinFacts(...details)}
     </td>

@@ -160,9 +160,9 @@ test('a hold is stated beside the step', () => {
   expect(textOf({ entries })).toContain('Dosing is on hold.');
 });
 
-test('medications are listed with their doses', () => {
-  expect(textOf({ ownMedications: [aMedication()] })).toContain(
-    'Epinephrine 0.15 mg · By injection',
+test('medications are listed with their doses and kinds', () => {
+  expect(textOf({ ownMedications: [aMedication({ name: 'Auto-injector' })] })).toContain(
+    'Epinephrine: Auto-injector 0.15 mg · By injection',
   );
 });
 
