@@ -37,7 +37,7 @@ export function Corrections({ block }: { block: DoseBlock }): ReactElement | nul
     <Group label="Not what happened?">
       {corrections.map(({ screen, params, ...row }) => (
         <Row
-          key={screen}
+          key={row.title}
           {...row}
           onPress={() => router.replace(patientHref(chart.patient.id, screen, params))}
         />
@@ -61,7 +61,7 @@ function correctionsFor(block: DoseBlock, chart: PatientChart, now: Date): Corre
         givenDose('From before the deferral'),
       ];
     case 'contact_allergist':
-      return yesterdaysDose(chart, now);
+      return [givenDose('For today'), ...yesterdaysDose(chart, now)];
     case 'visit_today':
       return [givenDose('At home, and not at the clinic')];
     case 'reaction_open':
@@ -99,13 +99,12 @@ function extraDose(title: string): Correction {
   return { icon: 'add-circle-outline', title, subtitle, screen: 'extra-dose' };
 }
 
-function givenDose(subtitle: string, params?: ScreenParams): Correction {
+function givenDose(subtitle: string): Correction {
   return {
     icon: 'add-circle-outline',
     title: 'Record a dose already given',
     subtitle,
     screen: 'given-dose',
-    params,
   };
 }
 
@@ -120,5 +119,6 @@ function officeDose(block: DoseBlock, chart: PatientChart, now: Date): Correctio
 function yesterdaysDose({ entries }: PatientChart, now: Date): Correction[] {
   const yesterday = shiftDay(dayOf(now), -1);
   if (doseOn(entries, yesterday)) return [];
-  return [givenDose('For yesterday', { day: yesterday })];
+  const correction = givenDose('If it was given but not logged');
+  return [{ ...correction, title: 'Record yesterday’s dose', params: { day: yesterday } }];
 }
