@@ -28,7 +28,7 @@ export function readinessText({ step, readiness }: LinkedPatient): string {
   const { dosesWithSymptoms, daysWithNoDose } = readiness;
   const facts = [
     `${fullDosesText(readiness)} full doses`,
-    dosesWithSymptoms > 0 && `symptoms after ${dosesWithSymptoms}`,
+    dosesWithSymptoms > 0 && `symptoms after ${countOf(dosesWithSymptoms, 'dose')}`,
     daysWithNoDose > 0 && `${countOf(daysWithNoDose, 'day')} with no dose logged`,
   ];
   return `${stepName(step.number)} so far: ${facts.filter(Boolean).join(', ')}.`;

@@ -19,7 +19,7 @@ export function ComingHoldNotice({ wait }: { wait: AfterWait }): ReactElement | 
         <Banner
           tone="warning"
           title="This wait runs into a hold"
-          message={`After ${days} with no ${missing}, your allergist must clear the next one. Ask them how to restart.`}
+          message={`After ${days} with no ${missing}, your allergist must clear the next dose. Ask them how to restart.`}
         >
           <CallAllergistButton variant="card" size="small" />
         </Banner>
@@ -27,7 +27,7 @@ export function ComingHoldNotice({ wait }: { wait: AfterWait }): ReactElement | 
     case 'unless_dosed_that_day':
       return (
         <Banner
-          message={`If there is no ${missing} on ${lastDay} either, that makes ${days}, and your allergist must clear the next one.`}
+          message={`If there is no ${missing} on ${lastDay} either, that makes ${days}, and your allergist must clear the next dose.`}
         />
       );
   }
