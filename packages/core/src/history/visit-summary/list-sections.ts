@@ -118,13 +118,15 @@ export function medicationsList(title: string, medications: Medication[], format
 
 function medicationRow(medication: Medication, formats: Formats): Row {
   const { name, kind, route, strength, expiresOn } = medication;
+  const kindLabel = MEDICATION_KIND_LABELS[kind];
+  const title = name === kindLabel ? name : `${kindLabel}: ${name}`;
   const details = [
     MEDICATION_ROUTE_LABELS[route],
     strength && `Strength ${strength}`,
     expiresOn && `Use by ${formats.date(expiresOn)}`,
   ];
   const markup = html`<tr>
-    <td class="medicine">${MEDICATION_KIND_LABELS[kind]}: ${name}</td>
+    <td class="medicine">${title}</td>
     <td>
       <b>${medicationDoseText(medication, formats.decimalMark)}</b> · ${joinFacts(...details)}
     </td>

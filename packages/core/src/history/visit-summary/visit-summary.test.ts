@@ -160,6 +160,12 @@ test('a hold is stated beside the step', () => {
   expect(textOf({ entries })).toContain('Dosing is on hold.');
 });
 
+test('a medicine that is named for its kind says it once', () => {
+  const text = textOf({ ownMedications: [aMedication({ name: 'Epinephrine' })] });
+
+  expect(text.match(/Epinephrine/g)).toHaveLength(1);
+});
+
 test('medications are listed with their doses and kinds', () => {
   expect(textOf({ ownMedications: [aMedication({ name: 'Auto-injector' })] })).toContain(
     'Epinephrine: Auto-injector 0.15 mg · By injection',
