@@ -15,6 +15,7 @@ import {
   takenAt,
   THEO,
   THEO_ID,
+  visitAt,
 } from '@smidgen/dev/samples';
 import { screen } from '@testing-library/react-native';
 import { HOME, openApp, openToday } from '../harness';
@@ -107,6 +108,15 @@ describe('after the dose', () => {
     ).toBeVisible();
     expect(screen.getByText('From tomorrow · Step 5 of 11')).toBeVisible();
     expect(screen.getByText('4 mL mix B')).toBeVisible();
+  });
+
+  test('an office dose says that the patient reacted to it', async () => {
+    const officeDose = takenAt(local('Thu 10:05'), { place: 'clinic' });
+    const visit = visitAt(local('Thu 10:05'), { outcome: 'reacted', doseId: officeDose.id });
+
+    await openToday({ clinicPlan, entries: [officeDose, visit] });
+
+    expect(screen.getByText('The clinic noted a reaction to it')).toBeVisible();
   });
 
   test.each([

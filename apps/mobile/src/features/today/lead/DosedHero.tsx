@@ -3,6 +3,7 @@ import {
   dosedStatus,
   entryTime,
   joinFacts,
+  sinceLastDose,
   stepName,
   unfinishedDoseIds,
   type ActiveTreatment,
@@ -56,6 +57,7 @@ export function DosedHero({ treatment, dose, now }: DosedHeroProps): ReactElemen
       givenBy(dose),
       syncState !== 'synced' && SYNC_LABELS[syncState],
     ),
+    ...(sinceLastDose(chart, now).reactedAtClinic ? ['The clinic noted a reaction to it'] : []),
     ...(times ? restLines(times, formats, now) : []),
     ...(times && times.watchUntil <= now ? ['A reaction can also come later'] : []),
   ];
