@@ -123,7 +123,7 @@ export function todayNotices(
     movedDoseNotice(lead),
     hasNotes ? { kind: 'clinic_notes' } : null,
     furtherBlockNotice(blocks, lead),
-    planNotice(chart, sources, isAllWell, now),
+    lead.kind === 'dose_concern' ? null : planNotice(chart, sources, isAllWell, now),
     ...upkeeps.map((upkeep): TodayNotice => ({ kind: 'upkeep', upkeep })),
   ];
   return byUrgency.filter((notice) => notice !== null).slice(0, MOST_NOTICES);

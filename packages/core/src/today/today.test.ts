@@ -130,12 +130,13 @@ describe('the notices on Today', () => {
     expect(noticesOf(chart)).toEqual(['new_step']);
   });
 
-  test.each([
-    ['a pause', pause],
-    ['a worrying dose', tenfoldDose],
-  ])('don’t cheer a new step after %s', (_, entry) => {
-    const chart = maya([stepChangedAt(at('Thu 10:00')), entry], { version: 2, stepId: 'step-5' });
+  test('don’t cheer a new step after a pause', () => {
+    const chart = maya([stepChangedAt(at('Thu 10:00')), pause], { version: 2, stepId: 'step-5' });
 
     expect(noticesOf(chart)).toEqual(['plan_changed']);
+  });
+
+  test('don’t put a change of plan above the advice to call about a dose', () => {
+    expect(noticesOf(maya([tenfoldDose], { version: 2 }))).toEqual([]);
   });
 });
