@@ -4,6 +4,7 @@ import {
   aMeasure,
   aProtocol,
   aReminder,
+  aStepCopy,
   aThreeFoodProtocol,
   deferredAt,
   local,
@@ -175,6 +176,10 @@ describe('the safety check', () => {
 describe('the check opens with', () => {
   test.each([
     [/Last dose 23 hours ago, by Dad/, [takenAt(local('Wed 19:00'), { authorName: 'Dad' })]],
+    [
+      /The dose has changed to 20 mg\. It was 80 mg/,
+      [takenAt(local('Wed 19:00'), { step: aStepCopy(6, { plannedMg: 80 }) })],
+    ],
     [
       /under 18 hours\. Clinics commonly ask for 21 to 27/,
       [{ ...takenAt(local('Thu 01:00')), day: '2027-01-06' }],

@@ -1,5 +1,7 @@
 import {
   aChart,
+  aClinicPlan,
+  aStepCopy,
   at,
   clearedAt,
   deferredAt,
@@ -62,4 +64,14 @@ test.each([
   const entries = [dose, visitAt(at('Tue 10:00'), { outcome, doseId: dose.id })];
 
   expect(sinceLastDose(aChart({ entries }), at('Wed 19:00')).reactedAtClinic).toBe(isTold);
+});
+
+const onStepSix = takenAt(at('Mon 19:00'), { step: aStepCopy(6, { plannedMg: 80 }) });
+
+test.each([
+  ['is told before the next dose at home', { entries: [onStepSix] }, true],
+  ['is not told after that dose', { entries: [onStepSix, takenAt(at('Tue 19:00'))] }, false],
+  ['by a clinic is left to its notice', { entries: [onStepSix], clinicPlan: aClinicPlan() }, false],
+])('a change of step %s', (_name, facts, isTold) => {
+  expect(sinceLastDose(aChart(facts), at('Wed 19:00')).stepChange !== null).toBe(isTold);
 });

@@ -1,15 +1,19 @@
 import { millisecondsInHour } from 'date-fns/constants';
+import { plannedMgOf } from '../../amounts';
 import {
   RECENT_DAYS,
   type Deferral,
+  type Dose,
   type Entry,
   type PatientChart,
   type Reaction,
 } from '../../model';
 import { dayOf, shiftDay } from '../../time';
+import { isEqual } from '../../wire';
 import { saysKeptDosing } from '../blocks/gaps';
 import { lastIntake, visitDoseIds, type Intake } from '../intake';
-import { entriesInForce } from '../log';
+import { countedDoses, entriesInForce } from '../log';
+import { activeTreatment, type NumberedStep } from '../treatment/active-treatment';
 
 /** What clinics commonly ask for between two doses. */
 export const COMMON_SPACING_HOURS = { least: 21, most: 27 } as const;
@@ -26,6 +30,8 @@ interface SinceLastDose {
   spacing: DoseSpacing;
   /** Staff recorded a reaction to it, which has no entry among the `events`. */
   reactedAtClinic: boolean;
+  /** The family changed the step after its last dose at home. The clinic's changes have a notice. */
+  stepChange: { from: Dose; to: NumberedStep } | null;
   /** Oldest first. */
   events: (Deferral | Reaction)[];
 }
@@ -37,6 +43,15 @@ function spacingAfter({ deviceTime }: Intake, entries: Entry[], now: Date): Dose
 
   const keptDosing = entries.filter(saysKeptDosing).some((it) => it.deviceTime > deviceTime);
   return keptDosing ? 'not_logged' : 'long';
+}
+
+function familyStepChange(chart: PatientChart, entries: Entry[]): SinceLastDose['stepChange'] {
+  const treatment = activeTreatment(chart);
+  const from = countedDoses(entries).findLast(({ place }) => place === 'home');
+  if (!from || treatment?.mode !== 'standard') return null;
+
+  const to = treatment.step;
+  return isEqual(plannedMgOf(from), plannedMgOf(to)) ? null : { from, to };
 }
 
 export function sinceLastDose(chart: PatientChart, now: Date): SinceLastDose {
@@ -51,6 +66,7 @@ export function sinceLastDose(chart: PatientChart, now: Date): SinceLastDose {
     lastDose,
     spacing: lastDose ? spacingAfter(lastDose, entries, now) : 'ordinary',
     reactedAtClinic: visitDoseIds(entries, 'reacted').some((id) => id === lastDose?.id),
+    stepChange: familyStepChange(chart, entries),
     events,
   };
 }

@@ -1,6 +1,7 @@
 import {
   CAUTION_SPACING_HOURS,
   COMMON_SPACING_HOURS,
+  plannedAmounts,
   reactionLevelText,
   reasonsText,
   sinceLastDose,
@@ -54,12 +55,12 @@ export function LogSummary({ chart }: { chart: PatientChart }): ReactElement {
   const formats = useFormats();
   const now = useNow();
   const freshness = FRESHNESS[useFreshLog().status];
-  const { lastDose, spacing, reactedAtClinic, events } = sinceLastDose(chart, now);
+  const { lastDose, spacing, reactedAtClinic, stepChange, events } = sinceLastDose(chart, now);
   const caution = SPACING_CAUTIONS[spacing];
   const lastReasons = lastDose?.kind === 'dose' ? lastDose.reasons : [];
 
   return (
-    <Card tone={caution ? 'caution' : 'tint'}>
+    <Card tone={caution || stepChange ? 'caution' : 'tint'}>
       <Column gap="xs">
         <IconLine icon="time-outline" variant="body" iconColor={caution ? 'caution' : 'action'}>
           {lastDose ? (
@@ -87,6 +88,12 @@ export function LogSummary({ chart }: { chart: PatientChart }): ReactElement {
             {eventText(event, formats.ago(event.deviceTime, now))}
           </IconLine>
         ))}
+        {stepChange && (
+          <IconLine icon="swap-vertical">
+            The dose has changed to {formats.dose(plannedAmounts(stepChange.to))}. It was{' '}
+            {formats.dose(plannedAmounts(stepChange.from))}
+          </IconLine>
+        )}
         {isLogShared(chart) && (
           <IconLine icon={freshness.icon} color="quiet">
             {freshness.text}
