@@ -74,7 +74,7 @@ test('the crew hears of every food, also one that was left out', () => {
   const entries = [takenAt(at('19:00'), { step: THREE_FOOD_STEP, takenMg: { egg: 0 } })];
 
   expect(linesFor(aChart({ clinicPlan, entries })).slice(2, 6)).toEqual([
-    'Allergic to Peanut, Cashew and Egg',
+    'In treatment for allergy to Peanut, Cashew and Egg',
     'Peanut, 240 mg of protein',
     'Cashew, 25 mg of protein',
     'Egg, left out',

@@ -38,7 +38,7 @@ export function crewSummary(
   if (!chart) return reaction;
 
   const foods = treatedFoodsText(chart);
-  const allergy = foods ? [`Allergic to ${foods}`] : [];
+  const allergy = foods ? [`In treatment for allergy to ${foods}`] : [];
   return [
     { label: 'Patient', lines: [...patientLines(chart.patient, formats, now), ...allergy] },
     { label: 'Last immunotherapy dose logged', lines: doseLines(chart, formats, now) },
