@@ -177,7 +177,7 @@ describe('the check opens with', () => {
   test.each([
     [/Last dose 23 hours ago, by Dad/, [takenAt(local('Wed 19:00'), { authorName: 'Dad' })]],
     [
-      /The dose has changed to 20 mg\. It was 80 mg/,
+      /full dose has changed to Peanut 20 mg\. It was Peanut 80 mg/,
       [takenAt(local('Wed 19:00'), { step: aStepCopy(6, { plannedMg: 80 }) })],
     ],
     [

@@ -71,7 +71,11 @@ const onStepSix = takenAt(at('Mon 19:00'), { step: aStepCopy(6, { plannedMg: 80 
 test.each([
   ['is told before the next dose at home', { entries: [onStepSix] }, true],
   ['is not told after that dose', { entries: [onStepSix, takenAt(at('Tue 19:00'))] }, false],
-  ['by a clinic is left to its notice', { entries: [onStepSix], clinicPlan: aClinicPlan() }, false],
+  [
+    'that came with a clinic’s link is told',
+    { entries: [onStepSix], clinicPlan: aClinicPlan() },
+    true,
+  ],
 ])('a change of step %s', (_name, facts, isTold) => {
   expect(sinceLastDose(aChart(facts), at('Wed 19:00')).stepChange !== null).toBe(isTold);
 });

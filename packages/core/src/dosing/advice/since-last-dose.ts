@@ -1,5 +1,4 @@
 import { millisecondsInHour } from 'date-fns/constants';
-import { plannedMgOf } from '../../amounts';
 import {
   RECENT_DAYS,
   type Deferral,
@@ -7,6 +6,7 @@ import {
   type Entry,
   type PatientChart,
   type Reaction,
+  type StepFood,
 } from '../../model';
 import { dayOf, shiftDay } from '../../time';
 import { isEqual } from '../../wire';
@@ -30,7 +30,7 @@ interface SinceLastDose {
   spacing: DoseSpacing;
   /** Staff recorded a reaction to it, which has no entry among the `events`. */
   reactedAtClinic: boolean;
-  /** The family changed the step after its last dose at home. The clinic's changes have a notice. */
+  /** Set where the last dose at home was of other foods or amounts than the step now has. */
   stepChange: { from: Dose; to: NumberedStep } | null;
   /** Oldest first. */
   events: (Deferral | Reaction)[];
@@ -45,13 +45,15 @@ function spacingAfter({ deviceTime }: Intake, entries: Entry[], now: Date): Dose
   return keptDosing ? 'not_logged' : 'long';
 }
 
-function familyStepChange(chart: PatientChart, entries: Entry[]): SinceLastDose['stepChange'] {
-  const treatment = activeTreatment(chart);
-  const from = countedDoses(entries).findLast(({ place }) => place === 'home');
-  if (!from || treatment?.mode !== 'standard') return null;
+function plannedMgByName({ foods }: { foods: StepFood[] }): Record<string, number> {
+  return Object.fromEntries(foods.map(({ name, plannedMg }) => [name, plannedMg]));
+}
 
-  const to = treatment.step;
-  return isEqual(plannedMgOf(from), plannedMgOf(to)) ? null : { from, to };
+function findStepChange(chart: PatientChart, entries: Entry[]): SinceLastDose['stepChange'] {
+  const from = countedDoses(entries).findLast(({ place }) => place === 'home');
+  const to = activeTreatment(chart)?.step;
+  if (!from || !to || isEqual(plannedMgByName(from), plannedMgByName(to))) return null;
+  return { from, to };
 }
 
 export function sinceLastDose(chart: PatientChart, now: Date): SinceLastDose {
@@ -66,7 +68,7 @@ export function sinceLastDose(chart: PatientChart, now: Date): SinceLastDose {
     lastDose,
     spacing: lastDose ? spacingAfter(lastDose, entries, now) : 'ordinary',
     reactedAtClinic: visitDoseIds(entries, 'reacted').some((id) => id === lastDose?.id),
-    stepChange: familyStepChange(chart, entries),
+    stepChange: findStepChange(chart, entries),
     events,
   };
 }

@@ -90,8 +90,8 @@ export function LogSummary({ chart }: { chart: PatientChart }): ReactElement {
         ))}
         {stepChange && (
           <IconLine icon="swap-vertical">
-            The dose has changed to {formats.dose(plannedAmounts(stepChange.to))}. It was{' '}
-            {formats.dose(plannedAmounts(stepChange.from))}
+            The full dose has changed to {formats.foods(plannedAmounts(stepChange.to))}. It was{' '}
+            {formats.foods(plannedAmounts(stepChange.from))}
           </IconLine>
         )}
         {isLogShared(chart) && (
