@@ -10,6 +10,7 @@ import {
   lowerDoseAt,
   nextVisitSetAt,
   openReactionAt,
+  pausedAt,
   reactionAt,
   resumedAt,
   takenAt,
@@ -110,11 +111,14 @@ describe('after the dose', () => {
     expect(screen.getByText('4 mL mix B')).toBeVisible();
   });
 
-  test('an office dose says that the patient reacted to it', async () => {
+  test.each([
+    ['by itself', []],
+    ['with a pause', [pausedAt(local('Thu 12:00'))]],
+  ])('a reaction to an office dose is told, %s', async (_, orders) => {
     const officeDose = takenAt(local('Thu 10:05'), { place: 'clinic' });
     const visit = visitAt(local('Thu 10:05'), { outcome: 'reacted', doseId: officeDose.id });
 
-    await openToday({ clinicPlan, entries: [officeDose, visit] });
+    await openToday({ clinicPlan, entries: [officeDose, visit, ...orders] });
 
     expect(screen.getByText('The clinic noted a reaction to it')).toBeVisible();
   });

@@ -17,7 +17,7 @@ import { useOpenScreen } from '../../../hooks/patient-routes';
 import { useFormats } from '../../../services/use-formats';
 import { useChart, useEntrySync } from '../../../store';
 import { SYNC_LABELS } from '../../sync-status/sync-words';
-import { givenBy, givenText, restLines } from './dose-words';
+import { givenBy, givenText, REACTED_AT_CLINIC, restLines } from './dose-words';
 import { NextDosePreview } from './NextDosePreview';
 import { StepRing, WatchRing } from './Rings';
 
@@ -57,7 +57,7 @@ export function DosedHero({ treatment, dose, now }: DosedHeroProps): ReactElemen
       givenBy(dose),
       syncState !== 'synced' && SYNC_LABELS[syncState],
     ),
-    ...(sinceLastDose(chart, now).reactedAtClinic ? ['The clinic noted a reaction to it'] : []),
+    ...(sinceLastDose(chart, now).reactedAtClinic ? [REACTED_AT_CLINIC] : []),
     ...(times ? restLines(times, formats, now) : []),
     ...(times && times.watchUntil <= now ? ['A reaction can also come later'] : []),
   ];

@@ -3,8 +3,8 @@ import {
   aftercare,
   countOf,
   joinFacts,
-  lastIntake,
   plannedAmounts,
+  sinceLastDose,
   todayStatus,
 } from '@smidgen/core';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
@@ -13,7 +13,13 @@ import { useOpenScreen } from '../../../hooks/patient-routes';
 import { useFormats } from '../../../services/use-formats';
 import { useChart } from '../../../store';
 import { stepPosition } from '../../plan/step-words';
-import { briefFoods, lastDoseText, minutesToWatch, restLines } from './dose-words';
+import {
+  briefFoods,
+  lastDoseText,
+  minutesToWatch,
+  REACTED_AT_CLINIC,
+  restLines,
+} from './dose-words';
 
 interface NoDoseHeroProps {
   tone: ComponentProps<typeof Hero>['tone'];
@@ -40,8 +46,9 @@ export function NoDoseHero({
   const open = useOpenScreen();
   const treatment = activeTreatment(chart);
   const status = todayStatus(chart, now);
+  const { lastDose, reactedAtClinic } = sinceLastDose(chart, now);
   // Giving a time that is in doubt would suggest the answer.
-  const dose = status !== 'dose_in_doubt' && lastIntake(chart, now);
+  const dose = status !== 'dose_in_doubt' && lastDose;
   const times = showsAftercare && treatment ? aftercare(chart, treatment, now) : null;
 
   return (
@@ -61,6 +68,7 @@ export function NoDoseHero({
             )}
           </IconLine>
           {dose && <IconLine icon="checkmark">{lastDoseText(dose, formats, now)}</IconLine>}
+          {reactedAtClinic && <IconLine icon="medkit-outline">{REACTED_AT_CLINIC}</IconLine>}
           {times && times.watchUntil > now && (
             <IconLine icon="eye-outline">
               {`Watch for ${countOf(minutesToWatch(times, now), 'more minute')}, until ${formats.time(times.watchUntil)}`}

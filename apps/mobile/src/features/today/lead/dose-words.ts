@@ -15,6 +15,8 @@ export const CONCERN_TITLES: Record<DoseConcern, string> = {
   too_soon: 'Two doses are logged close together',
 };
 
+export const REACTED_AT_CLINIC = 'The clinic noted a reaction to it';
+
 /** Peanut 20 mg, or 3 foods */
 export function briefFoods(amounts: FoodAmount[], formats: Formats): string {
   return amounts.length === 1 ? formats.foods(amounts) : countOf(amounts.length, 'food');
