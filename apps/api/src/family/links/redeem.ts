@@ -99,7 +99,7 @@ function firstDosePause({ code, patient, now }: Redemption, link: Entry): Entry 
     id: firstDosePauseId(code.id),
     kind: 'pause',
     resumesOn: null,
-    note: 'Dosing at home starts once the clinic has given the first dose and recorded it.',
+    note: 'Dosing at home starts once the clinic has recorded a first dose with no reaction.',
   };
 }
 
