@@ -5,6 +5,7 @@ import {
   aThreeFoodProtocol,
   local,
   takenAt,
+  THREE_FOOD_STEP,
 } from '@smidgen/dev/samples';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { HOME, openDoseForm, openToday } from '../harness';
@@ -168,6 +169,41 @@ describe('logging a dose', () => {
     await openDoseForm({}, { now: local('Fri 00:20') });
 
     expect(screen.getByText('Counts for Friday')).toBeVisible();
+  });
+});
+
+describe('a food that was left out for two days', () => {
+  const withoutEgg = { step: THREE_FOOD_STEP, takenMg: { egg: 0 } };
+  const facts = {
+    clinicPlan: aClinicPlan({ protocol: aThreeFoodProtocol() }),
+    entries: [
+      takenAt(local('Mon 18:00'), { step: THREE_FOOD_STEP }),
+      takenAt(local('Tue 18:00'), withoutEgg),
+      takenAt(local('Wed 18:00'), withoutEgg),
+    ],
+  };
+
+  test('the form says that a third day brings a hold', async () => {
+    await openDoseForm(facts);
+
+    expect(screen.getByText(/If there is no Egg on Thursday either/)).toBeVisible();
+  });
+
+  test('once it is left out again, Today tells of the coming hold', async () => {
+    const app = await openDoseForm(facts);
+
+    await app.type('Egg', '0');
+    await app.press('Save');
+
+    expect(screen.getByText(/After 3\sdays with no Egg/)).toBeVisible();
+  });
+
+  test('once it is given, Today tells of no hold', async () => {
+    const app = await openDoseForm(facts);
+
+    await app.press('Save');
+
+    expect(screen.queryByText(/must clear the next dose/)).toBeNull();
   });
 });
 

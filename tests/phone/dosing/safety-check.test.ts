@@ -237,7 +237,7 @@ describe('the result', () => {
 
   test.each([
     [/Friday’s dose can’t be given at the usual 6:00 PM/, 'Wed'],
-    [/This wait runs into a hold/, 'Mon'],
+    [/Dosing will go on hold/, 'Mon'],
   ])('of a deferral says %s', async (words, lastDosed) => {
     const entries = [takenAt(local(`${lastDosed} 18:00`)), deferredAt(local('Tue 12:00'))];
     const app = await openToday({ entries, reminders: [aReminder('18:00')] });

@@ -5,7 +5,7 @@ import { useFormats } from '../../../services/use-formats';
 import { useChart } from '../../../store';
 import { CallAllergistButton } from '../../allergist/CallAllergistButton';
 
-/** Tells of the hold that a wait will run into, while there is still time to call the allergist. */
+/** Tells of the hold that a wait or a left-out food will bring, in time to call the allergist. */
 export function ComingHoldNotice({ wait }: { wait: AfterWait }): ReactElement | null {
   const days = countOf(holdAfterDays(useChart()), 'day');
   const lastDay = useFormats().weekday(dayOf(wait.until));
@@ -18,7 +18,7 @@ export function ComingHoldNotice({ wait }: { wait: AfterWait }): ReactElement | 
       return (
         <Banner
           tone="warning"
-          title="This wait runs into a hold"
+          title="Dosing will go on hold"
           message={`After ${days} with no ${missing}, your allergist must clear the next dose. Ask them how to restart.`}
         >
           <CallAllergistButton variant="card" size="small" />

@@ -1,4 +1,4 @@
-import { checkedDoseAdvice, checkGate, hasPassed, logDose } from '@smidgen/core';
+import { afterWait, checkedDoseAdvice, checkGate, hasPassed, logDose } from '@smidgen/core';
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '../../../components';
@@ -8,6 +8,7 @@ import { useNow } from '../../../services/use-now';
 import { BlockedScreen } from '../blocks/BlockedScreen';
 import { CheckingForEntries } from '../check/CheckFrame';
 import { useSafetyCheck } from '../check/use-safety-check';
+import { ComingHoldNotice } from '../deferring/ComingHoldNotice';
 import { useDoseDraft } from '../dose-draft';
 import { useFreshLog } from '../fresh-log';
 import { DoseResult } from '../result/DoseResult';
@@ -36,6 +37,7 @@ export function LogDoseScreen(): ReactElement {
   if (freshLog.status === 'checking') return <CheckingForEntries />;
 
   const { treatment } = gate;
+  const untilNow = afterWait(chart, now, now);
   return (
     <DoseForm
       title="Log dose"
@@ -44,6 +46,7 @@ export function LogDoseScreen(): ReactElement {
       decide={logDose}
       savedMessage={`${name}’s dose is logged`}
     >
+      {untilNow.leftOutFoods.length > 0 && <ComingHoldNotice wait={untilNow} />}
       <HowToGive treatment={treatment} />
       <Button label="Change my answers" variant="text" size="small" onPress={changeAnswers} />
     </DoseForm>

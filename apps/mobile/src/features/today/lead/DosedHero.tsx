@@ -1,9 +1,11 @@
 import {
+  afterWait,
   aftercare,
   dosedStatus,
   entryTime,
   joinFacts,
   sinceLastDose,
+  startOfNextDay,
   stepName,
   unfinishedDoseIds,
   type ActiveTreatment,
@@ -16,6 +18,7 @@ import { Button, Hero, Hint, StatusBadge, Text, TextBesidePicture } from '../../
 import { useOpenScreen } from '../../../hooks/patient-routes';
 import { useFormats } from '../../../services/use-formats';
 import { useChart, useEntrySync } from '../../../store';
+import { ComingHoldNotice } from '../../dose/deferring/ComingHoldNotice';
 import { SYNC_LABELS } from '../../sync-status/sync-words';
 import { givenBy, givenText, REACTED_AT_CLINIC, restLines } from './dose-words';
 import { NextDosePreview } from './NextDosePreview';
@@ -75,6 +78,7 @@ export function DosedHero({ treatment, dose, now }: DosedHeroProps): ReactElemen
           <Hint key={line}>{line}</Hint>
         ))}
       </TextBesidePicture>
+      <ComingHoldNotice wait={afterWait(chart, startOfNextDay(now), now)} />
       <NextDosePreview treatment={treatment} dose={dose} now={now} />
       <Button
         label="Log dose"
