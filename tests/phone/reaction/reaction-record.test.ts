@@ -202,6 +202,18 @@ describe('leaving the guide', () => {
     expect(screen.queryByText(STILL_OPEN)).not.toBeOnTheScreen();
   });
 
+  test.each(['Wheeze', 'Itchy skin'])(
+    'a guide left on screen overnight after "%s" says that the reaction was saved',
+    async (symptom) => {
+      const app = await openGuide();
+      await app.press(symptom);
+
+      await app.setTime(local('Fri 12:00'));
+
+      expect(screen.getByText(/earlier reaction saved/)).toBeVisible();
+    },
+  );
+
   test('one forgotten overnight is saved as it stands, and a new one starts with nothing done', async () => {
     const app = await openGuide();
     await app.press('Wheeze');

@@ -16,8 +16,17 @@ const NOT_SAVED =
 export function PatientGuideScreen(): ReactElement {
   const chart = useChart();
   const router = useRouter();
-  const { open, wasEndedElsewhere, isUnsaved, saved, change, end, discard, startOver } =
-    useOpenReaction();
+  const {
+    open,
+    wasEndedElsewhere,
+    wasSavedUntouched,
+    isUnsaved,
+    saved,
+    change,
+    end,
+    discard,
+    startOver,
+  } = useOpenReaction();
   const { symptom } = useLocalSearchParams<{ symptom?: string }>();
   const [firstSymptom, setFirstSymptom] = useState(SYMPTOMS.find(({ id }) => id === symptom));
   useDelaySignOut();
@@ -52,6 +61,7 @@ export function PatientGuideScreen(): ReactElement {
       open={open}
       onChange={change}
       firstSymptomId={firstSymptom?.id}
+      status={wasSavedUntouched ? 'earlier reaction saved' : undefined}
       notice={notice}
       onAlreadyOver={() => router.replace(patientHref(chart.patient.id, 'past-reaction'))}
       renderEnding={(props) =>

@@ -23,6 +23,8 @@ export interface EndingProps {
 interface ReactionGuideProps extends GuideInput {
   /** Opens the guide at the steps for this symptom. */
   firstSymptomId?: string;
+  /** Goes in the picker's subtitle, where it moves no symptom and needs no tap. */
+  status?: string;
   notice?: ReactNode;
   onAlreadyOver?: () => void;
   /** The sheet that asks what becomes of a reaction that was started. */
@@ -31,6 +33,7 @@ interface ReactionGuideProps extends GuideInput {
 
 export function ReactionGuide({
   firstSymptomId,
+  status,
   notice,
   onAlreadyOver,
   renderEnding,
@@ -78,6 +81,7 @@ export function ReactionGuide({
       ) : (
         <SymptomsView
           guide={guide}
+          status={status}
           notice={notice}
           onClose={open ? askToEnd : leave}
           onAlreadyOver={onAlreadyOver}

@@ -20,6 +20,8 @@ interface OpenReactionState {
   open: OpenReaction | null;
   /** It stays on screen for a while, since whoever is with the child may still need its steps. */
   wasEndedElsewhere: boolean;
+  /** The reaction that was on screen was left untouched for too long, and is in the log. */
+  wasSavedUntouched: boolean;
   /** The last change is on screen, but could not be written. */
   isUnsaved: boolean;
   /** The entry of the reaction that was just ended here, until another begins. */
@@ -54,6 +56,7 @@ export function useOpenReaction(): OpenReactionState {
   const lastShown = draft?.id === shown?.id ? draft : shown;
   const kept = endedElsewhere && lastShown && withEntry(lastShown, endedElsewhere);
   const open = current ?? (kept && !wasAbandoned(kept, now) ? kept : null);
+  const shownEntry = shown && entryOfReaction(entries, shown.id);
   const hasLaterOne = closedHere && current && current.startedAt > closedHere.deviceTime;
 
   /** A deletion stands, so a reaction that another phone deleted goes on as a new entry. */
@@ -83,6 +86,7 @@ export function useOpenReaction(): OpenReactionState {
   return {
     open: open && regraded(open, entries),
     wasEndedElsewhere: open !== null && current === null,
+    wasSavedUntouched: open === null && shownEntry?.removedAt === null,
     isUnsaved,
     saved: closedHere?.removedAt === null && !hasLaterOne ? closedHere : undefined,
     change: (next) => void change(next),

@@ -1,4 +1,10 @@
-import { lastIntake, passedSymptoms, symptomsOfTier, type TierLevel } from '@smidgen/core';
+import {
+  joinFacts,
+  lastIntake,
+  passedSymptoms,
+  symptomsOfTier,
+  type TierLevel,
+} from '@smidgen/core';
 import { SPACE } from '@smidgen/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View, useWindowDimensions } from 'react-native';
@@ -16,6 +22,7 @@ const MILDER_TIERS: TierLevel[] = ['moderate', 'mild'];
 
 interface SymptomsViewProps {
   guide: Guide;
+  status?: string;
   notice: ReactNode;
   onClose: () => void;
   onAlreadyOver?: () => void;
@@ -23,6 +30,7 @@ interface SymptomsViewProps {
 
 export function SymptomsView({
   guide,
+  status,
   notice,
   onClose,
   onAlreadyOver,
@@ -35,6 +43,7 @@ export function SymptomsView({
   const milder = useScrollTarget();
 
   const intake = chart && lastIntake(chart, now);
+  const lastDose = intake && `last dose ${formats.ago(intake.deviceTime, now)}`;
   const allAreSevere = afterEpinephrineText([...guide.givenEarlier, ...(open?.actionsDone ?? [])]);
   const hasMilder = MILDER_TIERS.some((level) => symptomsOfTier(plan, level).length > 0);
   const picker = {
@@ -69,7 +78,7 @@ export function SymptomsView({
   return (
     <Screen
       title="What do you see?"
-      subtitle={intake ? `${who} · last dose ${formats.ago(intake.deviceTime, now)}` : who}
+      subtitle={joinFacts(who, status ?? lastDose)}
       leading="close"
       onBack={onClose}
       scroll={false}
