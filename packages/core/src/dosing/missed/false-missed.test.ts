@@ -182,6 +182,15 @@ describe('with the child in New York and a reminder at 19:00', () => {
     expect(statusAt(chart, at('Tue 22:59', LOS_ANGELES))).toBe('due');
   });
 
+  test.each([
+    ['at home', LOS_ANGELES, at('Mon 21:00')],
+    ['where the family has flown', LONDON, at('Mon 21:00', LONDON)],
+  ])('a wait that ends at 21:00 %s leaves no Missed day on a phone in %s', (_where, zone, from) => {
+    const deferred = dosedOnMonday([evening], deferredAt(from));
+
+    expect(recordMissedDays(deferred, at('Wed 09:00', zone)).changes).toEqual([]);
+  });
+
   test('a dose logged in London moves the next deadline there', () => {
     const moved = dosedOnMonday([evening], takenAt(at('Tue 19:00', LONDON)));
 

@@ -85,6 +85,8 @@ function missedByLog(chart: PatientChart, day: Day, now: Date): Missed | null {
   if (!scheduled) return null;
 
   const delay = delayedByLog(entries, unloggedBlocks(chart, day, now));
+  // The child may be in either place, so a block that took up the day in one of them excuses it.
+  if (delay(scheduled.atHome) === null || delay(scheduled.here) === null) return null;
   const deviceTime = delay(laterDeadline(scheduled));
   if (deviceTime === null || deviceTime <= since) return null;
   const deadline = { ...laterDeadline(scheduled), deviceTime };
