@@ -242,3 +242,9 @@ describe('the set-up checklist', () => {
     expect(screen.queryByText('Left to set up')).toBeNull();
   });
 });
+
+test('a dose that was given where it was still yesterday says which day it counts for', async () => {
+  await openToday({ entries: [takenAt(local('Thu 07:00'), { day: '2027-01-06' })] });
+
+  expect(screen.getByText(/^Last dose.*7:00\sAM \(counts for Wednesday\)/)).toBeVisible();
+});

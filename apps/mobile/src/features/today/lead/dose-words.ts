@@ -1,5 +1,7 @@
 import {
   countOf,
+  dayOf,
+  inZoneOf,
   takenAmounts,
   type FoodAmount,
   type Aftercare,
@@ -29,9 +31,16 @@ export function givenText(dose: Dose, formats: Formats): string {
   return isAsAdvised ? briefFoods(amounts, formats) : formats.foods(amounts);
 }
 
+/** In another time zone, the time can fall on a different day from the one that it counts for. */
+function whenGiven({ deviceTime, day }: Intake, formats: Formats, now: Date): string {
+  const when = formats.when(deviceTime, now);
+  const isSameDay = dayOf(inZoneOf(deviceTime, now)) === day;
+  return isSameDay ? when : `${when} (counts for ${formats.weekday(day)})`;
+}
+
 /** Last dose: Peanut 20 mg, yesterday at 7:00 PM */
 export function lastDoseText(last: Intake, formats: Formats, now: Date): string {
-  const when = formats.when(last.deviceTime, now);
+  const when = whenGiven(last, formats, now);
   if (last.kind === 'extra_dose') return `Extra dose: ${when}`;
   if (last.kind === 'step_change') return `Last dose: ${when}`;
 
