@@ -5,6 +5,7 @@ import {
   at,
   byMonth,
   contextAt,
+  linkedAt,
   nextVisitSetAt,
   saved,
   stepChangedAt,
@@ -41,6 +42,12 @@ test.each([
   ['the link ends', unlinkedAt(at('Mon 12:00'))],
 ])('a visit is no longer to come once %s', (_, entry) => {
   expect(nextVisit(withVisit(TUESDAY, entry), at('Tue 12:00'))).toBeNull();
+});
+
+test('a visit that was entered before linking to a clinic is still to come', () => {
+  const chart = withVisit(TUESDAY, linkedAt(at('Mon 12:00')));
+
+  expect(todayStatus(chart, at('Tue 08:00'))).toBe('visit_today');
 });
 
 test('a visit whose day has passed is no longer to come', () => {

@@ -22,7 +22,6 @@ export interface PlannedVisit {
 function endsVisit(entry: Entry, { day }: Appointment): boolean {
   switch (entry.kind) {
     case 'next_visit':
-    case 'link':
     case 'unlink':
       return true;
     case 'visit':

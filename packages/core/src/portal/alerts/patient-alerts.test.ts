@@ -17,6 +17,7 @@ import {
   stepChangedAt,
   takenAt,
   THREE_FOOD_STEP,
+  unlinkedAt,
   visitAt,
   visitCancelledAt,
 } from '@smidgen/dev/samples';
@@ -148,6 +149,17 @@ test.each([
   const planned = nextVisitSetAt(at('Mon 09:00'), { day, timeOfDay: null });
 
   expect(labelOf('visit_passed', [planned, ...entries])).toBe(label);
+});
+
+test.each([
+  ['was still to come', '2027-01-06', [], 'Visit not recorded'],
+  ['had passed', '2027-01-04', [], undefined],
+  ['was an earlier clinic’s', '2027-01-06', [unlinkedAt(at('Mon 12:00'))], undefined],
+])('a visit that %s when the link began gives the alert $3', (_case, day, entries, label) => {
+  const planned = nextVisitSetAt(at('Mon 09:00'), { day, timeOfDay: null });
+  const plan = { linkedAt: instantOf(at('Tue 09:00')) };
+
+  expect(labelOf('visit_passed', [planned, ...entries], { plan })).toBe(label);
 });
 
 test.each([

@@ -2,7 +2,7 @@ import { countedDoses, lowerDoseLabel, nextVisit } from '../../dosing';
 import { RECENT_DAYS } from '../../model';
 import { countOf, dayOf } from '../../time';
 import type { ClinicChart } from '../linked-chart';
-import { lastNextVisitEntry } from '../orders/visits';
+import { lastAppointment } from '../orders/visits';
 import { stepReadiness } from '../readiness';
 import { isWithinDays, type AlertFacts, type PatientAlert } from './alert';
 
@@ -37,7 +37,7 @@ export function passedVisitAlert({ chart }: AlertFacts, now: Date): PatientAlert
   const notRecorded = routine('visit_passed', 'Visit not recorded');
   if (hasUnrecordedOfficeDose(chart, now)) return notRecorded;
 
-  const day = lastNextVisitEntry(chart)?.appointment?.day;
+  const day = lastAppointment(chart, now)?.day;
   // It is no longer to come once its day is over, or the family has logged its dose or called it off.
   if (!day || nextVisit(chart, now)) return null;
 

@@ -118,7 +118,7 @@ test('a visit sets the next one', () => {
   expect(nextVisit(afterVisit(aPatient(), { nextVisit: appointment }), NOW)).toEqual(appointment);
 });
 
-test('a visit sets the next one, also to the day that the family had entered before linking', () => {
+test('a visit can call off the next one that the family had entered before linking', () => {
   const appointment = { day: '2027-01-21', timeOfDay: null };
   const link = linkedAt(at('Thu 09:00'));
   const chart = aChart({
@@ -126,7 +126,7 @@ test('a visit sets the next one, also to the day that the family had entered bef
     entries: [{ ...nextVisitSetAt(at('Mon 09:00'), appointment), author: 'family' }, link],
   });
 
-  expect(nextVisit(afterVisit(chart, { nextVisit: appointment }), NOW)).toEqual(appointment);
+  expect(nextVisit(afterVisit(chart, { nextVisit: null }), NOW)).toBeNull();
 });
 
 test('recording yesterday’s visit leaves the one that is planned for today', () => {

@@ -50,16 +50,18 @@ export function planVisit(
   return saveOrder({ ...clinicEntryBase(chart, context), kind: 'next_visit', appointment });
 }
 
-/** The entry that last set the next visit. One from before the link does not count. */
-export function lastNextVisitEntry({
-  entries,
-  clinicPlan,
-}: ClinicChart): EntryOf<'next_visit'> | undefined {
-  return entries
-    .filter((entry) => entry.kind === 'next_visit')
-    .findLast(
-      ({ removedAt, deviceTime }) => removedAt === null && deviceTime >= clinicPlan.linkedAt,
-    );
+/** The appointment that was set last, unless it was an earlier clinic's or had passed by the link. */
+export function lastAppointment(
+  { entries, clinicPlan }: ClinicChart,
+  now: Date,
+): Appointment | null {
+  const last = entries
+    .filter(({ kind }) => kind === 'next_visit' || kind === 'unlink')
+    .findLast(({ removedAt }) => removedAt === null);
+  if (last?.kind !== 'next_visit' || !last.appointment) return null;
+
+  const linkDay = dayOf(inZoneOf(clinicPlan.linkedAt, now));
+  return last.appointment.day >= linkDay ? last.appointment : null;
 }
 
 /** Recording an earlier day's visit does not cancel the one that is planned for today. */
@@ -69,7 +71,7 @@ function changedNextVisit(
   chosen: Appointment | null,
   context: RuleContext,
 ): EntryOf<'next_visit'>[] {
-  const planned = lastNextVisitEntry(chart)?.appointment ?? null;
+  const planned = lastAppointment(chart, context.now);
   const isStillToRecord = planned?.day === dayOf(context.now) && planned.day > visitDay;
   const appointment = chosen ?? (isStillToRecord ? planned : null);
   if (isEqual(appointment, planned)) return [];
