@@ -191,6 +191,12 @@ describe('with the child in New York and a reminder at 19:00', () => {
     expect(recordMissedDays(deferred, at('Wed 09:00', zone)).changes).toEqual([]);
   });
 
+  test('two empty days block the dose on a phone that is next opened in Tokyo', () => {
+    const dosedAtDinner = aChart({ reminders: [evening], entries: [takenAt(at('Mon 19:00'))] });
+
+    expect(statusAt(dosedAtDinner, at('Thu 19:00', 'Asia/Tokyo'))).toBe('contact_allergist');
+  });
+
   test('a dose logged in London moves the next deadline there', () => {
     const moved = dosedOnMonday([evening], takenAt(at('Tue 19:00', LONDON)));
 

@@ -22,6 +22,7 @@ import {
 import { entriesInForce, isLogIncomplete, newEntryBase } from '../log';
 import { possibleHoldEnds, wasOnHoldAt } from '../blocks/hold-limits';
 import { holdAfterDays, unclearedGap } from '../blocks/holds';
+import { noDosePeriods } from '../blocks/no-dose-periods';
 import type { Span } from '../blocks/spans';
 import { activeTreatment, stepCopy } from '../treatment/active-treatment';
 import { laterDeadline, scheduledDeadline } from './deadlines';
@@ -84,9 +85,11 @@ function missedByLog(chart: PatientChart, day: Day, now: Date): Missed | null {
   const scheduled = accountedDays(entries)(day) ? null : scheduledDeadline(chart, day, now);
   if (!scheduled) return null;
 
+  // The child may be in either place, so a deferral or a hold that took up the day in one excuses it.
+  const inBothPlaces = [scheduled.atHome, scheduled.here];
+  if (inBothPlaces.map(delayedBy(noDosePeriods(entries))).includes(null)) return null;
+
   const delay = delayedByLog(entries, unloggedBlocks(chart, day, now));
-  // The child may be in either place, so a block that took up the day in one of them excuses it.
-  if (delay(scheduled.atHome) === null || delay(scheduled.here) === null) return null;
   const deviceTime = delay(laterDeadline(scheduled));
   if (deviceTime === null || deviceTime <= since) return null;
   const deadline = { ...laterDeadline(scheduled), deviceTime };
