@@ -43,7 +43,12 @@ describe('Patient Home', () => {
 
 describe('a block', () => {
   test.each([
-    ['two missed days', lastDoseMonday, 'Thu 09:00', /No dose was logged on Tuesday or Wednesday/],
+    [
+      'two missed days',
+      lastDoseMonday,
+      'Thu 09:00',
+      /No dose was logged on Tuesday, January 5 or Wednesday, January 6/,
+    ],
     ['three empty days', lastDoseMonday, 'Fri 09:00', /Tuesday, January 5, or since.* on hold/],
     [
       'a pause',

@@ -118,7 +118,7 @@ export function blockMessage(block: DoseBlock, formats: Formats, now: Date): str
     case 'on_hold':
       return `${holdReason(block.hold, formats)} Dosing is on hold until your allergist clears it.`;
     case 'contact_allergist': {
-      const days = block.missedDays.map(formats.weekday).join(' or ');
+      const days = block.missedDays.map(formats.longDate).join(' or ');
       return `No dose was logged on ${days}. Never give extra to catch up.`;
     }
     case 'deferred':
