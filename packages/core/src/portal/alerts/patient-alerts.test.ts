@@ -165,6 +165,11 @@ test.each([
 test.each([
   ['nothing', [], 'Visit not recorded'],
   ['a visit', [visitAt(at('Thu 10:00'))], undefined],
+  [
+    'an undone visit',
+    [visitAt(at('Thu 10:00'), { removedAt: instantOf(NOW) })],
+    'Visit not recorded',
+  ],
 ])('an office dose that only the family logged, followed by %s', (_case, later, label) => {
   const dose = takenAt(at('Wed 11:00'), { place: 'clinic' });
 

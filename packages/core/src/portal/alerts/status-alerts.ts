@@ -28,7 +28,7 @@ function hasUnrecordedOfficeDose({ entries, clinicPlan }: ClinicChart, now: Date
     .findLast(({ place, author }) => place === 'clinic' && author === 'family');
   if (!dose || dose.createdAt < clinicPlan.linkedAt) return false;
 
-  const savedSince = entries.filter(({ createdAt }) => createdAt > dose.createdAt);
+  const savedSince = entries.filter((it) => it.createdAt > dose.createdAt && !it.removedAt);
   return !savedSince.some(({ kind }) => kind === 'visit' || kind === 'next_visit');
 }
 
