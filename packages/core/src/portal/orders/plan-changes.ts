@@ -22,11 +22,13 @@ import {
   type OrderDecision,
   type OrderRefusal,
 } from './order';
-import type { ClinicStepChange, ConfirmedStep } from './order-schemas';
+import type { ClinicStepChange, ConfirmedStep, StepChoice } from './order-schemas';
 import { stepsWithChoice } from './step-choice';
 
 type PlanEdit = Pick<ClinicPlan, 'version'> &
   Partial<Pick<ClinicPlan, 'protocol' | 'actionPlan' | 'medications'>>;
+
+export type PlanDecision = { ok: true; plan: ClinicPlan } | OrderRefusal;
 
 const STALE_PLAN = refuseOrder(STALE_SAVE, staleSaveMessage('this patient’s plan'));
 
@@ -128,14 +130,12 @@ export function editPlan(chart: ClinicChart, edit: PlanEdit, context: RuleContex
   return { ok: true, changes: planChanges(chart, edited, { since, note: '' }, context) };
 }
 
-/** The plan on the step that staff chose, if its doses are the ones that they confirmed. */
-export function planOnStep(
+export function planWithChoice(
   before: ClinicPlan,
-  choice: ConfirmedStep,
+  choice: StepChoice,
   { newId }: RuleContext,
-): { ok: true; plan: ClinicPlan } | OrderRefusal {
-  const { version, stepId, fromMg, toMg } = choice;
-  if (version !== before.version) return STALE_PLAN;
+): PlanDecision {
+  const { stepId } = choice;
   if (!before.protocol.steps.some(({ id }) => id === stepId)) {
     return refuseOrder(INVALID_ORDER, 'Choose a step of this protocol.', 'stepId');
   }
@@ -147,15 +147,26 @@ export function planOnStep(
   }
   const problem = protocolSchema.safeParse(protocol).error?.issues[0];
   if (problem) return refuseOrder(INVALID_ORDER, problem.message, 'stepId');
+  return { ok: true, plan: { ...before, protocol, stepId } };
+}
 
-  const plan = { ...before, protocol, stepId };
-  const doses = [before, plan].map((it) => plannedMgOf(currentStepOf(it)));
-  if (!isEqual(doses, [fromMg, toMg])) {
+/** The plan on the step that staff chose, if its doses are the ones that they confirmed. */
+export function planOnStep(
+  before: ClinicPlan,
+  choice: ConfirmedStep,
+  context: RuleContext,
+): PlanDecision {
+  if (choice.version !== before.version) return STALE_PLAN;
+  const chosen = planWithChoice(before, choice, context);
+  if (!chosen.ok) return chosen;
+
+  const doses = [before, chosen.plan].map((it) => plannedMgOf(currentStepOf(it)));
+  if (!isEqual(doses, [choice.fromMg, choice.toMg])) {
     const message =
       'The doses that you confirmed are not those of the plan. Reload, and try again.';
     return refuseOrder('doses_not_confirmed', message);
   }
-  return { ok: true, plan };
+  return chosen;
 }
 
 export function lowerDoseEnd(

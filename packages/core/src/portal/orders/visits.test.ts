@@ -98,6 +98,15 @@ test('the log has the dose that was tried, also where the patient reacted to it'
   });
 });
 
+test('after a reaction, a food that staff dropped stops and the others stay on the old step', () => {
+  const chart = aChart({ clinicPlan: aClinicPlan({ protocol: aThreeFoodProtocol() }) });
+  const dose = { ...UP_TO_40, fromMg: [240, 25, 400], toMg: [320, 40], droppedFoodIds: ['egg'] };
+
+  const { advice } = dosingOutlook(afterVisit(chart, { outcome: 'reacted', dose }), NOW);
+
+  expect(advice.amounts.map(({ mg }) => mg)).toEqual([240, 25]);
+});
+
 test('the note is signed, and reaches the family once', () => {
   const { entries } = afterVisit(aPatient(), { note: 'No dose at home tonight' });
 

@@ -28,7 +28,14 @@ import {
   type OrderRefusal,
 } from './order';
 import type { VisitPlan, VisitRecord } from './order-schemas';
-import { currentStepOf, lowerDoseEnd, planChanges, planOnStep } from './plan-changes';
+import {
+  currentStepOf,
+  lowerDoseEnd,
+  planChanges,
+  planOnStep,
+  planWithChoice,
+  type PlanDecision,
+} from './plan-changes';
 
 const RECORD_WITHIN_DAYS = 14;
 
@@ -165,6 +172,16 @@ function planBeforeVisit(before: ClinicPlan, after: ClinicPlan): PlanBeforeVisit
   return { version, stepId, stepSince, foodAddedOn, steps };
 }
 
+/** A food that staff drop is stopped at home too, also where the visit does not move the step. */
+function planOnOldStep(
+  plan: ClinicPlan,
+  droppedFoodIds: string[],
+  context: RuleContext,
+): PlanDecision {
+  const choice = { stepId: plan.stepId, droppedFoodIds, keptFoodIds: [], addedLadders: [] };
+  return planWithChoice(plan, choice, context);
+}
+
 /**
  * The dose given there is that day's dose. Only one that was tolerated moves the step, and a visit
  * that is recorded late never overrules a step that was set since.
@@ -191,7 +208,12 @@ export function recordVisit(
 
   const dose = officeDose(chart, currentStepOf(tried.plan), time, context);
   const movesStep = outcome === 'tolerated' && !wasStepSetAfter(chart, time);
-  const plan = movesStep ? tried.plan : chart.clinicPlan;
+  const atHome = movesStep
+    ? tried
+    : planOnOldStep(chart.clinicPlan, record.dose.droppedFoodIds, context);
+  if (!atHome.ok) return atHome;
+
+  const { plan } = atHome;
   const withDose = {
     ...visit,
     doseId: dose.id,
