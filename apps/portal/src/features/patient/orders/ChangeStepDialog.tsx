@@ -1,10 +1,4 @@
-import {
-  changeStep,
-  firstName,
-  noteSchema,
-  plannedAmounts,
-  type ClinicStepChange,
-} from '@smidgen/core';
+import { changeStep, noteSchema, plannedAmounts, type ClinicStepChange } from '@smidgen/core';
 import type { ReactElement } from 'react';
 import { formats } from '../../../formats';
 import type { PatientDialogProps } from '../patient-dialog';
@@ -30,7 +24,7 @@ export function ChangeStepDialog({ patient: latest, onClose }: PatientDialogProp
 
   return (
     <OrderDialog
-      title={`Change step for ${firstName(patient.name)}`}
+      title={`Change step for ${patient.name}`}
       description={`${readinessText(patient)} If the dose was given at the clinic, use Record visit.`}
       isWide
       order={order}

@@ -1,4 +1,4 @@
-import { firstName, orderLowerDose } from '@smidgen/core';
+import { orderLowerDose } from '@smidgen/core';
 import type { ReactElement } from 'react';
 import type { PatientDialogProps } from '../patient-dialog';
 import { EMPTY_STAGE, lowerDoseFormSchema } from './lower-dose-form';
@@ -10,7 +10,7 @@ export function LowerDoseDialog({ patient, onClose }: PatientDialogProps): React
   const order = useOrder(patient, 'lower-dose');
   return (
     <OrderDialog
-      title={`Lower the dose for ${firstName(patient.name)}`}
+      title={`Lower the dose for ${patient.name}`}
       description="It counts doses given, not days. Then the app goes back to the full dose."
       order={order}
       schema={lowerDoseFormSchema}
@@ -30,7 +30,7 @@ export function EndLowerDoseDialog({ patient, onClose }: PatientDialogProps): Re
   const order = useOrder(patient, 'lower-dose');
   return (
     <OrderDialog
-      title={`End the lower dose for ${firstName(patient.name)}?`}
+      title={`End the lower dose for ${patient.name}?`}
       description="The doses that are left of the order are cancelled."
       order={order}
       schema={lowerDoseFormSchema}

@@ -1,4 +1,4 @@
-import { dayOf, firstName, planVisit, shiftDay } from '@smidgen/core';
+import { dayOf, planVisit, shiftDay } from '@smidgen/core';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { Button } from '../../../components/buttons/Button';
@@ -37,7 +37,7 @@ export function NextVisitDialog({ patient, onClose }: PatientDialogProps): React
   const order = useOrder(patient, 'next-visit');
   return (
     <OrderDialog
-      title={`Next visit for ${firstName(patient.name)}`}
+      title={`Next visit for ${patient.name}`}
       description="The app tells the family not to dose at home that day. Leave the day empty if no visit is planned."
       isWide
       order={order}

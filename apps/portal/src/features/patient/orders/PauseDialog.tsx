@@ -1,4 +1,4 @@
-import { firstName, pauseDosing, pauseOrderSchema } from '@smidgen/core';
+import { pauseDosing, pauseOrderSchema } from '@smidgen/core';
 import { useState, type ReactElement } from 'react';
 import { DayField } from '../../../forms/DayField';
 import type { PatientDialogProps } from '../patient-dialog';
@@ -9,7 +9,7 @@ import { useOrder } from './use-order';
 export function PauseDialog({ patient, onClose }: PatientDialogProps): ReactElement {
   const order = useOrder(patient, 'pause');
   const [pause] = useState(patient.pause);
-  const name = firstName(patient.name);
+  const { name } = patient;
 
   return (
     <OrderDialog

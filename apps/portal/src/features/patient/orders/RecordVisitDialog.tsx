@@ -1,7 +1,6 @@
 import {
   doseOn,
   entryTime,
-  firstName,
   recordVisit,
   takenAmounts,
   wasStepSetAfter,
@@ -37,7 +36,7 @@ export function RecordVisitDialog({ patient: latest, onClose }: PatientDialogPro
 
   return (
     <OrderDialog
-      title={`Record a visit for ${firstName(patient.name)}`}
+      title={`Record a visit for ${patient.name}`}
       description={readinessText(patient)}
       isWide
       order={order}

@@ -1,4 +1,4 @@
-import { firstName, releaseHold, resumeDosing } from '@smidgen/core';
+import { releaseHold, resumeDosing } from '@smidgen/core';
 import { useState, type ReactElement } from 'react';
 import type { PatientDialogProps } from '../patient-dialog';
 import { lowerDoseFormSchema } from './lower-dose-form';
@@ -11,7 +11,7 @@ export function ResumeDialog({ patient, onClose }: PatientDialogProps): ReactEle
   const order = useOrder(patient, 'resume');
   return (
     <OrderDialog
-      title={`Resume dosing for ${firstName(patient.name)}?`}
+      title={`Resume dosing for ${patient.name}?`}
       description={lastDoseSentence(patient)}
       order={order}
       schema={lowerDoseFormSchema}
@@ -33,7 +33,7 @@ export function ReleaseDialog({ patient, onClose }: PatientDialogProps): ReactEl
   const [holdKeys] = useState(patient.hold?.holdKeys ?? []);
   return (
     <OrderDialog
-      title={`Release the hold for ${firstName(patient.name)}?`}
+      title={`Release the hold for ${patient.name}?`}
       description={lastDoseSentence(patient)}
       order={order}
       schema={lowerDoseFormSchema.transform((values) => ({ ...values, holdKeys }))}

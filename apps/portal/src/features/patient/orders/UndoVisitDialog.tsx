@@ -1,4 +1,4 @@
-import { firstName, undoVisit, undoableVisit } from '@smidgen/core';
+import { undoVisit, undoableVisit } from '@smidgen/core';
 import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
 import { dayText, patientNow } from '../../../patient-time';
@@ -13,7 +13,7 @@ export function UndoVisitDialog({ patient, onClose }: PatientDialogProps): React
 
   return (
     <OrderDialog
-      title={`Undo ${firstName(patient.name)}’s visit on ${dayText(visit.day)}?`}
+      title={`Undo ${patient.name}’s visit on ${dayText(visit.day)}?`}
       description="Its dose, its note and the next visit that it set are removed, and the step and its foods go back. You can then record it again."
       order={order}
       schema={z.object({ visitId: z.string() })}
