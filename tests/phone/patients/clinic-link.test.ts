@@ -1,5 +1,5 @@
 import { addLinkCode } from '@smidgen/dev/memory-server/links';
-import { aChart, aClinicPlan, local, takenAt } from '@smidgen/dev/samples';
+import { aChart, aClinicPlan, local, lowerDoseAt, takenAt } from '@smidgen/dev/samples';
 import { screen } from '@testing-library/react-native';
 import { HOME, openApp } from '../harness';
 
@@ -178,6 +178,16 @@ describe('unlinking', () => {
     await unlink();
 
     expect(screen.getByText(/Maya needs a plan before the next dose/)).toBeVisible();
+  });
+
+  test('the family is first told that the clinic’s lower dose would end', async () => {
+    const entries = [lowerDoseAt(local('Thu 09:00'))];
+    const charts = [aChart({ clinicPlan: aClinicPlan(), entries })];
+    const app = await openApp({ charts, path: EDIT_PATIENT });
+
+    await app.press('Unlink from the clinic');
+
+    expect(screen.getByText(/Maya is on a lower dose, and unlinking ends it/)).toBeVisible();
   });
 
   test('a standard step makes the dose due again', async () => {
