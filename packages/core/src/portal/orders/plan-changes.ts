@@ -28,7 +28,7 @@ import { stepsWithChoice } from './step-choice';
 type PlanEdit = Pick<ClinicPlan, 'version'> &
   Partial<Pick<ClinicPlan, 'protocol' | 'actionPlan' | 'medications'>>;
 
-export type PlanDecision = { ok: true; plan: ClinicPlan } | OrderRefusal;
+type PlanDecision = { ok: true; plan: ClinicPlan } | OrderRefusal;
 
 const STALE_PLAN = refuseOrder(STALE_SAVE, staleSaveMessage('this patient’s plan'));
 

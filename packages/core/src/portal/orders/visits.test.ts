@@ -107,6 +107,15 @@ test('after a reaction, a food that staff dropped stops and the others stay on t
   expect(advice.amounts.map(({ mg }) => mg)).toEqual([240, 25]);
 });
 
+test('after a reaction to a food that replaced the only one, the old step stays', () => {
+  const walnut = aFood({ id: 'walnut', name: 'Walnut', plannedMg: 5 });
+  const chart = aPatient();
+  const droppedFoodIds = activeTreatment(chart).step.foods.map(({ id }) => id);
+  const dose = { ...UP_TO_40, toMg: 5, droppedFoodIds, addedLadders: [[walnut]] };
+
+  expect(nextMg(afterVisit(chart, { outcome: 'reacted', dose }))).toBe(20);
+});
+
 test('the note is signed, and reaches the family once', () => {
   const { entries } = afterVisit(aPatient(), { note: 'No dose at home tonight' });
 

@@ -34,7 +34,6 @@ import {
   planChanges,
   planOnStep,
   planWithChoice,
-  type PlanDecision,
 } from './plan-changes';
 
 const RECORD_WITHIN_DAYS = 14;
@@ -172,14 +171,15 @@ function planBeforeVisit(before: ClinicPlan, after: ClinicPlan): PlanBeforeVisit
   return { version, stepId, stepSince, foodAddedOn, steps };
 }
 
-/** A food that staff drop is stopped at home too, also where the visit does not move the step. */
-function planOnOldStep(
+/** The old step, less the foods that staff dropped, unless that would leave none. */
+function planAfterReaction(
   plan: ClinicPlan,
   droppedFoodIds: string[],
   context: RuleContext,
-): PlanDecision {
+): ClinicPlan {
   const choice = { stepId: plan.stepId, droppedFoodIds, keptFoodIds: [], addedLadders: [] };
-  return planWithChoice(plan, choice, context);
+  const decision = planWithChoice(plan, choice, context);
+  return decision.ok ? decision.plan : plan;
 }
 
 /**
@@ -207,13 +207,12 @@ export function recordVisit(
   if (!tried.ok) return tried;
 
   const dose = officeDose(chart, currentStepOf(tried.plan), time, context);
-  const movesStep = outcome === 'tolerated' && !wasStepSetAfter(chart, time);
-  const atHome = movesStep
-    ? tried
-    : planOnOldStep(chart.clinicPlan, record.dose.droppedFoodIds, context);
-  if (!atHome.ok) return atHome;
-
-  const { plan } = atHome;
+  const isTolerated = outcome === 'tolerated';
+  const isOverruled = wasStepSetAfter(chart, time);
+  const planByVisit = isTolerated
+    ? tried.plan
+    : planAfterReaction(chart.clinicPlan, record.dose.droppedFoodIds, context);
+  const plan = isOverruled ? chart.clinicPlan : planByVisit;
   const withDose = {
     ...visit,
     doseId: dose.id,
@@ -224,7 +223,9 @@ export function recordVisit(
     ...entryChanges([dose, withDose, ...nextVisit]),
     ...planChanges(chart, plan, { since: visit.day, note: '' }, context),
     ...lowerDoseEnd(chart, record.dose, context),
-    ...entryChanges(movesStep ? endOfFirstDosePause(chart, visit.day, context) : []),
+    ...entryChanges(
+      isTolerated && !isOverruled ? endOfFirstDosePause(chart, visit.day, context) : [],
+    ),
   ];
   return { ok: true, changes };
 }
