@@ -35,9 +35,7 @@ test('a code can be made by keyboard alone', async ({ page }) => {
   );
 });
 
-test('unless staff say otherwise, a code waits for a first dose at the clinic', async ({
-  page,
-}) => {
+test('a code for the first step waits for a first dose at the clinic', async ({ page }) => {
   await page.goto('/link-codes/new');
   await page.getByLabel('Full name').fill('Maya Ellis');
   await page.getByLabel('Date of birth').fill('2019-09-14');
@@ -45,6 +43,24 @@ test('unless staff say otherwise, a code waits for a first dose at the clinic', 
   await press(page, 'Make link code');
 
   await expect(page.getByRole('dialog')).toContainText('Give no dose at home until we say so.');
+});
+
+test('a code for a later step does not pause a patient who already doses', async ({ page }) => {
+  await page.goto('/link-codes/new');
+
+  await page.getByLabel('Starting step').selectOption({ index: 3 });
+
+  await expect(page.getByLabel('Wait for a first dose')).not.toBeChecked();
+});
+
+test('a wait that staff turned on outlasts a correction of the step', async ({ page }) => {
+  await page.goto('/link-codes/new');
+  await page.getByLabel('Starting step').selectOption({ index: 3 });
+  await page.getByLabel('Wait for a first dose').check();
+
+  await page.getByLabel('Starting step').selectOption({ index: 2 });
+
+  await expect(page.getByLabel('Wait for a first dose')).toBeChecked();
 });
 
 test('a code starts on the first step of the protocol that is picked', async ({ page, admin }) => {

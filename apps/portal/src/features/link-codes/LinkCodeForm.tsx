@@ -78,12 +78,21 @@ export function LinkCodeForm({ protocols, actionPlans, onMade }: Props): ReactEl
     resolver: zodResolver(schema),
   });
   const protocol = protocolWith(useWatch({ control: form.control, name: 'protocolId' }));
+  const stepId = useWatch({ control: form.control, name: 'stepId' });
   const startsPaused = useWatch({ control: form.control, name: 'startsPaused' });
   const medications = useController({ control: form.control, name: 'medications' }).field;
   const [secondLink, setSecondLink] = useState<{ request: NewLinkCode; warning: string }>();
 
   function startOnFirstStep(protocolId: string): void {
     form.setValue('stepId', protocolWith(protocolId)?.steps[0]?.id ?? '', { shouldValidate: true });
+    form.setValue('startsPaused', true);
+  }
+
+  /** A patient who is past the first step already doses, and a pause would break that off. */
+  function matchPauseToStep(pickedId: string): void {
+    const firstId = protocol?.steps[0]?.id;
+    if (pickedId === firstId) form.setValue('startsPaused', true);
+    else if (stepId === firstId) form.setValue('startsPaused', false);
   }
 
   async function make({
@@ -136,6 +145,7 @@ export function LinkCodeForm({ protocols, actionPlans, onMade }: Props): ReactEl
             name="stepId"
             label="Starting step"
             options={protocol?.steps.map(stepOption) ?? []}
+            onPick={matchPauseToStep}
           />
           <SelectField name="actionPlanId" label="Action plan" options={planOptions} />
         </Columns>
