@@ -12,7 +12,7 @@ import {
   takenAt,
 } from '@smidgen/dev/samples';
 import { describe, expect, test } from 'vitest';
-import { aFamily, aFamilyWithTwoPhones } from './harness';
+import { aFamily, aFamilyWithTwoPhones, answerWith } from './harness';
 
 const FRIDAY_AND_SATURDAY = ['2027-01-08', '2027-01-09'];
 
@@ -124,6 +124,18 @@ describe('a phone that never heard of a block, which the clinic has since ended,
 
     expect(missedDaysIn(await family.serverLog())).toEqual(FRIDAY_AND_SATURDAY);
   });
+});
+
+test('a phone never drops a Missed entry that it has already pulled', async () => {
+  const family = await aFamilyWithTwoPhones(dosedOnThursday());
+  await openAt('Sun 08:00', family, family.phone);
+  family.other.interceptNext('POST /sync', answerWith(503));
+  await openAt('Sun 09:00', family, family.other);
+  await logOnServer(family, reaction);
+
+  await family.other.sync();
+
+  expect(missedDaysIn(family.other.log)).toEqual(FRIDAY_AND_SATURDAY);
 });
 
 test('a phone that knew of a resume keeps its Missed days when another order arrives', async () => {

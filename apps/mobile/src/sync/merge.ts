@@ -79,5 +79,6 @@ function mergeUnsynced(theirs: StoredRecord, ours: StoredRecord): StoredRecord {
   const next = isEqual(merged, record)
     ? ours
     : { ...state, ...withUnknownFieldsOf(theirs, merged), unsent };
-  return withConflicts(next, ours, findConflicts(theirs.record, record));
+  const { serverTime } = theirs;
+  return withConflicts({ ...next, serverTime }, ours, findConflicts(theirs.record, record));
 }

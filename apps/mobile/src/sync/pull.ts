@@ -98,6 +98,7 @@ async function dropMissedEntriesInDoubt(
   now: Date,
 ): Promise<void> {
   for (const [patientId, patient] of storage.patients) {
+    // One with a server time must stay, since no later pull would bring it back.
     const neverSent = patient.unsynced().filter(({ serverTime }) => serverTime === null);
     const unsent = neverSent.map(({ record }) => record);
     if (unsent.length === 0) continue;
