@@ -11,6 +11,7 @@ import {
   aThreeFoodProtocol,
   dailyDoses,
   deferredAt,
+  lowerDoseAt,
   reactionAt,
   takenAt,
 } from '../../samples';
@@ -162,6 +163,12 @@ export const scenes: Scene[] = [
     steps: tapping('Current step'),
   },
   { name: 'patient-unlink', path: edit, charts: [maya], steps: tapping('Unlink') },
+  {
+    name: 'patient-unlink-lower-dose',
+    path: edit,
+    charts: [aChart({ clinicPlan: aClinicPlan(), entries: [lowerDoseAt(january(6))] })],
+    steps: tapping('Unlink'),
+  },
   { name: 'patient-delete', path: edit, charts: [maya], steps: tapping('Delete') },
   { name: 'patient-link-later', path: choosePlan, charts: [aChart()] },
   { name: 'patient-choose-plan', path: choosePlan, charts: [unlinked] },
